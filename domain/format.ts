@@ -1,0 +1,6 @@
+import type { Format } from '@/domain/schemas/common';
+
+export const FORMAT_LABELS: Record<Format, string> = { FIVE: '5v5', THREE: '3x3' };
+
+/** The number of players that one team has on court. */
+export const LINEUP_SIZES: Record<Format, number> = { FIVE: 5, THREE: 3 };

@@ -1,0 +1,26 @@
+export const MAX_PLAY_NAME_LENGTH = 60;
+export const MAX_PLAY_BYTES = 1_000_000;
+export const MAX_SCENE_COUNT = 50;
+export const MAX_TOKEN_COUNT = 30;
+export const MAX_TAG_COUNT = 5;
+export const MAX_TAG_LENGTH = 24;
+
+export const MAX_DRAWING_COUNT = 200;
+export const MAX_NOTE_LENGTH = 280;
+export const MIN_STEP_DURATION_MS = 250;
+export const MAX_STEP_DURATION_MS = 10_000;
+export const DEFAULT_STEP_DURATION_MS = 1500;
+export const MAX_DRAWING_POINT_COUNT = 500;
+
+export const MAX_SQUAD_NAME_LENGTH = 40;
+export const MAX_PLAYER_NAME_LENGTH = 30;
+export const MAX_JERSEY_NUMBER = 99;
+export const MAX_MERIT = 5;
+export const MAX_ROSTER_ROW_COUNT = 200;
+
+export const MAX_OPPONENT_NAME_LENGTH = 40;
+export const MAX_PERIOD_COUNT = 8;
+export const MAX_PERIOD_MINUTES = 20;
+export const MAX_BLOCK_COUNT = 4;
+
+export const MAX_BACKUP_BYTES = 32_000_000;

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { timestampSchema } from './common';
+import { editSecretSchema } from './library';
+import { publicIdSchema } from './play';
+
+export const entitlementSchema = z.object({
+  pro: z.boolean(),
+  source: z.literal('STORE'),
+  /** The time of the store's last definite answer; null before the first one. */
+  verifiedAt: timestampSchema.nullable(),
+});
+
+export const backupStateSchema = z.object({
+  lastBackupAt: timestampSchema.nullable(),
+  /** The ETag of the cloud backup that this phone last uploaded or restored. */
+  etag: z.string().nullable(),
+});
+
+/** The link of a deleted play that the server has not yet removed. */
+export const pendingUnpublishSchema = z.object({
+  publicId: publicIdSchema,
+  editSecret: editSecretSchema,
+});
+
+export type Entitlement = z.infer<typeof entitlementSchema>;
+export type BackupState = z.infer<typeof backupStateSchema>;
+export type PendingUnpublish = z.infer<typeof pendingUnpublishSchema>;
+
+/** Stored state that belongs to this phone: no backup holds it and no restore replaces it. */
+export interface DeviceState {
+  entitlement: Entitlement;
+  backup: BackupState;
+  pendingUnpublishes: PendingUnpublish[];
+}

@@ -1,0 +1,13 @@
+/** Formats a count with a regular English noun: "1 scene", "3 scenes". */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Cleans one typed or pasted line: composed accents, no invisible marks, single spaces, trimmed. */
+export function normalizeLine(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}

@@ -1,0 +1,20 @@
+import type { ApiClient } from './api/apiClient';
+import type { Billing } from './billing/billing';
+import type { DatePicker } from './datePicker/datePicker';
+import type { Device } from './device/device';
+import type { Notifications } from './notifications/notifications';
+import type { Sharing } from './sharing/sharing';
+import type { KeyValueStorage } from './storage/keyValueStorage';
+import type { SecureStorage } from './storage/secureStorage';
+
+/** Every outside dependency of the app. The entry point creates them. */
+export interface Services {
+  api: ApiClient;
+  billing: Billing;
+  storage: KeyValueStorage;
+  secureStorage: SecureStorage;
+  sharing: Sharing;
+  notifications: Notifications;
+  device: Device;
+  DatePicker: DatePicker;
+}
