@@ -1,0 +1,40 @@
+import { describe, expect, it } from 'vitest';
+
+import { parseJerseyNumber } from '@/domain/roster/jerseyNumber';
+
+describe('parseJerseyNumber', () => {
+  it.each([
+    '7',
+    '07',
+    '#7',
+    '# 7',
+    'No. 7',
+    '№7',
+    '7.0',
+    '7,00',
+    '7.',
+    "'07",
+    ' 7 ',
+    '７',
+    '٧',
+    '۷',
+  ])('reads "%s" as 7', (text) => {
+    expect(parseJerseyNumber(text)).toEqual({ ok: true, number: 7 });
+  });
+
+  it.each([0, 99])('accepts the boundary value %i', (number) => {
+    expect(parseJerseyNumber(String(number))).toEqual({ ok: true, number });
+  });
+
+  it.each(['00', '#00'])('rejects "%s" and says to use 0', (text) => {
+    expect(parseJerseyNumber(text)).toEqual({ ok: false, message: 'Use 0 instead of 00' });
+  });
+
+  it.each(['100', '-1', '7.5', '1e1', 'seven', '7 8'])('rejects "%s" with the range', (text) => {
+    expect(parseJerseyNumber(text)).toEqual({ ok: false, message: 'Use a number from 0 to 99' });
+  });
+
+  it('asks for a number when the text is blank', () => {
+    expect(parseJerseyNumber('  ')).toEqual({ ok: false, message: 'Enter a number' });
+  });
+});
