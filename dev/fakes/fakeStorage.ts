@@ -1,0 +1,79 @@
+import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
+
+/** In-memory AsyncStorage. As on iOS, `multiSet` and `multiRemove` are not atomic. */
+export class FakeStorage implements KeyValueStorage {
+  readonly values = new Map<string, string>();
+  /** The key of each value that was stored, in order. */
+  writtenKeys: string[] = [];
+  /** Keys whose read rejects, as Android's does for a value over about 2 MB. */
+  readonly unreadableKeys = new Set<string>();
+
+  private areReadsFailing = false;
+  private remainingWriteCount = Infinity;
+
+  failReads(): void {
+    this.areReadsFailing = true;
+  }
+
+  failWrites(): void {
+    this.failWritesAfter(0);
+  }
+
+  /** Lets `writeCount` more keys be stored or removed, then rejects every write. */
+  failWritesAfter(writeCount: number): void {
+    this.remainingWriteCount = writeCount;
+  }
+
+  clearFailures(): void {
+    this.areReadsFailing = false;
+    this.remainingWriteCount = Infinity;
+    this.unreadableKeys.clear();
+  }
+
+  async getAllKeys(): Promise<string[]> {
+    if (this.areReadsFailing) throw new Error('Failed to list the storage keys');
+    return [...this.values.keys()];
+  }
+
+  async getItem(key: string): Promise<string | null> {
+    return this.readValue(key);
+  }
+
+  async multiGet(keys: readonly string[]): Promise<[string, string | null][]> {
+    return keys.map((key) => [key, this.readValue(key)]);
+  }
+
+  async setItem(key: string, value: string): Promise<void> {
+    this.writeValue(key, value);
+  }
+
+  async multiSet(entries: [string, string][]): Promise<void> {
+    if (entries.length === 0) throw new Error('AsyncStorage rejects a multiSet with no entries');
+    for (const [key, value] of entries) this.writeValue(key, value);
+  }
+
+  async multiRemove(keys: readonly string[]): Promise<void> {
+    for (const key of keys) {
+      this.countWrite(key);
+      this.values.delete(key);
+    }
+  }
+
+  private readValue(key: string): string | null {
+    if (this.areReadsFailing || this.unreadableKeys.has(key)) {
+      throw new Error(`Failed to read key "${key}"`);
+    }
+    return this.values.get(key) ?? null;
+  }
+
+  private writeValue(key: string, value: string): void {
+    this.countWrite(key);
+    this.values.set(key, value);
+    this.writtenKeys.push(key);
+  }
+
+  private countWrite(key: string): void {
+    if (this.remainingWriteCount === 0) throw new Error(`Failed to write key "${key}": disk full`);
+    this.remainingWriteCount -= 1;
+  }
+}
