@@ -1,11 +1,19 @@
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'refused';
 
-/** Each method rejects when the store is unreachable or gives no definite answer. */
+/** Each promise rejects when the store is unreachable or gives no definite answer. */
 export interface Billing {
   /** Resolves to the store's localised price of Pro. */
   getPrice(): Promise<string>;
   buy(): Promise<PurchaseOutcome>;
-  /** Resolves to true if the store account owns Pro. */
+  /** Resolves to true if the store account owns Pro. The store may ask the user to sign in. */
   restore(): Promise<boolean>;
+  /** Like `restore`, but never shows a prompt. */
   isPro(): Promise<boolean>;
+  /** Confirms delivery of Pro to the store. Call it only after the entitlement is saved. */
+  finishPurchases(): Promise<void>;
+  /**
+   * Calls `listener` when a purchase changes outside `buy`, such as a pending one that is
+   * approved. Returns the function that unsubscribes.
+   */
+  subscribeToPurchases(listener: () => void): () => void;
 }
