@@ -1,0 +1,99 @@
+import { strToU8 } from 'fflate';
+import { z } from 'zod';
+
+import { MAX_BACKUP_BYTES, MAX_PLAY_BYTES } from '@/domain/limits';
+import { publicIdSchema, type PlaySnapshot } from '@/domain/schemas/play';
+
+import type { ApiClient, ApiResult, BackupPrecondition } from './apiClient';
+import { gzipInChunks } from './gzipInChunks';
+import { sendRequest } from './sendRequest';
+
+const TOO_LARGE: ApiResult<never> = { ok: false, failure: { kind: 'tooLarge' } };
+
+// Each schema rejects the "200 OK" HTML page with which a captive portal answers every request.
+const etagHeadersSchema = z.object({ etag: z.string() });
+const publishResponseSchema = z.object({ data: z.object({ publicId: publicIdSchema }) });
+const createResponseSchema = publishResponseSchema.transform(({ data }) => data);
+const updateResponseSchema = publishResponseSchema.transform(() => null);
+const deleteResponseSchema = z.object({ status: z.literal(204) }).transform(() => null);
+const uploadResponseSchema = z
+  .object({ status: z.literal([201, 204]), headers: etagHeadersSchema })
+  .transform(({ headers }) => headers);
+const downloadResponseSchema = z
+  .object({ data: z.looseObject({}), headers: etagHeadersSchema })
+  .transform(({ data, headers }) => ({ document: data, etag: headers.etag }));
+
+export function createHttpApiClient(baseUrl: string): ApiClient {
+  const rootUrl = baseUrl.replace(/\/+$/, '');
+  const backupUrl = `${rootUrl}/backup`;
+
+  return {
+    getPlayUrl: (publicId) => `${rootUrl}/p/${publicId}`,
+
+    async createPlay(snapshot, editSecret) {
+      if (isSnapshotTooLarge(snapshot)) return TOO_LARGE;
+      const url = `${rootUrl}/plays`;
+      const headers = buildBearerHeader(editSecret);
+      return sendRequest({ method: 'POST', url, headers, data: snapshot }, createResponseSchema);
+    },
+
+    async updatePlay(publicId, snapshot, editSecret) {
+      if (isSnapshotTooLarge(snapshot)) return TOO_LARGE;
+      const url = `${rootUrl}/plays/${publicId}`;
+      const headers = buildBearerHeader(editSecret);
+      return sendRequest({ method: 'PUT', url, headers, data: snapshot }, updateResponseSchema);
+    },
+
+    deletePlay(publicId, editSecret) {
+      const url = `${rootUrl}/plays/${publicId}`;
+      const headers = buildBearerHeader(editSecret);
+      return sendRequest({ method: 'DELETE', url, headers }, deleteResponseSchema);
+    },
+
+    async uploadBackup(backupCode, document, precondition) {
+      const json = encodeJson(document);
+      if (json.length > MAX_BACKUP_BYTES) return TOO_LARGE;
+      const data = await gzipInChunks(json);
+      const headers = {
+        ...buildBearerHeader(backupCode),
+        ...buildPreconditionHeader(precondition),
+        // Not `Content-Encoding: gzip`, which React Native removes from a binary request on Android.
+        'Content-Type': 'application/gzip',
+      };
+      return sendRequest({ method: 'PUT', url: backupUrl, headers, data }, uploadResponseSchema);
+    },
+
+    downloadBackup(backupCode) {
+      const headers = buildBearerHeader(backupCode);
+      return sendRequest({ method: 'GET', url: backupUrl, headers }, downloadResponseSchema);
+    },
+
+    deleteBackup(backupCode) {
+      const headers = buildBearerHeader(backupCode);
+      return sendRequest({ method: 'DELETE', url: backupUrl, headers }, deleteResponseSchema);
+    },
+  };
+}
+
+function encodeJson(value: unknown): Uint8Array {
+  return strToU8(JSON.stringify(value));
+}
+
+function isSnapshotTooLarge(snapshot: PlaySnapshot): boolean {
+  return encodeJson(snapshot).length > MAX_PLAY_BYTES;
+}
+
+function buildBearerHeader(token: string): Record<string, string> {
+  return { Authorization: `Bearer ${token}` };
+}
+
+function buildPreconditionHeader(precondition: BackupPrecondition): Record<string, string> {
+  switch (precondition.kind) {
+    case 'create':
+      return { 'If-None-Match': '*' };
+    case 'match':
+      return { 'If-Match': precondition.etag };
+    case 'replace':
+      return {};
+  }
+}
