@@ -8,21 +8,37 @@ import {
 
 import type { Services } from '@/services/services';
 
+import { Autosave } from './persistence/autosave';
+import { saveFinished } from './persistence/persistenceSlice';
 import { rootReducer, type RootState } from './rootReducer';
 
-export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+type ThunkDependencies = Services & { autosave: Autosave };
+
+export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkDependencies,
+  UnknownAction
+>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createAppStore(services: Services): AppStore {
-  return configureStore({
+  const autosave = new Autosave({
+    storage: services.storage,
+    getState: () => store.getState(),
+    onSaveFinished: (isSaved) => store.dispatch(saveFinished({ isSaved })),
+  });
+  const store: AppStore = configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: services },
+        thunk: { extraArgument: { ...services, autosave } },
         // Both development checks traverse the whole library on every action.
         immutableCheck: false,
         serializableCheck: false,
       }),
   });
+  store.subscribe(() => autosave.scheduleSave());
+  return store;
 }

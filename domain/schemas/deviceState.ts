@@ -27,7 +27,7 @@ export type Entitlement = z.infer<typeof entitlementSchema>;
 export type BackupState = z.infer<typeof backupStateSchema>;
 export type PendingUnpublish = z.infer<typeof pendingUnpublishSchema>;
 
-/** Stored state that belongs to this phone: no backup holds it and no restore replaces it. */
+/** Stored state that belongs to this phone. No backup holds it. */
 export interface DeviceState {
   entitlement: Entitlement;
   backup: BackupState;

@@ -16,3 +16,5 @@ export interface Library {
   /** Keyed by play id. */
   editSecrets: Record<string, string>;
 }
+
+export const EMPTY_LIBRARY: Library = { plays: {}, squads: {}, games: {}, editSecrets: {} };

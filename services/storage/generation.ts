@@ -1,0 +1,31 @@
+import type { KeyValueStorage } from './keyValueStorage';
+
+// A generation is one complete set of records under its own key prefix. A restore writes the next
+// generation and then switches the pointer key, because `multiSet` is not atomic on iOS.
+const POINTER_KEY = 'activeGeneration';
+const RECORD_KEY_PREFIX = 'records/';
+
+export function getKeyPrefix(generation: number): string {
+  return `${RECORD_KEY_PREFIX}${generation}/`;
+}
+
+export async function readActiveGeneration(storage: KeyValueStorage): Promise<number> {
+  const text = (await storage.getItem(POINTER_KEY)) ?? '0';
+  if (!/^\d+$/.test(text)) throw new Error(`Expected an integer in ${POINTER_KEY}, got "${text}"`);
+  return Number(text);
+}
+
+export function writeActiveGeneration(storage: KeyValueStorage, generation: number): Promise<void> {
+  return storage.setItem(POINTER_KEY, String(generation));
+}
+
+export async function removeInactiveGenerations(
+  storage: KeyValueStorage,
+  activeGeneration: number,
+): Promise<void> {
+  const activePrefix = getKeyPrefix(activeGeneration);
+  const keys = await storage.getAllKeys();
+  await storage.multiRemove(
+    keys.filter((key) => key.startsWith(RECORD_KEY_PREFIX) && !key.startsWith(activePrefix)),
+  );
+}
