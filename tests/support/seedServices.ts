@@ -1,0 +1,42 @@
+import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
+import type { GameRecord } from '@/domain/schemas/game';
+import type { Play } from '@/domain/schemas/play';
+import type { SquadRecord } from '@/domain/schemas/squad';
+import { replaceLibrary } from '@/services/storage/replaceLibrary';
+
+export interface SeedOptions {
+  plays?: Play[];
+  squads?: SquadRecord[];
+  games?: GameRecord[];
+  /** Keyed by play id. */
+  editSecrets?: Record<string, string>;
+  /** The store account owns Pro, and the phone has cached that. */
+  isPro?: boolean;
+  /** Fakes that the test has prepared. Their storage is kept unless another option is given. */
+  services?: FakeServices;
+}
+
+function indexById<T extends { id: string }>(records: T[] = []) {
+  return Object.fromEntries(records.map((record) => [record.id, record]));
+}
+
+/** Returns fake services whose storage holds the given records, as after an earlier launch. */
+export async function seedServices({ services = createFakeServices(), ...seed }: SeedOptions) {
+  if (Object.keys(seed).length === 0) return services;
+
+  if (seed.isPro) services.billing.ownsPro = true;
+  await replaceLibrary(
+    services.storage,
+    {
+      plays: indexById(seed.plays),
+      squads: indexById(seed.squads),
+      games: indexById(seed.games),
+      editSecrets: seed.editSecrets ?? {},
+    },
+    seed.isPro
+      ? { entitlement: { pro: true, source: 'STORE', verifiedAt: '2027-01-01T12:00:00.000Z' } }
+      : {},
+  );
+  services.storage.writtenKeys = [];
+  return services;
+}
