@@ -14,6 +14,7 @@ export const colours = {
   success: '#22734f',
   'success-soft': '#e6f4ec',
   danger: '#b42318',
+  'danger-soft': '#fdecea',
   ball: '#ee7b2b',
 } as const;
 
@@ -48,8 +49,12 @@ export const fontFamilies = {
 export const typeScale = {
   'heading-lg': [28, 34],
   'heading-md': [20, 26],
+  title: [18, 24],
   'heading-sm': [16, 22],
+  body: [16, 22],
+  label: [15, 20],
   paragraph: [14, 20],
   overline: [13, 18],
   footnote: [12, 16],
+  caption: [11, 14],
 } as const;

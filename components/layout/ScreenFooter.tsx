@@ -1,0 +1,18 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const MIN_BOTTOM_PADDING = 12;
+
+/** Holds a screen's main actions within thumb reach, clear of the home bar. */
+export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="gap-2 border-t border-divider bg-background px-4 pt-3"
+      style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
+    >
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { getPressableClassName } from './pressableClassName';
+
+interface CheckboxProps {
+  /** What a screen reader announces. */
+  label: string;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+  isDisabled?: boolean;
+  /** Shown beside the box, inside the touch target. */
+  children?: ReactNode;
+  className?: string;
+}
+
+export function Checkbox({
+  label,
+  isChecked,
+  onChange,
+  isDisabled = false,
+  children,
+  className = '',
+}: CheckboxProps): ReactElement {
+  const boxClassName = isChecked ? 'border-brand bg-brand' : 'border-foreground-secondary bg-card';
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      onPress={() => onChange(!isChecked)}
+      className={`min-h-11 flex-row items-center ${getPressableClassName(isDisabled)} ${className}`}
+    >
+      <View
+        className={`mx-2.5 h-6 w-6 items-center justify-center rounded-md border-2 ${boxClassName}`}
+      >
+        {isChecked && <Icon name="check" size={18} colour="card" />}
+      </View>
+      {children}
+    </Pressable>
+  );
+}

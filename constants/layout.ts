@@ -1,0 +1,6 @@
+/** In points, for the components that take a style and not a class name. */
+export const SCREEN_PADDING = 16;
+export const MIN_TOUCH_TARGET = 44;
+
+/** The font scale at which text in bars and segmented controls stops growing. */
+export const MAX_COMPACT_FONT_SCALE = 1.4;

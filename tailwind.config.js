@@ -1,0 +1,27 @@
+const { colours, fontFamilies, typeScale } = require('./constants/theme');
+
+const fontSize = Object.fromEntries(
+  Object.entries(typeScale).map(([name, [size, lineHeight]]) => [
+    name,
+    [`${size}px`, `${lineHeight}px`],
+  ]),
+);
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: { relative: true, files: ['./{app,components,dev/browser}/**/*.{ts,tsx}'] },
+  presets: [require('nativewind/preset')],
+  // The app is light only, so the system's colour scheme must not select styles.
+  darkMode: 'class',
+  theme: {
+    // Each weight is its own font family: `font-semibold` selects a family, not a weight.
+    fontWeight: {},
+    extend: {
+      colors: colours,
+      fontFamily: fontFamilies,
+      fontSize,
+      borderRadius: { control: '8px', card: '12px', sheet: '16px' },
+      maxWidth: { dialog: '400px', content: '720px' },
+    },
+  },
+};
