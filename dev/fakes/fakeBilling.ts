@@ -23,7 +23,7 @@ export class FakeBilling implements Billing {
 
   async buy(): Promise<PurchaseOutcome> {
     this.assertReachable();
-    if (this.purchaseOutcome === 'purchased') this.recordPurchase();
+    if (this.purchaseOutcome === 'purchased') this.completePurchase();
     return this.purchaseOutcome;
   }
 
@@ -47,8 +47,7 @@ export class FakeBilling implements Billing {
   }
 
   approvePendingPurchase(): void {
-    this.recordPurchase();
-    this.listeners.forEach((listener) => listener());
+    this.completePurchase();
   }
 
   /** As in the real stores, a refund sends no event. */
@@ -56,9 +55,10 @@ export class FakeBilling implements Billing {
     this.ownsPro = false;
   }
 
-  private recordPurchase(): void {
+  private completePurchase(): void {
     this.ownsPro = true;
     this.hasUnfinishedPurchase = true;
+    this.listeners.forEach((listener) => listener());
   }
 
   private assertReachable(): void {

@@ -12,8 +12,8 @@ export interface Billing {
   /** Confirms delivery of Pro to the store. Call it only after the entitlement is saved. */
   finishPurchases(): Promise<void>;
   /**
-   * Calls `listener` when a purchase changes outside `buy`, such as a pending one that is
-   * approved. Returns the function that unsubscribes.
+   * Calls `listener` whenever a purchase of Pro completes, which for a pending one can be long
+   * after `buy`. Returns the function that unsubscribes.
    */
   subscribeToPurchases(listener: () => void): () => void;
 }

@@ -1,14 +1,21 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { DeviceState } from '@/domain/schemas/deviceState';
+import type { PendingUnpublish } from '@/domain/schemas/deviceState';
 import { deviceStateLoaded } from '@/store/loadActions';
 
-const initialState: DeviceState['pendingUnpublishes'] = [];
+const initialState: PendingUnpublish[] = [];
 
 export const pendingUnpublishesSlice = createSlice({
   name: 'pendingUnpublishes',
   initialState,
-  reducers: {},
+  reducers: {
+    unpublishesQueued(state, action: PayloadAction<PendingUnpublish[]>) {
+      state.push(...action.payload);
+    },
+    unpublishDequeued(state, action: PayloadAction<{ publicId: string }>) {
+      return state.filter(({ publicId }) => publicId !== action.payload.publicId);
+    },
+  },
   extraReducers: (builder) => {
     builder.addCase(
       deviceStateLoaded,
@@ -16,3 +23,5 @@ export const pendingUnpublishesSlice = createSlice({
     );
   },
 });
+
+export const { unpublishesQueued, unpublishDequeued } = pendingUnpublishesSlice.actions;
