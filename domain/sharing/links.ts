@@ -2,7 +2,7 @@ import type { PendingUnpublish } from '@/domain/schemas/deviceState';
 import type { Library } from '@/domain/schemas/library';
 import type { Play } from '@/domain/schemas/play';
 
-export type LinkLibrary = Pick<Library, 'plays' | 'editSecrets'>;
+type LinkLibrary = Pick<Library, 'plays' | 'editSecrets'>;
 
 /** True if `play` has not been edited since the snapshot that its link shows was taken. */
 export function isLinkUpToDate(play: Play): boolean {

@@ -1,5 +1,5 @@
 import type { PendingUnpublish } from '@/domain/schemas/deviceState';
-import { findLink, findRemovedLinks, getPublicIds, type LinkLibrary } from '@/domain/sharing/links';
+import { findLink, getPublicIds } from '@/domain/sharing/links';
 import type { ApiClient, ApiResult } from '@/services/api/apiClient';
 import { playRemoved, publicationChanged } from '@/store/plays/playsSlice';
 import type { AppThunk } from '@/store/store';
@@ -37,12 +37,6 @@ export function deletePlay(playId: string): AppThunk<Promise<void>> {
     dispatch(editSecretRemoved({ playId }));
     if (link) await dispatch(queueUnpublishes([link]));
   };
-}
-
-/** After a restore, removes the links that `previousLibrary` had and the restored one lacks. */
-export function unpublishRemovedLinks(previousLibrary: LinkLibrary): AppThunk<Promise<void>> {
-  return (dispatch, getState) =>
-    dispatch(queueUnpublishes(findRemovedLinks(previousLibrary, getState())));
 }
 
 export function queueUnpublishes(links: PendingUnpublish[]): AppThunk<Promise<void>> {
