@@ -12,7 +12,9 @@ export const entitlementSchema = z.object({
 });
 
 export const backupStateSchema = z.object({
+  /** Null if there is no backup, or if another phone uploaded the one that was restored. */
   lastBackupAt: timestampSchema.nullable(),
+  lastRestoreAt: timestampSchema.nullable(),
   /** The ETag of the cloud backup that this phone last uploaded or restored. */
   etag: z.string().nullable(),
 });

@@ -1,15 +1,23 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { DeviceState } from '@/domain/schemas/deviceState';
+import type { BackupState } from '@/domain/schemas/deviceState';
 import { deviceStateLoaded } from '@/store/loadActions';
 
-const initialState: DeviceState['backup'] = { lastBackupAt: null, etag: null };
+const initialState: BackupState = { lastBackupAt: null, lastRestoreAt: null, etag: null };
 
 export const backupSlice = createSlice({
   name: 'backup',
   initialState,
-  reducers: {},
+  reducers: {
+    backupUploaded(state, action: PayloadAction<{ etag: string; uploadedAt: string }>) {
+      state.etag = action.payload.etag;
+      state.lastBackupAt = action.payload.uploadedAt;
+    },
+    cloudBackupDeleted: () => initialState,
+  },
   extraReducers: (builder) => {
     builder.addCase(deviceStateLoaded, (state, action) => action.payload.backup ?? state);
   },
 });
+
+export const { backupUploaded, cloudBackupDeleted } = backupSlice.actions;

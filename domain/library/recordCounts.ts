@@ -1,0 +1,29 @@
+import type { Library } from '@/domain/schemas/library';
+import { formatCount } from '@/domain/text';
+
+export interface RecordCounts {
+  playCount: number;
+  squadCount: number;
+  gameCount: number;
+}
+
+export function countRecords(library: Library): RecordCounts {
+  return {
+    playCount: Object.keys(library.plays).length,
+    squadCount: Object.keys(library.squads).length,
+    gameCount: Object.keys(library.games).length,
+  };
+}
+
+export function hasRecords({ playCount, squadCount, gameCount }: RecordCounts): boolean {
+  return playCount + squadCount + gameCount > 0;
+}
+
+/** Formats the counts as "24 plays · 2 squads · 1 game". */
+export function formatRecordCounts({ playCount, squadCount, gameCount }: RecordCounts): string {
+  return [
+    formatCount(playCount, 'play'),
+    formatCount(squadCount, 'squad'),
+    formatCount(gameCount, 'game'),
+  ].join(' · ');
+}

@@ -1,0 +1,53 @@
+import type { DeviceState } from '@/domain/schemas/deviceState';
+import { findRemovedLinks } from '@/domain/sharing/links';
+import { writeBackupCode } from '@/services/storage/backupCodeStorage';
+import { replaceLibrary } from '@/services/storage/replaceLibrary';
+import { deviceStateLoaded, libraryLoaded } from '@/store/loadActions';
+import { loadSucceeded } from '@/store/persistence/persistenceSlice';
+import type { RootState } from '@/store/rootReducer';
+import { retryPendingUnpublishes } from '@/store/sharing/unpublishThunks';
+import type { AppThunk } from '@/store/store';
+
+import type { BackupFailure } from './backupFailure';
+import type { DownloadedBackup } from './downloadBackup';
+
+type RestoreResult = { ok: true; isCodeStored: boolean } | { ok: false; failure: BackupFailure };
+
+function buildRestoredDeviceState(
+  state: RootState,
+  { etag, library }: DownloadedBackup,
+): DeviceState {
+  return {
+    entitlement: state.entitlement,
+    backup: {
+      etag,
+      lastBackupAt: etag === state.backup.etag ? state.backup.lastBackupAt : null,
+      lastRestoreAt: new Date().toISOString(),
+    },
+    pendingUnpublishes: [...state.pendingUnpublishes, ...findRemovedLinks(state, library)],
+  };
+}
+
+/** Atomically replaces the library with `backup`, and stops the links of the plays that it removes. */
+export function restoreBackup(backup: DownloadedBackup): AppThunk<Promise<RestoreResult>> {
+  return async (dispatch, getState, { storage, secureStorage, autosave }) => {
+    try {
+      await autosave.runExclusive(async () => {
+        const deviceState = buildRestoredDeviceState(getState(), backup);
+        const generation = await replaceLibrary(storage, backup.library, deviceState);
+        dispatch(libraryLoaded(backup.library));
+        dispatch(deviceStateLoaded({ ...deviceState, entitlement: getState().entitlement }));
+        autosave.resetBaseline(generation);
+        dispatch(loadSucceeded({ unreadableRecords: [] }));
+      });
+    } catch (error) {
+      console.warn('Failed to store the restored library', error);
+      return { ok: false, failure: { kind: 'storageFull' } };
+    }
+
+    const { ok: isCodeStored } = await writeBackupCode(secureStorage, backup.backupCode);
+    // Not awaited: each request can take 10 s, and the links stay pending until they are stopped.
+    void dispatch(retryPendingUnpublishes());
+    return { ok: true, isCodeStored };
+  };
+}
