@@ -1,0 +1,29 @@
+import { formatCount } from '@/domain/text';
+import type { UnreadableRecord } from '@/services/storage/recordFormat';
+
+const RECORD_NOUNS: Record<UnreadableRecord['kind'], string> = {
+  plays: 'play',
+  squads: 'squad',
+  games: 'game',
+  editSecrets: 'shared link',
+  entitlement: 'setting',
+  backup: 'setting',
+  pendingUnpublishes: 'setting',
+};
+
+/** Tells the coach what did not load, and what to do about it. */
+export function describeUnreadableRecords(records: UnreadableRecord[]): {
+  title: string;
+  message: string;
+} {
+  const nouns = records.map((record) => RECORD_NOUNS[record.kind]);
+  const counts = [...new Set(nouns)].map((noun) =>
+    formatCount(nouns.filter((other) => other === noun).length, noun),
+  );
+  return {
+    title: `Can't open ${counts.join(', ')}`,
+    message: records.some((record) => record.reason === 'newerVersion')
+      ? 'Saved by a newer version of Pindown. Update the app; nothing has been deleted.'
+      : 'The saved copy is damaged. If you have a backup, restore it in Settings.',
+  };
+}
