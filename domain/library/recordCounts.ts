@@ -7,7 +7,7 @@ export interface RecordCounts {
   gameCount: number;
 }
 
-export function countRecords(library: Library): RecordCounts {
+export function countRecords(library: Omit<Library, 'editSecrets'>): RecordCounts {
   return {
     playCount: Object.keys(library.plays).length,
     squadCount: Object.keys(library.squads).length,

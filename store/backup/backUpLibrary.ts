@@ -23,7 +23,7 @@ export interface BackupOptions {
 
 export type BackupOutcome =
   | { kind: 'uploaded'; backupCode: string; isFirstBackup: boolean }
-  | { kind: 'confirmationRequired'; risk: DataLossRisk }
+  | { kind: 'confirmationRequired'; risk: DataLossRisk; precondition: BackupPrecondition }
   | { kind: 'conflict'; backupCode: string }
   | { kind: 'backupMissing' }
   | { kind: 'failed'; failure: BackupFailure };
@@ -51,7 +51,9 @@ export function backUpLibrary(options: BackupOptions = {}): AppThunk<Promise<Bac
       options.precondition ?? (etag === null ? { kind: 'create' } : { kind: 'match', etag });
 
     const risk = precondition.kind === 'create' ? null : findDataLossRisk(state);
-    if (risk && !options.isDataLossConfirmed) return { kind: 'confirmationRequired', risk };
+    if (risk && !options.isDataLossConfirmed) {
+      return { kind: 'confirmationRequired', risk, precondition };
+    }
 
     // A document that a restore would reject must not replace one that it accepts.
     const document = createBackupDocument(state);

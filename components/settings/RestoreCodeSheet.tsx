@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+
+import { BottomSheet } from '@/components/shared/BottomSheet';
+import { DiscardChangesDialog } from '@/components/shared/DiscardChangesDialog';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/TextField';
+import { formatBackupCode, parseBackupCode } from '@/domain/backup/backupCode';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { describeBackupFailure } from '@/store/backup/backupFailure';
+import { downloadBackup, type DownloadedBackup } from '@/store/backup/downloadBackup';
+
+interface RestoreCodeSheetProps {
+  initialText: string;
+  currentCode: string | null;
+  onDownloaded: (backup: DownloadedBackup) => void;
+  onClose: () => void;
+}
+
+export function RestoreCodeSheet({
+  initialText,
+  currentCode,
+  onDownloaded,
+  onClose,
+}: RestoreCodeSheetProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState<string | null>(null);
+  const [isDownloading, setIsDownloading] = useState(false);
+  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
+  const currentCodeText = currentCode === null ? null : formatBackupCode(currentCode);
+
+  function handleChangeText(nextText: string): void {
+    setText(nextText);
+    setError(null);
+  }
+
+  async function handleSubmit(): Promise<void> {
+    if (isDownloading) return;
+    const parsed = parseBackupCode(text);
+    setError(parsed.ok ? null : parsed.message);
+    if (!parsed.ok) return;
+
+    setIsDownloading(true);
+    const result = await dispatch(downloadBackup(parsed.backupCode));
+    setIsDownloading(false);
+    if (result.ok) onDownloaded(result.backup);
+    else setError(describeBackupFailure(result.failure));
+  }
+
+  function handleClose(): void {
+    const hasTypedText = text.trim() !== '' && text !== currentCodeText;
+    if (hasTypedText) setIsDiscardDialogOpen(true);
+    else onClose();
+  }
+
+  return (
+    <>
+      <BottomSheet
+        isOpen
+        title="Restore from backup"
+        onClose={handleClose}
+        footer={
+          <Button
+            label="Find backup"
+            isLoading={isDownloading}
+            onPress={() => void handleSubmit()}
+          />
+        }
+      >
+        <TextField
+          label="Backup code"
+          value={text}
+          onChangeText={handleChangeText}
+          onSubmitEditing={() => void handleSubmit()}
+          error={error}
+          hint="It is in Settings on the phone that made the backup. Nothing changes here until you confirm."
+          placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
+          autoFocus={initialText === ''}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          keyboardType="ascii-capable"
+          returnKeyType="go"
+        />
+        {currentCodeText !== null && text === '' && (
+          <Button
+            label="Use this phone's code"
+            icon="key-outline"
+            variant="secondary"
+            onPress={() => handleChangeText(currentCodeText)}
+          />
+        )}
+      </BottomSheet>
+      <DiscardChangesDialog
+        isOpen={isDiscardDialogOpen}
+        onDiscard={onClose}
+        onCancel={() => setIsDiscardDialogOpen(false)}
+      />
+    </>
+  );
+}

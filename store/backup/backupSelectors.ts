@@ -1,0 +1,14 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { countRecords } from '@/domain/library/recordCounts';
+import type { RootState } from '@/store/rootReducer';
+
+/** Returns a new object after any edit, so a component compares it with `shallowEqual`. */
+export const selectRecordCounts = createSelector(
+  [
+    (state: RootState) => state.plays,
+    (state: RootState) => state.squads,
+    (state: RootState) => state.games,
+  ],
+  (plays, squads, games) => countRecords({ plays, squads, games }),
+);
