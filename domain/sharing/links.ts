@@ -30,3 +30,21 @@ export function findRemovedLinks(
     .flatMap((playId) => findLink(previous, playId) ?? [])
     .filter((link) => !keptPublicIds.has(link.publicId));
 }
+
+/**
+ * A link that was republished after a backup no longer shows the backup's version of its play.
+ * Returns `restoredPlays` with each such link marked as out of date.
+ */
+export function markRepublishedLinks(
+  previousPlays: Library['plays'],
+  restoredPlays: Library['plays'],
+): Library['plays'] {
+  const plays = { ...restoredPlays };
+  for (const play of Object.values(restoredPlays)) {
+    const previous = previousPlays[play.id];
+    if (previous?.publicId === play.publicId && previous.publishedAt !== play.publishedAt) {
+      plays[play.id] = { ...play, publishedAt: null, showPlayerNames: previous.showPlayerNames };
+    }
+  }
+  return plays;
+}

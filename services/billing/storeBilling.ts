@@ -17,7 +17,7 @@ import { Platform } from 'react-native';
 import type { Billing, PurchaseOutcome } from './billing';
 
 /** The id of the non-consumable product in App Store Connect and in the Play Console. */
-export const PRO_PRODUCT_ID = 'pindown_pro';
+const PRO_PRODUCT_ID = 'pindown_pro';
 
 /**
  * Billing through the App Store or Google Play.

@@ -1,0 +1,169 @@
+import { afterEach, describe, expect, it, vi } from 'vitest';
+
+import { selectIsPro } from '@/store/entitlement/entitlementSlice';
+import {
+  buyPro,
+  refreshEntitlement,
+  restorePro,
+  watchPurchases,
+} from '@/store/entitlement/entitlementThunks';
+import { createTestStore } from '@/tests/support/createTestStore';
+
+afterEach(() => {
+  vi.useRealTimers();
+  vi.restoreAllMocks();
+});
+
+describe('buyPro', () => {
+  it('grants Pro', async () => {
+    const { store } = await createTestStore();
+
+    await store.dispatch(buyPro());
+
+    expect(selectIsPro(store.getState())).toBe(true);
+  });
+
+  it('finishes the purchase', async () => {
+    const { store, services } = await createTestStore();
+
+    await store.dispatch(buyPro());
+
+    expect(services.billing).toMatchObject({ ownsPro: true, hasUnfinishedPurchase: false });
+  });
+
+  it('saves the entitlement before it finishes the purchase', async () => {
+    const { store, services } = await createTestStore();
+    let wasProSaved = false;
+    vi.spyOn(services.billing, 'finishPurchases').mockImplementation(async () => {
+      const relaunched = await createTestStore({ services });
+      wasProSaved = selectIsPro(relaunched.store.getState());
+    });
+
+    await store.dispatch(buyPro());
+
+    expect(wasProSaved).toBe(true);
+  });
+
+  it('leaves the purchase unfinished when the entitlement cannot be saved', async () => {
+    const { store, services } = await createTestStore();
+    vi.useFakeTimers();
+    vi.spyOn(console, 'warn').mockImplementation(() => {});
+    services.storage.failWrites();
+
+    await store.dispatch(buyPro());
+
+    expect(services.billing.hasUnfinishedPurchase).toBe(true);
+  });
+
+  it('succeeds when only finishing the purchase fails', async () => {
+    const { store, services } = await createTestStore();
+    vi.spyOn(services.billing, 'finishPurchases').mockRejectedValue(new Error('Network error'));
+
+    expect(await store.dispatch(buyPro())).toBe('purchased');
+  });
+
+  it.each(['pending', 'cancelled', 'refused'] as const)(
+    'leaves Pro off when the purchase is %s',
+    async (outcome) => {
+      const { store, services } = await createTestStore();
+      services.billing.purchaseOutcome = outcome;
+
+      await store.dispatch(buyPro());
+
+      expect(selectIsPro(store.getState())).toBe(false);
+    },
+  );
+
+  it('reports an unreachable store', async () => {
+    const { store, services } = await createTestStore();
+    services.billing.isReachable = false;
+
+    expect(await store.dispatch(buyPro())).toBe('unreachable');
+  });
+});
+
+describe('restorePro', () => {
+  it('grants Pro to an account that owns it', async () => {
+    const { store, services } = await createTestStore();
+    services.billing.ownsPro = true;
+
+    await store.dispatch(restorePro());
+
+    expect(selectIsPro(store.getState())).toBe(true);
+  });
+
+  it('reports an account that does not own Pro', async () => {
+    const { store } = await createTestStore();
+
+    expect(await store.dispatch(restorePro())).toBe('notOwned');
+  });
+
+  it('reports an unreachable store', async () => {
+    const { store, services } = await createTestStore();
+    services.billing.isReachable = false;
+
+    expect(await store.dispatch(restorePro())).toBe('unreachable');
+  });
+});
+
+describe('refreshEntitlement', () => {
+  it.each([true, false])('updates verifiedAt when the store answers %s', async (isPro) => {
+    const { store } = await createTestStore({ isPro });
+    vi.useFakeTimers({ now: new Date('2027-02-01T09:00:00.000Z') });
+
+    await store.dispatch(refreshEntitlement());
+
+    expect(store.getState().entitlement.verifiedAt).toBe('2027-02-01T09:00:00.000Z');
+  });
+
+  it('turns Pro off after a refund', async () => {
+    const { store, services } = await createTestStore({ isPro: true });
+    services.billing.refundPurchase();
+
+    await store.dispatch(refreshEntitlement());
+
+    expect(selectIsPro(store.getState())).toBe(false);
+  });
+
+  it('keeps the cached entitlement when the store is unreachable', async () => {
+    const { store, services } = await createTestStore({ isPro: true });
+    const cachedEntitlement = store.getState().entitlement;
+    services.billing.isReachable = false;
+
+    await store.dispatch(refreshEntitlement());
+
+    expect(store.getState().entitlement).toEqual(cachedEntitlement);
+  });
+
+  it('finishes a purchase that an earlier launch left unfinished', async () => {
+    const { store, services } = await createTestStore({ isPro: true });
+    services.billing.hasUnfinishedPurchase = true;
+
+    await store.dispatch(refreshEntitlement());
+
+    expect(services.billing.hasUnfinishedPurchase).toBe(false);
+  });
+
+  it('ignores a negative answer that arrives after a purchase', async () => {
+    const { store, services } = await createTestStore();
+    vi.spyOn(services.billing, 'isPro').mockImplementation(async () => {
+      await store.dispatch(buyPro());
+      return false;
+    });
+
+    await store.dispatch(refreshEntitlement());
+
+    expect(selectIsPro(store.getState())).toBe(true);
+  });
+});
+
+describe('watchPurchases', () => {
+  it('grants Pro when a pending purchase is approved', async () => {
+    const { store, services } = await createTestStore();
+    store.dispatch(watchPurchases());
+
+    services.billing.approvePendingPurchase();
+
+    expect(selectIsPro(store.getState())).toBe(true);
+  });
+});
