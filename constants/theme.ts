@@ -20,6 +20,14 @@ export const colours = {
 
 export type ColourName = keyof typeof colours;
 
+/** The icon of a notice, on the `foreground` colour. */
+export const noticeColours = {
+  success: '#35a674',
+  info: '#4c9be8',
+  warning: colours.ball,
+  error: '#f0594b',
+} as const;
+
 export const courtColours = {
   FIVE: { margin: '#e3c291', floor: '#f3dcb6', key: '#e6c28a', lines: '#9a6d38' },
   THREE: { margin: '#bccfe2', floor: '#d8e5f1', key: '#bcd2e8', lines: '#5f83a8' },

@@ -1,0 +1,67 @@
+import '@/global.css';
+
+import { NavigationContainer } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { ErrorBoundary } from '@/components/shared/ErrorBoundary';
+import { OverlayHost } from '@/components/ui/OverlayHost';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { ServicesContext } from '@/hooks/useServices';
+import type { Services } from '@/services/services';
+import { createAppStore } from '@/store/store';
+
+import { navigationTheme } from './navigation/navigationTheme';
+import { RootNavigator } from './navigation/RootNavigator';
+import { useAppFonts } from './useAppFonts';
+import { useAppLifecycle } from './useAppLifecycle';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ services }: { services: Services }): ReactElement {
+  const [store] = useState(() => createAppStore(services));
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <StatusBar style="dark" />
+              <services.notifications.Root>
+                <AppContent />
+              </services.notifications.Root>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}
+
+/** Keeps the splash screen up until the fonts and the stored data have loaded or failed to. */
+function AppContent(): ReactElement | null {
+  const areFontsSettled = useAppFonts();
+  const isLoadingData = useAppSelector((state) => state.persistence.loadStatus === 'loading');
+  useAppLifecycle();
+
+  useEffect(() => {
+    if (areFontsSettled && !isLoadingData) SplashScreen.hide();
+  }, [areFontsSettled, isLoadingData]);
+
+  if (!areFontsSettled) return null;
+  return (
+    // Sheets and dialogs render outside their screen's own boundary.
+    <ErrorBoundary>
+      <NavigationContainer theme={navigationTheme}>
+        <OverlayHost>
+          <RootNavigator />
+        </OverlayHost>
+      </NavigationContainer>
+    </ErrorBoundary>
+  );
+}

@@ -1,0 +1,42 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { GamePlanScreen } from '@/app/games/GamePlanScreen';
+import { BoardScreen } from '@/app/playbook/BoardScreen';
+import { PaywallScreen } from '@/app/settings/PaywallScreen';
+import { PrivacyScreen } from '@/app/settings/PrivacyScreen';
+import { RosterPasteScreen } from '@/app/squads/RosterPasteScreen';
+import { SquadEditScreen } from '@/app/squads/SquadEditScreen';
+import { ErrorBoundary } from '@/components/shared/ErrorBoundary';
+
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** No screen is presented as a native modal, which would cover sheets, dialogs and notices. */
+export function RootNavigator(): ReactElement {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children, navigation, route }) => (
+        <ErrorBoundary onBack={route.name === 'Tabs' ? undefined : navigation.goBack}>
+          {children}
+        </ErrorBoundary>
+      )}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {/* iOS 26 goes back on a swipe anywhere on the screen, which would interrupt drawing. */}
+      <Stack.Screen name="Board" component={BoardScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="SquadEdit" component={SquadEditScreen} />
+      <Stack.Screen name="RosterPaste" component={RosterPasteScreen} />
+      <Stack.Screen name="GamePlan" component={GamePlanScreen} />
+      <Stack.Screen
+        name="Paywall"
+        component={PaywallScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    </Stack.Navigator>
+  );
+}

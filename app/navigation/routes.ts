@@ -1,0 +1,31 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Playbook: undefined;
+  Squads: undefined;
+  Games: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Board: { playId: string };
+  SquadEdit: { squadId: string };
+  RosterPaste: { squadId: string };
+  GamePlan: { gameId: string };
+  Paywall: undefined;
+  Privacy: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+// React Navigation reads this interface to type `useNavigation()` everywhere.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

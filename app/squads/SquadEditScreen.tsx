@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { DetailHeader } from '@/components/layout/DetailHeader';
+import { Screen } from '@/components/layout/Screen';
+
+export function SquadEditScreen(): ReactElement {
+  return (
+    <Screen>
+      <DetailHeader title="Edit squad" />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { refreshEntitlement, watchPurchases } from '@/store/entitlement/entitlementThunks';
+import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { loadStoredData } from '@/store/persistence/loadStoredData';
+import { retryPendingUnpublishes } from '@/store/sharing/unpublishThunks';
+
+/** Dispatches the work that belongs to launch, to the foreground and to the background. */
+export function useAppLifecycle(): void {
+  const dispatch = useAppDispatch();
+  const isLoaded = useAppSelector((state) => state.persistence.loadStatus === 'loaded');
+
+  useEffect(() => {
+    void dispatch(loadStoredData());
+  }, [dispatch]);
+
+  useEffect(() => {
+    if (!isLoaded) return undefined;
+
+    function syncRemoteState(): void {
+      void dispatch(refreshEntitlement());
+      void dispatch(retryPendingUnpublishes());
+    }
+
+    const stopWatchingPurchases = dispatch(watchPurchases());
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') syncRemoteState();
+      else void dispatch(flushAutosave());
+    });
+    syncRemoteState();
+
+    return (): void => {
+      subscription.remove();
+      stopWatchingPurchases();
+    };
+  }, [dispatch, isLoaded]);
+}

@@ -1,0 +1,21 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+import type { Device } from './device';
+
+/** No task depends on a haptic or on the screen staying on, so a failure is only logged. */
+function logFailure(error: unknown): void {
+  console.warn('A haptic or keep-awake request failed', error);
+}
+
+export const nativeDevice: Device = {
+  playLightHaptic() {
+    impactAsync(ImpactFeedbackStyle.Light).catch(logFailure);
+  },
+  keepScreenAwake() {
+    activateKeepAwakeAsync().catch(logFailure);
+    return () => {
+      deactivateKeepAwake().catch(logFailure);
+    };
+  },
+};
