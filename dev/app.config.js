@@ -1,0 +1,3 @@
+const { baseAppConfig } = require('../config/baseAppConfig');
+
+module.exports = { ...baseAppConfig, platforms: ['ios', 'android', 'web'] };

@@ -1,0 +1,59 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createDevApiClient } from '@/dev/createDevApiClient';
+import { FakeApiClient } from '@/dev/fakes/fakeApiClient';
+import { FakeBilling } from '@/dev/fakes/fakeBilling';
+import { FakeDevice } from '@/dev/fakes/fakeDevice';
+import { seedSampleData } from '@/dev/sampleData/seedSampleData';
+import type { ApiClient } from '@/services/api/apiClient';
+import type { Services } from '@/services/services';
+
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserNotifications } from './browserNotifications';
+import { browserSharing } from './browserSharing';
+
+function createApiClient(parameters: URLSearchParams): ApiClient {
+  const mode = parameters.get('api');
+  if (mode === null) return createDevApiClient(window.location.hostname);
+
+  const api = new FakeApiClient();
+  if (mode === 'offline' || mode === 'timeout') api.failure = { kind: mode };
+  return api;
+}
+
+function createBilling(parameters: URLSearchParams): FakeBilling {
+  const billing = new FakeBilling({ ownsPro: parameters.has('pro') });
+  const mode = parameters.get('billing');
+  if (mode === 'refuse') billing.purchaseOutcome = 'refused';
+  if (mode === 'cancel') billing.purchaseOutcome = 'cancelled';
+  if (mode === 'pending') billing.purchaseOutcome = 'pending';
+  if (mode === 'unreachable') billing.isReachable = false;
+  return billing;
+}
+
+/**
+ * Creates the services of the browser preview. Its URL takes these parameters:
+ *
+ * - `sample` fills an empty app with sample data.
+ * - `pro` starts with Pro.
+ * - `api=fake|offline|timeout` replaces the server with the in-memory client.
+ * - `billing=refuse|cancel|pending|unreachable` sets how the store answers.
+ */
+export async function createBrowserServices(): Promise<Services> {
+  const parameters = new URLSearchParams(window.location.search);
+  if (parameters.has('sample')) await seedSampleData(AsyncStorage);
+
+  return {
+    api: createApiClient(parameters),
+    billing: createBilling(parameters),
+    storage: AsyncStorage,
+    secureStorage: {
+      getItemAsync: (key) => AsyncStorage.getItem(`secure/${key}`),
+      setItemAsync: (key, value) => AsyncStorage.setItem(`secure/${key}`, value),
+    },
+    sharing: browserSharing,
+    notifications: browserNotifications,
+    device: new FakeDevice(),
+    DatePicker: BrowserDatePicker,
+  };
+}

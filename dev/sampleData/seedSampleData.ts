@@ -1,0 +1,11 @@
+import { EMPTY_LIBRARY } from '@/domain/schemas/library';
+import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
+import { replaceLibrary } from '@/services/storage/replaceLibrary';
+
+/** Stores the sample library, unless `storage` already holds a play or a squad. */
+export async function seedSampleData(storage: KeyValueStorage): Promise<void> {
+  const keys = await storage.getAllKeys();
+  if (keys.some((key) => /\/(plays|squads)\//.test(key))) return;
+
+  await replaceLibrary(storage, EMPTY_LIBRARY);
+}

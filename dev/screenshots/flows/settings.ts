@@ -1,0 +1,5 @@
+import type { Phone } from '@/dev/screenshots/phone';
+
+export async function captureSettings(phone: Phone): Promise<void> {
+  await phone.openApp('sample&api=fake');
+}

@@ -1,0 +1,96 @@
+/**
+ * Usage: npm run screenshots -- [flow…] [--viewport phone]… [--port 8081] [--scale 2] [--output screenshots]
+ *
+ * Saves each screen of the dev entry as `<output>/<viewport>/<name>.png`.
+ */
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { chromium, type Browser } from 'playwright-core';
+
+import { findChromium } from '@/dev/findChromium';
+
+import { captureBoard } from './flows/board';
+import { captureGames } from './flows/games';
+import { capturePlaybook } from './flows/playbook';
+import { capturePro } from './flows/pro';
+import { captureSettings } from './flows/settings';
+import { captureSharing } from './flows/sharing';
+import { captureSquads } from './flows/squads';
+import { ensureMetro } from './metro';
+import { Phone } from './phone';
+import { VIEWPORTS } from './viewports';
+
+const FLOWS: Record<string, (phone: Phone) => Promise<void>> = {
+  playbook: capturePlaybook,
+  board: captureBoard,
+  squads: captureSquads,
+  games: captureGames,
+  pro: capturePro,
+  sharing: captureSharing,
+  settings: captureSettings,
+};
+
+const { values: options, positionals } = parseArgs({
+  allowPositionals: true,
+  options: {
+    viewport: { type: 'string', multiple: true, default: ['phone'] },
+    port: { type: 'string', default: '8081' },
+    scale: { type: 'string', default: '2' },
+    output: { type: 'string', default: 'screenshots' },
+  },
+});
+
+function getByName<T>(entries: Record<string, T>, name: string): T {
+  const entry = entries[name];
+  if (!entry)
+    throw new Error(`Expected one of ${Object.keys(entries).join(', ')}; received "${name}"`);
+  return entry;
+}
+
+async function runFlow(browser: Browser, flowName: string, viewportName: string): Promise<void> {
+  const captureFlow = getByName(FLOWS, flowName);
+  const { size, insets } = getByName(VIEWPORTS, viewportName);
+  const page = await browser.newPage({
+    baseURL: `http://localhost:${options.port}`,
+    viewport: size,
+    deviceScaleFactor: Number(options.scale),
+    hasTouch: true,
+    isMobile: true,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  page.on('pageerror', (error) => {
+    console.error(`Uncaught error in flow "${flowName}":`, error);
+    process.exitCode = 1;
+  });
+  page.on('console', (message) => {
+    if (message.type() === 'error') console.error(`Console error: ${message.text()}`);
+  });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+
+  const phone = new Phone(page, session, path.join(options.output, viewportName));
+  try {
+    await captureFlow(phone);
+  } catch (error) {
+    console.error(`Flow "${flowName}" failed:`, error);
+    process.exitCode = 1;
+    await phone.saveScreenshot(`${flowName}-failure`);
+  }
+  await page.close();
+}
+
+async function main(): Promise<void> {
+  const flowNames = positionals.length > 0 ? positionals : Object.keys(FLOWS);
+  await ensureMetro(options.port);
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  try {
+    for (const viewportName of options.viewport) {
+      for (const flowName of flowNames) await runFlow(browser, flowName, viewportName);
+    }
+  } finally {
+    await browser.close();
+  }
+}
+
+void main();
