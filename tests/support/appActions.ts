@@ -1,0 +1,22 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { DeviceEventEmitter, type AppStateStatus } from 'react-native';
+
+import type { TabParamList } from '@/app/navigation/routes';
+
+/** Runs the timers and promises that are due within `durationMs`. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function openTab(tabName: keyof TabParamList) {
+  await userEvent.press(screen.getByTestId(`tab-${tabName}`));
+}
+
+export async function setAppState(appState: AppStateStatus) {
+  await act(async () => DeviceEventEmitter.emit('appState:change', appState));
+}
+
+/** Has no effect under the iOS preset. */
+export async function pressAndroidBack() {
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+}
