@@ -1,0 +1,21 @@
+import { LINEUP_SIZES } from '@/domain/format';
+import type { GameRecord } from '@/domain/schemas/game';
+
+export type PlanState =
+  /** Fewer players are available than one lineup needs. */
+  | { type: 'blocked' }
+  | { type: 'empty' }
+  /** `columnIndexes` lists the columns with too few or too many players. */
+  | { type: 'invalid'; columnIndexes: number[] }
+  | { type: 'complete' };
+
+export function getPlanState(game: GameRecord): PlanState {
+  const lineupSize = LINEUP_SIZES[game.format];
+  if (game.availableIds.length < lineupSize) return { type: 'blocked' };
+  if (game.lineups.every((lineup) => lineup.length === 0)) return { type: 'empty' };
+
+  const columnIndexes = game.lineups.flatMap((lineup, columnIndex) =>
+    lineup.length === lineupSize ? [] : [columnIndex],
+  );
+  return columnIndexes.length > 0 ? { type: 'invalid', columnIndexes } : { type: 'complete' };
+}

@@ -1,0 +1,76 @@
+import { LINEUP_SIZES } from '@/domain/format';
+import { MAX_BLOCK_COUNT } from '@/domain/limits';
+import type { GameRecord } from '@/domain/schemas/game';
+import type { Player } from '@/domain/schemas/squad';
+import { getShortName } from '@/domain/squad/players';
+import { formatCount } from '@/domain/text';
+
+import { getColumnLabel } from './columns';
+import { getPlayerMinutes } from './minutes';
+import { getPlanState } from './planState';
+
+export interface PlanWarning {
+  message: string;
+  /** A block count at which Balance minutes gives every available player time on court. */
+  suggestedBlockCount?: number;
+}
+
+const MAX_LISTED_ITEM_COUNT = 12;
+
+/** Formats "A", "A and B" or "A, B and C". A long list ends in a count: "… and 3 more". */
+function formatList(items: string[]): string {
+  const parts = items.slice(0, MAX_LISTED_ITEM_COUNT);
+  if (items.length > parts.length) parts.push(`${items.length - parts.length} more`);
+  return parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('');
+}
+
+/**
+ * When the grid has fewer slots than players, returns the lowest block count that gives equal
+ * minutes, or else the one with the shortest blocks.
+ */
+function suggestBlockCount(game: GameRecord): number | undefined {
+  const playerCount = game.availableIds.length;
+  const slotsPerBlock = game.periods * LINEUP_SIZES[game.format];
+  if (slotsPerBlock * game.blockCount >= playerCount) return undefined;
+  if (slotsPerBlock * MAX_BLOCK_COUNT < playerCount) return undefined;
+
+  for (let blockCount = game.blockCount + 1; blockCount < MAX_BLOCK_COUNT; blockCount += 1) {
+    if ((slotsPerBlock * blockCount) % playerCount === 0) return blockCount;
+  }
+  return MAX_BLOCK_COUNT;
+}
+
+function describeInvalidColumns(game: GameRecord, columnIndexes: number[]): string {
+  const lineupSize = LINEUP_SIZES[game.format];
+  const labels = formatList(columnIndexes.map((columnIndex) => getColumnLabel(game, columnIndex)));
+  if (columnIndexes.length > 1) return `${labels} need ${lineupSize} players each`;
+
+  const playerCount = columnIndexes.flatMap((index) => game.lineups[index] ?? []).length;
+  return `${labels} has ${formatCount(playerCount, 'player')} and needs ${lineupSize}`;
+}
+
+/** Returns the most important problem of a started plan. `players` are the available players. */
+export function getPlanWarning(game: GameRecord, players: Player[]): PlanWarning | null {
+  const state = getPlanState(game);
+  if (state.type === 'invalid')
+    return { message: describeInvalidColumns(game, state.columnIndexes) };
+  if (state.type !== 'complete') return null;
+
+  function formatNames(subset: Player[]): string {
+    return formatList(subset.map((player) => getShortName(player, players)));
+  }
+
+  const omittedStarters = players.filter(
+    ({ id }) => game.starterIds.includes(id) && !game.lineups[0]?.includes(id),
+  );
+  if (omittedStarters.length > 0) {
+    return { message: `Pinned but not starting: ${formatNames(omittedStarters)}` };
+  }
+
+  const omittedPlayers = players.filter(({ id }) => getPlayerMinutes(game, id) === 0);
+  if (omittedPlayers.length === 0) return null;
+  return {
+    message: `No minutes for ${formatNames(omittedPlayers)}`,
+    suggestedBlockCount: suggestBlockCount(game),
+  };
+}

@@ -1,0 +1,64 @@
+import { describe, expect, it } from 'vitest';
+
+import { parseOpponentName } from '@/domain/squad/names';
+import { validatePlayerDraft } from '@/domain/squad/playerDraft';
+import { getLeastUsedPosition, getShortName } from '@/domain/squad/players';
+
+const DRAFT = { numberText: '7', name: 'Sam Lee', position: 'PG', merit: 3 };
+
+describe('validatePlayerDraft', () => {
+  it.each(['Zoë O’Neil', '李明', 'محمد علي', 'Дарья', 'अर्जुन', 'Sam 🏀'])(
+    'keeps the name "%s"',
+    (name) => {
+      expect(validatePlayerDraft({ ...DRAFT, name }, []).fields.name).toBe(name);
+    },
+  );
+
+  it('removes stray white space from the name', () => {
+    expect(validatePlayerDraft({ ...DRAFT, name: ' Sam\u00a0 Lee ' }, []).fields.name).toBe(
+      'Sam Lee',
+    );
+  });
+
+  it('rejects the number of a teammate and names them', () => {
+    const result = validatePlayerDraft({ ...DRAFT, numberText: '07' }, [
+      { number: 7, name: 'Ana' },
+    ]);
+
+    expect(result).toEqual({ ok: false, errors: { number: 'Number 7 is already used by Ana' } });
+  });
+
+  it('rejects a name of 31 characters', () => {
+    const { errors } = validatePlayerDraft({ ...DRAFT, name: 'a'.repeat(31) }, []);
+
+    expect(errors).toEqual({ name: 'Shorten the name to 30 characters' });
+  });
+
+  it('reports both blank fields at once', () => {
+    const { errors } = validatePlayerDraft({ ...DRAFT, numberText: '', name: ' ' }, []);
+
+    expect(errors).toEqual({ number: 'Enter a number', name: 'Enter a name' });
+  });
+});
+
+it.each([
+  ['Sam Lee', 'Samira Khan', 'Sam'],
+  ['Sam Lee', 'Sam Cole', 'Sam L'],
+  ['Sam Lee', 'Sam', 'Sam L'],
+  ['Sam', 'Sam Cole', 'Sam'],
+])('shortens "%s" beside "%s" to "%s"', (name, otherName, expected) => {
+  const players = [
+    { id: 'a', name },
+    { id: 'b', name: otherName },
+  ];
+
+  expect(getShortName(players[0], players)).toBe(expected);
+});
+
+it('finds the first position that the squad lacks', () => {
+  expect(getLeastUsedPosition([{ position: 'PG' }, { position: 'SF' }])).toBe('SG');
+});
+
+it('drops a typed "vs" from the opponent', () => {
+  expect(parseOpponentName('vs. Dock Street')).toEqual({ ok: true, name: 'Dock Street' });
+});
