@@ -1,0 +1,53 @@
+import Papa from 'papaparse';
+
+import { normalizeLine } from '@/domain/text';
+
+import { parseJerseyNumber } from './jerseyNumber';
+import { parsePosition } from './position';
+
+export type CellType = 'blank' | 'number' | 'position' | 'text' | 'other';
+
+/** In priority order: commas also occur inside the cells of tab- and semicolon-delimited text. */
+const DELIMITERS = ['\t', ';', '|', ','];
+
+export function hasLetter(text: string): boolean {
+  return /\p{L}/u.test(text);
+}
+
+export function getCellType(cell: string): CellType {
+  if (cell === '') return 'blank';
+  // 00 and 100 are invalid jersey numbers, but they still identify the number column.
+  if (/^#?(?:00|100)$/.test(cell) || parseJerseyNumber(cell).ok) return 'number';
+  if (parsePosition(cell)) return 'position';
+  return hasLetter(cell) && !cell.includes('@') ? 'text' : 'other';
+}
+
+export function getFilledCells(cells: string[]): string[] {
+  return cells.filter((cell) => cell !== '');
+}
+
+/** Papa Parse's own detection expects equal cell counts, which titles and typed lines break. */
+function detectDelimiter(text: string): string | undefined {
+  const lines = text.split('\n').map((line) => line.trim());
+  const lineCounts = DELIMITERS.map(
+    (delimiter) => lines.filter((line) => line.includes(delimiter)).length,
+  );
+  const threshold = Math.max(...lineCounts) / 2;
+  return DELIMITERS[lineCounts.findIndex((lineCount) => lineCount >= threshold)];
+}
+
+/** Splits `text` into rows of normalized cells, without the rows that have no letter or digit. */
+export function splitIntoCells(text: string): string[][] {
+  const input = text.replace(/\r\n?|[\v\u2028\u2029]/g, '\n');
+  const delimiter = detectDelimiter(input);
+  const result = Papa.parse<string[]>(input, { delimiter });
+  // A quote that is not CSV quoting, as in `"Mo" Diallo`, would merge all the following lines.
+  const { data } =
+    result.errors.length === 0
+      ? result
+      : Papa.parse<string[]>(input, { delimiter, fastMode: true });
+
+  return data
+    .filter((cells) => /[\p{L}\p{N}]/u.test(cells.join('')))
+    .map((cells) => cells.map((cell) => normalizeLine(cell).replace(/^"([^"]*)"$/, '$1')));
+}

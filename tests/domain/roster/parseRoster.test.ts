@@ -1,0 +1,158 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { describe, expect, it } from 'vitest';
+
+import { parseRoster } from '@/domain/roster/parseRoster';
+
+const EXPECTED_ROWS = [
+  { number: 7, name: 'Sam Lee', position: 'PG', errors: [] },
+  { number: 23, name: 'Zoë O’Neil-Park', position: 'C', errors: [] },
+];
+
+function parseFields(text) {
+  return parseRoster(text).map(({ number, name, position }) => [number, name, position]);
+}
+
+describe('a typed list', () => {
+  it.each([
+    '#7 Sam Lee PG\n#23 Zoë O’Neil-Park C',
+    'Sam Lee, 7, PG\nZoë O’Neil-Park, 23, C',
+    'Sam Lee 7 pg\nZoë O’Neil-Park 23 c',
+    '7 - Sam Lee - Point Guard\n23 – Zoë O’Neil-Park – Center',
+    '7. Sam Lee (PG)\n23. Zoë O’Neil-Park (C)',
+    '7-Sam Lee PG\n23-Zoë O’Neil-Park C',
+    '1. Sam Lee #7 PG\n2. Zoë O’Neil-Park #23 C',
+    '1) Sam Lee 7 PG\n2) Zoë O’Neil-Park 23 C',
+    '• No. 7 Sam Lee point guard\n• No. 23 Zoë O’Neil-Park centre',
+    '- Sam Lee (7) PG ✅\n- Zoë O’Neil-Park (23) C 🏀',
+    'PG: Sam Lee #7\nC: Zoë O’Neil-Park #23',
+    'PG Sam Lee 7\nZoë O’Neil-Park, C, 23',
+    'Sam Lee, 7, PG\n23, Zoë O’Neil-Park, C',
+    '#7 Sam Lee, PG\n#23 Zoë O’Neil-Park, C',
+    '7 Sam Lee PG,\n23 Zoë O’Neil-Park C,',
+    'Sam Lee PG, 7\nZoë O’Neil-Park C, 23',
+    'Saturday:\n\n  07  Sam\u00a0Lee  PG \r\n\r\n23 Zoe\u0308 O’Neil-Park C\r\n',
+    'Riverside U14\nNumber Name Position\n7 Sam Lee PG\n23 Zoë O’Neil-Park C',
+  ])('reads %j', (text) => {
+    expect(parseRoster(text)).toEqual(EXPECTED_ROWS);
+  });
+
+  it.each(['李明', 'محمد علي', 'Дарья Ли', 'अर्जुन', 'A.J. Bruno', 'Sam Wing', '"Mo" Diallo'])(
+    'keeps the name %s',
+    (name) => {
+      expect(parseFields(`${name} 7\nAna 8`)).toEqual([
+        [7, name, null],
+        [8, 'Ana', null],
+      ]);
+    },
+  );
+
+  it('reads a name alone above lines with numbers as a player', () => {
+    expect(parseFields('Sam Lee\n8 Ana\n9 Bo')[0]).toEqual([null, 'Sam Lee', null]);
+  });
+
+  it('reads one line of names as several players', () => {
+    expect(parseRoster('Sam, Ana, Bo').map((row) => row.name)).toEqual(['Sam', 'Ana', 'Bo']);
+  });
+
+  it('does not take list numbering for jersey numbers', () => {
+    expect(parseRoster('1. Sam\n2. Ana').map((row) => row.number)).toEqual([null, null]);
+  });
+
+  it.each([
+    ['Sam C\nAna', 'Sam C', null],
+    ['Sam C\nAna F\nBo T', 'Sam C', null],
+    ['Sam C.\nAna PG', 'Sam C.', null],
+    ['Sam C PG', 'Sam C', 'PG'],
+    ['Sam F C\nAna PG', 'Sam F', 'C'],
+    ['Sam C\nAna PG', 'Sam', 'C'],
+    ['Sam C\nAna F\nBo G', 'Sam', 'C'],
+    ['Sam, C', 'Sam', 'C'],
+  ])('reads the first line of %j as %s, position %s', (text, name, position) => {
+    expect(parseFields(text)[0]).toEqual([null, name, position]);
+  });
+});
+
+describe('spreadsheet cells', () => {
+  it.each([
+    '7\tSam Lee\tPG\n23\tZoë O’Neil-Park\tC',
+    '\t7\tSam\tLee\tPG\t13\tsam@example.com\n\t23\tZoë\tO’Neil-Park\tC\t13\tzoe@example.com',
+    '1\tSam Lee\t7\tPG\n2\tZoë O’Neil-Park\t23\tC',
+    'Riverside Hawks,,\n7,Sam Lee,PG\n,,\n23,Zoë O’Neil-Park,C',
+    '\ufeffsep=;\r\nPOS;NAME;NO.\r\nPG;Sam Lee;7,0\r\nC;Zoë O’Neil-Park;23,0\r\n',
+    'Hawks, spring\n\nJersey #,Player,Pos\n7.0,"Lee, Sam",PG\n23.0,"O’Neil-Park, Zoë",C',
+    'Surname\tFirst name\tAge\tShirt\tPosition\nLee\tSam\t13\t7\t1\nO’Neil-Park\tZoë\t12\t23\t5',
+    '#,Parent name,Name,Jersey,Pos\n1,Jo,Sam Lee,7,PG\n2,"Al\nand Kim",Zoë O’Neil-Park,23,C',
+    'No,Name,Pos\n7,Sam Lee,PG\nNo,Name,Pos\n23,Zoë O’Neil-Park,C',
+    '| # | Name | Pos |\n|---|---|---|\n| 7 | Sam Lee | PG |\n| 23 | Zoë O’Neil-Park | C |',
+  ])('reads %j', (text) => {
+    expect(parseRoster(text)).toEqual(EXPECTED_ROWS);
+  });
+
+  it('gives the same players for any column order, delimiter, quoting and header', () => {
+    const formArbitrary = fc.record({
+      columns: fc.shuffledSubarray(['number', 'name', 'position'], { minLength: 3 }),
+      delimiter: fc.constantFrom('\t', ',', ';'),
+      newline: fc.constantFrom('\n', '\r\n', '\r'),
+      quotes: fc.boolean(),
+      header: fc.boolean(),
+    });
+
+    fc.assert(
+      fc.property(formArbitrary, fc.constantFrom('', 'Squad list\n\n'), (form, title) => {
+        expect(parseRoster(title + Papa.unparse(EXPECTED_ROWS, form))).toEqual(EXPECTED_ROWS);
+      }),
+      { seed: 4, numRuns: 500 },
+    );
+  });
+
+  it.each([
+    ['G', 'SG'],
+    ['F', 'SF'],
+    ['G-F', 'SF'],
+    ['F/C', 'PF'],
+    ['Power Forward', 'PF'],
+    ['SG/SF', 'SG'],
+  ])('reads the position %s as %s', (text, expected) => {
+    expect(parseRoster(`7\tSam\t${text}`)[0].position).toBe(expected);
+  });
+
+  it('does not take an age for a missing number', () => {
+    expect(parseFields('7\tSam\tPG\t13\n\tAna\tC\t12')[1]).toEqual([null, 'Ana', 'C']);
+  });
+});
+
+describe('row errors', () => {
+  it.each([
+    [',Sam,PG', 'number', 'No number'],
+    ['TBC,Sam,PG', 'number', 'No number'],
+    ['00,Sam,PG', 'number', '“00”: Use 0 instead of 00'],
+    ['123,Sam,PG', 'number', '“123”: Use a number from 0 to 99'],
+    ['4,Sam,PG', 'number', 'Number 4 is already used by Maya'],
+    ['7 Sam 13 PG', 'number', 'More than one number: 7, 13'],
+    ['7,,PG', 'name', 'No name'],
+    [`7,${'a'.repeat(31)},PG`, 'name', 'Shorten the name to 30 characters'],
+    ['7,Sam,', 'position', 'No position'],
+    ['7,Sam,Goalie', 'position', '“Goalie” is not a position'],
+  ])('names the cause for the row %j', (line, field, message) => {
+    expect(parseRoster(`4,Maya,C\n5,Ana,SF\n${line}`)[2].errors).toMatchObject([
+      { field, message },
+    ]);
+  });
+
+  it('reports an error for every absent field of any text', () => {
+    const unit = fc.constantFrom('Sam', 'PG', 'C', '7', '00', 'Name', ...'# ,;\t\n"-.(');
+
+    fc.assert(
+      fc.property(fc.string({ unit, size: 'medium' }), (text) => {
+        for (const row of parseRoster(text)) {
+          const absentFields = ['number', 'name', 'position'].filter((key) => row[key] === null);
+          expect(row.errors.map(({ field }) => field)).toEqual(
+            expect.arrayContaining(absentFields),
+          );
+        }
+      }),
+      { seed: 4, numRuns: 500 },
+    );
+  });
+});
