@@ -1,15 +1,59 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { isUpcomingGame, serializeGameDate } from '@/domain/game/gameDate';
+import { removePlayerFromGame } from '@/domain/game/planEdits';
+import type { GameRecord } from '@/domain/schemas/game';
 import type { Library } from '@/domain/schemas/library';
 import { libraryLoaded } from '@/store/loadActions';
+import { playerRemoved, playersAdded, squadRemoved } from '@/store/squads/squadsSlice';
 
 const initialState: Library['games'] = {};
 
 export const gamesSlice = createSlice({
   name: 'games',
   initialState,
-  reducers: {},
+  reducers: {
+    gameAdded(state, action: PayloadAction<GameRecord>) {
+      state[action.payload.id] = action.payload;
+    },
+    /** The undo history stores `previous`. */
+    gameEdited(state, action: PayloadAction<{ previous: GameRecord; next: GameRecord }>) {
+      state[action.payload.next.id] = action.payload.next;
+    },
+    /** The payload is the latest entry of the game's undo history. */
+    gameReverted(state, action: PayloadAction<GameRecord>) {
+      state[action.payload.id] = action.payload;
+    },
+    gameRemoved(state, action: PayloadAction<string>) {
+      delete state[action.payload];
+    },
+  },
   extraReducers: (builder) => {
-    builder.addCase(libraryLoaded, (_state, action) => action.payload.games);
+    builder
+      .addCase(libraryLoaded, (_state, action) => action.payload.games)
+      .addCase(squadRemoved, (state, action) => {
+        for (const game of Object.values(state)) {
+          if (game.squadId === action.payload) delete state[game.id];
+        }
+      })
+      .addCase(playersAdded, (state, action) => {
+        const { squadId, players, updatedAt } = action.payload;
+        const today = serializeGameDate(new Date(updatedAt));
+        for (const game of Object.values(state)) {
+          if (game.squadId === squadId && isUpcomingGame(game, today)) {
+            game.availableIds.push(...players.map((player) => player.id));
+          }
+        }
+      })
+      .addCase(playerRemoved, (state, action) => {
+        const { playerId } = action.payload;
+        for (const game of Object.values(state)) {
+          if (game.availableIds.includes(playerId)) {
+            state[game.id] = removePlayerFromGame(game, playerId);
+          }
+        }
+      });
   },
 });
+
+export const { gameAdded, gameEdited, gameReverted, gameRemoved } = gamesSlice.actions;

@@ -1,0 +1,51 @@
+import { buildRotationInput } from '@/domain/game/planEdits';
+import {
+  balanceMinutes,
+  selectLineupsByMerit,
+  type RotationInput,
+} from '@/domain/rotation/lineups';
+import type { GameRecord } from '@/domain/schemas/game';
+import type { PlayerId } from '@/domain/schemas/squad';
+import type { AppThunk } from '@/store/store';
+
+import { selectAllGames } from './gameSelectors';
+import { gameEdited, gameReverted } from './gamesSlice';
+
+/** Applies `update` as one undo step. An update that changes nothing adds no step. */
+export function editGame(gameId: string, update: (game: GameRecord) => GameRecord): AppThunk {
+  return (dispatch, getState) => {
+    const previous = getState().games[gameId];
+    if (!previous) return;
+    const next = update(previous);
+    if (JSON.stringify(next) !== JSON.stringify(previous)) dispatch(gameEdited({ previous, next }));
+  };
+}
+
+export function undoGameEdit(gameId: string): AppThunk {
+  return (dispatch, getState) => {
+    const previous = getState().gameHistory[gameId]?.at(-1);
+    if (previous) dispatch(gameReverted(previous));
+  };
+}
+
+function replaceLineups(
+  game: GameRecord,
+  createLineups: (input: RotationInput) => PlayerId[][],
+): AppThunk {
+  return (dispatch, getState) => {
+    const squad = getState().squads[game.squadId];
+    if (!squad) return;
+    const lineups = createLineups(buildRotationInput(game, squad, selectAllGames(getState())));
+    dispatch(editGame(game.id, () => ({ ...game, lineups })));
+  };
+}
+
+/** Saves `game` with balanced lineups, as one undo step. */
+export function balanceGame(game: GameRecord): AppThunk {
+  return replaceLineups(game, balanceMinutes);
+}
+
+/** Saves `game` with lineups by merit, as one undo step. */
+export function planGameByMerit(game: GameRecord): AppThunk {
+  return replaceLineups(game, selectLineupsByMerit);
+}

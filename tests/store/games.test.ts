@@ -1,0 +1,75 @@
+import { describe, expect, it } from 'vitest';
+
+import { toggleLineupCell } from '@/domain/game/planEdits';
+import { selectCanUndoGameEdit } from '@/store/games/gameSelectors';
+import { balanceGame, editGame, planGameByMerit, undoGameEdit } from '@/store/games/gameThunks';
+import { playerRemoved } from '@/store/squads/squadsSlice';
+import { buildGame, buildSquad } from '@/tests/support/builders';
+import { createTestStore } from '@/tests/support/createTestStore';
+import { buildPlannedGame, getPlayerIds } from '@/tests/support/gameBuilders';
+
+const squad = buildSquad();
+const game = buildGame(squad);
+const library = { squads: [squad], games: [game] };
+
+describe('balanceGame', () => {
+  it.each([
+    [false, [1, 2, 3, 4, 5]],
+    [true, [6, 7, 8, 1, 2]],
+  ])('with isSeasonBalanced %s, starts the numbers %j', async (isSeasonBalanced, expected) => {
+    const earlierGame = buildPlannedGame(squad, [[1, 2, 3, 4, 5]], { date: '2027-01-02' });
+    const { store } = await createTestStore({
+      squads: [{ ...squad, isSeasonBalanced }],
+      games: [earlierGame, game],
+    });
+
+    store.dispatch(balanceGame(game));
+
+    expect(store.getState().games[game.id].lineups[0]).toEqual(getPlayerIds(squad, expected));
+  });
+});
+
+describe('undo history', () => {
+  it.each([
+    ['balancing', balanceGame(game)],
+    ['picking by merit', planGameByMerit(game)],
+    ['balancing with another block count', balanceGame({ ...game, blockCount: 2 })],
+  ])('reverts %s in one step', async (_description, thunk) => {
+    const { store } = await createTestStore(library);
+    store.dispatch(thunk);
+
+    store.dispatch(undoGameEdit(game.id));
+
+    expect(store.getState().games[game.id]).toEqual(game);
+  });
+
+  it('records no step for an edit that changes nothing', async () => {
+    const { store } = await createTestStore(library);
+    store.dispatch(balanceGame(game));
+
+    store.dispatch(balanceGame(game));
+
+    expect(store.getState().gameHistory[game.id]).toHaveLength(1);
+  });
+
+  it('keeps the latest 50 steps', async () => {
+    const { store } = await createTestStore(library);
+
+    for (let editCount = 0; editCount < 60; editCount += 1) {
+      store.dispatch(
+        editGame(game.id, (current) => toggleLineupCell(current, 0, squad.players[0].id)),
+      );
+    }
+
+    expect(store.getState().gameHistory[game.id]).toHaveLength(50);
+  });
+
+  it('is cleared when a player is deleted', async () => {
+    const { store } = await createTestStore(library);
+    store.dispatch(balanceGame(game));
+
+    store.dispatch(playerRemoved({ squadId: squad.id, playerId: squad.players[0].id }));
+
+    expect(selectCanUndoGameEdit(store.getState(), game.id)).toBe(false);
+  });
+});
