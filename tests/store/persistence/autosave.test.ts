@@ -1,0 +1,186 @@
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+
+import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { playAdded, playRemoved, publicationChanged } from '@/store/plays/playsSlice';
+import { deletePlay } from '@/store/sharing/unpublishThunks';
+import { buildPlay, buildSquad } from '@/tests/support/builders';
+import { createTestStore } from '@/tests/support/createTestStore';
+
+beforeEach(() => {
+  vi.useFakeTimers();
+  vi.spyOn(console, 'warn').mockImplementation(() => {});
+});
+
+afterEach(() => {
+  vi.useRealTimers();
+  vi.restoreAllMocks();
+});
+
+describe('autosave', () => {
+  it('writes nothing after a launch without changes', async () => {
+    const { services } = await createTestStore({ plays: [buildPlay()] });
+
+    await vi.advanceTimersByTimeAsync(60_000);
+
+    expect(services.storage.writtenKeys).toEqual([]);
+  });
+
+  it.each([
+    { elapsedMs: 499, writeCount: 0 },
+    { elapsedMs: 500, writeCount: 1 },
+  ])(
+    'has made $writeCount writes $elapsedMs ms after a change',
+    async ({ elapsedMs, writeCount }) => {
+      const { store, services } = await createTestStore();
+      store.dispatch(playAdded(buildPlay()));
+
+      await vi.advanceTimersByTimeAsync(elapsedMs);
+
+      expect(services.storage.writtenKeys).toHaveLength(writeCount);
+    },
+  );
+
+  it('writes only the play that changed', async () => {
+    const play = buildPlay();
+    const { store, services } = await createTestStore({
+      plays: [buildPlay(), play, buildPlay()],
+      squads: [buildSquad()],
+    });
+
+    store.dispatch(publicationChanged({ playId: play.id, showPlayerNames: true }));
+    await vi.advanceTimersByTimeAsync(500);
+
+    expect(services.storage.writtenKeys).toEqual([`records/1/plays/${play.id}`]);
+  });
+
+  it('combines two changes into one write, 500 ms after the first', async () => {
+    const play = buildPlay();
+    const { store, services } = await createTestStore();
+    store.dispatch(playAdded(play));
+    await vi.advanceTimersByTimeAsync(400);
+
+    store.dispatch(publicationChanged({ playId: play.id, showPlayerNames: true }));
+    await vi.advanceTimersByTimeAsync(100);
+
+    expect(services.storage.writtenKeys).toHaveLength(1);
+  });
+
+  it('removes the record of a deleted play', async () => {
+    const play = buildPlay();
+    const { store, services } = await createTestStore({ plays: [play] });
+
+    store.dispatch(playRemoved(play.id));
+    await vi.advanceTimersByTimeAsync(500);
+
+    expect(services.storage.values.has(`records/1/plays/${play.id}`)).toBe(false);
+  });
+
+  it('saves a change made while a write is in progress', async () => {
+    const secondPlay = buildPlay();
+    const { store, services } = await createTestStore();
+    vi.spyOn(services.storage, 'multiSet').mockImplementationOnce(async () => {
+      store.dispatch(playAdded(secondPlay));
+    });
+
+    store.dispatch(playAdded(buildPlay()));
+    await vi.advanceTimersByTimeAsync(1000);
+
+    expect(services.storage.writtenKeys).toEqual([`records/0/plays/${secondPlay.id}`]);
+  });
+});
+
+describe('flushAutosave', () => {
+  it('stores a change before the 500 ms have passed', async () => {
+    const play = buildPlay();
+    const { store, services } = await createTestStore();
+    store.dispatch(playAdded(play));
+
+    await store.dispatch(flushAutosave());
+
+    const relaunched = await createTestStore({ services });
+    expect(relaunched.store.getState().plays).toEqual({ [play.id]: play });
+  });
+
+  it('resolves to true when nothing is unsaved', async () => {
+    const { store } = await createTestStore();
+
+    expect(await store.dispatch(flushAutosave())).toBe(true);
+  });
+
+  it('resolves to false when the write fails', async () => {
+    const { store, services } = await createTestStore();
+    services.storage.failWrites();
+    store.dispatch(playAdded(buildPlay()));
+
+    expect(await store.dispatch(flushAutosave())).toBe(false);
+  });
+});
+
+describe('after a failed write', () => {
+  async function failToSavePlay(play = buildPlay()) {
+    const { store, services } = await createTestStore();
+    services.storage.failWrites();
+    store.dispatch(playAdded(play));
+    await vi.advanceTimersByTimeAsync(500);
+    return { store, services };
+  }
+
+  it('reports the failure for as long as retries fail', async () => {
+    const { store } = await failToSavePlay();
+
+    await vi.advanceTimersByTimeAsync(60_000);
+
+    expect(store.getState().persistence.hasSaveFailed).toBe(true);
+  });
+
+  it('retries without another change', async () => {
+    const play = buildPlay();
+    const { services } = await failToSavePlay(play);
+
+    services.storage.clearFailures();
+    await vi.advanceTimersByTimeAsync(5000);
+
+    expect(services.storage.writtenKeys).toEqual([`records/0/plays/${play.id}`]);
+  });
+
+  it('clears the report when a retry succeeds', async () => {
+    const { store, services } = await failToSavePlay();
+
+    services.storage.clearFailures();
+    await vi.advanceTimersByTimeAsync(5000);
+
+    expect(store.getState().persistence.hasSaveFailed).toBe(false);
+  });
+
+  it('removes a deleted play that a partly failed batch had stored', async () => {
+    const storedPlay = buildPlay();
+    const { store, services } = await createTestStore();
+    services.storage.failWritesAfter(1);
+    store.dispatch(playAdded(storedPlay));
+    store.dispatch(playAdded(buildPlay()));
+    await store.dispatch(flushAutosave());
+    services.storage.clearFailures();
+
+    store.dispatch(playRemoved(storedPlay.id));
+    await store.dispatch(flushAutosave());
+
+    expect(services.storage.values.has(`records/0/plays/${storedPlay.id}`)).toBe(false);
+  });
+
+  it("has stored a deleted play's pending unpublish before any removal", async () => {
+    const link = { publicId: 'aB3dE5gH7k', editSecret: 'a'.repeat(32) };
+    const play = buildPlay({ publicId: link.publicId });
+    const { store, services } = await createTestStore({
+      plays: [play],
+      editSecrets: { [play.id]: link.editSecret },
+    });
+    services.api.failure = { kind: 'offline' };
+    services.storage.failWritesAfter(1);
+
+    await store.dispatch(deletePlay(play.id));
+    await store.dispatch(flushAutosave());
+
+    const relaunched = await createTestStore({ services });
+    expect(relaunched.store.getState().pendingUnpublishes).toEqual([link]);
+  });
+});
