@@ -10,6 +10,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ErrorBoundary } from '@/components/shared/ErrorBoundary';
+import { StorageGate } from '@/components/storage/StorageGate';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { ServicesContext } from '@/hooks/useServices';
@@ -59,7 +60,9 @@ function AppContent(): ReactElement | null {
     <ErrorBoundary>
       <NavigationContainer theme={navigationTheme}>
         <OverlayHost>
-          <RootNavigator />
+          <StorageGate>
+            <RootNavigator />
+          </StorageGate>
         </OverlayHost>
       </NavigationContainer>
     </ErrorBoundary>

@@ -1,5 +1,5 @@
 import type { DeviceState } from '@/domain/schemas/deviceState';
-import { findRemovedLinks } from '@/domain/sharing/links';
+import { findRemovedLinks, markRepublishedLinks } from '@/domain/sharing/links';
 import { writeBackupCode } from '@/services/storage/backupCodeStorage';
 import { replaceLibrary } from '@/services/storage/replaceLibrary';
 import { deviceStateLoaded, libraryLoaded } from '@/store/loadActions';
@@ -33,9 +33,11 @@ export function restoreBackup(backup: DownloadedBackup): AppThunk<Promise<Restor
   return async (dispatch, getState, { storage, secureStorage, autosave }) => {
     try {
       await autosave.runExclusive(async () => {
+        const plays = markRepublishedLinks(getState().plays, backup.library.plays);
+        const library = { ...backup.library, plays };
         const deviceState = buildRestoredDeviceState(getState(), backup);
-        const generation = await replaceLibrary(storage, backup.library, deviceState);
-        dispatch(libraryLoaded(backup.library));
+        const generation = await replaceLibrary(storage, library, deviceState);
+        dispatch(libraryLoaded(library));
         dispatch(deviceStateLoaded({ ...deviceState, entitlement: getState().entitlement }));
         autosave.resetBaseline(generation);
         dispatch(loadSucceeded({ unreadableRecords: [] }));
