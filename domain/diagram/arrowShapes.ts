@@ -1,0 +1,84 @@
+import { getItem, getLastItem } from '@/domain/arrays';
+import { getDirection, getPerpendicular, translatePoint } from '@/domain/geometry/points';
+import { getPolylineLength, resamplePolyline, truncatePolyline } from '@/domain/geometry/polylines';
+import type { ArrowType } from '@/domain/play/drawingTypes';
+import type { Point } from '@/domain/schemas/play';
+
+import { formatPolygon, formatPolyline } from './pathData';
+import type { Diagram, Shape } from './shapes';
+
+const ICON_SIZE = 24;
+
+function getDashArray(type: ArrowType, strokeWidth: number): number[] | undefined {
+  if (type === 'ARROW_DASHED') return [2.2 * strokeWidth, 2.6 * strokeWidth];
+  // The round cap of a very short dash is a dot.
+  if (type === 'ARROW_DOTTED') return [0.1, 2.1 * strokeWidth];
+  return undefined;
+}
+
+function buildZigzag(points: Point[], spacing: number): Point[] {
+  const samples = resamplePolyline(points, Math.round(getPolylineLength(points) / spacing));
+  return samples.map((sample, index) => {
+    const previous = samples[index - 1];
+    const next = samples[index + 1];
+    if (!previous || !next) return sample;
+    const side = index % 2 === 0 ? 1 : -1;
+    return translatePoint(
+      sample,
+      getPerpendicular(getDirection(previous, next)),
+      side * 0.65 * spacing,
+    );
+  });
+}
+
+/** Returns the line and the head of an arrow along `points`. Every size follows `strokeWidth`. */
+export function buildArrowShapes(
+  type: ArrowType,
+  points: Point[],
+  stroke: string,
+  strokeWidth: number,
+): Shape[] {
+  const length = getPolylineLength(points);
+  const headLength = 4 + 2.25 * strokeWidth;
+  const shaft = truncatePolyline(points, length - headLength);
+  const tip = getLastItem(points);
+  const direction = getDirection(getLastItem(shaft), tip);
+  const getCrossLine = (centre: Point, halfLength: number): Point[] =>
+    [halfLength, -halfLength].map((distance) =>
+      translatePoint(centre, getPerpendicular(direction), distance),
+    );
+
+  if (type === 'SCREEN') {
+    const pathData = formatPolyline(points) + formatPolyline(getCrossLine(tip, headLength));
+    return [{ kind: 'path', pathData, stroke, strokeWidth }];
+  }
+  const line = type === 'DRIBBLE' ? buildZigzag(shaft, 0.55 * headLength) : shaft;
+  const headBase = getCrossLine(translatePoint(tip, direction, -headLength), 0.58 * headLength);
+  return [
+    {
+      kind: 'path',
+      pathData: formatPolyline(line),
+      stroke,
+      strokeWidth,
+      dashArray: getDashArray(type, strokeWidth),
+    },
+    {
+      kind: 'path',
+      pathData: formatPolygon([tip, getItem(headBase, 0), getItem(headBase, 1)]),
+      fill: stroke,
+    },
+  ];
+}
+
+/** Returns a 24 × 24 sample of an arrow type, for toolbars and legends. */
+export function buildArrowIcon(type: ArrowType, colour: string): Diagram {
+  const points: Point[] = [
+    [1, ICON_SIZE / 2],
+    [ICON_SIZE - 1, ICON_SIZE / 2],
+  ];
+  return {
+    width: ICON_SIZE,
+    height: ICON_SIZE,
+    shapes: buildArrowShapes(type, points, colour, 1.6),
+  };
+}
