@@ -8,6 +8,7 @@ import { gamesSlice } from './games/gamesSlice';
 import { persistenceSlice } from './persistence/persistenceSlice';
 import { playsSlice } from './plays/playsSlice';
 import { editSecretsSlice } from './sharing/editSecretsSlice';
+import { linkRequestsSlice } from './sharing/linkRequestsSlice';
 import { pendingUnpublishesSlice } from './sharing/pendingUnpublishesSlice';
 import { squadsSlice } from './squads/squadsSlice';
 
@@ -18,6 +19,7 @@ export const rootReducer = combineSlices(
   gamesSlice,
   gameHistorySlice,
   editSecretsSlice,
+  linkRequestsSlice,
   pendingUnpublishesSlice,
   entitlementSlice,
   backupSlice,
