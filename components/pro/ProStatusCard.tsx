@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ListItem } from '@/components/shared/ListItem';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { selectIsPro } from '@/store/entitlement/entitlementSlice';
+
+export function ProStatusCard(): ReactElement {
+  const navigation = useNavigation();
+  const isPro = useAppSelector(selectIsPro);
+
+  return (
+    <Card>
+      {isPro ? (
+        <ListItem
+          icon="star-outline"
+          title="Pindown Pro"
+          subtitle="Multi-scene plays and sharing"
+          trailing={<Badge label="Active" tone="success" />}
+        />
+      ) : (
+        <ListItem
+          icon="star-outline"
+          title="Get Pindown Pro"
+          subtitle="Unlock multi-scene plays and sharing"
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import { EventEmitter } from 'node:events';
+
+import { Platform } from 'react-native';
+
+const isIos = Platform.OS === 'ios';
+let transactionCount = 0;
+
+/** Builds a completed, unfinished purchase of Pro as the native module serialises it. */
+export function buildPurchase(overrides: Record<string, unknown> = {}) {
+  transactionCount += 1;
+  return {
+    id: String(transactionCount),
+    transactionId: String(transactionCount),
+    purchaseToken: `token-${transactionCount}`,
+    productId: 'pindown_pro',
+    purchaseState: 'purchased',
+    store: isIos ? 'apple' : 'google',
+    transactionDate: 1_800_000_000_000,
+    quantity: 1,
+    isAutoRenewing: false,
+    ...(isIos ? { revocationDateIOS: null } : { isAcknowledgedAndroid: false }),
+    ...overrides,
+  };
+}
+
+/** Stands in for expo-iap's native module, so that tests run the library's own JavaScript. */
+export function createFakeIapModule() {
+  const events = new EventEmitter();
+  const finishPurchase = jest.fn().mockResolvedValue(true);
+  return {
+    events,
+    addListener(eventName: string, listener: (payload: unknown) => void) {
+      events.on(eventName, listener);
+      return { remove: () => events.off(eventName, listener) };
+    },
+    initConnection: jest.fn().mockResolvedValue(true),
+    fetchProducts: jest.fn().mockResolvedValue([]),
+    requestPurchase: jest.fn().mockResolvedValue([]),
+    getAvailableItems: jest.fn().mockResolvedValue([]),
+    getAllTransactionsIOS: jest.fn().mockResolvedValue([]),
+    getPendingTransactionsIOS: jest.fn().mockResolvedValue([]),
+    syncIOS: jest.fn().mockResolvedValue(true),
+    /** The mock behind both platforms' names for finishing a non-consumable purchase. */
+    finishPurchase,
+    finishTransaction: finishPurchase,
+    acknowledgePurchaseAndroid: finishPurchase,
+  };
+}
