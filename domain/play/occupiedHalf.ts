@@ -1,0 +1,31 @@
+import { CENTRE_X, type CourtHalf } from '@/domain/court/dimensions';
+import type { Play } from '@/domain/schemas/play';
+
+/** Counts player positions on one half of a full court, over all scenes. */
+export function countPlayersOnHalf(play: Play, half: CourtHalf): number {
+  return play.scenes
+    .flatMap((scene) => scene.tokens)
+    .filter(({ kind, x }) => kind !== 'BALL' && (x < CENTRE_X ? 'LEFT' : 'RIGHT') === half).length;
+}
+
+/** Returns the half with more player positions. A tie is the right half. */
+export function getOccupiedHalf(play: Play): CourtHalf {
+  return countPlayersOnHalf(play, 'LEFT') > countPlayersOnHalf(play, 'RIGHT') ? 'LEFT' : 'RIGHT';
+}
+
+/** Returns true if the view shows one half and every player is on the other. */
+export function isViewedHalfEmpty(play: Play): boolean {
+  if (play.format === 'THREE' || play.courtSide === 'FULL') return false;
+  return (
+    countPlayersOnHalf(play, play.courtSide) === 0 &&
+    countPlayersOnHalf(play, getOccupiedHalf(play)) > 0
+  );
+}
+
+/** Returns the half that the play is drawn on: the one in view, unless the players are elsewhere. */
+export function getActiveHalf(play: Play): CourtHalf {
+  if (play.format === 'THREE') return 'RIGHT';
+  return play.courtSide === 'FULL' || isViewedHalfEmpty(play)
+    ? getOccupiedHalf(play)
+    : play.courtSide;
+}

@@ -1,0 +1,43 @@
+import { createCourtView } from '@/domain/court/courtView';
+import { DEFAULT_STEP_DURATION_MS } from '@/domain/limits';
+import { addScene, setSceneDetails } from '@/domain/play/sceneEdits';
+import type { Play, Point } from '@/domain/schemas/play';
+
+import { DEFAULT_DRAWING_STYLE, type ToolId } from './tool';
+import { TOOLS } from './toolRegistry';
+
+/** A tool, then the points of one drag with it, in metres. */
+export type ScriptedStroke = [ToolId, ...Point[]];
+
+export interface SceneScript {
+  note?: string;
+  strokes: ScriptedStroke[];
+}
+
+/** Applies strokes to one scene, as a coach's finger would on a phone. */
+export function drawStrokes(
+  initialPlay: Play,
+  sceneIndex: number,
+  strokes: ScriptedStroke[],
+): Play {
+  const context = {
+    sceneIndex,
+    view: createCourtView(initialPlay),
+    style: DEFAULT_DRAWING_STYLE,
+    selectedDrawingId: null,
+    touchRadius: 1,
+  };
+  return strokes.reduce(
+    (play, [toolId, ...points]) => TOOLS[toolId].applyStroke({ ...context, play }, points),
+    initialPlay,
+  );
+}
+
+/** Draws the first script on a one-scene play, and adds a scene for each further script. */
+export function drawScenes(initialPlay: Play, scripts: SceneScript[]): Play {
+  return scripts.reduce((play, { note = '', strokes }, sceneIndex) => {
+    const playWithScene = sceneIndex === 0 ? play : addScene(play, sceneIndex - 1);
+    const drawnPlay = drawStrokes(playWithScene, sceneIndex, strokes);
+    return setSceneDetails(drawnPlay, sceneIndex, { note, durationMs: DEFAULT_STEP_DURATION_MS });
+  }, initialPlay);
+}
