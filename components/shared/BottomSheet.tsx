@@ -62,6 +62,7 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): Reac
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      pointerEvents="box-none"
       // The keyboard covers the bottom inset, so the sheet need not rise by that part.
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.container, { paddingTop: insets.top + 8 }]}
@@ -105,6 +106,6 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): Reac
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: { alignSelf: 'center', flexShrink: 1, maxWidth: 600, width: '100%' },
 });

@@ -21,6 +21,8 @@ import { ensureMetro } from './metro';
 import { Phone } from './phone';
 import { VIEWPORTS } from './viewports';
 
+const ACTION_TIMEOUT_MS = 15_000;
+
 const FLOWS: Record<string, (phone: Phone) => Promise<void>> = {
   playbook: capturePlaybook,
   board: captureBoard,
@@ -66,6 +68,7 @@ async function runFlow(browser: Browser, flowName: string, viewportName: string)
   page.on('console', (message) => {
     if (message.type() === 'error') console.error(`Console error: ${message.text()}`);
   });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
