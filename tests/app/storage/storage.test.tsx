@@ -1,0 +1,99 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { playAdded } from '@/store/plays/playsSlice';
+import { advanceTime, setAppState } from '@/tests/support/appActions';
+import { buildPlay } from '@/tests/support/builders';
+import { renderApp } from '@/tests/support/renderApp';
+import { seedServices } from '@/tests/support/seedServices';
+
+const play = buildPlay();
+
+beforeEach(() => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+});
+
+it('saves a change when the app goes to the background inside the 500 ms', async () => {
+  const app = await renderApp();
+  await act(async () => app.store.dispatch(playAdded(play)));
+  await advanceTime(100);
+
+  await setAppState('background');
+
+  expect(app.services.storage.writtenKeys).toContain(`records/0/plays/${play.id}`);
+});
+
+describe('a failed read', () => {
+  async function launchWithFailingReads() {
+    const services = await seedServices({ plays: [play] });
+    services.storage.failReads();
+    return renderApp({ services });
+  }
+
+  it('shows an error in place of the tabs', async () => {
+    await launchWithFailingReads();
+
+    expect(screen.getByText("Can't open your playbook")).toBeOnTheScreen();
+    expect(screen.queryByTestId('tab-Playbook')).toBeNull();
+  });
+
+  it('loads the library on Retry', async () => {
+    const app = await launchWithFailingReads();
+    app.services.storage.clearFailures();
+
+    await app.user.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(app.getState().plays).toEqual({ [play.id]: play });
+  });
+});
+
+describe('a failed write', () => {
+  async function failToSavePlay() {
+    const app = await renderApp();
+    app.services.storage.failWrites();
+    await act(async () => app.store.dispatch(playAdded(play)));
+    await advanceTime(500);
+    return app;
+  }
+
+  it('stays on screen', async () => {
+    await failToSavePlay();
+
+    await advanceTime(30_000);
+
+    expect(screen.getByText('Changes not saved')).toBeOnTheScreen();
+  });
+
+  it('leaves the screen when Retry succeeds', async () => {
+    const app = await failToSavePlay();
+    app.services.storage.clearFailures();
+
+    await app.user.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(screen.queryByText('Changes not saved')).toBeNull();
+  });
+});
+
+describe('an unreadable record', () => {
+  async function launchWithRecord(text: string) {
+    const services = await seedServices({ plays: [play, buildPlay()] });
+    services.storage.values.set(`records/1/plays/${play.id}`, text);
+    return renderApp({ services });
+  }
+
+  it.each([
+    ['{', /Can't open 1 play.*damaged/],
+    ['{"version":2}', /Can't open 1 play.*newer version/],
+  ])('with the text %s is reported with its cause', async (text, message) => {
+    await launchWithRecord(text);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+  });
+
+  it('is no longer reported after Dismiss', async () => {
+    const app = await launchWithRecord('{');
+
+    await app.user.press(screen.getByRole('button', { name: 'Dismiss' }));
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+});
