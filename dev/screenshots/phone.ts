@@ -66,6 +66,8 @@ export class Phone {
       }
       from = to;
     }
+    // Lifting a moving finger starts a fling, and Chromium ignores the tap that ends one.
+    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
     await this.dispatchTouch('touchEnd', []);
   }
 
