@@ -38,7 +38,7 @@ function detectDelimiter(text: string): string | undefined {
 
 /** Splits `text` into rows of normalized cells, without the rows that have no letter or digit. */
 export function splitIntoCells(text: string): string[][] {
-  const input = text.replace(/\r\n?|[\v\u2028\u2029]/g, '\n');
+  const input = text.replace(/\r\n?|[\v\u2028\u2029]/g, '\n').replace(/(?![\t\n])\p{Cc}/gu, '');
   const delimiter = detectDelimiter(input);
   const result = Papa.parse<string[]>(input, { delimiter });
   // A quote that is not CSV quoting, as in `"Mo" Diallo`, would merge all the following lines.

@@ -39,15 +39,13 @@ export function parseHeaderRow(cells: string[]): ColumnLayout | null {
     lastNameIndex >= 0
       ? findColumn(FIRST_NAME_HEADING, NAME_HEADING)
       : findColumn(NAME_HEADING, PLAYER_HEADING, FIRST_NAME_HEADING);
-  if (nameIndex < 0 && lastNameIndex < 0) return null;
-  if (cells.some((cell) => getCellType(cell) === 'number')) return null;
+  const numberIndex = findColumn(JERSEY_HEADING, NUMBER_HEADING);
+  const positionIndex = findColumn(POSITION_HEADING);
 
-  return {
-    numberIndex: findColumn(JERSEY_HEADING, NUMBER_HEADING),
-    nameIndex,
-    lastNameIndex,
-    positionIndex: findColumn(POSITION_HEADING),
-  };
+  // A number heading alone proves nothing: "No" is also a value.
+  if (Math.max(nameIndex, lastNameIndex, positionIndex) < 0) return null;
+  if (cells.some((cell) => getCellType(cell) === 'number')) return null;
+  return { numberIndex, nameIndex, lastNameIndex, positionIndex };
 }
 
 function isMajority(cells: string[], predicate: (cell: string) => boolean): boolean {

@@ -23,16 +23,16 @@ function isTitleRow(cells: string[]): boolean {
 }
 
 function removeTitleRows(rows: string[][]): string[][] {
-  const startIndex = rows.findIndex((cells) => !isTitleRow(cells));
-  if (startIndex !== 0) return startIndex < 0 ? [] : rows.slice(startIndex);
+  // Above a table that starts with its number column, a line with no jersey number is a title.
+  const tableIndex = rows.findIndex(([firstCell = '']) => getCellType(firstCell) === 'number');
+  const tableRows = tableIndex < 0 ? [] : rows.slice(tableIndex);
+  const hasTable = tableRows.length > 1 && tableRows.every((cells) => cells.length > 1);
 
-  // One text cell above the number column of a table is a title whatever its words.
-  const [firstRow = [], ...otherRows] = rows;
-  const isAboveTable =
-    otherRows.length > 1 &&
-    otherRows.every((cells) => cells.length > 1 && getCellType(cells[0] ?? '') === 'number');
-  const isTextOnly = joinCells(firstRow) === firstRow[0] && !/\d/.test(joinCells(firstRow));
-  return isAboveTable && isTextOnly ? otherRows : rows;
+  const startIndex = rows.findIndex((cells, index) => {
+    const isAboveTable = hasTable && index < tableIndex && joinCells(cells) === cells[0];
+    return !isTitleRow(cells) && !(isAboveTable && !/\d/.test(joinCells(cells)));
+  });
+  return startIndex < 0 ? [] : rows.slice(startIndex);
 }
 
 /** Turns a single line of names, "Sam, Ana, Maya", into one row per name. */

@@ -17,7 +17,7 @@ export function readTableRow(cells: string[], layout: ColumnLayout): RosterField
 
 /** Whether a row follows an inferred `layout`. The lines of a typed list can each differ. */
 export function matchesLayout(cells: string[], layout: ColumnLayout): boolean {
-  if (layout.nameIndex < 0) return false;
+  if (layout.nameIndex < 0) return cells.every((cell) => getCellType(cell) !== 'text');
   const { number, name, position } = readTableRow(cells, layout);
   const numberType = getCellType(number);
   const positionType = getCellType(position);

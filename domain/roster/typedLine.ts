@@ -17,14 +17,16 @@ const LIST_NUMBER_PATTERN = /^(\d+)[.)](?!\d)/;
 /** A number that is not part of a word such as "U14" or "3rd". */
 const NUMBER_PATTERN =
   /(?:[#№] ?|\bn[or]\.? ?|\b)\d+(?:\.\d+)?(?!\d|(?:st|nd|rd|th)\b)|[０-９٠-٩۰-۹]+/gi;
+const POSITION_CODE_PATTERN = /(?:^| )(?:PG|SG|SF|PF)(?![^ ,])/g;
 const SEPARATOR_PATTERN = /[,;:|()[\]–—，、،]|\s[-/]\s/;
 /** Bullets, dashes and emoji before or after a name. */
 const DECORATION_PATTERN = /^[^\p{L}"“]+|\s[^\p{L}\p{N}]{1,12}$|-$/gu;
 
-/** Splits `line` at numbers and punctuation: "#7 Sam Lee (PG)" gives "Sam Lee" and "PG". */
+/** Splits `line` at numbers, position codes and punctuation: "#7 Sam (C)" gives "Sam" and "C". */
 function splitIntoSegments(line: string): string[] {
   return line
     .replace(NUMBER_PATTERN, ',')
+    .replace(POSITION_CODE_PATTERN, ',$&,')
     .split(SEPARATOR_PATTERN)
     .filter(hasLetter)
     .map((segment) => segment.trim().replace(DECORATION_PATTERN, ''));
@@ -55,16 +57,17 @@ function splitNameAndPosition(
     (segment) => parsePosition(segment) && (segments.length > 1 || !isAmbiguousPosition(segment)),
   );
   const name = segments.filter((segment) => !positionSegments.includes(segment)).join(' ');
-  if (positionSegments.length > 0) return { name, position: positionSegments.join('/') };
+  // In "Sam Lee (C) PG" the C marks the captain.
+  const position =
+    positionSegments.find((text) => !isAmbiguousPosition(text)) ?? positionSegments[0];
+  if (position) return { name, position };
 
   const suffix = findTrailingPosition(name);
   const isInitial = suffix.endsWith('.') || !style.hasTrailingPositions;
   if (suffix !== '' && !(isAmbiguousPosition(suffix) && isInitial)) {
     return { name: normalizeLine(name.slice(0, -suffix.length)), position: suffix };
   }
-
-  const prefix = /^(?:PG|SG|SF|PF) /.exec(name)?.[0] ?? '';
-  return { name: name.slice(prefix.length), position: prefix };
+  return { name, position: '' };
 }
 
 /** Reads a line whose fields are in no fixed order, such as "#7 Sam Lee PG" or "Sam Lee, 7". */

@@ -25,6 +25,8 @@ describe('a typed list', () => {
     '1) Sam Lee 7 PG\n2) Zoë O’Neil-Park 23 C',
     '• No. 7 Sam Lee point guard\n• No. 23 Zoë O’Neil-Park centre',
     '- Sam Lee (7) PG ✅\n- Zoë O’Neil-Park (23) C 🏀',
+    '7 Sam Lee (C) PG\n23 Zoë O’Neil-Park (C)',
+    '7 Sam Lee PG (C)\n23 Zoë O’Neil-Park C\0',
     'PG: Sam Lee #7\nC: Zoë O’Neil-Park #23',
     'PG Sam Lee 7\nZoë O’Neil-Park, C, 23',
     'Sam Lee, 7, PG\n23, Zoë O’Neil-Park, C',
@@ -78,6 +80,7 @@ describe('spreadsheet cells', () => {
     '7\tSam Lee\tPG\n23\tZoë O’Neil-Park\tC',
     '\t7\tSam\tLee\tPG\t13\tsam@example.com\n\t23\tZoë\tO’Neil-Park\tC\t13\tzoe@example.com',
     '1\tSam Lee\t7\tPG\n2\tZoë O’Neil-Park\t23\tC',
+    '# Exported: 2027-01-04\n# Source: club\n7\tSam Lee\tPG\n23\tZoë O’Neil-Park\tC',
     'Riverside Hawks,,\n7,Sam Lee,PG\n,,\n23,Zoë O’Neil-Park,C',
     '\ufeffsep=;\r\nPOS;NAME;NO.\r\nPG;Sam Lee;7,0\r\nC;Zoë O’Neil-Park;23,0\r\n',
     'Hawks, spring\n\nJersey #,Player,Pos\n7.0,"Lee, Sam",PG\n23.0,"O’Neil-Park, Zoë",C',
@@ -139,6 +142,13 @@ describe('row errors', () => {
       { field, message },
     ]);
   });
+
+  it.each(['Number,Position\n7,PG', '7\t\tPG\t2013-04-02'])(
+    'reports the missing name column of %j',
+    (text) => {
+      expect(parseRoster(text)).toMatchObject([{ number: 7, errors: [{ message: 'No name' }] }]);
+    },
+  );
 
   it('reports an error for every absent field of any text', () => {
     const unit = fc.constantFrom('Sam', 'PG', 'C', '7', '00', 'Name', ...'# ,;\t\n"-.(');
