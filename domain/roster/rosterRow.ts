@@ -58,3 +58,7 @@ export function createRosterRow(texts: RosterFieldTexts): RosterRow {
     errors,
   };
 }
+
+export function formatRowErrors(row: RosterRow): string {
+  return row.errors.map((error) => error.message).join(' · ');
+}

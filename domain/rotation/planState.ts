@@ -1,6 +1,8 @@
 import { LINEUP_SIZES } from '@/domain/format';
 import type { GameRecord } from '@/domain/schemas/game';
 
+export const BLOCKED_PLAN_MESSAGE = 'Not enough available players';
+
 export type PlanState =
   /** Fewer players are available than one lineup needs. */
   | { type: 'blocked' }

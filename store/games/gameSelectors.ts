@@ -1,6 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { getSeasonMinuteDeltas } from '@/domain/rotation/season';
+import type { Format } from '@/domain/schemas/common';
+import type { GameRecord } from '@/domain/schemas/game';
 import type { RootState } from '@/store/rootReducer';
+import { selectSortedSquads } from '@/store/squads/squadSelectors';
 
 export const selectAllGames = createSelector([(state: RootState) => state.games], (games) =>
   Object.values(games),
@@ -17,4 +21,37 @@ export function selectPlayerGameCount(state: RootState, playerId: string): numbe
 
 export function selectCanUndoGameEdit(state: RootState, gameId: string): boolean {
   return (state.gameHistory[gameId]?.length ?? 0) > 0;
+}
+
+/** Returns null unless the game's squad evens out the season. */
+export const selectSeasonMinuteDeltas = createSelector(
+  [
+    selectAllGames,
+    (_state: RootState, game: GameRecord): GameRecord => game,
+    (state: RootState, game: GameRecord): boolean =>
+      state.squads[game.squadId]?.isSeasonBalanced ?? false,
+  ],
+  (games, game, isSeasonBalanced) => (isSeasonBalanced ? getSeasonMinuteDeltas(game, games) : null),
+);
+
+function findLatestGame(games: GameRecord[]): GameRecord | undefined {
+  return games.reduce(
+    (latest, game) => (latest && latest.date > game.date ? latest : game),
+    games[0],
+  );
+}
+
+/** The squad that a new game starts with: that of the latest game, or else the first by name. */
+export const selectDefaultGameSquad = createSelector(
+  [selectAllGames, selectSortedSquads],
+  (games, squads) => {
+    const latestSquadId = findLatestGame(games)?.squadId;
+    return squads.find((squad) => squad.id === latestSquadId) ?? squads[0];
+  },
+);
+
+/** The format that a new game starts with: that of the squad's latest game, or else 5v5. */
+export function selectDefaultGameFormat(state: RootState, squadId: string): Format {
+  const squadGames = selectAllGames(state).filter((game) => game.squadId === squadId);
+  return findLatestGame(squadGames)?.format ?? 'FIVE';
 }

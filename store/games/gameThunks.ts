@@ -1,11 +1,14 @@
-import { buildRotationInput } from '@/domain/game/planEdits';
+import { buildRotationInput, getAvailablePlayers } from '@/domain/game/planEdits';
+import { createLineupPlay, getDefaultPlayName } from '@/domain/play/createPlay';
+import { getColumnLabel } from '@/domain/rotation/columns';
 import {
   balanceMinutes,
   selectLineupsByMerit,
   type RotationInput,
 } from '@/domain/rotation/lineups';
 import type { GameRecord } from '@/domain/schemas/game';
-import type { PlayerId } from '@/domain/schemas/squad';
+import type { PlayerId, SquadRecord } from '@/domain/schemas/squad';
+import { playAdded } from '@/store/plays/playsSlice';
 import type { AppThunk } from '@/store/store';
 
 import { selectAllGames } from './gameSelectors';
@@ -48,4 +51,25 @@ export function balanceGame(game: GameRecord): AppThunk {
 /** Saves `game` with lineups by merit, as one undo step. */
 export function planGameByMerit(game: GameRecord): AppThunk {
   return replaceLineups(game, selectLineupsByMerit);
+}
+
+/** Adds a play whose tokens are the players of one grid column, and returns its id. */
+export function addLineupPlay(
+  game: GameRecord,
+  squad: SquadRecord,
+  columnIndex: number,
+): AppThunk<string> {
+  return (dispatch, getState) => {
+    const baseName = `${getColumnLabel(game, columnIndex)} vs ${game.opponent}`;
+    const existingNames = Object.values(getState().plays).map((play) => play.name);
+    const lineup = game.lineups[columnIndex] ?? [];
+    const play = createLineupPlay({
+      name: getDefaultPlayName(baseName, existingNames),
+      format: game.format,
+      colour: squad.colour,
+      players: getAvailablePlayers(game, squad).filter(({ id }) => lineup.includes(id)),
+    });
+    dispatch(playAdded(play));
+    return play.id;
+  };
 }

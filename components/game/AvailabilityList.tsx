@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { JerseyNumber } from '@/components/squad/JerseyNumber';
+import { Card } from '@/components/ui/Card';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { Icon } from '@/components/ui/Icon';
+import { getPressableClassName } from '@/components/ui/pressableClassName';
+import { Text } from '@/components/ui/Text';
+import { colours } from '@/constants/theme';
+import { LINEUP_SIZES } from '@/domain/format';
+import { canToggleStarter, toggleAvailability, toggleStarter } from '@/domain/game/planEdits';
+import type { GameRecord } from '@/domain/schemas/game';
+import type { Player, SquadRecord } from '@/domain/schemas/squad';
+import { sortPlayersByNumber } from '@/domain/squad/players';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { editGame } from '@/store/games/gameThunks';
+
+interface AvailabilityListProps {
+  game: GameRecord;
+  squad: SquadRecord;
+}
+
+export function AvailabilityList({ game, squad }: AvailabilityListProps): ReactElement {
+  return (
+    <>
+      <SectionTitle
+        title="Available"
+        detail={`${game.starterIds.length} of ${LINEUP_SIZES[game.format]} starters pinned`}
+      />
+      <Card hasDividers>
+        {sortPlayersByNumber(squad.players).map((player) => (
+          <AvailabilityItem key={player.id} game={game} squad={squad} player={player} />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+function AvailabilityItem({
+  game,
+  squad,
+  player,
+}: AvailabilityListProps & { player: Player }): ReactElement {
+  const dispatch = useAppDispatch();
+  const isAvailable = game.availableIds.includes(player.id);
+  const isStarter = game.starterIds.includes(player.id);
+  const isPinDisabled = !canToggleStarter(game, player.id);
+
+  return (
+    <View className="flex-row items-center pl-0.5 pr-1.5">
+      <Checkbox
+        label={`${player.name} available`}
+        isChecked={isAvailable}
+        onChange={() =>
+          dispatch(editGame(game.id, (current) => toggleAvailability(current, player.id)))
+        }
+        className="flex-1 py-2"
+      >
+        <JerseyNumber
+          number={player.number}
+          colour={isAvailable ? squad.colour : colours.control}
+        />
+        <View className="flex-1 pl-3 pr-1">
+          <Text
+            variant="heading-sm"
+            colour={isAvailable ? 'foreground' : 'foreground-secondary'}
+            numberOfLines={2}
+          >
+            {player.name}
+          </Text>
+          <Text variant="footnote" colour="foreground-secondary">
+            {isAvailable ? player.position : 'Not available'}
+            {isStarter && ' · Starter'}
+          </Text>
+        </View>
+      </Checkbox>
+      <Pressable
+        role="checkbox"
+        aria-label={`Pin ${player.name} as a starter`}
+        aria-checked={isStarter}
+        disabled={isPinDisabled}
+        onPress={() => dispatch(editGame(game.id, (current) => toggleStarter(current, player.id)))}
+        className={`h-11 w-11 items-center justify-center rounded-control ${isStarter ? 'bg-warning-soft' : ''} ${getPressableClassName(isPinDisabled)}`}
+      >
+        <Icon
+          name={isStarter ? 'pin' : 'pin-outline'}
+          colour={isStarter ? 'warning' : 'foreground-secondary'}
+        />
+      </Pressable>
+    </View>
+  );
+}

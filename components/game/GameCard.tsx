@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ComponentProps, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { FORMAT_LABELS } from '@/domain/format';
+import { formatGameDate, isUpcomingGame } from '@/domain/game/gameDate';
+import { getColumnLabel } from '@/domain/rotation/columns';
+import { getPlanState } from '@/domain/rotation/planState';
+import type { GameRecord } from '@/domain/schemas/game';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+
+function getPlanBadge(game: GameRecord, isUpcoming: boolean): ComponentProps<typeof Badge> {
+  const state = getPlanState(game);
+  const problemTone = isUpcoming ? 'warning' : 'neutral';
+  switch (state.type) {
+    case 'blocked':
+      return { label: 'Needs players', tone: problemTone };
+    case 'empty':
+      return { label: isUpcoming ? 'No plan yet' : 'No plan', tone: 'neutral' };
+    case 'invalid':
+      return {
+        label: `Check ${getColumnLabel(game, Math.min(...state.columnIndexes))}`,
+        tone: problemTone,
+      };
+    case 'complete':
+      return isUpcoming
+        ? { label: 'Ready', tone: 'success' }
+        : { label: 'Planned', tone: 'neutral' };
+  }
+}
+
+interface GameCardProps {
+  game: GameRecord;
+  today: string;
+}
+
+export const GameCard = memo(function GameCard({ game, today }: GameCardProps): ReactElement {
+  const navigation = useNavigation();
+  const squadName = useAppSelector((state) => state.squads[game.squadId]?.name);
+  const isNarrow = useIsNarrowLayout();
+  const badge = getPlanBadge(game, isUpcomingGame(game, today));
+
+  const details = [squadName, FORMAT_LABELS[game.format]];
+  const year = formatGameDate(game.date, 'yyyy');
+  if (!today.startsWith(year)) details.push(year);
+
+  return (
+    <Card>
+      <Pressable
+        role="button"
+        aria-label={[
+          `vs ${game.opponent}`,
+          formatGameDate(game.date),
+          ...details,
+          badge.label,
+        ].join(', ')}
+        onPress={() => navigation.navigate('GamePlan', { gameId: game.id })}
+        className="flex-row items-center gap-3 p-3 active:opacity-60"
+      >
+        <View className="min-w-12 items-center rounded-control bg-brand-soft px-2 pb-1 pt-2">
+          <Text variant="footnote" weight="semibold" colour="brand" className="-mb-0.5 uppercase">
+            {formatGameDate(game.date, 'MMM')}
+          </Text>
+          <Text variant="heading-md" colour="brand">
+            {formatGameDate(game.date, 'd')}
+          </Text>
+        </View>
+        <View
+          className={`flex-1 ${isNarrow ? 'gap-1' : 'flex-row items-center justify-between gap-2'}`}
+        >
+          <View className="shrink">
+            <Text variant="heading-sm" numberOfLines={2}>
+              vs {game.opponent}
+            </Text>
+            <Text colour="foreground-secondary">{details.join(' · ')}</Text>
+          </View>
+          <View className="flex-row">
+            <Badge {...badge} />
+          </View>
+        </View>
+      </Pressable>
+    </Card>
+  );
+});

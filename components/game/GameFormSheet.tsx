@@ -1,0 +1,119 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { View, type TextInput } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { Banner } from '@/components/shared/Banner';
+import { FormSheet } from '@/components/shared/FormSheet';
+import { Button } from '@/components/ui/Button';
+import { PickerField } from '@/components/ui/PickerField';
+import { TextField } from '@/components/ui/TextField';
+import { FORMAT_LABELS, LINEUP_SIZES } from '@/domain/format';
+import { DEFAULT_PERIOD_SETTINGS, type GameSettings } from '@/domain/game/gameSettings';
+import { formatSchema } from '@/domain/schemas/common';
+import type { SquadRecord } from '@/domain/schemas/squad';
+import { parseOpponentName } from '@/domain/squad/names';
+import { formatCount } from '@/domain/text';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { selectSortedSquads } from '@/store/squads/squadSelectors';
+
+import { GameDateField } from './GameDateField';
+import { PeriodFields } from './PeriodFields';
+
+const FORMAT_OPTIONS = formatSchema.options.map((value) => ({
+  value,
+  label: FORMAT_LABELS[value],
+}));
+
+interface GameFormSheetProps {
+  mode: 'create' | 'edit';
+  initialSquad: SquadRecord;
+  initialSettings: GameSettings;
+  onSubmit: (squad: SquadRecord, settings: GameSettings) => void;
+  onClose: () => void;
+}
+
+export function GameFormSheet({
+  mode,
+  initialSquad,
+  initialSettings,
+  onSubmit,
+  onClose,
+}: GameFormSheetProps): ReactElement {
+  const squads = useAppSelector(selectSortedSquads);
+  const opponentInputRef = useRef<TextInput>(null);
+  const [squadId, setSquadId] = useState(initialSquad.id);
+  const [settings, setSettings] = useState(initialSettings);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  const squad = squads.find(({ id }) => id === squadId) ?? initialSquad;
+  const opponentResult = parseOpponentName(settings.opponent);
+  const lineupSize = LINEUP_SIZES[settings.format];
+  const isSquadChanged = squadId !== initialSquad.id;
+  const willClearLineups =
+    mode === 'edit' && (isSquadChanged || settings.format !== initialSettings.format);
+
+  function updateSettings(changes: Partial<GameSettings>): void {
+    setSettings((current) => ({ ...current, ...changes }));
+  }
+
+  function handleSubmit(): void {
+    setHasSubmitted(true);
+    if (!opponentResult.ok) {
+      // Focusing scrolls the field and its error into view.
+      opponentInputRef.current?.focus();
+      return;
+    }
+    onClose();
+    onSubmit(squad, { ...settings, opponent: opponentResult.name });
+  }
+
+  return (
+    <FormSheet
+      title={mode === 'create' ? 'New game' : 'Edit game'}
+      hasUnsavedInput={isSquadChanged || !shallowEqual(settings, initialSettings)}
+      onClose={onClose}
+      footer={<Button label={mode === 'create' ? 'Create game' : 'Save'} onPress={handleSubmit} />}
+    >
+      <TextField
+        ref={opponentInputRef}
+        label="Opponent"
+        value={settings.opponent}
+        error={hasSubmitted && !opponentResult.ok ? opponentResult.message : null}
+        onChangeText={(opponent) => updateSettings({ opponent })}
+        autoFocus={mode === 'create'}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <GameDateField value={settings.date} onChange={(date) => updateSettings({ date })} />
+      <View className="flex-row gap-3">
+        <PickerField
+          label="Squad"
+          options={squads.map(({ id, name }) => ({ value: id, label: name }))}
+          value={squadId}
+          onChange={setSquadId}
+          className="flex-1"
+        />
+        <PickerField
+          label="Format"
+          options={FORMAT_OPTIONS}
+          value={settings.format}
+          onChange={(format) => updateSettings({ format, ...DEFAULT_PERIOD_SETTINGS[format] })}
+          className="min-w-24"
+        />
+      </View>
+      {squad.players.length < lineupSize && (
+        <Banner
+          message={`This squad has ${formatCount(squad.players.length, 'player')}, and ${FORMAT_LABELS[settings.format]} needs ${lineupSize}.`}
+        />
+      )}
+      {willClearLineups && (
+        <Banner
+          tone="info"
+          message="Another squad or format clears the lineups. You can undo it."
+        />
+      )}
+      <PeriodFields settings={settings} onChange={updateSettings} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { SectionList, StyleSheet } from 'react-native';
+
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { SCREEN_PADDING } from '@/constants/layout';
+import { partitionGamesByDate } from '@/domain/game/gameDate';
+import type { GameRecord } from '@/domain/schemas/game';
+
+import { GameCard } from './GameCard';
+import { useToday } from './useToday';
+
+export function GameList({ games }: { games: GameRecord[] }): ReactElement {
+  const today = useToday();
+  const { upcoming, past } = partitionGamesByDate(games, today);
+  const sections = [
+    { key: 'Upcoming', data: upcoming },
+    { key: 'Past', data: past },
+  ].filter((section) => section.data.length > 0);
+
+  return (
+    <SectionList
+      sections={sections}
+      renderSectionHeader={({ section }) => <SectionTitle title={section.key} />}
+      renderItem={({ item }) => <GameCard game={item} today={today} />}
+      stickySectionHeadersEnabled={false}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 8, paddingBottom: SCREEN_PADDING, paddingHorizontal: SCREEN_PADDING },
+});

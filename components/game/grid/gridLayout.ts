@@ -1,0 +1,64 @@
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_TARGET, SCREEN_PADDING } from '@/constants/layout';
+import type { PeriodSettings } from '@/domain/game/gameSettings';
+import { getColumnCount } from '@/domain/rotation/columns';
+
+/** All sizes are in points. The name column takes the width that the others leave. */
+export interface GridLayout {
+  columnWidth: number;
+  rowHeight: number;
+  minutesWidth: number;
+  /** The visible width of the lineup columns. */
+  viewportWidth: number;
+  isScrollable: boolean;
+}
+
+interface GridLayoutInput {
+  game: PeriodSettings;
+  screenWidth: number;
+  fontScale: number;
+  hasSeasonDeltas: boolean;
+}
+
+const BORDER_WIDTH = 1;
+const MAX_COLUMN_WIDTH = 72;
+const MIN_NAME_WIDTH = 92;
+const MIN_NAME_WIDTH_WITH_DELTA = 104;
+const PREFERRED_NAME_WIDTH = 136;
+const WHOLE_MINUTES_WIDTH = 44;
+const FRACTIONAL_MINUTES_WIDTH = 56;
+/** A scrollable grid shows this part of one more column, as a sign that it scrolls. */
+const PARTIAL_COLUMN_FRACTION = 0.4;
+
+export function getGridLayout({
+  game,
+  screenWidth,
+  fontScale,
+  hasSeasonDeltas,
+}: GridLayoutInput): GridLayout {
+  const scale = Math.min(Math.max(fontScale, 1), MAX_COMPACT_FONT_SCALE);
+  const columnCount = getColumnCount(game);
+  const hasWholeMinutes = game.periodMinutes % game.blockCount === 0;
+  const minutesWidth = (hasWholeMinutes ? WHOLE_MINUTES_WIDTH : FRACTIONAL_MINUTES_WIDTH) * scale;
+  const sharedWidth = screenWidth - 2 * (SCREEN_PADDING + BORDER_WIDTH) - minutesWidth;
+
+  const preferredColumnWidth = Math.floor(
+    (sharedWidth - PREFERRED_NAME_WIDTH * scale) / columnCount,
+  );
+  const columnWidth = Math.min(Math.max(preferredColumnWidth, MIN_TOUCH_TARGET), MAX_COLUMN_WIDTH);
+
+  const minNameWidth = (hasSeasonDeltas ? MIN_NAME_WIDTH_WITH_DELTA : MIN_NAME_WIDTH) * scale;
+  const columnCapacity = (sharedWidth - minNameWidth) / columnWidth;
+  const isScrollable = columnCount > columnCapacity;
+  const wholeColumnCount = Math.max(1, Math.floor(columnCapacity - PARTIAL_COLUMN_FRACTION));
+  const visibleColumnCount = isScrollable
+    ? wholeColumnCount + PARTIAL_COLUMN_FRACTION
+    : columnCount;
+
+  return {
+    columnWidth,
+    rowHeight: Math.round(MIN_TOUCH_TARGET * scale),
+    minutesWidth,
+    viewportWidth: Math.round(visibleColumnCount * columnWidth),
+    isScrollable,
+  };
+}

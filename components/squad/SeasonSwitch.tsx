@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { ListItem } from '@/components/shared/ListItem';
+import { Card } from '@/components/ui/Card';
+import { Switch } from '@/components/ui/Switch';
+import type { Squad } from '@/domain/schemas/squad';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { squadChanged } from '@/store/squads/squadsSlice';
+
+const LABEL = 'Even out the season';
+
+export function SeasonSwitch({ squad }: { squad: Squad }): ReactElement {
+  const dispatch = useAppDispatch();
+  return (
+    <Card>
+      <ListItem
+        title={LABEL}
+        subtitle="Balance minutes gives the spare time to players who are behind from earlier games."
+        trailing={
+          <Switch
+            label={LABEL}
+            value={squad.isSeasonBalanced}
+            onChange={(isSeasonBalanced) =>
+              dispatch(squadChanged({ squadId: squad.id, isSeasonBalanced }))
+            }
+          />
+        }
+      />
+    </Card>
+  );
+}
