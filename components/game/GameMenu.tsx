@@ -10,7 +10,7 @@ import { formatRotationText } from '@/domain/rotation/rotationText';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { SquadRecord } from '@/domain/schemas/squad';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useCopyText } from '@/hooks/useCopyText';
+import { useServices } from '@/hooks/useServices';
 import { gameRemoved } from '@/store/games/gamesSlice';
 import { editGame } from '@/store/games/gameThunks';
 
@@ -25,13 +25,31 @@ interface GameMenuProps {
 export function GameMenu({ game, squad }: GameMenuProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const copyText = useCopyText();
+  const { sharing, notifications } = useServices();
   const [overlay, setOverlay] = useState<'options' | 'edit' | 'delete' | null>(null);
   const { opponent, date, format, periods, periodMinutes, blockCount } = game;
   const planType = getPlanState(game).type;
 
   function closeOverlay(): void {
     setOverlay(null);
+  }
+
+  async function copyRotation(): Promise<void> {
+    const text = formatRotationText(game, squad);
+    try {
+      await sharing.copyText(text);
+      notifications.showNotice({
+        kind: 'success',
+        title: 'Rotation copied',
+        message: 'Paste it into your team chat.',
+      });
+    } catch {
+      notifications.showNotice({
+        kind: 'error',
+        title: "Can't copy the rotation",
+        message: 'Try again.',
+      });
+    }
   }
 
   function handleEdit(nextSquad: SquadRecord, settings: GameSettings): void {
@@ -60,7 +78,7 @@ export function GameMenu({ game, squad }: GameMenuProps): ReactElement {
             label: 'Copy rotation',
             description: 'As text for a team chat',
             isDisabled: planType === 'empty' || planType === 'blocked',
-            onPress: () => copyText(formatRotationText(game, squad), 'Rotation copied'),
+            onPress: () => void copyRotation(),
           },
           {
             icon: 'pencil-outline',

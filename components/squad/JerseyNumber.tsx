@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
-import { getContrastColour } from '@/domain/diagram/contrast';
+import { getContrastColour } from '@/domain/contrast';
 
 interface JerseyNumberProps {
   number: number | null;

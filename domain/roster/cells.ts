@@ -14,6 +14,10 @@ export function hasLetter(text: string): boolean {
   return /\p{L}/u.test(text);
 }
 
+export function hasContent(text: string): boolean {
+  return /[\p{L}\p{N}]/u.test(text);
+}
+
 export function getCellType(cell: string): CellType {
   if (cell === '') return 'blank';
   // 00 and 100 are invalid jersey numbers, but they still identify the number column.
@@ -48,6 +52,6 @@ export function splitIntoCells(text: string): string[][] {
       : Papa.parse<string[]>(input, { delimiter, fastMode: true });
 
   return data
-    .filter((cells) => /[\p{L}\p{N}]/u.test(cells.join('')))
+    .filter((cells) => hasContent(cells.join('')))
     .map((cells) => cells.map((cell) => normalizeLine(cell).replace(/^"([^"]*)"$/, '$1')));
 }

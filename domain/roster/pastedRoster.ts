@@ -1,6 +1,7 @@
 import { MAX_ROSTER_ROW_COUNT } from '@/domain/limits';
 import type { Player } from '@/domain/schemas/squad';
 
+import { hasContent } from './cells';
 import { parseRoster } from './parseRoster';
 import type { RosterRow } from './rosterRow';
 
@@ -12,8 +13,16 @@ export interface PastedRoster {
 
 type PastedRosterResult = { ok: true; roster: PastedRoster } | { ok: false; message: string };
 
-/** Longer text is refused unparsed. It allows 500 characters for each row. */
+// Larger text is refused unparsed. Both bounds leave room for extra columns and multi-line cells.
 const MAX_TEXT_LENGTH = MAX_ROSTER_ROW_COUNT * 500;
+const MAX_FILLED_LINE_COUNT = MAX_ROSTER_ROW_COUNT * 4;
+
+function isTextTooLarge(text: string): boolean {
+  return (
+    text.length > MAX_TEXT_LENGTH ||
+    text.split(/[\r\n]/).filter(hasContent).length > MAX_FILLED_LINE_COUNT
+  );
+}
 
 function isSamePlayer(row: RosterRow, player: Player): boolean {
   return (
@@ -25,8 +34,11 @@ function isSamePlayer(row: RosterRow, player: Player): boolean {
 /** Returns the rows to preview for a squad with `squadPlayers`, or the reason that there are none. */
 export function readPastedRoster(text: string, squadPlayers: Player[]): PastedRosterResult {
   const limitText = `Paste up to ${MAX_ROSTER_ROW_COUNT} rows`;
-  if (text.length > MAX_TEXT_LENGTH) {
-    return { ok: false, message: `This text is too long. ${limitText}, with fewer columns.` };
+  if (isTextTooLarge(text)) {
+    return {
+      ok: false,
+      message: `This text is too long. ${limitText} of number, name and position.`,
+    };
   }
 
   const allRows = parseRoster(text);

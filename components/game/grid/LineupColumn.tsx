@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { LINEUP_SIZES } from '@/domain/format';
+import { MAX_TOKEN_COUNT } from '@/domain/limits';
 import { getColumnLabel } from '@/domain/rotation/columns';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { Player, SquadRecord } from '@/domain/schemas/squad';
@@ -60,7 +60,7 @@ export function LineupColumn({
           icon="strategy"
           label={`Send ${columnLabel} to board`}
           colour="brand"
-          isDisabled={lineup.length === 0 || lineup.length > LINEUP_SIZES[game.format]}
+          isDisabled={lineup.length === 0 || lineup.length >= MAX_TOKEN_COUNT}
           onPress={handleSendToBoard}
         />
       </View>

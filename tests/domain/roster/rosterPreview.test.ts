@@ -17,7 +17,14 @@ describe('readPastedRoster', () => {
 
   it.each([
     ['This list has 201 rows. Paste up to 200 rows.', 'Sam\n'.repeat(201)],
-    ['This text is too long. Paste up to 200 rows, with fewer columns.', 'x'.repeat(100_001)],
+    [
+      'This text is too long. Paste up to 200 rows of number, name and position.',
+      'x'.repeat(100_001),
+    ],
+    [
+      'This text is too long. Paste up to 200 rows of number, name and position.',
+      'x\n'.repeat(801),
+    ],
     ['Paste or type one player a line', ' \n,,\n'],
     ['These players are already in the squad', '1 Maya Okafor'],
   ])('refuses with "%s"', (message, text) => {
