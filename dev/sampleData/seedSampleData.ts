@@ -2,10 +2,17 @@ import { EMPTY_LIBRARY } from '@/domain/schemas/library';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 import { replaceLibrary } from '@/services/storage/replaceLibrary';
 
+import { createSampleSquads } from './sampleSquads';
+
 /** Stores the sample library, unless `storage` already holds a play or a squad. */
 export async function seedSampleData(storage: KeyValueStorage): Promise<void> {
   const keys = await storage.getAllKeys();
   if (keys.some((key) => /\/(plays|squads)\//.test(key))) return;
 
-  await replaceLibrary(storage, EMPTY_LIBRARY);
+  const { squads, games } = createSampleSquads();
+  await replaceLibrary(storage, {
+    ...EMPTY_LIBRARY,
+    squads: Object.fromEntries(squads.map((squad) => [squad.id, squad])),
+    games: Object.fromEntries(games.map((game) => [game.id, game])),
+  });
 }

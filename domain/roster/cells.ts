@@ -10,6 +10,8 @@ export type CellType = 'blank' | 'number' | 'position' | 'text' | 'other';
 /** In priority order: commas also occur inside the cells of tab- and semicolon-delimited text. */
 const DELIMITERS = ['\t', ';', '|', ','];
 
+export const LINE_BREAK_PATTERN = /\r\n?|[\n\v\u2028\u2029]/g;
+
 export function hasLetter(text: string): boolean {
   return /\p{L}/u.test(text);
 }
@@ -42,7 +44,7 @@ function detectDelimiter(text: string): string | undefined {
 
 /** Splits `text` into rows of normalized cells, without the rows that have no letter or digit. */
 export function splitIntoCells(text: string): string[][] {
-  const input = text.replace(/\r\n?|[\v\u2028\u2029]/g, '\n').replace(/(?![\t\n])\p{Cc}/gu, '');
+  const input = text.replace(LINE_BREAK_PATTERN, '\n').replace(/(?![\t\n])\p{Cc}/gu, '');
   const delimiter = detectDelimiter(input);
   const result = Papa.parse<string[]>(input, { delimiter });
   // A quote that is not CSV quoting, as in `"Mo" Diallo`, would merge all the following lines.

@@ -1,7 +1,7 @@
 import { MAX_ROSTER_ROW_COUNT } from '@/domain/limits';
 import type { Player } from '@/domain/schemas/squad';
 
-import { hasContent } from './cells';
+import { hasContent, LINE_BREAK_PATTERN } from './cells';
 import { parseRoster } from './parseRoster';
 import type { RosterRow } from './rosterRow';
 
@@ -20,7 +20,7 @@ const MAX_FILLED_LINE_COUNT = MAX_ROSTER_ROW_COUNT * 4;
 function isTextTooLarge(text: string): boolean {
   return (
     text.length > MAX_TEXT_LENGTH ||
-    text.split(/[\r\n]/).filter(hasContent).length > MAX_FILLED_LINE_COUNT
+    text.split(LINE_BREAK_PATTERN).filter(hasContent).length > MAX_FILLED_LINE_COUNT
   );
 }
 
