@@ -14,7 +14,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from '@/components/ui/IconButton';
 import { ModalOverlay } from '@/components/ui/ModalOverlay';
 import { Text } from '@/components/ui/Text';
-import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
+import { MAX_COMPACT_FONT_SCALE, MAX_SHEET_WIDTH } from '@/constants/layout';
 
 interface SheetPanelProps {
   title: string;
@@ -107,5 +107,5 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): Reac
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end' },
-  panel: { alignSelf: 'center', flexShrink: 1, maxWidth: 600, width: '100%' },
+  panel: { alignSelf: 'center', flexShrink: 1, maxWidth: MAX_SHEET_WIDTH, width: '100%' },
 });

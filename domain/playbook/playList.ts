@@ -1,0 +1,26 @@
+import { differenceInCalendarDays, format, isSameYear, parseISO } from 'date-fns';
+
+import type { Play } from '@/domain/schemas/play';
+
+export function sortNewestFirst(plays: readonly Play[]): Play[] {
+  return plays
+    .map((play) => ({ play, updatedMs: Date.parse(play.updatedAt) }))
+    .sort((first, second) => second.updatedMs - first.updatedMs)
+    .map(({ play }) => play);
+}
+
+/** Returns the distinct tags of `plays` in alphabetical order. */
+export function getTags(plays: readonly Play[]): string[] {
+  return [...new Set(plays.flatMap((play) => play.tags))].sort((first, second) =>
+    first.localeCompare(second),
+  );
+}
+
+/** Formats the local day of `timestamp`: "Today", "Yesterday", "3 Jan" or "19 Dec 2025". */
+export function formatUpdateDay(timestamp: string, now: Date): string {
+  const date = parseISO(timestamp);
+  const elapsedDayCount = differenceInCalendarDays(now, date);
+  if (elapsedDayCount === 0) return 'Today';
+  if (elapsedDayCount === 1) return 'Yesterday';
+  return format(date, isSameYear(date, now) ? 'd MMM' : 'd MMM yyyy');
+}
