@@ -2,6 +2,7 @@ import { EMPTY_LIBRARY } from '@/domain/schemas/library';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 import { replaceLibrary } from '@/services/storage/replaceLibrary';
 
+import { createSamplePlays } from './samplePlays';
 import { createSampleSquads } from './sampleSquads';
 
 /** Stores the sample library, unless `storage` already holds a play or a squad. */
@@ -12,6 +13,7 @@ export async function seedSampleData(storage: KeyValueStorage): Promise<void> {
   const { squads, games } = createSampleSquads();
   await replaceLibrary(storage, {
     ...EMPTY_LIBRARY,
+    plays: Object.fromEntries(createSamplePlays().map((play) => [play.id, play])),
     squads: Object.fromEntries(squads.map((squad) => [squad.id, squad])),
     games: Object.fromEntries(games.map((game) => [game.id, game])),
   });
