@@ -1,0 +1,30 @@
+import { describe, expect, it } from 'vitest';
+
+import { FakeApiClient } from '@/dev/fakes/fakeApiClient';
+
+import { buildEditSecret, buildSnapshot } from '../support/apiBuilders';
+
+describe('FakeApiClient', () => {
+  it.each(['offline', 'timeout', 'unauthorized', 'notFound'] as const)(
+    'fails with %s on demand and stores nothing',
+    async (kind) => {
+      const api = new FakeApiClient();
+      api.failure = { kind };
+
+      const result = await api.createPlay(buildSnapshot(), buildEditSecret());
+
+      expect(result).toEqual({ ok: false, failure: { kind } });
+      expect(api.plays.size).toBe(0);
+    },
+  );
+
+  it('stores the play but times out when the response is lost', async () => {
+    const api = new FakeApiClient();
+    api.isResponseLost = true;
+
+    const result = await api.createPlay(buildSnapshot(), buildEditSecret());
+
+    expect(result).toEqual({ ok: false, failure: { kind: 'timeout' } });
+    expect(api.plays.size).toBe(1);
+  });
+});

@@ -1,0 +1,74 @@
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
+
+import { createTemporaryDatabase, dropTemporaryDatabase } from '@/dev/temporaryDatabase';
+import { parseConfig } from '@/server/config';
+import { createServer } from '@/server/createServer';
+import { migrateDatabase } from '@/server/database/migrateDatabase';
+
+interface RequestOptions {
+  /** The bearer token. */
+  token?: string;
+  /** A string or a Buffer is sent as it is, and anything else as JSON. */
+  body?: unknown;
+  headers?: Record<string, string>;
+}
+
+/** The real server on a free loopback port, with a database of its own. */
+export class TestServer {
+  url = '';
+  databaseUrl = '';
+  readonly logLines: string[] = [];
+  private fastify?: Awaited<ReturnType<typeof createServer>>;
+
+  async start(environment: Record<string, string> = {}) {
+    this.databaseUrl = await createTemporaryDatabase();
+    await migrateDatabase(this.databaseUrl);
+    const config = parseConfig({
+      DATABASE_URL: this.databaseUrl,
+      WRITE_RATE_LIMIT: '10000',
+      ...environment,
+    });
+    const logStream = { write: (line: string) => this.logLines.push(line) };
+    this.fastify = await createServer(config, logStream);
+    this.url = await this.fastify.listen({ host: '127.0.0.1', port: 0 });
+  }
+
+  async stop() {
+    this.fastify?.server.closeAllConnections();
+    await this.fastify?.close();
+    if (this.databaseUrl) await dropTemporaryDatabase(this.databaseUrl);
+  }
+
+  sendRequest(method: string, path: string, { token, body, headers }: RequestOptions = {}) {
+    return fetch(this.url + path, {
+      method,
+      headers: {
+        ...(token !== undefined && { authorization: `Bearer ${token}` }),
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...headers,
+      },
+      body: encodeBody(body),
+    });
+  }
+}
+
+function encodeBody(body: unknown) {
+  if (Buffer.isBuffer(body)) return new Uint8Array(body);
+  return typeof body === 'string' ? body : JSON.stringify(body);
+}
+
+/** Returns a server that runs for all the tests of the calling file or suite. */
+export function setUpTestServer() {
+  const server = new TestServer();
+  beforeAll(() => server.start());
+  afterAll(() => server.stop());
+  return server;
+}
+
+/** Starts a server that stops when the calling test ends. */
+export async function startTestServer(environment: Record<string, string> = {}) {
+  const server = new TestServer();
+  onTestFinished(() => server.stop());
+  await server.start(environment);
+  return server;
+}
