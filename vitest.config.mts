@@ -5,6 +5,18 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    include: ['tests/{domain,store,server,api,viewer}/**/*.test.ts'],
+    expect: { poll: { timeout: 10_000 } },
+    projects: [
+      { extends: true, test: { name: 'unit', include: ['tests/{domain,store}/**/*.test.ts'] } },
+      {
+        extends: true,
+        // These need PostgreSQL and Chromium.
+        test: {
+          name: 'integration',
+          include: ['tests/{server,api,viewer}/**/*.test.ts'],
+          globalSetup: 'tests/support/viewerSetup.ts',
+        },
+      },
+    ],
   },
 });

@@ -18,9 +18,9 @@ export async function registerViewerRoutes(server: FastifyInstance): Promise<voi
     maxAge: '1y',
   });
 
-  server.get<{ Params: { publicId: string } }>('/p/:publicId', (request, reply) => {
-    const { publicId } = request.params;
-    if (publicIdSchema.safeParse(publicId).success) {
+  server.get<{ Params: { publicId?: string } }>('/p/:publicId?', (request, reply) => {
+    const publicId = publicIdSchema.safeParse(request.params.publicId).data;
+    if (publicId) {
       // The browser requests the play while it is still downloading the page.
       reply.header('link', `</plays/${publicId}>; rel=preload; as=fetch; crossorigin`);
     }

@@ -1,0 +1,1 @@
+export { buildViewer as setup } from '@/viewer/build/buildViewer';

@@ -1,0 +1,90 @@
+import { createHash } from 'node:crypto';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+
+import { build, type OutputFile } from 'esbuild';
+
+import { colours, typeScale } from '@/constants/theme';
+
+const SOURCE_DIRECTORY = path.resolve(__dirname, '..');
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../dist/viewer');
+const PIXELS_PER_REM = 16;
+
+/** Writes the fonts, and one HTML file with the script and style inline, which saves a round trip. */
+export async function buildViewer(): Promise<void> {
+  const { outputFiles } = await build({
+    absWorkingDir: SOURCE_DIRECTORY,
+    entryPoints: ['main.ts', 'styles/main.css'],
+    outdir: OUTPUT_DIRECTORY,
+    bundle: true,
+    minify: true,
+    write: false,
+    target: ['chrome108', 'firefox121', 'ios15.4'],
+    loader: { '.ttf': 'file' },
+    assetNames: 'assets/[name]-[hash]',
+    publicPath: '/',
+    banner: { css: renderThemeProperties() },
+  });
+
+  const page = await renderPage(getText(outputFiles, '.js'), getText(outputFiles, '.css'));
+  await writeWithCompressedCopies(path.join(OUTPUT_DIRECTORY, 'index.html'), page);
+  for (const font of outputFiles.filter((file) => file.path.endsWith('.ttf'))) {
+    await writeWithCompressedCopies(font.path, font.contents);
+  }
+}
+
+function getText(outputFiles: OutputFile[], extension: string): string {
+  const outputFile = outputFiles.find((file) => file.path.endsWith(extension));
+  if (!outputFile) throw new Error(`esbuild produced no ${extension} file`);
+  return outputFile.text;
+}
+
+/** A type size becomes `size/line-height`, for use in the `font` shorthand. */
+function renderThemeProperties(): string {
+  const colourProperties = Object.entries(colours).map(([name, hex]) => `--${name}:${hex}`);
+  const typeProperties = Object.entries(typeScale).map(
+    ([name, [fontSize, lineHeight]]) =>
+      `--${name}:${fontSize / PIXELS_PER_REM}rem/${lineHeight / PIXELS_PER_REM}rem`,
+  );
+  return `:root{${[...colourProperties, ...typeProperties].join(';')}}`;
+}
+
+async function renderPage(script: string, style: string): Promise<string> {
+  const template = await readFile(path.join(SOURCE_DIRECTORY, 'index.html'), 'utf8');
+  const icon = await readFile(path.join(SOURCE_DIRECTORY, 'icon.svg'), 'utf8');
+  const values: Record<string, string> = {
+    policy: renderContentSecurityPolicy(script, style),
+    iconUrl: `data:image/svg+xml,${encodeURIComponent(icon)}`,
+    style: `<style>${style}</style>`,
+    script: `<script>${script}</script>`,
+  };
+  return template.replace(/{{(\w+)}}/g, (placeholder, name: string) => values[name] ?? placeholder);
+}
+
+function renderContentSecurityPolicy(script: string, style: string): string {
+  return [
+    "default-src 'none'",
+    `script-src ${renderHashSource(script)}`,
+    `style-src ${renderHashSource(style)}`,
+    "connect-src 'self'",
+    "font-src 'self'",
+    'img-src data:',
+    "base-uri 'none'",
+    "form-action 'none'",
+  ].join('; ');
+}
+
+function renderHashSource(content: string): string {
+  return `'sha256-${createHash('sha256').update(content).digest('base64')}'`;
+}
+
+async function writeWithCompressedCopies(
+  filePath: string,
+  content: string | Uint8Array,
+): Promise<void> {
+  await mkdir(path.dirname(filePath), { recursive: true });
+  await writeFile(filePath, content);
+  await writeFile(`${filePath}.gz`, gzipSync(content, { level: constants.Z_BEST_COMPRESSION }));
+  await writeFile(`${filePath}.br`, brotliCompressSync(content));
+}

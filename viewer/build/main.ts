@@ -1,0 +1,3 @@
+import { buildViewer } from './buildViewer';
+
+void buildViewer();
