@@ -6,6 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SectionTitle } from '@/components/layout/SectionTitle';
+import { ProStatusCard } from '@/components/pro/ProStatusCard';
 import { BackupSection } from '@/components/settings/BackupSection';
 import { ListItem } from '@/components/shared/ListItem';
 import { Card } from '@/components/ui/Card';
@@ -17,6 +18,9 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <ScreenHeader title="Settings" />
       <ScreenScrollView>
+        <SectionTitle title="Pro" />
+        <ProStatusCard />
+
         <SectionTitle title="Backup" />
         <BackupSection />
 

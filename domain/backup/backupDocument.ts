@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { indexById } from '@/domain/library/indexById';
 import { BACKUP_VERSION, backupDocumentSchema, type BackupDocument } from '@/domain/schemas/backup';
 import type { GameRecord, LineupCell } from '@/domain/schemas/game';
 import type { Library } from '@/domain/schemas/library';
@@ -33,10 +34,6 @@ export function createBackupDocument(library: Library): BackupDocument {
     plays: Object.values(library.plays),
     editSecrets: library.editSecrets,
   };
-}
-
-function indexById<T extends { id: string }>(records: T[]): Record<string, T> {
-  return Object.fromEntries(records.map((record) => [record.id, record]));
 }
 
 function hasUniqueIds({ squads, players, games, plays }: BackupDocument): boolean {
@@ -89,7 +86,7 @@ function buildLibrary(document: BackupDocument): Library {
 /** Validates every field, id and reference of a downloaded `document`. */
 export function parseBackupDocument(document: unknown): ParseResult {
   if (newerVersionSchema.safeParse(document).success) return { ok: false, reason: 'newerVersion' };
-  const { data } = backupDocumentSchema.safeParse(document);
+  const { data } = z.compile(backupDocumentSchema).safeParse(document);
   if (!data || !hasUniqueIds(data) || !hasValidReferences(data)) {
     return { ok: false, reason: 'damaged' };
   }

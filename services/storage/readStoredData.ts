@@ -70,7 +70,8 @@ export async function readStoredData(storage: KeyValueStorage): Promise<ReadResu
   }
 
   const library = removeDanglingReferences({
-    plays: parseCollection('plays', playSchema),
+    // Plays are most of the data, and a compiled schema parses them several times faster.
+    plays: parseCollection('plays', z.compile(playSchema)),
     squads: parseCollection('squads', squadRecordSchema),
     games: parseCollection('games', gameRecordSchema),
     editSecrets: parseCollection('editSecrets', editSecretSchema),

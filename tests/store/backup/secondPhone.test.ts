@@ -1,0 +1,108 @@
+import fc from 'fast-check';
+import { describe, expect, it, vi } from 'vitest';
+
+import { publishPlay } from '@/store/sharing/publishPlay';
+import { unpublishPlay } from '@/store/sharing/unpublishThunks';
+import {
+  createBackedUpPhone,
+  createSecondPhone,
+  downloadAndRestore,
+  getLibrary,
+} from '@/tests/support/backupPhones';
+import { buildPlay, buildToken } from '@/tests/support/builders';
+import { createTestStore } from '@/tests/support/createTestStore';
+import { librarySeedArbitrary } from '@/tests/support/libraryArbitraries';
+import { buildPublishedPlay, buildPublishedSeed, PUBLIC_ID } from '@/tests/support/sharingBuilders';
+
+it('restores any library unchanged on a second, empty phone', async () => {
+  await fc.assert(
+    fc.asyncProperty(librarySeedArbitrary, async (seed) => {
+      const { api, backupCode } = await createBackedUpPhone(seed);
+      const { store, services } = await createSecondPhone(api);
+
+      await downloadAndRestore(store, backupCode);
+
+      const relaunched = await createTestStore({ services });
+      const { plays, squads, games, editSecrets } = getLibrary(relaunched.store);
+      expect({
+        plays: Object.values(plays),
+        squads: Object.values(squads),
+        games: Object.values(games),
+        editSecrets,
+      }).toEqual(seed);
+    }),
+    { seed: 6, numRuns: 50 },
+  );
+});
+
+describe('a restored shared play', () => {
+  const play = buildPublishedPlay({ tokens: [buildToken({ label: 'Sam' })] });
+
+  async function restoreOnSecondPhone() {
+    const { api, backupCode } = await createBackedUpPhone(buildPublishedSeed(play));
+    const { store } = await createSecondPhone(api, { isPro: true });
+    await downloadAndRestore(store, backupCode);
+    return { store, api };
+  }
+
+  it('can be republished to the same link', async () => {
+    const { store, api } = await restoreOnSecondPhone();
+
+    await store.dispatch(publishPlay(play.id, true));
+
+    expect(api.plays.get(PUBLIC_ID)?.snapshot.scenes[0].tokens[0].label).toBe('Sam');
+  });
+
+  it('can be unshared', async () => {
+    const { store, api } = await restoreOnSecondPhone();
+
+    await store.dispatch(unpublishPlay(play.id));
+
+    expect(api.plays.has(PUBLIC_ID)).toBe(false);
+  });
+
+  it('keeps its link on the phone that made the backup', async () => {
+    const { store, api, backupCode } = await createBackedUpPhone(buildPublishedSeed(play));
+
+    await downloadAndRestore(store, backupCode);
+
+    expect(api.plays.has(PUBLIC_ID)).toBe(true);
+  });
+
+  it('has an out-of-date link if it was republished after the backup', async () => {
+    const { store, backupCode } = await createBackedUpPhone(buildPublishedSeed(play));
+    await store.dispatch(publishPlay(play.id, true));
+
+    await downloadAndRestore(store, backupCode);
+
+    expect(store.getState().plays[play.id].publishedAt).toBeNull();
+  });
+});
+
+describe('a shared play that a restore removes', () => {
+  async function prepareRestore() {
+    const play = buildPlay();
+    const { api, backupCode } = await createBackedUpPhone({ plays: [buildPlay()] });
+    const { store, services } = await createSecondPhone(api, { plays: [play], isPro: true });
+    await store.dispatch(publishPlay(play.id));
+    return { store, services, api, backupCode, publicId: store.getState().plays[play.id].publicId };
+  }
+
+  it('loses its link', async () => {
+    const { store, api, backupCode } = await prepareRestore();
+
+    await downloadAndRestore(store, backupCode);
+
+    expect(api.plays.size).toBe(0);
+  });
+
+  it('keeps its link queued for removal across a relaunch when offline', async () => {
+    const { store, services, api, backupCode, publicId } = await prepareRestore();
+    vi.spyOn(api, 'deletePlay').mockResolvedValue({ ok: false, failure: { kind: 'offline' } });
+
+    await downloadAndRestore(store, backupCode);
+
+    const relaunched = await createTestStore({ services });
+    expect(relaunched.store.getState().pendingUnpublishes).toMatchObject([{ publicId }]);
+  });
+});

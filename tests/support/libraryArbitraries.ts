@@ -1,0 +1,52 @@
+import fc from 'fast-check';
+
+import { createId } from '@/domain/ids';
+import type { SquadRecord } from '@/domain/schemas/squad';
+
+import { buildGame, buildSquad } from './builders';
+import { playArbitrary } from './playArbitraries';
+
+const nameArbitrary = fc.string({ unit: 'binary', minLength: 1, maxLength: 15 });
+
+const squadArbitrary = fc
+  .record({ name: nameArbitrary, isSeasonBalanced: fc.boolean(), playerCount: fc.nat(12) })
+  .map(buildSquad);
+
+function createGameArbitrary(squad: SquadRecord) {
+  return fc
+    .record({
+      opponent: nameArbitrary,
+      periods: fc.integer({ min: 1, max: 8 }),
+      blockCount: fc.integer({ min: 1, max: 4 }),
+      availableIds: fc.subarray(squad.players.map((player) => player.id)),
+    })
+    .chain((settings) => {
+      const { periods, blockCount, availableIds } = settings;
+      const columnCount = periods * blockCount;
+      const lineup = fc.shuffledSubarray(availableIds, {
+        maxLength: Math.min(5, availableIds.length),
+      });
+      return fc
+        .record({
+          starterIds: lineup,
+          lineups: fc.array(lineup, { minLength: columnCount, maxLength: columnCount }),
+        })
+        .map((plan) => buildGame(squad, { ...settings, ...plan }));
+    });
+}
+
+const seasonArbitrary = squadArbitrary.chain((squad) =>
+  fc.array(createGameArbitrary(squad), { maxLength: 3 }).map((games) => ({ squad, games })),
+);
+
+/** A library, as the seed options of `createTestStore`. Every second play has an edit secret. */
+export const librarySeedArbitrary = fc
+  .tuple(fc.array(playArbitrary, { maxLength: 4 }), fc.array(seasonArbitrary, { maxLength: 3 }))
+  .map(([plays, seasons]) => ({
+    plays,
+    squads: seasons.map((season) => season.squad),
+    games: seasons.flatMap((season) => season.games),
+    editSecrets: Object.fromEntries(
+      plays.filter((_, index) => index % 2 === 0).map((play) => [play.id, createId()]),
+    ),
+  }));
