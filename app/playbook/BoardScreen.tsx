@@ -1,12 +1,34 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect } from 'react';
 
+import type { RootScreenProps } from '@/app/navigation/routes';
+import { Board } from '@/components/board/Board';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useServices } from '@/hooks/useServices';
+import { selectOpenPlay } from '@/store/board/boardSelectors';
+import { boardClosed, boardOpened } from '@/store/board/boardSlice';
+import { flushAutosave } from '@/store/persistence/flushAutosave';
 
-export function BoardScreen(): ReactElement {
+export function BoardScreen({ route }: RootScreenProps<'Board'>): ReactElement {
+  const { playId } = route.params;
+  const dispatch = useAppDispatch();
+  const { device } = useServices();
+  const play = useAppSelector(selectOpenPlay);
+
+  useLayoutEffect(() => {
+    dispatch(boardOpened(playId));
+    return () => {
+      dispatch(boardClosed(playId));
+      void dispatch(flushAutosave());
+    };
+  }, [dispatch, playId]);
+  useEffect(() => device.keepScreenAwake(), [device]);
+
   return (
-    <Screen>
-      <DetailHeader title="Board" />
+    <Screen isFullWidth>
+      {play?.id === playId ? <Board key={playId} play={play} /> : <DetailHeader title="" />}
     </Screen>
   );
 }

@@ -27,10 +27,14 @@ const SAMPLE_PLAYS: SamplePlay[] = [
         strokes: [['AUTO', [1.8, 7.5], [4.4, 13]], ['AUTO', [3.3, 7.5], [3.9, 9]]],
       },
       {
+        note: 'One dribble towards the corner opens the passing lane.',
+        strokes: [['AUTO', [4.4, 13], [7.4, 14.3]]],
+      },
+      {
         note: '1 cuts behind x1 for the return pass and the lay-up.',
         strokes: [
           ['AUTO', [1.8, 7.5], [4.6, 6.5], [7.6, 7.9]],
-          ['AUTO', [4.4, 13], [7.6, 7.9]],
+          ['AUTO', [7.4, 14.3], [7.6, 7.9]],
           ['AUTO', [7.6, 7.9], [9.4, 7.5]],
         ],
       },
@@ -134,13 +138,13 @@ const SAMPLE_PLAYS: SamplePlay[] = [
         note: 'Pass to the wing to pull x4 out. 5 dives to the short corner.',
         strokes: [
           ['AUTO', [18.2, 7.5], [22, 13.6]],
-          ['AUTO', [25.4, 11.8], [23.3, 12.8]],
+          ['AUTO', [25.4, 11.8], [22.6, 12.2]],
           ['AUTO', [22, 9.95], [24.8, 10.2], [27, 11.6]],
         ],
       },
       {
         note: 'The short-corner catch draws x5.',
-        strokes: [['AUTO', [22, 13.6], [27, 11.6]], ['AUTO', [25, 7.5], [27, 10.2]]],
+        strokes: [['AUTO', [22, 13.6], [27, 11.6]], ['AUTO', [25, 7.5], [27.4, 10.2]]],
       },
       {
         note: '4 dives into the space that x5 left.',

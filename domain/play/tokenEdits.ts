@@ -92,7 +92,18 @@ export function removeToken(play: Play, tokenId: string): Play {
   return mapSceneTokens(play, (tokens) => tokens.filter((token) => token.id !== tokenId));
 }
 
+function hasDetails(token: Token, { colour, number, label, position }: TokenDetails): boolean {
+  return (
+    token.colour === colour &&
+    token.number === number &&
+    token.label === label &&
+    token.position === position
+  );
+}
+
 export function setTokenDetails(play: Play, tokenId: string, details: TokenDetails): Play {
+  const currentToken = getItem(play.scenes, 0).tokens.find((token) => token.id === tokenId);
+  if (!currentToken || hasDetails(currentToken, details)) return play;
   return mapSceneTokens(play, (tokens) =>
     tokens.map((token) => (token.id === tokenId ? { ...token, ...details } : token)),
   );

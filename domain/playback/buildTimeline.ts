@@ -1,11 +1,12 @@
 import { getItem, getLastItem } from '@/domain/arrays';
-import { getBallOffsetDirection } from '@/domain/diagram/tokenLayout';
+import { getBallOffset } from '@/domain/diagram/tokenLayout';
 import { isSamePoint } from '@/domain/geometry/points';
 import { resamplePolyline } from '@/domain/geometry/polylines';
 import { createSceneState, getTokenPosition } from '@/domain/play/sceneState';
 import type { Point, SceneSnapshot } from '@/domain/schemas/play';
 
-import { isTokenInvolved, scheduleMovements } from './scheduleMovements';
+import { sampleTrack } from './sampleTimeline';
+import { isTokenInvolved, type ScheduledMovement, scheduleMovements } from './scheduleMovements';
 import type { SceneTimeline, Timeline, Track, TrackSegment } from './timeline';
 
 type TimeSpan = Omit<TrackSegment, 'points'>;
@@ -22,54 +23,78 @@ function extendTrack(track: Track, target: Point, span: TimeSpan): void {
   if (!isSamePoint(start, target)) track.segments.push({ ...span, points: [start, target] });
 }
 
+function buildMovementTracks(
+  scene: SceneSnapshot,
+  movements: ScheduledMovement[],
+  steps: TimeSpan[],
+): Track[] {
+  const tracks = scene.tokens.map((token): Track => ({
+    start: getTokenPosition(token),
+    segments: [],
+  }));
+  for (const { path, movingIndices, stepIndex } of movements) {
+    const pointsAfterStart = resamplePolyline(path, path.length - 1).slice(1);
+    for (const track of movingIndices.map((index) => getItem(tracks, index))) {
+      track.segments.push({
+        ...getItem(steps, stepIndex),
+        points: [getTrackEnd(track), ...pointsAfterStart],
+      });
+    }
+  }
+  return tracks;
+}
+
+function buildBallOffsetTrack(
+  scene: SceneSnapshot,
+  tokenTracks: Track[],
+  steps: TimeSpan[],
+): Track {
+  const offsetTrack: Track = { start: getBallOffset(createSceneState(scene.tokens)), segments: [] };
+  for (const step of steps) {
+    const endPositions = tokenTracks.map((track) =>
+      sampleTrack(track, step.startMs + step.durationMs),
+    );
+    extendTrack(offsetTrack, getBallOffset(createSceneState(scene.tokens, endPositions)), step);
+  }
+  return offsetTrack;
+}
+
 function buildSceneTimeline(
   scene: SceneSnapshot,
   nextScene: SceneSnapshot | undefined,
   startMs: number,
 ): SceneTimeline {
-  const startState = createSceneState(scene.tokens);
-  const tokenTracks = startState.positions.map((start): Track => ({ start, segments: [] }));
-  const ballOffsetTrack: Track = { start: getBallOffsetDirection(startState), segments: [] };
   const movements = scheduleMovements(scene);
   const stepCount = Math.max(
     nextScene ? 1 : 0,
     ...movements.map((movement) => movement.stepIndex + 1),
   );
+  const steps = Array.from({ length: stepCount }, (_, index) => ({
+    startMs: index * scene.durationMs,
+    durationMs: scene.durationMs,
+  }));
+  const tokenTracks = buildMovementTracks(scene, movements, steps);
 
-  for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) {
-    const step = { startMs: stepIndex * scene.durationMs, durationMs: scene.durationMs };
-    for (const { path, movingIndices } of movements.filter(
-      (movement) => movement.stepIndex === stepIndex,
-    )) {
-      const pointsAfterStart = resamplePolyline(path, path.length - 1).slice(1);
-      for (const track of movingIndices.map((index) => getItem(tokenTracks, index))) {
-        track.segments.push({ ...step, points: [getTrackEnd(track), ...pointsAfterStart] });
-      }
-    }
-    const stepEndState = createSceneState(scene.tokens, tokenTracks.map(getTrackEnd));
-    extendTrack(ballOffsetTrack, getBallOffsetDirection(stepEndState), step);
-  }
-
+  // A token with no part in a movement has all the steps to reach its position in the next scene.
   const allSteps = { startMs: 0, durationMs: stepCount * scene.durationMs };
-  if (!nextScene) return { startMs, durationMs: allSteps.durationMs, tokenTracks, ballOffsetTrack };
-
-  // A token with no part in a movement has the whole scene to reach its next position.
   const extraStep = { startMs: allSteps.durationMs, durationMs: scene.durationMs / 2 };
-  const getTransitionSpan = (tokenIndex: number): TimeSpan =>
-    movements.some((movement) => isTokenInvolved(movement, tokenIndex)) ? extraStep : allSteps;
-  nextScene.tokens.forEach((token, index) => {
-    extendTrack(getItem(tokenTracks, index), getTokenPosition(token), getTransitionSpan(index));
+  nextScene?.tokens.forEach((token, index) => {
+    const isInvolved = movements.some((movement) => isTokenInvolved(movement, index));
+    extendTrack(
+      getItem(tokenTracks, index),
+      getTokenPosition(token),
+      isInvolved ? extraStep : allSteps,
+    );
   });
-  if (startState.ballIndex !== null) {
-    const nextOffset = getBallOffsetDirection(createSceneState(nextScene.tokens));
-    extendTrack(ballOffsetTrack, nextOffset, getTransitionSpan(startState.ballIndex));
-  }
+  if (tokenTracks.some((track) => track.segments.at(-1)?.startMs === extraStep.startMs))
+    steps.push(extraStep);
 
-  const hasExtraStep = [...tokenTracks, ballOffsetTrack].some(
-    (track) => track.segments.at(-1)?.startMs === extraStep.startMs,
-  );
-  const durationMs = allSteps.durationMs + (hasExtraStep ? extraStep.durationMs : 0);
-  return { startMs, durationMs, tokenTracks, ballOffsetTrack };
+  return {
+    startMs,
+    durationMs: steps.reduce((totalMs, step) => totalMs + step.durationMs, 0),
+    tokenTracks,
+    ballOffsetTrack: buildBallOffsetTrack(scene, tokenTracks, steps),
+  };
 }
 
 export function buildTimeline(scenes: SceneSnapshot[]): Timeline {

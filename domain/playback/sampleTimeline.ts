@@ -17,7 +17,7 @@ function findStartedIndex(items: readonly { startMs: number }[], timeMs: number)
   return index;
 }
 
-function sampleTrack(track: Track, timeMs: number): Point {
+export function sampleTrack(track: Track, timeMs: number): Point {
   'worklet';
   const segment = track.segments[findStartedIndex(track.segments, timeMs)];
   if (!segment || timeMs < segment.startMs) return track.start;
@@ -49,11 +49,6 @@ export function sampleTimeline(timeline: Timeline, timeMs: number): Point[] {
 export function sampleViewPositions(timeline: Timeline, timeMs: number, view: CourtView): Point[] {
   'worklet';
   const scene = getItem(timeline.scenes, getSceneIndexAt(timeline, timeMs));
-  const ballOffsetDirection = sampleTrack(scene.ballOffsetTrack, timeMs - scene.startMs);
-  return projectTokens(
-    sampleTimeline(timeline, timeMs),
-    timeline.ballIndex,
-    ballOffsetDirection,
-    view,
-  );
+  const ballOffset = sampleTrack(scene.ballOffsetTrack, timeMs - scene.startMs);
+  return projectTokens(sampleTimeline(timeline, timeMs), timeline.ballIndex, ballOffset, view);
 }

@@ -1,5 +1,7 @@
 import type { Point } from '@/domain/schemas/play';
 
+export const PLAYBACK_SPEEDS = [0.5, 1, 2];
+
 /** One eased run along `points`, which are equally spaced. `startMs` is from the scene's start. */
 export interface TrackSegment {
   startMs: number;
@@ -18,7 +20,7 @@ export interface SceneTimeline {
   durationMs: number;
   /** Court positions in metres, in token order. */
   tokenTracks: Track[];
-  /** The direction, on screen, in which the ball is drawn away from its position. */
+  /** How far from its position the ball is drawn, in metres. */
   ballOffsetTrack: Track;
 }
 

@@ -12,7 +12,7 @@ const SIMPLIFY_TOLERANCE = 0.02;
 
 /** Tests the segments between touch samples, so that a fast swipe misses nothing. */
 export const eraserTool: Tool = {
-  getPreview: () => ({ kind: 'eraser' }),
+  getPreview: () => ({ kind: 'curve' }),
 
   applyStroke({ play, sceneIndex, touchRadius }, stroke) {
     const path = simplifyStroke(stroke, SIMPLIFY_TOLERANCE);

@@ -1,11 +1,12 @@
-import { getItem, getLastItem } from '@/domain/arrays';
-import { getOffset, translatePoint } from '@/domain/geometry/points';
+import { getItem } from '@/domain/arrays';
+import { translatePoint } from '@/domain/geometry/points';
 import { createSceneState, findPlayerAt } from '@/domain/play/sceneState';
 import { moveToken } from '@/domain/play/tokenEdits';
 import type { Play, Point } from '@/domain/schemas/play';
 
 import { dragDrawing, getDrawingDragPreview } from './dragDrawing';
 import { findTouchTarget } from './hitTest';
+import { getStrokeOffset } from './previewOutline';
 import { getDrawnPositions, SNAP_RADIUS } from './snapping';
 import { fitToView, getScene, type Tool, type ToolContext } from './tool';
 
@@ -37,7 +38,7 @@ export const moveTool: Tool = {
     const start = getItem(stroke, 0);
     const target = findTouchTarget(context, start);
     if (!target) return context.play;
-    const offset = getOffset(start, getLastItem(stroke));
+    const offset = getStrokeOffset(stroke);
     return target.kind === 'token'
       ? dragToken(context, target.tokenIndex, offset)
       : dragDrawing(context, target.drawing, target.part, offset);

@@ -26,7 +26,7 @@ export interface ToolContext {
 /** What follows the finger while a drag is in progress. Points are in view units. */
 export type DragPreview =
   | { kind: 'none' }
-  | { kind: 'curve' | 'line' | 'rectangle' | 'circle' | 'eraser'; snappedStart?: Point }
+  | { kind: 'curve' | 'line' | 'rectangle' | 'circle'; snappedStart?: Point }
   | { kind: 'tokens'; tokenIndices: number[] }
   /** Each point moves by its weight, from 0 to 1, times the finger's displacement. */
   | { kind: 'outline'; points: Point[]; weights: number[] };

@@ -1,7 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Library } from '@/domain/schemas/library';
 import type { Play } from '@/domain/schemas/play';
+import { editApplied, editRedone, editUndone } from '@/store/board/editActions';
 import { libraryLoaded } from '@/store/loadActions';
 
 type Publication = Pick<Play, 'publicId' | 'publishedAt' | 'showPlayerNames'>;
@@ -26,7 +27,14 @@ export const playsSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(libraryLoaded, (_state, action) => action.payload.plays);
+    builder
+      .addCase(libraryLoaded, (_state, action) => action.payload.plays)
+      .addMatcher(isAnyOf(editApplied, editUndone, editRedone), (state, action) => {
+        const { playId, edit, updatedAt } = action.payload;
+        const { content } = editUndone.match(action) ? edit.before : edit.after;
+        const play = state[playId];
+        if (play) Object.assign(play, content, { updatedAt });
+      });
   },
 });
 

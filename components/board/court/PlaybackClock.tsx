@@ -1,0 +1,76 @@
+import { useCallback, useEffect, useMemo } from 'react';
+import {
+  type FrameInfo,
+  type SharedValue,
+  useFrameCallback,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { getItem } from '@/domain/arrays';
+import type { CourtView } from '@/domain/court/courtView';
+import { buildTimeline } from '@/domain/playback/buildTimeline';
+import { getSceneIndexAt, sampleViewPositions } from '@/domain/playback/sampleTimeline';
+import type { Point, Scene } from '@/domain/schemas/play';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { playbackSceneReached, playbackStopped } from '@/store/board/boardSlice';
+
+/** How long the final positions stay on screen before the Board returns to editing. */
+const END_HOLD_MS = 1000;
+/** Limits the first frame after the app returns from the background. */
+const MAX_FRAME_MS = 100;
+
+interface PlaybackClockProps {
+  scenes: Scene[];
+  /** Read once, on mount. */
+  initialSceneIndex: number;
+  view: CourtView;
+  tokenPositions: SharedValue<Point[]>;
+}
+
+/** Mounted from Play until playback stops. Writes `tokenPositions` on the UI thread each frame. */
+export function PlaybackClock({
+  scenes,
+  initialSceneIndex,
+  view,
+  tokenPositions,
+}: PlaybackClockProps): null {
+  const dispatch = useAppDispatch();
+  const isPlaying = useAppSelector((state) => state.board.playbackStatus === 'playing');
+  const speed = useAppSelector((state) => state.board.playbackSpeed);
+  const timeline = useMemo(() => buildTimeline(scenes), [scenes]);
+  const timeMs = useSharedValue(getItem(timeline.scenes, initialSceneIndex).startMs);
+
+  const reportScene = useCallback(
+    (sceneIndex: number) => dispatch(playbackSceneReached(sceneIndex)),
+    [dispatch],
+  );
+  const stopPlayback = useCallback(() => dispatch(playbackStopped()), [dispatch]);
+  const advanceFrame = useCallback(
+    (frame: FrameInfo) => {
+      'worklet';
+      const previousMs = timeMs.get();
+      const currentMs =
+        previousMs + speed * Math.min(frame.timeSincePreviousFrame ?? 0, MAX_FRAME_MS);
+      timeMs.set(currentMs);
+      tokenPositions.set(sampleViewPositions(timeline, currentMs, view));
+
+      const sceneIndex = getSceneIndexAt(timeline, currentMs);
+      if (sceneIndex !== getSceneIndexAt(timeline, previousMs))
+        scheduleOnRN(reportScene, sceneIndex);
+      const stopMs = timeline.durationMs + END_HOLD_MS;
+      if (previousMs < stopMs && currentMs >= stopMs) scheduleOnRN(stopPlayback);
+    },
+    [reportScene, speed, stopPlayback, timeMs, timeline, tokenPositions, view],
+  );
+  const frameCallback = useFrameCallback(advanceFrame, false);
+
+  useEffect(() => {
+    frameCallback.setActive(isPlaying);
+    // A paused frame is projected again when the phone rotates.
+    if (!isPlaying) tokenPositions.set(sampleViewPositions(timeline, timeMs.get(), view));
+  }, [frameCallback, isPlaying, timeMs, timeline, tokenPositions, view]);
+
+  return null;
+}

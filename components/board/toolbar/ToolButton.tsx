@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { DiagramView } from '@/components/diagram/DiagramView';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { getPressableClassName } from '@/components/ui/pressableClassName';
+import { Text } from '@/components/ui/Text';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
+import { type ColourName, colours, typeScale } from '@/constants/theme';
+import { buildArrowIcon } from '@/domain/diagram/arrowShapes';
+import type { ArrowType } from '@/domain/play/drawingTypes';
+
+const GLYPH_SIZE = 24;
+/** The narrowest button, in points, that fits "Rectangle" at the caption size. */
+const FULL_LABEL_WIDTH = 54;
+
+export type ToolGlyph =
+  { iconName: IconName } | { arrowType: ArrowType } | { swatchColour: string };
+
+function ToolIcon({ glyph, colour }: { glyph: ToolGlyph; colour: ColourName }): ReactElement {
+  if ('iconName' in glyph) return <Icon name={glyph.iconName} colour={colour} />;
+  if ('swatchColour' in glyph)
+    return (
+      <View className="h-5 w-5 rounded-full" style={{ backgroundColor: glyph.swatchColour }} />
+    );
+  return (
+    <DiagramView
+      diagram={buildArrowIcon(glyph.arrowType, colours[colour])}
+      width={GLYPH_SIZE}
+      height={GLYPH_SIZE}
+    />
+  );
+}
+
+interface ToolButtonProps {
+  label: string;
+  accessibilityLabel?: string;
+  glyph: ToolGlyph;
+  width: number;
+  /** Absent for a button that is not one of a set of choices. */
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+export function ToolButton({
+  label,
+  accessibilityLabel = label,
+  glyph,
+  width,
+  isSelected,
+  isDisabled = false,
+  onPress,
+}: ToolButtonProps): ReactElement {
+  const colour = isSelected ? 'card' : 'foreground';
+  return (
+    <Pressable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={accessibilityLabel}
+      aria-checked={isSelected}
+      // The label has no room to grow, so iOS shows it enlarged on a long press instead.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={`h-[46px] items-center justify-center rounded-control ${isSelected ? 'bg-brand' : ''} ${getPressableClassName(isDisabled)}`}
+      style={{ width }}
+    >
+      <View className="justify-center" style={{ height: GLYPH_SIZE }}>
+        <ToolIcon glyph={glyph} colour={colour} />
+      </View>
+      <Text
+        variant="caption"
+        colour={colour}
+        numberOfLines={1}
+        maxFontSizeMultiplier={Math.max(
+          1,
+          Math.min(width / FULL_LABEL_WIDTH, MAX_COMPACT_FONT_SCALE),
+        )}
+        style={{ fontSize: typeScale.caption[0] * Math.min(1, width / FULL_LABEL_WIDTH) }}
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,38 @@
+import { ARROW_LEGEND } from '@/domain/play/drawingTypes';
+import type { ToolId } from '@/domain/tools/tool';
+
+import type { ToolGlyph } from './ToolButton';
+
+interface ToolOption {
+  toolId: ToolId;
+  label: string;
+  accessibilityLabel?: string;
+  glyph: ToolGlyph;
+}
+
+export const ARROW_TOOL_OPTIONS = ARROW_LEGEND.map(({ type, label, lineStyle }) => ({
+  toolId: type,
+  label,
+  accessibilityLabel: `${label}, ${lineStyle}`,
+  glyph: { arrowType: type },
+}));
+
+export const TOOL_OPTIONS: ToolOption[] = [
+  {
+    toolId: 'MOVE',
+    label: 'Move',
+    accessibilityLabel: 'Move, select',
+    glyph: { iconName: 'cursor-move' },
+  },
+  {
+    toolId: 'AUTO',
+    label: 'Auto',
+    accessibilityLabel: 'Auto, picks the arrow',
+    glyph: { iconName: 'auto-fix' },
+  },
+  ...ARROW_TOOL_OPTIONS,
+  { toolId: 'FREEHAND', label: 'Freehand', glyph: { iconName: 'draw' } },
+  { toolId: 'RECT', label: 'Rectangle', glyph: { iconName: 'rectangle-outline' } },
+  { toolId: 'CIRCLE', label: 'Circle', glyph: { iconName: 'circle-outline' } },
+  { toolId: 'ERASER', label: 'Eraser', glyph: { iconName: 'eraser' } },
+];

@@ -1,0 +1,35 @@
+import { MAX_PLAYER_NAME_LENGTH } from '@/domain/limits';
+import { parseJerseyNumber } from '@/domain/roster/jerseyNumber';
+import { normalizeLine } from '@/domain/text';
+
+import type { TokenDetails } from './tokenEdits';
+
+/** A token's details as they are typed. The number and the name may be empty. */
+export type TokenDraft = Omit<TokenDetails, 'number'> & { numberText: string };
+
+interface ParsedTokenDraft {
+  /** Null if there is an error. */
+  details: TokenDetails | null;
+  errors: { number?: string; label?: string };
+}
+
+export function createTokenDraft({ colour, number, label, position }: TokenDetails): TokenDraft {
+  return { colour, label, position, numberText: String(number ?? '') };
+}
+
+export function parseTokenDraft(draft: TokenDraft): ParsedTokenDraft {
+  const errors: ParsedTokenDraft['errors'] = {};
+  const label = normalizeLine(draft.label);
+  if (label.length > MAX_PLAYER_NAME_LENGTH)
+    errors.label = `Use up to ${MAX_PLAYER_NAME_LENGTH} characters`;
+
+  let number: number | null = null;
+  if (normalizeLine(draft.numberText) !== '') {
+    const result = parseJerseyNumber(draft.numberText);
+    if (result.ok) number = result.number;
+    else errors.number = result.message;
+  }
+
+  const details = { colour: draft.colour, position: draft.position, label, number };
+  return { details: errors.label || errors.number ? null : details, errors };
+}
