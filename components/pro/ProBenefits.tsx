@@ -5,9 +5,12 @@ import { ListItem } from '@/components/shared/ListItem';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 
+import { PaywallIllustration } from './PaywallIllustration';
+
 export function ProBenefits(): ReactElement {
   return (
     <View className="gap-3.5">
+      <PaywallIllustration />
       <View className="gap-1">
         <Text role="heading" variant="heading-lg">
           Pindown Pro
