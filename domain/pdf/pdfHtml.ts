@@ -1,9 +1,10 @@
 import { colours } from '@/constants/theme';
 import { getItem } from '@/domain/arrays';
-import { createCourtView, type CourtView } from '@/domain/court/courtView';
+import { convertToView, createCourtView, type CourtView } from '@/domain/court/courtView';
 import { buildArrowIcon } from '@/domain/diagram/arrowShapes';
 import { buildSceneDiagram } from '@/domain/diagram/sceneDiagram';
 import { escapeMarkup, renderDiagram } from '@/domain/diagram/svgMarkup';
+import { isTokenVisible } from '@/domain/diagram/tokenLayout';
 import { FORMAT_LABELS } from '@/domain/format';
 import { ARROW_LEGEND } from '@/domain/play/drawingTypes';
 import type { Play } from '@/domain/schemas/play';
@@ -11,6 +12,13 @@ import { formatCount } from '@/domain/text';
 
 import { paginateScenes } from './pagination';
 import { PDF_STYLES } from './pdfStyles';
+
+/** Android's WebView loads HTML as a base64 URL of at most 20 MiB, and ignores a longer one. */
+const MAX_HTML_BYTES = 15_700_000;
+
+export function isPdfHtmlTooLarge(html: string): boolean {
+  return new TextEncoder().encode(html).length > MAX_HTML_BYTES;
+}
 
 /**
  * Builds the printable document of `plays`. Each play starts a new page. Two or more plays are
@@ -52,7 +60,7 @@ ${entries.join('')}
 
 /** Every page repeats the header and the legend, so that it can be handed out alone. */
 function renderPlayPages(play: Play, playNumber: number | null, footer: string): string {
-  const view = createCourtView(play);
+  const view = createPrintView(play);
   const header = `<header>
 <hgroup><h2>${escapeMarkup(play.name)}</h2>${renderPlayDetails(play)}</hgroup>
 <span class="play-number">${playNumber ?? ''}</span>
@@ -66,6 +74,15 @@ function renderPlayPages(play: Play, playNumber: number | null, footer: string):
     return `<section>${header}${sceneRows.join('')}${footer}</section>`;
   });
   return pages.join('');
+}
+
+/** Returns the play's own view, or the full court if that view would leave out a token. */
+function createPrintView(play: Play): CourtView {
+  const view = createCourtView(play);
+  const areAllTokensVisible = play.scenes
+    .flatMap((scene) => scene.tokens)
+    .every(({ kind, x, y }) => isTokenVisible(kind, convertToView([x, y], view), view));
+  return areAllTokensVisible ? view : createCourtView({ ...play, courtSide: 'FULL' });
 }
 
 function renderPlayDetails({ format, scenes, tags }: Play): string {

@@ -20,10 +20,10 @@ section + section { break-before: page; }
 
 header {
   display: flex; align-items: flex-end; gap: 12pt;
-  margin-bottom: 16pt; padding-bottom: 8pt; border-bottom: 2pt solid ${colours.brand};
+  margin-bottom: 14pt; padding-bottom: 8pt; border-bottom: 2pt solid ${colours.brand};
 }
 hgroup { flex: 1; }
-h1, h2 { font-size: 21pt; line-height: 1.15; letter-spacing: -0.2pt; }
+h1, h2 { font-size: 20pt; line-height: 1.15; letter-spacing: -0.2pt; }
 h1 { font-size: 30pt; }
 .details { color: ${colours['foreground-secondary']}; }
 header .details { margin-top: 3pt; }
@@ -36,15 +36,15 @@ header .play-number { font-size: 30pt; line-height: 1; }
 .entry b { flex: 1; }
 .entry .details { max-width: 50%; text-align: right; }
 
-.scenes { display: flex; justify-content: space-between; padding-bottom: 14pt; }
+.scenes { display: flex; justify-content: space-between; padding-bottom: 12pt; }
 figure { width: 100%; }
 figure svg { display: block; width: 100%; }
-figcaption { padding-top: 6pt; }
+figcaption { padding-top: 6pt; white-space: pre-line; }
 figcaption b {
   color: ${colours.brand}; font-size: 8pt; letter-spacing: 0.5pt; text-transform: uppercase;
 }
 .single figcaption { padding-top: 12pt; font-size: 13pt; }
-.grid figure { width: 48.5%; }
+.grid figure { width: 48%; font-size: 9.5pt; line-height: 1.3; }
 .list figure { display: flex; align-items: flex-start; gap: 14pt; }
 .list svg { flex: none; width: 62%; }
 .list figcaption { flex: 1; padding-top: 0; font-size: 11pt; }

@@ -1,0 +1,48 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import { nativeSharing } from '@/services/sharing/nativeSharing';
+
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+beforeEach(() => {
+  // jest-expo provides an in-memory file system. The file holds the HTML in place of a PDF.
+  jest.mocked(printToFileAsync).mockImplementation(async ({ html = '' } = {}) => {
+    const file = new File(Paths.cache, 'printed.pdf');
+    file.write(html);
+    return { uri: file.uri, numberOfPages: 1 };
+  });
+});
+
+function getSharedFile() {
+  return new File(jest.mocked(shareAsync).mock.lastCall?.[0] ?? '');
+}
+
+describe('shareText', () => {
+  it('uses the share sheet that accepts text on both platforms', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+    await nativeSharing.shareText('https://pindown.example/p/aB3dE5gH7k');
+
+    expect(share).toHaveBeenCalledWith({ message: 'https://pindown.example/p/aB3dE5gH7k' });
+  });
+});
+
+describe('sharePdf', () => {
+  it('shares the printed file under the given name', async () => {
+    await nativeSharing.sharePdf('<p>Horns</p>', 'Horns.pdf');
+
+    expect(getSharedFile()).toMatchObject({ name: 'Horns.pdf', exists: true });
+  });
+
+  it('replaces an earlier export of the same name', async () => {
+    await nativeSharing.sharePdf('<p>First</p>', 'Flex.pdf');
+
+    await nativeSharing.sharePdf('<p>Second</p>', 'Flex.pdf');
+
+    expect(await getSharedFile().text()).toBe('<p>Second</p>');
+  });
+});
