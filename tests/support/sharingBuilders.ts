@@ -1,4 +1,5 @@
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
+import type { FakeApiClient } from '@/dev/fakes/fakeApiClient';
 import type { Play } from '@/domain/schemas/play';
 import { createPlaySnapshot } from '@/domain/sharing/playSnapshot';
 
@@ -23,4 +24,9 @@ export function buildPublishedSeed(play: Play) {
   const snapshot = createPlaySnapshot(play, play.showPlayerNames === true);
   services.api.plays.set(PUBLIC_ID, { snapshot, editSecret: EDIT_SECRET });
   return { services, plays: [play], editSecrets: { [play.id]: EDIT_SECRET } };
+}
+
+/** Returns the label of the first token of each play that the server holds. */
+export function getPublishedLabels(api: FakeApiClient) {
+  return [...api.plays.values()].map(({ snapshot }) => snapshot.scenes[0]?.tokens[0]?.label);
 }

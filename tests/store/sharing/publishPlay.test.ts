@@ -1,13 +1,18 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
+import type { FakeApiClient } from '@/dev/fakes/fakeApiClient';
 import { isLinkUpToDate } from '@/domain/sharing/links';
 import { playAdded } from '@/store/plays/playsSlice';
 import { publishPlay } from '@/store/sharing/publishPlay';
 import { deletePlay } from '@/store/sharing/unpublishThunks';
 import { buildPlay, buildToken } from '@/tests/support/builders';
 import { createTestStore } from '@/tests/support/createTestStore';
-import { buildPublishedPlay, buildPublishedSeed, PUBLIC_ID } from '@/tests/support/sharingBuilders';
-import type { FakeApiClient } from '@/dev/fakes/fakeApiClient';
+import {
+  buildPublishedPlay,
+  buildPublishedSeed,
+  getPublishedLabels,
+  PUBLIC_ID,
+} from '@/tests/support/sharingBuilders';
 
 beforeEach(() => {
   vi.useFakeTimers({ now: new Date('2027-02-01T09:00:00.000Z') });
@@ -25,10 +30,6 @@ function interceptCreateRequest(api: FakeApiClient, callback: () => unknown) {
     await callback();
     return createPlay(snapshot, editSecret);
   });
-}
-
-function getPublishedLabels(api: FakeApiClient) {
-  return [...api.plays.values()].map(({ snapshot }) => snapshot.scenes[0]?.tokens[0]?.label);
 }
 
 describe('the first publish', () => {
