@@ -48,7 +48,7 @@
             <div id="notes" class="notes"></div>
           </div>
 
-          <div id="controls">
+          <div id="controls" class="controls">
             <div id="scrubber" class="scrubber">
               <input id="scrubber-input" type="range" step="any" value="0" aria-label="Position" />
             </div>

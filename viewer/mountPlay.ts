@@ -1,9 +1,9 @@
 import { buildArrowIcon } from '@/domain/diagram/arrowShapes';
 import { renderDiagram } from '@/domain/diagram/svgMarkup';
 import { FORMAT_LABELS } from '@/domain/format';
-import { ARROW_LEGEND } from '@/domain/play/drawingTypes';
+import { ARROW_LEGEND, isArrowType } from '@/domain/play/drawingTypes';
 import { buildTimeline } from '@/domain/playback/buildTimeline';
-import type { PlaySnapshot } from '@/domain/schemas/play';
+import type { PlaySnapshot, SceneSnapshot } from '@/domain/schemas/play';
 
 import { getElement } from './getElement';
 import { mountControls } from './mountControls';
@@ -16,7 +16,7 @@ export function mountPlay(play: PlaySnapshot): void {
   mountHeader(play);
   mountCourt(play, playback);
   mountCaption(play, playback);
-  mountLegend();
+  if (play.scenes.some(hasArrows)) mountLegend();
 
   if (playback.timeline.durationMs > 0) {
     mountScrubber(playback);
@@ -48,6 +48,10 @@ function mountCaption({ scenes }: PlaySnapshot, playback: Playback): void {
       note.style.visibility = index === playback.sceneIndex ? 'visible' : 'hidden';
     });
   });
+}
+
+function hasArrows({ drawings }: SceneSnapshot): boolean {
+  return drawings.some(({ type }) => isArrowType(type));
 }
 
 function mountLegend(): void {

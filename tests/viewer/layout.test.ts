@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { MAX_NOTE_LENGTH, MAX_PLAY_NAME_LENGTH, MAX_SCENE_COUNT } from '@/domain/limits';
 
 import { buildSnapshot } from '../support/apiBuilders';
-import { buildScene, buildToken } from '../support/builders';
+import { buildDrawing, buildScene, buildToken } from '../support/builders';
 import {
   buildThreeSceneSnapshot,
   getButton,
@@ -62,8 +62,8 @@ describe('the court', () => {
     expect(await numbers.allTextContents()).toEqual(['8']);
   });
 
-  it('has a legend of the five arrows', async () => {
-    const page = await openPlay();
+  it('has a legend when the play has an arrow', async () => {
+    const page = await openPlay(buildSnapshot({ drawings: [buildDrawing()] }));
 
     const entries = page.getByRole('list', { name: 'Legend' }).getByRole('listitem');
 

@@ -1,3 +1,10 @@
+.controls {
+  position: sticky;
+  bottom: 0;
+  padding-bottom: 8px;
+  background: var(--background);
+}
+
 /* The inputs serve the keyboard and screen readers. Their siblings draw them. */
 input {
   position: absolute;
@@ -13,7 +20,6 @@ input {
   align-items: center;
   gap: 3px;
   height: 44px;
-  border-radius: 8px;
   cursor: pointer;
   touch-action: pan-y;
   user-select: none;
@@ -23,7 +29,11 @@ input {
   pointer-events: none;
 }
 
-.scrubber:has(:focus-visible) {
+.scrubber:has(:focus-visible)::after {
+  content: '';
+  position: absolute;
+  inset: 14px -5px;
+  border-radius: 8px;
   outline: var(--focus-outline);
 }
 

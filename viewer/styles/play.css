@@ -1,6 +1,6 @@
 /* The script sets --court-aspect-ratio. The court leaves enough height for the controls. */
 .play {
-  --court-max-height: max(100svh - 14.5rem, 300px);
+  --court-max-height: max(100svh - 16rem, 300px);
   --court-max-width: calc(var(--court-max-height) * var(--court-aspect-ratio));
   max-width: 720px;
   margin: 0 auto;
@@ -74,7 +74,8 @@
   flex-wrap: wrap;
   justify-content: space-between;
   gap: 0 4px;
-  margin-top: 12px;
+  max-width: 26rem;
+  margin: 4px auto 0;
   color: var(--foreground-secondary);
   font: var(--footnote) var(--font-family);
 }
@@ -86,7 +87,7 @@
 }
 
 .legend svg {
-  width: min(24px, 6vw);
+  width: min(24px, 6vmin);
 }
 
 @media (orientation: landscape) {
