@@ -34,12 +34,7 @@ export function PlanBody({ game, squad, tab, onChangeTab }: PlanBodyProps): Reac
   const [screenWidth, setScreenWidth] = useState(windowWidth);
   const gridScrollX = useSharedValue(0);
 
-  const layout = getGridLayout({
-    game,
-    screenWidth,
-    fontScale,
-    hasSeasonDeltas: squad.isSeasonBalanced,
-  });
+  const layout = getGridLayout({ game, screenWidth, fontScale });
   const isGridVisible = tab === 'rotation' && getPlanState(game).type !== 'blocked';
   const details = [
     formatGameDate(game.date),
@@ -68,7 +63,7 @@ export function PlanBody({ game, squad, tab, onChangeTab }: PlanBodyProps): Reac
           value={tab}
           onChange={onChangeTab}
         />
-        {tab === 'players' ? (
+        {tab === 'players' && squad.players.length > 0 ? (
           <AvailabilityList game={game} squad={squad} />
         ) : (
           <PlanSummary game={game} squad={squad} onShowPlayers={() => onChangeTab('players')} />

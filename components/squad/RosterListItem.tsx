@@ -40,7 +40,7 @@ export function RosterListItem({
         </Text>
         {hasErrors && (
           <Text variant="footnote" weight="medium" colour="danger">
-            Row {rowNumber}: {details}
+            Row {rowNumber} · {details}
           </Text>
         )}
       </View>

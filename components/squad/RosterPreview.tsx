@@ -70,9 +70,9 @@ export function RosterPreview({
         {hasMissingFields && (
           <Banner
             tone="info"
-            message="Fill the gaps with free numbers and a mix of positions."
+            message="Some numbers or positions are missing."
             action={{
-              label: 'Fill in',
+              label: 'Auto-fill',
               onPress: () => onChangeRows(fillMissingFields(rows, squad.players)),
             }}
           />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ListItem } from '@/components/shared/ListItem';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { isLightColour } from '@/domain/contrast';
 import type { SquadRecord } from '@/domain/schemas/squad';
 import { formatCount } from '@/domain/text';
 import { useAppSelector } from '@/hooks/useAppSelector';
@@ -23,7 +24,11 @@ export function SquadCard({ squad }: { squad: SquadRecord }): ReactElement {
             className="my-0.5 h-12 w-12 items-center justify-center rounded-control"
             style={{ backgroundColor: squad.colour }}
           >
-            <Icon name="tshirt-crew" size={26} colour="card" />
+            <Icon
+              name="tshirt-crew"
+              size={26}
+              colour={isLightColour(squad.colour) ? 'foreground' : 'card'}
+            />
           </View>
         }
         onPress={() => navigation.navigate('SquadEdit', { squadId: squad.id })}

@@ -1,7 +1,7 @@
 import type { GameRecord } from '@/domain/schemas/game';
 import type { PlayerId } from '@/domain/schemas/squad';
 
-import { formatMinutes, getFairShareMinutes, getPlayerMinutes } from './minutes';
+import { getFairShareMinutes, getPlayerMinutes } from './minutes';
 import { getPlanState } from './planState';
 
 /** Deltas are rounded to a millionth of a minute, so floating-point error never breaks a tie. */
@@ -37,7 +37,7 @@ export function getSeasonMinuteDeltas(
 }
 
 export function describeSeasonDelta(deltaMinutes: number): string {
-  const magnitude = formatMinutes(Math.abs(deltaMinutes));
-  if (magnitude === '0') return 'Even so far';
+  const magnitude = Math.round(Math.abs(deltaMinutes));
+  if (magnitude === 0) return 'Even so far';
   return `${magnitude} min ${deltaMinutes > 0 ? 'ahead' : 'behind'}`;
 }

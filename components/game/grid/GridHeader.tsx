@@ -73,7 +73,7 @@ function ColumnHeading({ label, playerCount, lineupSize }: ColumnHeadingProps): 
     <View
       accessible
       aria-label={`${isInvalid ? 'Warning: ' : ''}${label} has ${playerCount} of ${lineupSize} players`}
-      className={`mx-[3px] flex-1 items-center rounded-control py-0.5 ${isInvalid ? 'bg-warning-soft' : ''}`}
+      className={`mx-[3px] flex-1 items-center justify-center rounded-control py-0.5 ${isInvalid ? 'bg-warning-soft' : ''}`}
     >
       <GridText
         variant="footnote"

@@ -16,25 +16,18 @@ interface GridLayoutInput {
   game: PeriodSettings;
   screenWidth: number;
   fontScale: number;
-  hasSeasonDeltas: boolean;
 }
 
 const BORDER_WIDTH = 1;
 const MAX_COLUMN_WIDTH = 72;
-const MIN_NAME_WIDTH = 92;
-const MIN_NAME_WIDTH_WITH_DELTA = 104;
+const MIN_NAME_WIDTH = 96;
 const PREFERRED_NAME_WIDTH = 136;
 const WHOLE_MINUTES_WIDTH = 44;
 const FRACTIONAL_MINUTES_WIDTH = 56;
 /** A scrollable grid shows this part of one more column, as a sign that it scrolls. */
-const PARTIAL_COLUMN_FRACTION = 0.4;
+const PARTIAL_COLUMN_FRACTION = 0.3;
 
-export function getGridLayout({
-  game,
-  screenWidth,
-  fontScale,
-  hasSeasonDeltas,
-}: GridLayoutInput): GridLayout {
+export function getGridLayout({ game, screenWidth, fontScale }: GridLayoutInput): GridLayout {
   const scale = Math.min(Math.max(fontScale, 1), MAX_COMPACT_FONT_SCALE);
   const columnCount = getColumnCount(game);
   const hasWholeMinutes = game.periodMinutes % game.blockCount === 0;
@@ -46,8 +39,7 @@ export function getGridLayout({
   );
   const columnWidth = Math.min(Math.max(preferredColumnWidth, MIN_TOUCH_TARGET), MAX_COLUMN_WIDTH);
 
-  const minNameWidth = (hasSeasonDeltas ? MIN_NAME_WIDTH_WITH_DELTA : MIN_NAME_WIDTH) * scale;
-  const columnCapacity = (sharedWidth - minNameWidth) / columnWidth;
+  const columnCapacity = (sharedWidth - MIN_NAME_WIDTH * scale) / columnWidth;
   const isScrollable = columnCount > columnCapacity;
   const wholeColumnCount = Math.max(1, Math.floor(columnCapacity - PARTIAL_COLUMN_FRACTION));
   const visibleColumnCount = isScrollable

@@ -46,7 +46,7 @@ async function captureLargeGame(phone: Phone): Promise<void> {
   await phone.tap('Paste a list');
   await phone.fillField('One player a line', LARGE_ROSTER);
   await phone.tap('Preview players');
-  await phone.tap('Fill in');
+  await phone.tap('Auto-fill');
   await phone.tap('Add 15 players');
   await phone.saveScreenshot('squad-edit-large');
 

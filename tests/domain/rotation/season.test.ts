@@ -42,7 +42,7 @@ describe('getSeasonMinuteDeltas', () => {
 
 it.each([
   [5, '5 min ahead'],
-  [-7.5, '7:30 min behind'],
+  [-4.4, '4 min behind'],
   [0.001, 'Even so far'],
 ])('describes a season delta of %d as "%s"', (delta, expected) => {
   expect(describeSeasonDelta(delta)).toBe(expected);
