@@ -1,0 +1,116 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime, setAppState } from '@/tests/support/appActions';
+import { buildPlay } from '@/tests/support/builders';
+import { openBoard, pressButton, pressPlayOption } from '@/tests/support/sharingActions';
+
+const BUY_LABEL = 'Buy Pro · £9.99';
+const play = buildPlay();
+
+describe('without Pro', () => {
+  it.each(['Add scene', 'Share'])('%s opens the Paywall', async (label) => {
+    await openBoard({ plays: [play] });
+
+    await pressButton(label);
+
+    expect(screen.getByRole('heading', { name: 'Pindown Pro' })).toBeOnTheScreen();
+  });
+
+  it('Export PDF opens the Paywall', async () => {
+    await openBoard({ plays: [play] });
+
+    await pressPlayOption('Export PDF');
+
+    expect(screen.getByRole('heading', { name: 'Pindown Pro' })).toBeOnTheScreen();
+  });
+});
+
+describe('after a purchase on the Paywall', () => {
+  it('adds the scene', async () => {
+    const app = await openBoard({ plays: [play] });
+    await pressButton('Add scene');
+
+    await pressButton(BUY_LABEL);
+
+    expect(app.getState().plays[play.id]?.scenes).toHaveLength(2);
+  });
+
+  it('adds one scene when Add scene was tapped twice', async () => {
+    const app = await openBoard({ plays: [play] });
+    const addButton = screen.getByRole('button', { name: 'Add scene' });
+    await act(async () => {
+      fireEvent.press(addButton);
+      fireEvent.press(addButton);
+    });
+
+    await pressButton(BUY_LABEL);
+
+    expect(app.getState().plays[play.id]?.scenes).toHaveLength(2);
+  });
+
+  it('shares the play', async () => {
+    await openBoard({ plays: [play] });
+    await pressButton('Share');
+
+    await pressButton(BUY_LABEL);
+
+    expect(screen.getByText('Link is up to date')).toBeOnTheScreen();
+  });
+
+  it('exports the PDF', async () => {
+    const { services } = await openBoard({ plays: [play] });
+    await pressPlayOption('Export PDF');
+
+    await pressButton(BUY_LABEL);
+    await advanceTime(100);
+
+    expect(services.sharing.sharedPdfs).toHaveLength(1);
+  });
+});
+
+describe('after closing the Paywall', () => {
+  it('adds no scene', async () => {
+    const app = await openBoard({ plays: [play] });
+    await pressButton('Add scene');
+
+    await pressButton('Close');
+
+    expect(app.getState().plays[play.id]?.scenes).toHaveLength(1);
+  });
+
+  it('adds no scene when Pro is later bought for another action', async () => {
+    const app = await openBoard({ plays: [play] });
+    await pressButton('Add scene');
+    await pressButton('Close');
+    await pressButton('Share');
+
+    await pressButton(BUY_LABEL);
+
+    expect(app.getState().plays[play.id]?.scenes).toHaveLength(1);
+  });
+});
+
+describe('after a refund', () => {
+  async function addSceneThenRefund() {
+    const app = await openBoard({ plays: [play], isPro: true });
+    await pressButton('Add scene');
+    app.services.billing.refundPurchase();
+    await setAppState('active');
+  }
+
+  it('a multi-scene play still plays', async () => {
+    await addSceneThenRefund();
+
+    await pressButton('Play');
+
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
+  it('Add scene opens the Paywall', async () => {
+    await addSceneThenRefund();
+
+    await pressButton('Add scene');
+
+    expect(screen.getByRole('heading', { name: 'Pindown Pro' })).toBeOnTheScreen();
+  });
+});

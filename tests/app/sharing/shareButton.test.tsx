@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPlay, buildToken } from '@/tests/support/builders';
+import { openBoard, pressButton } from '@/tests/support/sharingActions';
+import {
+  buildPublishedPlay,
+  buildPublishedSeed,
+  getPublishedLabels,
+  PUBLIC_ID,
+} from '@/tests/support/sharingBuilders';
+
+describe('Share', () => {
+  const play = buildPlay();
+
+  it('opens the sheet with the link of the published play', async () => {
+    const { services } = await openBoard({ plays: [play], isPro: true });
+
+    await pressButton('Share');
+
+    const [publicId] = services.api.plays.keys();
+    expect(screen.getByText(`pindown.example/p/${publicId}`)).toBeOnTheScreen();
+  });
+
+  it('cannot be pressed again during the request', async () => {
+    const { services } = await openBoard({ plays: [play], isPro: true });
+    jest.spyOn(services.api, 'createPlay').mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Share');
+
+    expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
+  });
+
+  it.each([
+    ['offline', "Can't publish offline", /No connection/],
+    ['timeout', "Can't publish", /too slow/],
+    ['tooLarge', "Can't publish", /up to 1 MB/],
+    ['unauthorized', "Can't publish", /Share a duplicate/],
+  ] as const)('reports the failure %s as "%s"', async (kind, title, messagePattern) => {
+    const { services } = await openBoard({ plays: [play], isPro: true });
+    services.api.failure = { kind };
+
+    await pressButton('Share');
+
+    expect(services.notifications.notices).toEqual([
+      { kind: 'error', title, message: expect.stringMatching(messagePattern) },
+    ]);
+  });
+
+  it('leaves the play editable when offline', async () => {
+    const app = await openBoard({ plays: [play], isPro: true });
+    app.services.api.failure = { kind: 'offline' };
+    await pressButton('Share');
+
+    await pressButton('Add scene');
+
+    expect(app.getState().plays[play.id]?.scenes).toHaveLength(2);
+  });
+});
+
+describe('Share on a play with player names', () => {
+  const play = buildPlay({ tokens: [buildToken({ label: 'Sam' })] });
+
+  it.each([
+    ['Show names', ['Sam']],
+    ['Numbers only', ['']],
+    ['Cancel', []],
+  ])('answered with %s uploads the labels %j', async (answer, expectedLabels) => {
+    const { services } = await openBoard({ plays: [play], isPro: true });
+    await pressButton('Share');
+
+    await pressButton(answer);
+
+    expect(getPublishedLabels(services.api)).toEqual(expectedLabels);
+  });
+
+  it('asks about names only once', async () => {
+    await openBoard({ plays: [play], isPro: true });
+    await pressButton('Share');
+    await pressButton('Numbers only');
+    await pressButton('Close');
+
+    await pressButton('Share');
+
+    expect(screen.getByRole('heading', { name: 'Share play' })).toBeOnTheScreen();
+  });
+});
+
+describe('Share on a published play', () => {
+  const play = buildPublishedPlay();
+
+  it('uploads an edit to the same link', async () => {
+    const { services } = await openBoard({ ...buildPublishedSeed(play), isPro: true });
+    await pressButton('Add scene');
+
+    await pressButton('Share');
+
+    expect(services.api.plays.get(PUBLIC_ID)?.snapshot.scenes).toHaveLength(2);
+  });
+
+  it('says so when the link had to be replaced', async () => {
+    const { services } = await openBoard({ ...buildPublishedSeed(play), isPro: true });
+    services.api.plays.clear();
+
+    await pressButton('Share');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/This play has a new link/);
+  });
+});
+
+describe('Undo on the Board', () => {
+  it('keeps a play published that was shared after the edit', async () => {
+    const play = buildPlay();
+    const app = await openBoard({ plays: [play], isPro: true });
+    await pressButton('Add scene');
+    await pressButton('Share');
+    await pressButton('Close');
+
+    await pressButton('Undo');
+
+    const [publicId] = app.services.api.plays.keys();
+    expect(app.getState().plays[play.id]).toMatchObject({ scenes: play.scenes, publicId });
+  });
+
+  it('keeps a play unpublished whose sharing was stopped after the edit', async () => {
+    const play = buildPublishedPlay();
+    const app = await openBoard({ ...buildPublishedSeed(play), isPro: true });
+    await pressButton('Add scene');
+    await pressButton('Share');
+    await pressButton('Stop sharing');
+    await pressButton('Stop sharing');
+
+    await pressButton('Undo');
+
+    expect(app.getState().plays[play.id]).toMatchObject({ scenes: play.scenes, publicId: null });
+  });
+});
