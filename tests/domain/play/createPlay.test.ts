@@ -1,0 +1,54 @@
+import { describe, expect, it } from 'vitest';
+
+import { getDistance } from '@/domain/geometry/points';
+import { createLineupPlay, createPlay, duplicatePlay, getDefaultPlayName } from '@/domain/play/createPlay';
+import { DEFENCES, FORMATIONS } from '@/domain/play/formations';
+import { createSceneState, getTokenPosition } from '@/domain/play/sceneState';
+import { playSchema } from '@/domain/schemas/play';
+import { buildPlay } from '@/tests/support/builders';
+
+const NEW_PLAY_OPTIONS = (['FIVE', 'THREE'] as const).flatMap((format) =>
+  FORMATIONS[format].flatMap((formation) =>
+    DEFENCES[format].map((defence) => ({ name: 'Play', format, formationId: formation.id, defenceId: defence.id })),
+  ),
+);
+
+describe.each(NEW_PLAY_OPTIONS)('$format $formationId against $defenceId', (options) => {
+  it('is a valid play', () => {
+    expect(playSchema.safeParse(createPlay(options)).error).toBeUndefined();
+  });
+
+  it('has no overlapping players', () => {
+    const positions = createPlay(options).scenes[0].tokens.filter(({ kind }) => kind !== 'BALL').map(getTokenPosition);
+
+    const distances = positions.flatMap((first, index) => positions.slice(index + 1).map((second) => getDistance(first, second)));
+
+    expect(Math.min(...distances)).toBeGreaterThan(1.15);
+  });
+});
+
+it('gives the ball of a lineup to the point guard', () => {
+  const players = [
+    { number: 21, name: 'Noor', position: 'C' as const },
+    { number: 4, name: 'Maya', position: 'PG' as const },
+    { number: 9, name: 'Ines', position: 'SF' as const },
+  ];
+
+  const { tokens } = createLineupPlay({ name: 'P1', format: 'THREE', colour: '#22734f', players }).scenes[0];
+
+  expect(tokens[createSceneState(tokens).holderIndex].label).toBe('Maya');
+});
+
+it('makes a duplicate unpublished', () => {
+  const play = buildPlay({ publicId: 'aB3dE5gH7k', publishedAt: '2027-01-04T18:00:00.000Z' });
+
+  expect(duplicatePlay(play)).toMatchObject({ publicId: null, publishedAt: null });
+});
+
+it('shortens the name of a duplicate without splitting an emoji', () => {
+  expect(duplicatePlay(buildPlay({ name: '🏀'.repeat(30) })).name).toBe(`${'🏀'.repeat(27)} copy`);
+});
+
+it('numbers a default name that is taken', () => {
+  expect(getDefaultPlayName('Horns', ['Horns', 'Horns 2'])).toBe('Horns 3');
+});
