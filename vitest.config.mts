@@ -7,7 +7,10 @@ export default defineConfig({
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000 } },
     projects: [
-      { extends: true, test: { name: 'unit', include: ['tests/{domain,store}/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'unit', include: ['tests/{config,domain,store}/**/*.test.ts'] },
+      },
       {
         extends: true,
         // These need PostgreSQL and Chromium.

@@ -1,9 +1,8 @@
+import { nativeServices } from '@/services/nativeServices';
+import type { Services } from '@/services/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { DevSettings } from 'react-native';
-
-import { nativeServices } from '@/services/nativeServices';
-import type { Services } from '@/services/services';
 
 import { createDevApiClient } from './createDevApiClient';
 import { FakeBilling } from './fakes/fakeBilling';

@@ -1,6 +1,5 @@
-import { DatabaseError, escapeIdentifier } from 'pg';
-
 import { migrateDatabase, runWithClient } from '@/server/database/migrateDatabase';
+import { DatabaseError, escapeIdentifier } from 'pg';
 
 const UNKNOWN_DATABASE_CODE = '3D000';
 

@@ -1,13 +1,15 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import { readDevEnvironment } from './environment';
+
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns `CHROMIUM_PATH` if it is set, else the first Chromium executable on `PATH`. */
 export function findChromium(): string {
-  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  const { CHROMIUM_PATH: configuredPath, PATH: searchPath = '' } = readDevEnvironment();
+  if (configuredPath) return configuredPath;
 
-  const searchPath: string = process.env.PATH ?? '';
   const executablePath = searchPath
     .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))

@@ -1,11 +1,10 @@
 // Hermes has no crypto.getRandomValues, which uuid needs.
 import 'react-native-get-random-values';
 
+import { App } from '@/app/App';
 import { registerRootComponent } from 'expo';
 import { use, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-
-import { App } from '@/app/App';
 
 import { createBrowserServices } from './browser/createBrowserServices';
 import { createPhoneServices } from './createPhoneServices';

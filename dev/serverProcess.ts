@@ -30,7 +30,7 @@ export async function startServerProcess(
 
   return {
     url,
-    async stop() {
+    async stop(): Promise<number | null> {
       child.kill('SIGTERM');
       await exitEvent;
       return child.exitCode;

@@ -2,12 +2,11 @@
 import { spawn } from 'node:child_process';
 import { setTimeout as waitFor } from 'node:timers/promises';
 
-import type { FastifyInstance } from 'fastify';
-
 import { parseConfig, type ServerConfig } from '@/server/config';
 import { createServer } from '@/server/createServer';
 import { describeError } from '@/server/describeError';
 import { buildViewer } from '@/viewer/build/buildViewer';
+import type { FastifyInstance } from 'fastify';
 
 import { prepareDatabase } from './database';
 import { readDevEnvironment } from './environment';

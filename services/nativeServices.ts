@@ -7,7 +7,7 @@ import { toastNotifications } from './notifications/toastNotifications';
 import type { Services } from './services';
 import { nativeSharing } from './sharing/nativeSharing';
 
-export type PlatformServices = Omit<Services, 'api' | 'billing'>;
+type PlatformServices = Omit<Services, 'api' | 'billing'>;
 
 /** The services that the phone itself provides. */
 export const nativeServices: PlatformServices = {

@@ -26,8 +26,10 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export function createAppStore(services: Services): AppStore {
   const autosave = new Autosave({
     storage: services.storage,
-    getState: () => store.getState(),
-    onSaveFinished: (isSaved) => store.dispatch(saveFinished({ isSaved })),
+    getState: (): RootState => store.getState(),
+    onSaveFinished: (isSaved): void => {
+      store.dispatch(saveFinished({ isSaved }));
+    },
   });
   const store: AppStore = configureStore({
     reducer: rootReducer,

@@ -2,7 +2,7 @@ import type { PlaySnapshot } from '@/domain/schemas/play';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
-export type PlayResult =
+type PlayResult =
   | { kind: 'loaded'; play: PlaySnapshot }
   | { kind: 'notFound' }
   | { kind: 'networkError' | 'serverError' };
@@ -19,6 +19,7 @@ export async function fetchPlay(pathname: string): Promise<PlayResult> {
     const response = await fetch(`/plays/${publicId}`, { signal: abortController.signal });
     if (!response.ok) return { kind: response.status === 404 ? 'notFound' : 'serverError' };
     // The server stores only valid snapshots, and zod alone would exceed the page's size limit.
+    // eslint-disable-next-line @typescript-eslint/no-unsafe-assignment
     return { kind: 'loaded', play: await response.json() };
   } catch {
     return { kind: 'networkError' };

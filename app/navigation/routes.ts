@@ -25,7 +25,9 @@ export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStack
 
 // React Navigation reads this interface to type `useNavigation()` everywhere.
 declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends RootStackParamList {}
   }
 }

@@ -19,7 +19,7 @@ export function BoardScreen({ route }: RootScreenProps<'Board'>): ReactElement {
 
   useLayoutEffect(() => {
     dispatch(boardOpened(playId));
-    return () => {
+    return (): void => {
       dispatch(boardClosed(playId));
       void dispatch(flushAutosave());
     };

@@ -7,9 +7,8 @@ import { FormSheet } from '@/components/shared/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { PickerField } from '@/components/ui/PickerField';
 import { TextField } from '@/components/ui/TextField';
-import { FORMAT_LABELS, LINEUP_SIZES } from '@/domain/format';
+import { FORMAT_LABELS, FORMAT_OPTIONS, LINEUP_SIZES } from '@/domain/format';
 import { DEFAULT_PERIOD_SETTINGS, type GameSettings } from '@/domain/game/gameSettings';
-import { formatSchema } from '@/domain/schemas/common';
 import type { SquadRecord } from '@/domain/schemas/squad';
 import { parseOpponentName } from '@/domain/squad/names';
 import { formatCount } from '@/domain/text';
@@ -18,11 +17,6 @@ import { selectSortedSquads } from '@/store/squads/squadSelectors';
 
 import { GameDateField } from './GameDateField';
 import { PeriodFields } from './PeriodFields';
-
-const FORMAT_OPTIONS = formatSchema.options.map((value) => ({
-  value,
-  label: FORMAT_LABELS[value],
-}));
 
 interface GameFormSheetProps {
   mode: 'create' | 'edit';

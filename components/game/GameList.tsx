@@ -3,14 +3,14 @@ import { SectionList, StyleSheet } from 'react-native';
 
 import { SectionTitle } from '@/components/layout/SectionTitle';
 import { SCREEN_PADDING } from '@/constants/layout';
-import { partitionGamesByDate } from '@/domain/game/gameDate';
+import { partitionGamesByDate, serializeGameDate } from '@/domain/game/gameDate';
 import type { GameRecord } from '@/domain/schemas/game';
+import { useToday } from '@/hooks/useToday';
 
 import { GameCard } from './GameCard';
-import { useToday } from './useToday';
 
 export function GameList({ games }: { games: GameRecord[] }): ReactElement {
-  const today = useToday();
+  const today = serializeGameDate(useToday());
   const { upcoming, past } = partitionGamesByDate(games, today);
   const sections = [
     { key: 'Upcoming', data: upcoming },

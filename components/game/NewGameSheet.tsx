@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { serializeGameDate } from '@/domain/game/gameDate';
 import { createGame, DEFAULT_PERIOD_SETTINGS, type GameSettings } from '@/domain/game/gameSettings';
 import type { SquadRecord } from '@/domain/schemas/squad';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
+import { useToday } from '@/hooks/useToday';
 import { selectDefaultGameFormat } from '@/store/games/gameSelectors';
 import { gameAdded } from '@/store/games/gamesSlice';
 
 import { GameFormSheet } from './GameFormSheet';
-import { useToday } from './useToday';
 
 interface NewGameSheetProps {
   initialSquad: SquadRecord;
@@ -21,7 +22,7 @@ export function NewGameSheet({ initialSquad, onClose }: NewGameSheetProps): Reac
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const format = useAppSelector((state) => selectDefaultGameFormat(state, initialSquad.id));
-  const today = useToday();
+  const today = serializeGameDate(useToday());
 
   function handleSubmit(squad: SquadRecord, settings: GameSettings): void {
     const game = createGame(squad, settings);

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { SearchField } from '@/components/ui/SearchField';
 import { ToggleGroup } from '@/components/ui/ToggleGroup';
-import { FORMAT_LABELS } from '@/domain/format';
+import { FORMAT_OPTIONS } from '@/domain/format';
 import type { PlayFilter } from '@/domain/playbook/playFilter';
 
 interface PlayFilterBarProps {
@@ -13,11 +13,7 @@ interface PlayFilterBarProps {
   onChange: (filter: PlayFilter) => void;
 }
 
-const FORMAT_OPTIONS = [
-  { value: null, label: 'All' },
-  { value: 'FIVE', label: FORMAT_LABELS.FIVE },
-  { value: 'THREE', label: FORMAT_LABELS.THREE },
-] as const;
+const FORMAT_FILTER_OPTIONS = [{ value: null, label: 'All' }, ...FORMAT_OPTIONS];
 
 export function PlayFilterBar({ filter, tags, onChange }: PlayFilterBarProps): ReactElement {
   return (
@@ -32,7 +28,7 @@ export function PlayFilterBar({ filter, tags, onChange }: PlayFilterBarProps): R
         </View>
         <ToggleGroup
           label="Format"
-          options={FORMAT_OPTIONS}
+          options={FORMAT_FILTER_OPTIONS}
           value={filter.format}
           onChange={(format) => onChange({ ...filter, format })}
           className="grow basis-52"

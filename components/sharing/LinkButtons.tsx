@@ -22,7 +22,7 @@ export function LinkButtons({ url, playName, onFailure }: LinkButtonsProps): Rea
   useEffect(() => {
     if (!isCopied) return;
     const timer = setTimeout(() => setIsCopied(false), COPIED_LABEL_DURATION_MS);
-    return () => clearTimeout(timer);
+    return (): void => clearTimeout(timer);
   }, [isCopied]);
 
   async function copyLink(): Promise<void> {

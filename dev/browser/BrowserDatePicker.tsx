@@ -1,7 +1,6 @@
+import type { DatePickerProps } from '@/services/datePicker/datePicker';
 import { format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
-
-import type { DatePickerProps } from '@/services/datePicker/datePicker';
 
 export function BrowserDatePicker({ value, onChange }: DatePickerProps): ReactElement {
   return (

@@ -1,10 +1,9 @@
-import { createRef, useEffect, useImperativeHandle, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { Text } from '@/components/ui/Text';
 import { noticeColours } from '@/constants/theme';
 import type { Notice, Notifications } from '@/services/notifications/notifications';
+import { createRef, useEffect, useImperativeHandle, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const NOTICE_DURATION_MS = 3000;
 

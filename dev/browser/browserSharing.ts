@@ -1,6 +1,5 @@
-import { setStringAsync } from 'expo-clipboard';
-
 import type { Sharing } from '@/services/sharing/sharing';
+import { setStringAsync } from 'expo-clipboard';
 
 import { browserNotifications } from './browserNotifications';
 

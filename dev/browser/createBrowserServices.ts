@@ -1,5 +1,7 @@
 import './preview.css';
 
+import type { ApiClient } from '@/services/api/apiClient';
+import type { Services } from '@/services/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createDevApiClient } from '@/dev/createDevApiClient';
@@ -7,8 +9,6 @@ import { FakeApiClient } from '@/dev/fakes/fakeApiClient';
 import { FakeBilling } from '@/dev/fakes/fakeBilling';
 import { FakeDevice } from '@/dev/fakes/fakeDevice';
 import { seedSampleData } from '@/dev/sampleData/seedSampleData';
-import type { ApiClient } from '@/services/api/apiClient';
-import type { Services } from '@/services/services';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserNotifications } from './browserNotifications';

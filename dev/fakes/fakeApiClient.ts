@@ -1,5 +1,3 @@
-import { strToU8 } from 'fflate';
-
 import { MAX_BACKUP_BYTES, MAX_PLAY_BYTES } from '@/domain/limits';
 import { backupCodeSchema, type BackupDocument } from '@/domain/schemas/backup';
 import { describeSchemaError } from '@/domain/schemas/describeSchemaError';
@@ -11,6 +9,7 @@ import type {
   ApiResult,
   BackupPrecondition,
 } from '@/services/api/apiClient';
+import { strToU8 } from 'fflate';
 
 /** The server's behaviour, in memory. Two apps that share one instance share one server. */
 export class FakeApiClient implements ApiClient {

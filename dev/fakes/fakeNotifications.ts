@@ -1,6 +1,5 @@
-import { Fragment } from 'react';
-
 import type { Notice, Notifications } from '@/services/notifications/notifications';
+import { Fragment } from 'react';
 
 /** Records the notices and renders none. */
 export class FakeNotifications implements Notifications {

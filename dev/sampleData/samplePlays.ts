@@ -1,11 +1,10 @@
-import { subDays } from 'date-fns';
-
 import { createPlay } from '@/domain/play/createPlay';
 import type { DefenceId } from '@/domain/play/formations';
 import { createIllustrationPlay } from '@/domain/play/illustrationPlay';
 import type { Format } from '@/domain/schemas/common';
 import type { Play } from '@/domain/schemas/play';
 import { drawScenes, type SceneScript } from '@/domain/tools/drawScenes';
+import { subDays } from 'date-fns';
 
 interface SamplePlay {
   name: string;

@@ -1,5 +1,3 @@
-import { addDays, nextSaturday } from 'date-fns';
-
 import { colours } from '@/constants/theme';
 import { serializeGameDate } from '@/domain/game/gameDate';
 import { createGame, DEFAULT_PERIOD_SETTINGS, type GameSettings } from '@/domain/game/gameSettings';
@@ -9,6 +7,7 @@ import type { GameRecord } from '@/domain/schemas/game';
 import type { SquadRecord } from '@/domain/schemas/squad';
 import { createPlayer, createSquad } from '@/domain/squad/createSquad';
 import type { PlayerFields } from '@/domain/squad/playerDraft';
+import { addDays, nextSaturday } from 'date-fns';
 
 const RIVERSIDE_PLAYERS: PlayerFields[] = [
   { number: 4, name: 'Maya Okafor', position: 'PG', merit: 5 },

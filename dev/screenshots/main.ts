@@ -45,8 +45,9 @@ const { values: options, positionals } = parseArgs({
 
 function getByName<T>(entries: Record<string, T>, name: string): T {
   const entry = entries[name];
-  if (!entry)
+  if (!entry) {
     throw new Error(`Expected one of ${Object.keys(entries).join(', ')}; received "${name}"`);
+  }
   return entry;
 }
 

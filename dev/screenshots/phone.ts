@@ -95,7 +95,7 @@ export class Phone {
     await locator.scrollIntoViewIfNeeded();
     await this.page.waitForTimeout(ANIMATION_DURATION_MS);
     const box = await locator.boundingBox();
-    if (!box) throw new Error(`${locator} has no bounding box`);
+    if (!box) throw new Error(`${locator.toString()} has no bounding box`);
     return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   }
 

@@ -1,4 +1,4 @@
-export interface Viewport {
+interface Viewport {
   size: { width: number; height: number };
   /** The safe-area insets: status bar, notch and home bar. */
   insets: { top?: number; right?: number; bottom?: number; left?: number };

@@ -18,7 +18,7 @@ const SYMBOL_REACH_METRES = 0.75;
 const FULL_COURT_SYMBOL_SCALE = 1.25;
 const THUMBNAIL_SYMBOL_SCALE = 1.4;
 
-export interface CourtViewOptions {
+interface CourtViewOptions {
   /** Applies to the full court only: upright in portrait, horizontal in landscape. */
   orientation?: 'portrait' | 'landscape';
   /** A thumbnail has larger symbols and no text. */

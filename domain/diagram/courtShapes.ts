@@ -45,7 +45,7 @@ const OVERHANG_LENGTH = 0.15;
 const THROW_IN_DEPTH = 8.325;
 
 /** In view units. */
-export const COURT_CORNER_RADIUS = 11;
+const COURT_CORNER_RADIUS = 11;
 const END_LABEL_FONT_SIZE = 11;
 const THUMBNAIL_LINE_SCALE = 2.5;
 

@@ -1,7 +1,7 @@
 import type { Library } from '@/domain/schemas/library';
 import { formatCount } from '@/domain/text';
 
-export interface RecordCounts {
+interface RecordCounts {
   playCount: number;
   squadCount: number;
   gameCount: number;

@@ -24,8 +24,9 @@ const LINEUP_FORMATION_IDS: Record<Format, string> = { FIVE: '4-out-1-in', THREE
 
 function getFormation(format: Format, formationId: string): Formation {
   const formation = FORMATIONS[format].find(({ id }) => id === formationId);
-  if (!formation)
+  if (!formation) {
     throw new RangeError(`formationId "${formationId}" is not defined for format ${format}`);
+  }
   return formation;
 }
 
@@ -35,8 +36,9 @@ export function getSpotPosition([depth, across]: FormationSpot, format: Format):
 
 function getDefenderPositions(format: Format, formation: Formation, defenceId: DefenceId): Point[] {
   if (defenceId === 'none') return [];
-  if (defenceId !== 'man')
+  if (defenceId !== 'man') {
     return ZONE_SPOTS[defenceId].map((spot) => getSpotPosition(spot, format));
+  }
   const basket = getSpotPosition([BASKET_DEPTH, CENTRE_Y], format);
   // On an empty court, the defenders line up against the default formation.
   const markedSpots = formation.spots.length > 0 ? formation.spots : FORMATIONS[format][0].spots;

@@ -16,7 +16,7 @@ export interface Formation {
 
 export type DefenceId = 'none' | 'man' | '2-3' | '3-2' | '1-3-1';
 
-export interface Defence {
+interface Defence {
   id: DefenceId;
   label: string;
 }

@@ -2,14 +2,14 @@ import { CENTRE_X, type CourtHalf } from '@/domain/court/dimensions';
 import type { Play } from '@/domain/schemas/play';
 
 /** Counts player positions on one half of a full court, over all scenes. */
-export function countPlayersOnHalf(play: Play, half: CourtHalf): number {
+function countPlayersOnHalf(play: Play, half: CourtHalf): number {
   return play.scenes
     .flatMap((scene) => scene.tokens)
     .filter(({ kind, x }) => kind !== 'BALL' && (x < CENTRE_X ? 'LEFT' : 'RIGHT') === half).length;
 }
 
 /** Returns the half with more player positions. A tie is the right half. */
-export function getOccupiedHalf(play: Play): CourtHalf {
+function getOccupiedHalf(play: Play): CourtHalf {
   return countPlayersOnHalf(play, 'LEFT') > countPlayersOnHalf(play, 'RIGHT') ? 'LEFT' : 'RIGHT';
 }
 

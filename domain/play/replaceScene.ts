@@ -52,8 +52,9 @@ export function replaceScene(play: Play, sceneIndex: number, editedScene: Scene)
       positions.every((position, tokenIndex) =>
         isSamePoint(position, getItem(start.positions, tokenIndex)),
       )
-    )
+    ) {
       break;
+    }
     scenes[index] = moveTokens(scene, positions, bounds);
   }
   return { ...play, scenes };

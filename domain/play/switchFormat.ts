@@ -43,8 +43,9 @@ function findFreeBorderPoint(borderPoint: Point, otherPlayers: Point[]): Point {
       const candidate = roundToCentimetre(
         clampToHalfCourt(translatePoint(borderPoint, borderDirection, signedDistance)),
       );
-      if (otherPlayers.every((other) => getDistance(other, candidate) >= MIN_PLAYER_SPACING))
+      if (otherPlayers.every((other) => getDistance(other, candidate) >= MIN_PLAYER_SPACING)) {
         return candidate;
+      }
     }
   }
   return borderPoint;
@@ -56,8 +57,9 @@ function getClampedPositions(scene: Scene): Point[] {
     (position, index) => index !== ballIndex && isInsideBounds(position, HALF_COURT_BOUNDS),
   );
   const clampedPositions = positions.map((position, index) => {
-    if (index === ballIndex || isInsideBounds(position, HALF_COURT_BOUNDS))
+    if (index === ballIndex || isInsideBounds(position, HALF_COURT_BOUNDS)) {
       return clampToHalfCourt(position);
+    }
     const borderPoint = findFreeBorderPoint(clampToHalfCourt(position), placedPlayers);
     placedPlayers.push(borderPoint);
     return borderPoint;

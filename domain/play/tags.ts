@@ -15,11 +15,13 @@ export function addTags(tags: string[], text: string, libraryTags: string[]): Ta
   const result = [...tags];
   for (const part of text.split(/[,;]|(?:^|\s)#/)) {
     const tag = normalizeLine(part).replace(/^#/, '');
-    if (tag.length > MAX_TAG_LENGTH)
+    if (tag.length > MAX_TAG_LENGTH) {
       return { ok: false, message: `Use up to ${MAX_TAG_LENGTH} characters in a tag.` };
+    }
     if (tag !== '' && !findSameTag(result, tag)) result.push(findSameTag(libraryTags, tag) ?? tag);
   }
-  if (result.length > MAX_TAG_COUNT)
+  if (result.length > MAX_TAG_COUNT) {
     return { ok: false, message: `A play holds up to ${MAX_TAG_COUNT} tags.` };
+  }
   return { ok: true, tags: result };
 }

@@ -20,8 +20,9 @@ export function createTokenDraft({ colour, number, label, position }: TokenDetai
 export function parseTokenDraft(draft: TokenDraft): ParsedTokenDraft {
   const errors: ParsedTokenDraft['errors'] = {};
   const label = normalizeLine(draft.label);
-  if (label.length > MAX_PLAYER_NAME_LENGTH)
+  if (label.length > MAX_PLAYER_NAME_LENGTH) {
     errors.label = `Use up to ${MAX_PLAYER_NAME_LENGTH} characters`;
+  }
 
   let number: number | null = null;
   if (normalizeLine(draft.numberText) !== '') {

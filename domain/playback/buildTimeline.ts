@@ -86,8 +86,9 @@ function buildSceneTimeline(
       isInvolved ? extraStep : allSteps,
     );
   });
-  if (tokenTracks.some((track) => track.segments.at(-1)?.startMs === extraStep.startMs))
+  if (tokenTracks.some((track) => track.segments.at(-1)?.startMs === extraStep.startMs)) {
     steps.push(extraStep);
+  }
 
   return {
     startMs,

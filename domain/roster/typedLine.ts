@@ -6,7 +6,7 @@ import { findTrailingPosition, isAmbiguousPosition, parsePosition } from './posi
 import { createRosterRow, type RosterFieldTexts, type RosterRow } from './rosterRow';
 
 /** What the whole list shows about text that is ambiguous in one line. */
-export interface ListStyle {
+interface ListStyle {
   /** Lines start with "1.", "2.", …, which are not jersey numbers. */
   isNumberedList: boolean;
   /** Lines end in positions, so a final "C" is a position and not an initial. */

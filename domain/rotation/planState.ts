@@ -3,7 +3,7 @@ import type { GameRecord } from '@/domain/schemas/game';
 
 export const BLOCKED_PLAN_MESSAGE = 'Not enough available players';
 
-export type PlanState =
+type PlanState =
   /** Fewer players are available than one lineup needs. */
   | { type: 'blocked' }
   | { type: 'empty' }

@@ -9,7 +9,7 @@ import { getColumnLabel } from './columns';
 import { getPlayerMinutes } from './minutes';
 import { getPlanState } from './planState';
 
-export interface PlanWarning {
+interface PlanWarning {
   message: string;
   /** A block count at which Balance minutes gives every available player time on court. */
   suggestedBlockCount?: number;
@@ -52,8 +52,9 @@ function describeInvalidColumns(game: GameRecord, columnIndexes: number[]): stri
 /** Returns the most important problem of a started plan. `players` are the available players. */
 export function getPlanWarning(game: GameRecord, players: Player[]): PlanWarning | null {
   const state = getPlanState(game);
-  if (state.type === 'invalid')
+  if (state.type === 'invalid') {
     return { message: describeInvalidColumns(game, state.columnIndexes) };
+  }
   if (state.type !== 'complete') return null;
 
   function formatNames(subset: Player[]): string {

@@ -14,11 +14,11 @@ import {
   getEndState,
   type SceneState,
 } from '@/domain/play/sceneState';
-import type { Point } from '@/domain/schemas/play';
+import type { Play, Point } from '@/domain/schemas/play';
 
 import { simplifyStroke } from './simplifyStroke';
 import { findEndSnap, findStartSnap, SNAP_RADIUS } from './snapping';
-import { fitToView, getScene, type Tool, type ToolContext } from './tool';
+import { type DragPreview, fitToView, getScene, type Tool, type ToolContext } from './tool';
 
 // In metres.
 const SIMPLIFY_TOLERANCE = 0.16;
@@ -82,7 +82,7 @@ function buildArrowPoints(context: ToolContext, type: ArrowType, stroke: Point[]
 
 export function createArrowTool(type: ArrowType): Tool {
   return {
-    getPreview(context, start) {
+    getPreview(context, start): DragPreview {
       const snap = findStartSnap(context, getEndState(getScene(context)), type, start);
       return {
         kind: isBallArrowType(type) ? 'line' : 'curve',
@@ -90,7 +90,7 @@ export function createArrowTool(type: ArrowType): Tool {
       };
     },
 
-    applyStroke(context, stroke) {
+    applyStroke(context, stroke): Play {
       const points = buildArrowPoints(context, type, stroke).map(roundToCentimetre);
       const length = Math.min(getPolylineLength(stroke), getPolylineLength(points));
       if (length < MIN_ARROW_LENGTH) return context.play;

@@ -1,4 +1,5 @@
 import { getItem, getLastItem } from '@/domain/arrays';
+import { convertToView } from '@/domain/court/courtView';
 import { getPlayableBounds } from '@/domain/court/dimensions';
 import { getViewOutline } from '@/domain/diagram/drawingShapes';
 import { getBounds } from '@/domain/geometry/intersection';
@@ -9,7 +10,6 @@ import {
   translatePoint,
 } from '@/domain/geometry/points';
 import { getLengthFractions, getPolylineLength } from '@/domain/geometry/polylines';
-import { convertToView } from '@/domain/court/courtView';
 import { reattachArrows, stretchPolyline } from '@/domain/play/attachments';
 import { isArrowType, MIN_ARROW_LENGTH } from '@/domain/play/drawingTypes';
 import { replaceScene } from '@/domain/play/replaceScene';
@@ -103,8 +103,9 @@ export function getDrawingDragPreview(
   part: DrawingPart,
 ): DragPreview {
   const points = getViewOutline(drawing, view);
-  if (isTranslation(drawing, part))
+  if (isTranslation(drawing, part)) {
     return { kind: 'outline', points, weights: points.map(() => 1) };
+  }
   if (isArrowType(drawing.type)) {
     const weights = getLengthFractions(points).map((fraction) =>
       part === 'end' ? fraction : 1 - fraction,

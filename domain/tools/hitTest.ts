@@ -54,12 +54,13 @@ export function findTouchTarget(context: ToolContext, touch: Point): TouchTarget
       touch,
       context.touchRadius,
     );
-    if (handleIndex !== null)
+    if (handleIndex !== null) {
       return {
         kind: 'drawing',
         drawing: selectedDrawing,
         part: handleIndex === 0 ? 'start' : 'end',
       };
+    }
   }
   const tokenIndex = findTokenAt(context, touch);
   if (tokenIndex !== null) return { kind: 'token', tokenIndex };

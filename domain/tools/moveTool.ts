@@ -26,8 +26,9 @@ export const moveTool: Tool = {
   getPreview(context, start) {
     const target = findTouchTarget(context, start);
     if (!target) return { kind: 'none' };
-    if (target.kind === 'drawing')
+    if (target.kind === 'drawing') {
       return getDrawingDragPreview(context, target.drawing, target.part);
+    }
     const { tokenIndex } = target;
     const { ballIndex, holderIndex } = createSceneState(getScene(context).tokens);
     const carriesBall = tokenIndex === holderIndex && ballIndex !== null;

@@ -1,6 +1,7 @@
 import { getItem, getLastItem } from '@/domain/arrays';
 import { getDistance } from '@/domain/geometry/points';
 import { addDrawing } from '@/domain/play/drawingEdits';
+import type { Play } from '@/domain/schemas/play';
 
 import { fitToView, type Tool } from './tool';
 
@@ -12,7 +13,7 @@ export function createShapeTool(type: 'RECT' | 'CIRCLE'): Tool {
   return {
     getPreview: () => ({ kind: type === 'RECT' ? 'rectangle' : 'circle' }),
 
-    applyStroke({ play, sceneIndex, view, style }, stroke) {
+    applyStroke({ play, sceneIndex, view, style }, stroke): Play {
       const start = fitToView(getItem(stroke, 0), view);
       const end = fitToView(getLastItem(stroke), view);
       if (getDistance(start, end) < MIN_SHAPE_SIZE) return play;

@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { describeSizeLimit, UPLOAD_CONTENT_TYPES } from '../uploads/encodeUpload';
 import { HttpError } from './httpError';
+import { describeSizeLimit, UPLOAD_CONTENT_TYPES } from '../uploads/encodeUpload';
 
 /** Sends every error as `{ message }`. An unexpected error is logged and its message is withheld. */
 export function handleError(

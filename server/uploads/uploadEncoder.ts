@@ -1,8 +1,8 @@
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 
-import { HttpError } from '../http/httpError';
 import type { Upload, UploadResult, UploadTarget } from './encodeUpload';
+import { HttpError } from '../http/httpError';
 
 interface PendingUpload {
   resolve(result: UploadResult): void;

@@ -30,27 +30,27 @@ export function createHttpApiClient(baseUrl: string): ApiClient {
   return {
     getPlayUrl: (publicId) => `${rootUrl}/p/${publicId}`,
 
-    async createPlay(snapshot, editSecret) {
+    async createPlay(snapshot, editSecret): Promise<ApiResult<{ publicId: string }>> {
       if (isSnapshotTooLarge(snapshot)) return TOO_LARGE;
       const url = `${rootUrl}/plays`;
       const headers = buildBearerHeader(editSecret);
       return sendRequest({ method: 'POST', url, headers, data: snapshot }, createResponseSchema);
     },
 
-    async updatePlay(publicId, snapshot, editSecret) {
+    async updatePlay(publicId, snapshot, editSecret): Promise<ApiResult<null>> {
       if (isSnapshotTooLarge(snapshot)) return TOO_LARGE;
       const url = `${rootUrl}/plays/${publicId}`;
       const headers = buildBearerHeader(editSecret);
       return sendRequest({ method: 'PUT', url, headers, data: snapshot }, updateResponseSchema);
     },
 
-    deletePlay(publicId, editSecret) {
+    deletePlay(publicId, editSecret): Promise<ApiResult<null>> {
       const url = `${rootUrl}/plays/${publicId}`;
       const headers = buildBearerHeader(editSecret);
       return sendRequest({ method: 'DELETE', url, headers }, deleteResponseSchema);
     },
 
-    async uploadBackup(backupCode, document, precondition) {
+    async uploadBackup(backupCode, document, precondition): Promise<ApiResult<{ etag: string }>> {
       const json = encodeJson(document);
       if (json.length > MAX_BACKUP_BYTES) return TOO_LARGE;
       const data = await gzipInChunks(json);
@@ -63,12 +63,12 @@ export function createHttpApiClient(baseUrl: string): ApiClient {
       return sendRequest({ method: 'PUT', url: backupUrl, headers, data }, uploadResponseSchema);
     },
 
-    downloadBackup(backupCode) {
+    downloadBackup(backupCode): Promise<ApiResult<{ document: unknown; etag: string }>> {
       const headers = buildBearerHeader(backupCode);
       return sendRequest({ method: 'GET', url: backupUrl, headers }, downloadResponseSchema);
     },
 
-    deleteBackup(backupCode) {
+    deleteBackup(backupCode): Promise<ApiResult<null>> {
       const headers = buildBearerHeader(backupCode);
       return sendRequest({ method: 'DELETE', url: backupUrl, headers }, deleteResponseSchema);
     },

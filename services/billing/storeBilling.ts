@@ -27,7 +27,7 @@ const PRO_PRODUCT_ID = 'pindown_pro';
  */
 export function createStoreBilling(): Billing {
   return {
-    async getPrice() {
+    async getPrice(): Promise<string> {
       await initConnection();
       const products = await fetchProducts({ skus: [PRO_PRODUCT_ID], type: 'in-app' });
       const price = products?.[0]?.displayPrice;
@@ -35,7 +35,7 @@ export function createStoreBilling(): Billing {
       return price;
     },
 
-    async buy() {
+    async buy(): Promise<PurchaseOutcome> {
       try {
         const purchase = await requestProPurchase();
         return isCompletedProPurchase(purchase) ? 'purchased' : 'pending';
@@ -46,13 +46,13 @@ export function createStoreBilling(): Billing {
       }
     },
 
-    async restore() {
+    async restore(): Promise<boolean> {
       await initConnection();
       await restorePurchases();
       return hasProPurchase();
     },
 
-    async isPro() {
+    async isPro(): Promise<boolean> {
       await initConnection();
       if (await hasProPurchase()) return true;
       // StoreKit answers from a cache that can be empty, so only a revocation is a definite no.
@@ -62,7 +62,7 @@ export function createStoreBilling(): Billing {
       return false;
     },
 
-    async finishPurchases() {
+    async finishPurchases(): Promise<void> {
       await initConnection();
       const purchases = await getUnfinishedPurchases();
       for (const purchase of purchases.filter(isCompletedProPurchase)) {
@@ -70,7 +70,7 @@ export function createStoreBilling(): Billing {
       }
     },
 
-    subscribeToPurchases(listener) {
+    subscribeToPurchases(listener): () => void {
       const subscription = purchaseUpdatedListener((purchase) => {
         if (isCompletedProPurchase(purchase)) listener();
       });

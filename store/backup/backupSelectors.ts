@@ -6,9 +6,9 @@ import type { RootState } from '@/store/rootReducer';
 /** Returns a new object after any edit, so a component compares it with `shallowEqual`. */
 export const selectRecordCounts = createSelector(
   [
-    (state: RootState) => state.plays,
-    (state: RootState) => state.squads,
-    (state: RootState) => state.games,
+    (state: RootState): RootState['plays'] => state.plays,
+    (state: RootState): RootState['squads'] => state.squads,
+    (state: RootState): RootState['games'] => state.games,
   ],
   (plays, squads, games) => countRecords({ plays, squads, games }),
 );

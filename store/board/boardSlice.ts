@@ -85,9 +85,9 @@ export const boardSlice = createSlice({
       .addCase(libraryLoaded, () => initialState)
       .addCase(editApplied, (state, { payload: { edit } }) => {
         const lastEdit = state.undoStack.at(-1);
-        if (edit.mergeKey !== undefined && edit.mergeKey === lastEdit?.mergeKey)
+        if (edit.mergeKey !== undefined && edit.mergeKey === lastEdit?.mergeKey) {
           lastEdit.after = edit.after;
-        else state.undoStack.push(edit);
+        } else state.undoStack.push(edit);
         if (state.undoStack.length > MAX_UNDO_STEP_COUNT) state.undoStack.shift();
         state.redoStack = [];
         showScene(state, edit.after.sceneIndex);

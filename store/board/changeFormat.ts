@@ -16,8 +16,9 @@ export function changeFormat(format: Format): AppThunk {
     // A new notice replaces the previous one, so both messages go in one.
     const messages = [];
     if (format === 'THREE' && hasExtraPlayers(play)) messages.push('3x3 uses 3 players a side');
-    if (clampedTokenCount > 0)
+    if (clampedTokenCount > 0) {
       messages.push(`${formatCount(clampedTokenCount, 'token')} moved to the edge of the court`);
+    }
     const [title, message] = messages;
     if (title) notifications.showNotice({ kind: 'info', title, message });
   };

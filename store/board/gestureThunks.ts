@@ -14,7 +14,7 @@ import { editPlay } from './editThunks';
 // Every point in this module is in court metres.
 
 /** How the court is shown on this screen. */
-export type Viewport = Pick<ToolContext, 'view' | 'touchRadius'>;
+type Viewport = Pick<ToolContext, 'view' | 'touchRadius'>;
 
 function getToolContext(state: RootState, viewport: Viewport): ToolContext | undefined {
   const play = selectOpenPlay(state);
@@ -29,8 +29,9 @@ export function beginStroke(viewport: Viewport, start: Point): AppThunk<DragPrev
     const context = getToolContext(getState(), viewport);
     if (!context) return { kind: 'none' };
     const preview = TOOLS[getState().board.toolId].getPreview(context, start);
-    if (preview.kind === 'tokens' || ('snappedStart' in preview && preview.snappedStart))
+    if (preview.kind === 'tokens' || ('snappedStart' in preview && preview.snappedStart)) {
       device.playLightHaptic();
+    }
     return preview;
   };
 }

@@ -6,8 +6,9 @@ import type { GameRecord } from '@/domain/schemas/game';
 import type { RootState } from '@/store/rootReducer';
 import { selectSortedSquads } from '@/store/squads/squadSelectors';
 
-export const selectAllGames = createSelector([(state: RootState) => state.games], (games) =>
-  Object.values(games),
+export const selectAllGames = createSelector(
+  [(state: RootState): RootState['games'] => state.games],
+  (games) => Object.values(games),
 );
 
 export function selectSquadGameCount(state: RootState, squadId: string): number {

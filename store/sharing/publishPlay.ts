@@ -12,7 +12,7 @@ import { queueUnpublishes } from './unpublishThunks';
 
 export type PublishFailure = ApiFailure | { kind: 'editSecretNotSaved' };
 
-export type PublishResult =
+type PublishResult =
   | { status: 'published'; isLinkReplaced: boolean }
   | { status: 'failed'; failure: PublishFailure }
   /** The play no longer exists, or another request for its link is in flight. */

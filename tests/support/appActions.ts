@@ -8,6 +8,19 @@ export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+export async function pressControl(role: string, name: string | RegExp) {
+  await userEvent.press(screen.getByRole(role, { name }));
+}
+
+export async function pressButton(name: string | RegExp) {
+  await pressControl('button', name);
+}
+
+/** Replaces the text of the field labelled `label`. */
+export async function fillField(label: string, text: string) {
+  await userEvent.paste(screen.getByLabelText(label), text);
+}
+
 export async function openTab(tabName: keyof TabParamList) {
   await userEvent.press(screen.getByTestId(`tab-${tabName}`));
 }

@@ -16,7 +16,10 @@ export const BALL = 3;
 export const DEFENDER = 4;
 
 /** Builds attacker 1 at TOP with the ball, 2 on the WING, 3 in the POST, and any `defenders`. */
-export function buildSetPlay({ defenders = [], ...overrides }: Parameters<typeof buildPlay>[0] & { defenders?: Point[] } = {}): Play {
+export function buildSetPlay({
+  defenders = [],
+  ...overrides
+}: Parameters<typeof buildPlay>[0] & { defenders?: Point[] } = {}): Play {
   return buildPlay({
     tokens: [
       ...[TOP, WING, POST].map(([x, y], index) => buildToken({ x, y, number: index + 1 })),

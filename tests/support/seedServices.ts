@@ -1,4 +1,5 @@
 import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
+import { indexById } from '@/domain/library/indexById';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { Play } from '@/domain/schemas/play';
 import type { SquadRecord } from '@/domain/schemas/squad';
@@ -16,10 +17,6 @@ export interface SeedOptions {
   services?: FakeServices;
 }
 
-function indexById<T extends { id: string }>(records: T[] = []) {
-  return Object.fromEntries(records.map((record) => [record.id, record]));
-}
-
 /** Returns fake services whose storage holds the given records, as after an earlier launch. */
 export async function seedServices({ services = createFakeServices(), ...seed }: SeedOptions) {
   if (Object.keys(seed).length === 0) return services;
@@ -28,9 +25,9 @@ export async function seedServices({ services = createFakeServices(), ...seed }:
   await replaceLibrary(
     services.storage,
     {
-      plays: indexById(seed.plays),
-      squads: indexById(seed.squads),
-      games: indexById(seed.games),
+      plays: indexById(seed.plays ?? []),
+      squads: indexById(seed.squads ?? []),
+      games: indexById(seed.games ?? []),
       editSecrets: seed.editSecrets ?? {},
     },
     seed.isPro

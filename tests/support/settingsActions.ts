@@ -1,13 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { openTab } from './appActions';
 import { createBackedUpPhone } from './backupPhones';
 import { renderApp } from './renderApp';
 import type { SeedOptions } from './seedServices';
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(screen.getByRole('button', { name }));
-}
 
 export async function renderSettings(seed: SeedOptions = {}) {
   const app = await renderApp(seed);

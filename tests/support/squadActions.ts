@@ -1,24 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import type { GameRecord } from '@/domain/schemas/game';
 import type { SquadRecord } from '@/domain/schemas/squad';
 
-import { openTab } from './appActions';
+import { openTab, pressButton } from './appActions';
 import { renderApp } from './renderApp';
 import type { SeedOptions } from './seedServices';
-
-export async function pressControl(role: string, name: string | RegExp) {
-  await userEvent.press(screen.getByRole(role, { name }));
-}
-
-export async function pressButton(name: string | RegExp) {
-  await pressControl('button', name);
-}
-
-/** Replaces the text of the field labelled `label`. */
-export async function fillField(label: string, text: string) {
-  await userEvent.paste(screen.getByLabelText(label), text);
-}
 
 export async function renderSquadEdit(squad: SquadRecord, options: SeedOptions = {}) {
   const app = await renderApp({ squads: [squad], ...options });

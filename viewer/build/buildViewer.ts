@@ -9,6 +9,7 @@ import { colours, typeScale } from '@/constants/theme';
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../dist/viewer');
+const ICON_PATH = path.resolve(__dirname, '../../assets/icon.svg');
 const PIXELS_PER_REM = 16;
 
 /** Writes the fonts, and one HTML file with the script and style inline, which saves a round trip. */
@@ -52,7 +53,7 @@ function renderThemeProperties(): string {
 
 async function renderPage(script: string, style: string): Promise<string> {
   const template = await readFile(path.join(SOURCE_DIRECTORY, 'index.html'), 'utf8');
-  const icon = await readFile(path.join(SOURCE_DIRECTORY, 'icon.svg'), 'utf8');
+  const icon = await readFile(ICON_PATH, 'utf8');
   const values: Record<string, string> = {
     policy: renderContentSecurityPolicy(script, style),
     iconUrl: `data:image/svg+xml,${encodeURIComponent(icon)}`,

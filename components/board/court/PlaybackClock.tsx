@@ -57,8 +57,9 @@ export function PlaybackClock({
       tokenPositions.set(sampleViewPositions(timeline, currentMs, view));
 
       const sceneIndex = getSceneIndexAt(timeline, currentMs);
-      if (sceneIndex !== getSceneIndexAt(timeline, previousMs))
+      if (sceneIndex !== getSceneIndexAt(timeline, previousMs)) {
         scheduleOnRN(reportScene, sceneIndex);
+      }
       const stopMs = timeline.durationMs + END_HOLD_MS;
       if (previousMs < stopMs && currentMs >= stopMs) scheduleOnRN(stopPlayback);
     },

@@ -43,28 +43,29 @@ export function useCourtInput({
   const handlers = useMemo((): CourtGestureHandlers => {
     const viewport = { view, touchRadius: MIN_TOUCH_TARGET / 2 / scale / UNITS_PER_METRE };
     return {
-      onTouchDown: (point) => {
+      onTouchDown: (point): void => {
         Keyboard.dismiss();
         preview.set(store.dispatch(beginStroke(viewport, convertToCourt(point, view))));
       },
-      onTouchUp: (points) => {
-        if (points.length > 1)
+      onTouchUp: (points): void => {
+        if (points.length > 1) {
           store.dispatch(
             finishStroke(
               viewport,
               points.map((point) => convertToCourt(point, view)),
             ),
           );
+        }
         // Both values change together, so a dropped token never shows at its old position.
         const scene = selectCurrentScene(store.getState());
         if (scene) tokenPositions.set(getViewPositions(scene.tokens, view));
         preview.set({ kind: 'none' });
       },
-      onTap: (point) => {
+      onTap: (point): void => {
         const token = store.dispatch(tapCourt(viewport, convertToCourt(point, view)));
         if (token) onEditToken(token.id);
       },
-      onLongPress: (point) => {
+      onLongPress: (point): void => {
         const token = store.dispatch(findTouchedToken(viewport, convertToCourt(point, view)));
         if (!token) return;
         stroke.set([]);

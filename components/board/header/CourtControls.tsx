@@ -4,18 +4,13 @@ import { View } from 'react-native';
 import { OptionsSheet } from '@/components/shared/OptionsSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { ToggleGroup } from '@/components/ui/ToggleGroup';
-import { FORMAT_LABELS } from '@/domain/format';
+import { FORMAT_OPTIONS } from '@/domain/format';
 import { addToken } from '@/domain/play/tokenEdits';
-import { formatSchema } from '@/domain/schemas/common';
 import type { CourtSide, Play, TokenKind } from '@/domain/schemas/play';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { changeFormat } from '@/store/board/changeFormat';
 import { editPlay } from '@/store/board/editThunks';
 
-const FORMAT_OPTIONS = formatSchema.options.map((value) => ({
-  value,
-  label: FORMAT_LABELS[value],
-}));
 const SIDE_OPTIONS: { value: CourtSide; label: string }[] = [
   { value: 'LEFT', label: 'Left' },
   { value: 'FULL', label: 'Full' },

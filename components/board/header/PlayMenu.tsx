@@ -11,6 +11,7 @@ import type { Play } from '@/domain/schemas/play';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useDuplicatePlay } from '@/hooks/useDuplicatePlay';
 import { usePdfExport } from '@/hooks/usePdfExport';
+import { playbackStopped } from '@/store/board/boardSlice';
 import { editPlay } from '@/store/board/editThunks';
 
 import { TagSheet } from './TagSheet';
@@ -23,6 +24,11 @@ export function PlayMenu({ play }: { play: Play }): ReactElement {
   const { exportPdf, isExporting } = usePdfExport();
   const [overlay, setOverlay] = useState<'options' | 'tags' | 'link' | 'delete' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
+
+  function openOptions(): void {
+    dispatch(playbackStopped());
+    setOverlay('options');
+  }
 
   const linkOption: SheetOption = {
     icon: 'link-variant',
@@ -66,7 +72,7 @@ export function PlayMenu({ play }: { play: Play }): ReactElement {
         icon="dots-horizontal"
         label="Play options"
         isLoading={isExporting}
-        onPress={() => setOverlay('options')}
+        onPress={openOptions}
       />
       <OptionsSheet
         isOpen={overlay === 'options'}

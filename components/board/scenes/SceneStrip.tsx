@@ -40,9 +40,9 @@ export function SceneStrip({ play, sceneIndex, onOpenSceneMenu }: SceneStripProp
   const handlePress = useCallback(
     (pressedIndex: number) => {
       const { board } = store.getState();
-      if (pressedIndex === board.sceneIndex && board.playbackStatus === 'stopped')
+      if (pressedIndex === board.sceneIndex && board.playbackStatus === 'stopped') {
         onOpenSceneMenu();
-      else store.dispatch(sceneSelected(pressedIndex));
+      } else store.dispatch(sceneSelected(pressedIndex));
     },
     [onOpenSceneMenu, store],
   );

@@ -33,11 +33,11 @@ export function LineStyleSheet({ onClose }: { onClose: () => void }): ReactEleme
   const style = useAppSelector(selectCurrentStyle);
 
   function changeStyle(changes: Partial<Pick<Drawing, 'type' | 'colour' | 'width'>>): void {
-    if (drawing)
+    if (drawing) {
       dispatch(
         editPlay((play, sceneIndex) => restyleDrawing(play, sceneIndex, drawing.id, changes)),
       );
-    else dispatch(styleChanged(changes));
+    } else dispatch(styleChanged(changes));
   }
 
   return (

@@ -19,10 +19,11 @@ export type ToolGlyph =
 
 function ToolIcon({ glyph, colour }: { glyph: ToolGlyph; colour: ColourName }): ReactElement {
   if ('iconName' in glyph) return <Icon name={glyph.iconName} colour={colour} />;
-  if ('swatchColour' in glyph)
+  if ('swatchColour' in glyph) {
     return (
       <View className="h-5 w-5 rounded-full" style={{ backgroundColor: glyph.swatchColour }} />
     );
+  }
   return (
     <DiagramView
       diagram={buildArrowIcon(glyph.arrowType, colours[colour])}

@@ -1,5 +1,6 @@
-import type { Phone } from '@/dev/screenshots/phone';
 import { MAX_PLAYER_NAME_LENGTH } from '@/domain/limits';
+
+import type { Phone } from '@/dev/screenshots/phone';
 
 const FIRST_NAMES =
   'Alexandria Bo Chukwuemeka Dimitrios Evangeline Francesca Guillermo Hana Isabella Jean-Baptiste Konstantina Li Maximiliana Noor Oluwaseun';

@@ -1,9 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '@/tests/support/appActions';
 import { BoardScreen } from '@/app/playbook/BoardScreen';
 import { buildGame, buildSquad } from '@/tests/support/builders';
 import { buildPlannedGame, getPlayerIds } from '@/tests/support/gameBuilders';
-import { pressButton, pressControl, renderGamePlan } from '@/tests/support/squadActions';
+import { renderGamePlan } from '@/tests/support/squadActions';
 
 const squad = buildSquad({ playerCount: 8 });
 const emptyGame = buildGame(squad);
@@ -153,7 +154,7 @@ describe('Even out the season', () => {
   it('shows how far each player is ahead or behind once it is on', async () => {
     await renderGamePlan(squad, plannedGame, { games });
 
-    await fireEventAsync(screen.getByLabelText('Even out the season'), 'valueChange', true);
+    await pressControl('switch', 'Even out the season');
 
     expect(screen.getAllByText('4 min ahead')).toHaveLength(5);
     expect(screen.getAllByText('6 min behind')).toHaveLength(3);

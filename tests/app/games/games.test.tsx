@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { openTab, setAppState } from '@/tests/support/appActions';
+import { fillField, openTab, pressButton, setAppState } from '@/tests/support/appActions';
 import { buildGame, buildSquad } from '@/tests/support/builders';
 import { buildPlannedGame } from '@/tests/support/gameBuilders';
 import { renderApp } from '@/tests/support/renderApp';
 import { selectPickerOption } from '@/tests/support/selectPickerOption';
-import { fillField, pressButton, renderGamePlan } from '@/tests/support/squadActions';
+import { renderGamePlan } from '@/tests/support/squadActions';
 
 const FIRST_FIVE = [1, 2, 3, 4, 5];
 const squad = buildSquad({ playerCount: 5 });

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, setAppState } from '@/tests/support/appActions';
+import { advanceTime, pressButton, setAppState } from '@/tests/support/appActions';
 import { buildPlay } from '@/tests/support/builders';
-import { openBoard, pressButton, pressPlayOption } from '@/tests/support/sharingActions';
+import { openBoard, pressPlayOption } from '@/tests/support/boardActions';
 
 const BUY_LABEL = 'Buy Pro · £9.99';
 const play = buildPlay();

@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/tests/support/appActions';
 import { formatBackupCode } from '@/domain/backup/backupCode';
 import { buildGame, buildPlay, buildSquad } from '@/tests/support/builders';
-import {
-  pressButton,
-  renderBackedUpSettings,
-  renderSettings,
-} from '@/tests/support/settingsActions';
+import { renderBackedUpSettings, renderSettings } from '@/tests/support/settingsActions';
 
 const play = buildPlay();
 const seed = { plays: [play] };

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '@/tests/support/appActions';
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
 import { formatBackupCode } from '@/domain/backup/backupCode';
 import { createBackupDocument } from '@/domain/backup/backupDocument';
@@ -7,7 +8,7 @@ import { EMPTY_LIBRARY } from '@/domain/schemas/library';
 import { createBackedUpPhone } from '@/tests/support/backupPhones';
 import { buildPlay } from '@/tests/support/builders';
 import type { SeedOptions } from '@/tests/support/seedServices';
-import { pressButton, renderSettings } from '@/tests/support/settingsActions';
+import { renderSettings } from '@/tests/support/settingsActions';
 import { buildPublishedPlay, buildPublishedSeed } from '@/tests/support/sharingBuilders';
 
 const BACKUP_CODE = '7KQ4M2XD9HTBW5RC3F01';

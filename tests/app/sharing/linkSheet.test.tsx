@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '@/tests/support/appActions';
 import { buildToken } from '@/tests/support/builders';
-import { openBoard, pressButton, pressPlayOption } from '@/tests/support/sharingActions';
+import { openBoard, pressPlayOption } from '@/tests/support/boardActions';
 import {
   buildPublishedPlay,
   buildPublishedSeed,

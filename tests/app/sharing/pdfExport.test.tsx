@@ -1,6 +1,6 @@
-import { advanceTime } from '@/tests/support/appActions';
 import { buildPlay, buildScene } from '@/tests/support/builders';
-import { openBoard, pressPlayOption } from '@/tests/support/sharingActions';
+import { advanceTime } from '@/tests/support/appActions';
+import { openBoard, pressPlayOption } from '@/tests/support/boardActions';
 
 const play = buildPlay({ name: 'Horns', scenes: [buildScene({ note: '5 screens for 1.' })] });
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/tests/support/appActions';
 import { buildPlay, buildToken } from '@/tests/support/builders';
-import { openBoard, pressButton } from '@/tests/support/sharingActions';
+import { openBoard } from '@/tests/support/boardActions';
 import {
   buildPublishedPlay,
   buildPublishedSeed,

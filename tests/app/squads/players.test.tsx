@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillField, pressButton, pressControl } from '@/tests/support/appActions';
 import { buildGame, buildSquad } from '@/tests/support/builders';
 import { selectPickerOption } from '@/tests/support/selectPickerOption';
-import {
-  fillField,
-  pressButton,
-  pressControl,
-  renderSquadEdit,
-} from '@/tests/support/squadActions';
+import { renderSquadEdit } from '@/tests/support/squadActions';
 
 const squad = buildSquad({ playerCount: 2 });
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillField, pressButton } from '@/tests/support/appActions';
 import { buildSquad } from '@/tests/support/builders';
-import { fillField, pressButton, renderSquadEdit } from '@/tests/support/squadActions';
+import { renderSquadEdit } from '@/tests/support/squadActions';
 
 const LIST_LABEL = 'One player a line';
 

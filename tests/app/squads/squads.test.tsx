@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab } from '@/tests/support/appActions';
+import { fillField, openTab, pressButton, pressControl } from '@/tests/support/appActions';
 import { buildGame, buildSquad } from '@/tests/support/builders';
 import { renderApp } from '@/tests/support/renderApp';
-import {
-  fillField,
-  pressButton,
-  pressControl,
-  renderSquadEdit,
-} from '@/tests/support/squadActions';
+import { renderSquadEdit } from '@/tests/support/squadActions';
 
 async function renderSquads() {
   const app = await renderApp();

@@ -20,7 +20,9 @@ describe.each(VIEWS)('%s %s %s', (format, courtSide, orientation) => {
   it('converts a screen point to the court and back unchanged', () => {
     const coordinate = fc.double({ min: 0, max: 700, noNaN: true });
     const property = fc.property(fc.tuple(coordinate, coordinate), (point) => {
-      expect(getDistance(convertToView(convertToCourt(point, view), view), point)).toBeLessThan(1e-9);
+      expect(getDistance(convertToView(convertToCourt(point, view), view), point)).toBeLessThan(
+        1e-9,
+      );
     });
 
     fc.assert(property, { seed: 1 });
@@ -34,19 +36,27 @@ describe.each(VIEWS)('%s %s %s', (format, courtSide, orientation) => {
     expect(xAxis[0] * yAxis[1] - xAxis[1] * yAxis[0]).toBeGreaterThan(0);
   });
 
-  it.each([['minX', 'minY'], ['maxX', 'maxY']] as const)('shows all of an inbounder and the ball at %s, %s', (xKey, yKey) => {
+  it.each([
+    ['minX', 'minY'],
+    ['maxX', 'maxY'],
+  ] as const)('shows all of an inbounder and the ball at %s, %s', (xKey, yKey) => {
     const position = { x: view.playableBounds[xKey], y: view.playableBounds[yKey] };
     const tokens = [buildToken(position), buildToken({ ...position, kind: 'BALL' })];
 
     const edgeGaps = getViewPositions(tokens, view).map(
-      ([x, y], index) => Math.min(x, y, view.width - x, view.height - y) - getTokenRadius(tokens[index].kind, view),
+      ([x, y], index) =>
+        Math.min(x, y, view.width - x, view.height - y) - getTokenRadius(tokens[index].kind, view),
     );
 
     expect(Math.min(...edgeGaps)).toBeGreaterThanOrEqual(0);
   });
 });
 
-it.each([['LEFT', 1.575], ['RIGHT', 26.425], ['FULL', 26.425]] as const)('shows the %s portrait view with the basket at x = %d on top', (courtSide, basketX) => {
+it.each([
+  ['LEFT', 1.575],
+  ['RIGHT', 26.425],
+  ['FULL', 26.425],
+] as const)('shows the %s portrait view with the basket at x = %d on top', (courtSide, basketX) => {
   const view = createCourtView({ format: 'FIVE', courtSide }, { orientation: 'portrait' });
 
   expect(convertToView([basketX, 7.5], view)[1]).toBeLessThan(view.height / 4);

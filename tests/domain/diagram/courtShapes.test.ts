@@ -19,14 +19,44 @@ describe.each([
   it.each([
     ['ring', formatCircle(project(1.575, 7.5), 0.225 * UNITS_PER_METRE)],
     ['backboard', formatPolyline([project(1.2, 6.6), project(1.2, 8.4)])],
-    ['key', formatPolygon([project(0, 5.05), project(5.8, 5.05), project(5.8, 9.95), project(0, 9.95)])],
-    ['outer free-throw semicircle', formatArc(project(5.8, 5.7), project(5.8, 9.3), 1.8 * UNITS_PER_METRE)],
-    ['inner free-throw semicircle', formatArc(project(5.8, 9.3), project(5.8, 5.7), 1.8 * UNITS_PER_METRE)],
-    ['three-point side line', formatPolyline([project(0, 0.9), project(THREE_POINT_CORNER_DEPTH, 0.9)])],
-    ['three-point arc', formatArc(project(THREE_POINT_CORNER_DEPTH, 0.9), project(THREE_POINT_CORNER_DEPTH, 14.1), 6.75 * UNITS_PER_METRE)],
-    ['no-charge semicircle', formatArc(project(1.575, 6.225), project(1.575, 8.775), 1.275 * UNITS_PER_METRE)],
+    [
+      'key',
+      formatPolygon([project(0, 5.05), project(5.8, 5.05), project(5.8, 9.95), project(0, 9.95)]),
+    ],
+    [
+      'outer free-throw semicircle',
+      formatArc(project(5.8, 5.7), project(5.8, 9.3), 1.8 * UNITS_PER_METRE),
+    ],
+    [
+      'inner free-throw semicircle',
+      formatArc(project(5.8, 9.3), project(5.8, 5.7), 1.8 * UNITS_PER_METRE),
+    ],
+    [
+      'three-point side line',
+      formatPolyline([project(0, 0.9), project(THREE_POINT_CORNER_DEPTH, 0.9)]),
+    ],
+    [
+      'three-point arc',
+      formatArc(
+        project(THREE_POINT_CORNER_DEPTH, 0.9),
+        project(THREE_POINT_CORNER_DEPTH, 14.1),
+        6.75 * UNITS_PER_METRE,
+      ),
+    ],
+    [
+      'no-charge semicircle',
+      formatArc(project(1.575, 6.225), project(1.575, 8.775), 1.275 * UNITS_PER_METRE),
+    ],
     ['no-charge extension', formatPolyline([project(1.2, 6.225), project(1.575, 6.225)])],
-    ['neutral-zone rebound mark', formatPolygon([project(2.65, 5.05), project(3.05, 5.05), project(3.05, 4.95), project(2.65, 4.95)])],
+    [
+      'neutral-zone rebound mark',
+      formatPolygon([
+        project(2.65, 5.05),
+        project(3.05, 5.05),
+        project(3.05, 4.95),
+        project(2.65, 4.95),
+      ]),
+    ],
   ])('has the %s at its rulebook position', (_marking, expectedPathData) => {
     expect(renderShapes(buildCourtShapes(view))).toContain(expectedPathData);
   });

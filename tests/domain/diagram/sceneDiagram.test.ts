@@ -22,12 +22,17 @@ it('marks a defender with an x', () => {
   expect(getTextShapes({ kind: 'DEFENCE', number: 4 })).toMatchObject([{ text: 'x4' }]);
 });
 
-it.each([['#14437a', colours.card], ['#f2b705', colours.foreground]])('writes the number on %s in %s', (colour, expectedFill) => {
+it.each([
+  ['#14437a', colours.card],
+  ['#f2b705', colours.foreground],
+])('writes the number on %s in %s', (colour, expectedFill) => {
   expect(getTextShapes({ colour })).toMatchObject([{ fill: expectedFill }]);
 });
 
 it('shortens a long name with an ellipsis', () => {
-  expect(getTextShapes({ label: 'Giannis Antetokounmpo', position: 'PF' })[0].text).toBe('Giannis Ant… · PF');
+  expect(getTextShapes({ label: 'Giannis Antetokounmpo', position: 'PF' })[0].text).toBe(
+    'Giannis Ant… · PF',
+  );
 });
 
 it('puts the name above a token at the bottom edge', () => {
@@ -61,15 +66,31 @@ it('escapes markup in a label', () => {
   expect(renderDiagram(buildSceneDiagram(scene, view))).toContain('&#60;b&#62;&#38;');
 });
 
-it.each(['ARROW_SOLID', 'DRIBBLE', 'SCREEN', 'FREEHAND', 'CIRCLE'] as const)('draws a zero-length %s with finite coordinates', (type) => {
-  const scene = buildScene({ drawings: [buildDrawing({ type, points: [[20, 5], [20, 5], [20, 5]] })] });
+it.each(['ARROW_SOLID', 'DRIBBLE', 'SCREEN', 'FREEHAND', 'CIRCLE'] as const)(
+  'draws a zero-length %s with finite coordinates',
+  (type) => {
+    const scene = buildScene({
+      drawings: [
+        buildDrawing({
+          type,
+          points: [
+            [20, 5],
+            [20, 5],
+            [20, 5],
+          ],
+        }),
+      ],
+    });
 
-  expect(renderDiagram(buildSceneDiagram(scene, view))).not.toMatch(/NaN|Infinity/);
-});
+    expect(renderDiagram(buildSceneDiagram(scene, view))).not.toMatch(/NaN|Infinity/);
+  },
+);
 
 it('draws any play with finite coordinates', () => {
   const property = fc.property(playArbitrary, (play) => {
-    const markup = play.scenes.map((scene) => renderDiagram(buildSceneDiagram(scene, createCourtView(play))));
+    const markup = play.scenes.map((scene) =>
+      renderDiagram(buildSceneDiagram(scene, createCourtView(play))),
+    );
 
     expect(markup.join('')).not.toMatch(/NaN|Infinity/);
   });

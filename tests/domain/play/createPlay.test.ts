@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
 import { getDistance } from '@/domain/geometry/points';
-import { createLineupPlay, createPlay, duplicatePlay, getDefaultPlayName } from '@/domain/play/createPlay';
+import {
+  createLineupPlay,
+  createPlay,
+  duplicatePlay,
+  getDefaultPlayName,
+} from '@/domain/play/createPlay';
 import { DEFENCES, FORMATIONS } from '@/domain/play/formations';
 import { createSceneState, getTokenPosition } from '@/domain/play/sceneState';
 import { playSchema } from '@/domain/schemas/play';
@@ -9,7 +14,12 @@ import { buildPlay } from '@/tests/support/builders';
 
 const NEW_PLAY_OPTIONS = (['FIVE', 'THREE'] as const).flatMap((format) =>
   FORMATIONS[format].flatMap((formation) =>
-    DEFENCES[format].map((defence) => ({ name: 'Play', format, formationId: formation.id, defenceId: defence.id })),
+    DEFENCES[format].map((defence) => ({
+      name: 'Play',
+      format,
+      formationId: formation.id,
+      defenceId: defence.id,
+    })),
   ),
 );
 
@@ -19,9 +29,13 @@ describe.each(NEW_PLAY_OPTIONS)('$format $formationId against $defenceId', (opti
   });
 
   it('has no overlapping players', () => {
-    const positions = createPlay(options).scenes[0].tokens.filter(({ kind }) => kind !== 'BALL').map(getTokenPosition);
+    const positions = createPlay(options)
+      .scenes[0].tokens.filter(({ kind }) => kind !== 'BALL')
+      .map(getTokenPosition);
 
-    const distances = positions.flatMap((first, index) => positions.slice(index + 1).map((second) => getDistance(first, second)));
+    const distances = positions.flatMap((first, index) =>
+      positions.slice(index + 1).map((second) => getDistance(first, second)),
+    );
 
     expect(Math.min(...distances)).toBeGreaterThan(1.15);
   });
@@ -34,7 +48,8 @@ it('gives the ball of a lineup to the point guard', () => {
     { number: 9, name: 'Ines', position: 'SF' as const },
   ];
 
-  const { tokens } = createLineupPlay({ name: 'P1', format: 'THREE', colour: '#22734f', players }).scenes[0];
+  const { tokens } = createLineupPlay({ name: 'P1', format: 'THREE', colour: '#22734f', players })
+    .scenes[0];
 
   expect(tokens[createSceneState(tokens).holderIndex].label).toBe('Maya');
 });

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { getDistance, getOffset } from '@/domain/geometry/points';
-import { getTokenPosition } from '@/domain/play/sceneState';
 import { duplicateScene } from '@/domain/play/sceneEdits';
+import { getTokenPosition } from '@/domain/play/sceneState';
 import { switchFormat } from '@/domain/play/switchFormat';
 import type { CourtSide, Play, Point } from '@/domain/schemas/play';
 import { buildDrawing, buildPlay, buildToken } from '@/tests/support/builders';
@@ -17,11 +17,16 @@ function buildPlayAt(courtSide: CourtSide, ...positions: Point[]) {
 
 /** Positive when the second token is clockwise from the first, as seen from `basket`. */
 function getSignedArea(play: Play, basket: Point) {
-  const [first, second] = play.scenes[0].tokens.map((token) => getOffset(basket, getTokenPosition(token)));
+  const [first, second] = play.scenes[0].tokens.map((token) =>
+    getOffset(basket, getTokenPosition(token)),
+  );
   return first[0] * second[1] - first[1] * second[0];
 }
 
-describe.each<[CourtSide, number, Point]>([['LEFT', 0, [1.575, 7.5]], ['RIGHT', 1700, [26.425, 7.5]]])('from the %s half to 3x3', (courtSide, minXCm, basket) => {
+describe.each<[CourtSide, number, Point]>([
+  ['LEFT', 0, [1.575, 7.5]],
+  ['RIGHT', 1700, [26.425, 7.5]],
+])('from the %s half to 3x3', (courtSide, minXCm, basket) => {
   const pointArbitrary = fc
     .tuple(fc.integer({ min: minXCm, max: minXCm + 1100 }), fc.integer({ min: 0, max: 1500 }))
     .map(([xCm, yCm]): Point => [xCm / 100, yCm / 100]);
@@ -30,7 +35,9 @@ describe.each<[CourtSide, number, Point]>([['LEFT', 0, [1.575, 7.5]], ['RIGHT', 
     const property = fc.property(pointArbitrary, (point) => {
       const { play } = switchFormat(buildPlayAt(courtSide, point), 'THREE');
 
-      expect(getDistance(getPosition(play, 0, 0), HALF_COURT_BASKET)).toBeCloseTo(getDistance(point, basket));
+      expect(getDistance(getPosition(play, 0, 0), HALF_COURT_BASKET)).toBeCloseTo(
+        getDistance(point, basket),
+      );
     });
 
     fc.assert(property, { seed: 1 });
@@ -88,8 +95,19 @@ it('counts a token that is clamped in two scenes once', () => {
 });
 
 describe('a ball holder who is clamped onto another player', () => {
-  const tokens = [buildToken({ x: 16 }), buildToken({ x: 14.5 }), buildToken({ x: 14.5, kind: 'BALL' })];
-  const drawings = [buildDrawing({ points: [[14.5, 7.5], [22, 3]] })];
+  const tokens = [
+    buildToken({ x: 16 }),
+    buildToken({ x: 14.5 }),
+    buildToken({ x: 14.5, kind: 'BALL' }),
+  ];
+  const drawings = [
+    buildDrawing({
+      points: [
+        [14.5, 7.5],
+        [22, 3],
+      ],
+    }),
+  ];
   const { play } = switchFormat(buildPlay({ tokens, drawings }), 'THREE');
 
   it('shifts 1 m along the border', () => {

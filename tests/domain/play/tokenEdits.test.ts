@@ -5,7 +5,16 @@ import { addScene } from '@/domain/play/sceneEdits';
 import { addToken, moveToken, removeToken, setTokenDetails } from '@/domain/play/tokenEdits';
 import { drawStrokes } from '@/domain/tools/drawScenes';
 import { buildPlay, buildToken } from '@/tests/support/builders';
-import { BALL, buildSetPlay, FORWARD, getPosition, GUARD, POST, TOP, WING } from '@/tests/support/sceneBuilders';
+import {
+  BALL,
+  buildSetPlay,
+  FORWARD,
+  getPosition,
+  GUARD,
+  POST,
+  TOP,
+  WING,
+} from '@/tests/support/sceneBuilders';
 
 it('numbers a new player with the lowest free number on their side', () => {
   const play = buildPlay({ tokens: [buildToken({ number: 1 }), buildToken({ number: 3 })] });
@@ -34,7 +43,10 @@ it('adds no second ball', () => {
 });
 
 it('keeps a new ball with the first attacker in later scenes', () => {
-  const play = addScene(drawStrokes(buildPlay({ tokens: [buildToken()] }), 0, [['AUTO', [20, 7.5], [24, 2]]]), 0);
+  const play = addScene(
+    drawStrokes(buildPlay({ tokens: [buildToken()] }), 0, [['AUTO', [20, 7.5], [24, 2]]]),
+    0,
+  );
 
   expect(getPosition(addToken(play, 0, 'BALL'), 1, 1)).toEqual([24, 2]);
 });
@@ -59,7 +71,10 @@ it('removes a token from every scene', () => {
 it('moves the end of a pass with its receiver', () => {
   const play = drawStrokes(buildSetPlay(), 0, [['ARROW_DASHED', TOP, WING]]);
 
-  expect(moveToken(play, 0, FORWARD, [26, 14]).scenes[0].drawings[0].points).toEqual([TOP, [26, 14]]);
+  expect(moveToken(play, 0, FORWARD, [26, 14]).scenes[0].drawings[0].points).toEqual([
+    TOP,
+    [26, 14],
+  ]);
 });
 
 it('starts a pass at the new holder when the ball changes hands', () => {
@@ -69,7 +84,10 @@ it('starts a pass at the new holder when the ball changes hands', () => {
 });
 
 it('moves the start of a second option with its player', () => {
-  const play = drawStrokes(buildSetPlay(), 0, [['ARROW_SOLID', WING, [26, 12]], ['ARROW_SOLID', WING, [17, 11]]]);
+  const play = drawStrokes(buildSetPlay(), 0, [
+    ['ARROW_SOLID', WING, [26, 12]],
+    ['ARROW_SOLID', WING, [17, 11]],
+  ]);
 
   expect(moveToken(play, 0, FORWARD, [22, 14]).scenes[0].drawings[1].points[0]).toEqual([22, 14]);
 });

@@ -7,7 +7,18 @@ import { sampleTimeline } from '@/domain/playback/sampleTimeline';
 import { scheduleMovements } from '@/domain/playback/scheduleMovements';
 import type { Play, Point } from '@/domain/schemas/play';
 import { drawStrokes, type ScriptedStroke } from '@/domain/tools/drawScenes';
-import { BALL, BASKET, buildSetPlay, CENTRE, DEFENDER, FORWARD, GUARD, POST, TOP, WING } from '@/tests/support/sceneBuilders';
+import {
+  BALL,
+  BASKET,
+  buildSetPlay,
+  CENTRE,
+  DEFENDER,
+  FORWARD,
+  GUARD,
+  POST,
+  TOP,
+  WING,
+} from '@/tests/support/sceneBuilders';
 
 const STEP_MS = 1500;
 const LANE: Point = [24, 9];
@@ -53,7 +64,10 @@ describe('a pass to a cutter', () => {
   const cut: ScriptedStroke = ['ARROW_SOLID', WING, LANE];
   const pass: ScriptedStroke = ['ARROW_DASHED', TOP, LANE];
 
-  it.each([['cut', [cut, pass]], ['pass', [pass, cut]]])('arrives with the cutter when the %s is drawn first', (_name, strokes) => {
+  it.each([
+    ['cut', [cut, pass]],
+    ['pass', [pass, cut]],
+  ])('arrives with the cutter when the %s is drawn first', (_name, strokes) => {
     expect(getPositionsAfter(drawPlay(...strokes), 1)).toEqual([TOP, LANE, POST, LANE]);
   });
 

@@ -20,7 +20,11 @@ it('never makes a token jump', () => {
     const view = createCourtView(play);
 
     const distances = [0];
-    for (let timeMs = SAMPLE_INTERVAL_MS; timeMs <= timeline.durationMs; timeMs += SAMPLE_INTERVAL_MS) {
+    for (
+      let timeMs = SAMPLE_INTERVAL_MS;
+      timeMs <= timeline.durationMs;
+      timeMs += SAMPLE_INTERVAL_MS
+    ) {
       const before = sampleViewPositions(timeline, timeMs - 0.01, view);
       const after = sampleViewPositions(timeline, timeMs + 0.01, view);
       distances.push(...before.map((position, index) => getDistance(position, after[index])));
@@ -45,21 +49,27 @@ it('starts each scene at its stored positions', () => {
 });
 
 it('keeps a carried ball with its holder', () => {
-  const property = fc.property(playArbitrary, fc.integer({ min: 0, max: 99 }), (play, percentage) => {
-    const timeline = buildTimeline(play.scenes);
+  const property = fc.property(
+    playArbitrary,
+    fc.integer({ min: 0, max: 99 }),
+    (play, percentage) => {
+      const timeline = buildTimeline(play.scenes);
 
-    const distances = play.scenes.flatMap((scene, sceneIndex) =>
-      scheduleMovements(scene)
-        .filter(({ movingIndices }) => movingIndices.length === 2)
-        .map(({ movingIndices: [holderIndex, ballIndex], stepIndex }) => {
-          const timeMs = timeline.scenes[sceneIndex].startMs + (stepIndex + percentage / 100) * scene.durationMs;
-          const positions = sampleTimeline(timeline, timeMs);
-          return getDistance(positions[holderIndex], positions[ballIndex]);
-        }),
-    );
+      const distances = play.scenes.flatMap((scene, sceneIndex) =>
+        scheduleMovements(scene)
+          .filter(({ movingIndices }) => movingIndices.length === 2)
+          .map(({ movingIndices: [holderIndex, ballIndex], stepIndex }) => {
+            const timeMs =
+              timeline.scenes[sceneIndex].startMs +
+              (stepIndex + percentage / 100) * scene.durationMs;
+            const positions = sampleTimeline(timeline, timeMs);
+            return getDistance(positions[holderIndex], positions[ballIndex]);
+          }),
+      );
 
-    expect(Math.max(0, ...distances)).toBeLessThanOrEqual(ATTACH_RADIUS);
-  });
+      expect(Math.max(0, ...distances)).toBeLessThanOrEqual(ATTACH_RADIUS);
+    },
+  );
 
   fc.assert(property, PARAMETERS);
 });

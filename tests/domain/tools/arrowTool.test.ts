@@ -24,11 +24,19 @@ it('leaves a start that is more than 1 m from a player', () => {
 });
 
 it("snaps the start to the end of a player's last movement", () => {
-  expect(drawLastArrow(['ARROW_SOLID', WING, [26, 12]], ['ARROW_SOLID', [25.5, 12.4], [22, 9]]).points[0]).toEqual([26, 12]);
+  expect(
+    drawLastArrow(['ARROW_SOLID', WING, [26, 12]], ['ARROW_SOLID', [25.5, 12.4], [22, 9]])
+      .points[0],
+  ).toEqual([26, 12]);
 });
 
-it.each<[string, Point]>([["near the cut's end", [25.6, 11.5]], ["on the cutter's token", WING]])('sends a pass that ends %s to the end of the cut', (_description, end) => {
-  expect(drawLastArrow(['ARROW_SOLID', WING, [26, 12]], ['ARROW_DASHED', TOP, end]).points[1]).toEqual([26, 12]);
+it.each<[string, Point]>([
+  ["near the cut's end", [25.6, 11.5]],
+  ["on the cutter's token", WING],
+])('sends a pass that ends %s to the end of the cut', (_description, end) => {
+  expect(
+    drawLastArrow(['ARROW_SOLID', WING, [26, 12]], ['ARROW_DASHED', TOP, end]).points[1],
+  ).toEqual([26, 12]);
 });
 
 it("snaps a shot's end to the basket", () => {
@@ -36,7 +44,9 @@ it("snaps a shot's end to the basket", () => {
 });
 
 it("snaps a cut's end to a loose ball", () => {
-  expect(drawLastArrow(['ARROW_DOTTED', TOP, BASKET], ['ARROW_SOLID', POST, [26, 7]]).points[1]).toEqual(BASKET);
+  expect(
+    drawLastArrow(['ARROW_DOTTED', TOP, BASKET], ['ARROW_SOLID', POST, [26, 7]]).points[1],
+  ).toEqual(BASKET);
 });
 
 it('drops an arrow shorter than 0.5 m', () => {
@@ -44,12 +54,17 @@ it('drops an arrow shorter than 0.5 m', () => {
 });
 
 it('straightens a nearly straight drag', () => {
-  expect(drawLastArrow(['ARROW_SOLID', [16, 2], [18, 2.2], [20, 1.85], [22, 2]]).points).toHaveLength(2);
+  expect(
+    drawLastArrow(['ARROW_SOLID', [16, 2], [18, 2.2], [20, 1.85], [22, 2]]).points,
+  ).toHaveLength(2);
 });
 
-it.each(['ARROW_DASHED', 'ARROW_DOTTED'] as const)('draws %s straight from a curved drag', (type) => {
-  expect(drawLastArrow([type, ...SEMICIRCLE]).points).toHaveLength(2);
-});
+it.each(['ARROW_DASHED', 'ARROW_DOTTED'] as const)(
+  'draws %s straight from a curved drag',
+  (type) => {
+    expect(drawLastArrow([type, ...SEMICIRCLE]).points).toHaveLength(2);
+  },
+);
 
 it('stores a curved drag in a few points', () => {
   expect(drawLastArrow(['ARROW_SOLID', ...SEMICIRCLE]).points.length).toBeLessThan(10);
@@ -58,7 +73,9 @@ it('stores a curved drag in a few points', () => {
 it('follows a curved drag to within 0.1 m', () => {
   const outline = getDrawingOutline(drawLastArrow(['ARROW_SOLID', ...SEMICIRCLE]));
 
-  expect(Math.max(...SEMICIRCLE.map((point) => getDistanceToPolyline(point, outline)))).toBeLessThan(0.1);
+  expect(
+    Math.max(...SEMICIRCLE.map((point) => getDistanceToPolyline(point, outline))),
+  ).toBeLessThan(0.1);
 });
 
 it('keeps the legs of a V-cut straight', () => {
@@ -66,7 +83,9 @@ it('keeps the legs of a V-cut straight', () => {
 
   const outline = getDrawingOutline(drawLastArrow(['ARROW_SOLID', ...vCut]));
 
-  expect(Math.max(...outline.map((point) => getDistanceToPolyline(point, vCut)))).toBeLessThan(0.001);
+  expect(Math.max(...outline.map((point) => getDistanceToPolyline(point, vCut)))).toBeLessThan(
+    0.001,
+  );
 });
 
 it('ends a drag that leaves the court 0.5 m outside the line', () => {

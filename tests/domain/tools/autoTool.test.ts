@@ -3,7 +3,14 @@ import { expect, it } from 'vitest';
 import { getDistance } from '@/domain/geometry/points';
 import type { DrawingType, Point } from '@/domain/schemas/play';
 import { drawStrokes } from '@/domain/tools/drawScenes';
-import { BASKET, buildSetPlay, getDrawingTypes, POST, TOP, WING } from '@/tests/support/sceneBuilders';
+import {
+  BASKET,
+  buildSetPlay,
+  getDrawingTypes,
+  POST,
+  TOP,
+  WING,
+} from '@/tests/support/sceneBuilders';
 
 const WING_DEFENDER: Point = [21.6, 12.4];
 
@@ -23,19 +30,27 @@ it.each<[string, DrawingType, Point, Point]>([
 });
 
 it('treats the receiver of an earlier pass as the holder', () => {
-  const play = drawStrokes(buildSetPlay(), 0, [['AUTO', TOP, WING], ['AUTO', WING, [25, 11]]]);
+  const play = drawStrokes(buildSetPlay(), 0, [
+    ['AUTO', TOP, WING],
+    ['AUTO', WING, [25, 11]],
+  ]);
 
   expect(getDrawingTypes(play)[1]).toBe('DRIBBLE');
 });
 
 it('dribbles into a spot that a teammate has left', () => {
-  const play = drawStrokes(buildSetPlay(), 0, [['AUTO', WING, [26, 12]], ['AUTO', TOP, WING]]);
+  const play = drawStrokes(buildSetPlay(), 0, [
+    ['AUTO', WING, [26, 12]],
+    ['AUTO', TOP, WING],
+  ]);
 
   expect(getDrawingTypes(play)[1]).toBe('DRIBBLE');
 });
 
 it('starts at a guarded holder when the finger lands on the ball, nearer to the defender', () => {
-  const play = drawStrokes(buildSetPlay({ defenders: [[20.1, 7.7]] }), 0, [['AUTO', [19.55, 7.95], WING]]);
+  const play = drawStrokes(buildSetPlay({ defenders: [[20.1, 7.7]] }), 0, [
+    ['AUTO', [19.55, 7.95], WING],
+  ]);
 
   expect(play.scenes[0].drawings).toMatchObject([{ type: 'ARROW_DASHED', points: [TOP, WING] }]);
 });

@@ -25,33 +25,47 @@ function buildList<T>(length: number, buildItem: () => T) {
 }
 
 function buildFreehand(pointCount: number) {
-  return buildDrawing({ type: 'FREEHAND', points: buildList(pointCount, (): Point => [20.25, 10.25]) });
+  return buildDrawing({
+    type: 'FREEHAND',
+    points: buildList(pointCount, (): Point => [20.25, 10.25]),
+  });
 }
 
 it('restores the play when any sequence of edits is undone', async () => {
-  const property = fc.asyncProperty(newPlayArbitrary, fc.array(playEditArbitrary), async (play, edits) => {
-    const { store } = await openPlay(play);
-    edits.forEach((edit) => store.dispatch(editPlay(edit)));
+  const property = fc.asyncProperty(
+    newPlayArbitrary,
+    fc.array(playEditArbitrary),
+    async (play, edits) => {
+      const { store } = await openPlay(play);
+      edits.forEach((edit) => store.dispatch(editPlay(edit)));
 
-    edits.forEach(() => store.dispatch(undoEdit()));
+      edits.forEach(() => store.dispatch(undoEdit()));
 
-    expect(selectOpenPlay(store.getState())).toEqual({ ...play, updatedAt: expect.any(String) });
-  });
+      expect(selectOpenPlay(store.getState())).toEqual({ ...play, updatedAt: expect.any(String) });
+    },
+  );
 
   await fc.assert(property, { seed: 1 });
 });
 
 it('restores the edited play when any sequence of undone edits is redone', async () => {
-  const property = fc.asyncProperty(newPlayArbitrary, fc.array(playEditArbitrary), async (play, edits) => {
-    const { store } = await openPlay(play);
-    edits.forEach((edit) => store.dispatch(editPlay(edit)));
-    const editedPlay = selectOpenPlay(store.getState());
-    edits.forEach(() => store.dispatch(undoEdit()));
+  const property = fc.asyncProperty(
+    newPlayArbitrary,
+    fc.array(playEditArbitrary),
+    async (play, edits) => {
+      const { store } = await openPlay(play);
+      edits.forEach((edit) => store.dispatch(editPlay(edit)));
+      const editedPlay = selectOpenPlay(store.getState());
+      edits.forEach(() => store.dispatch(undoEdit()));
 
-    edits.forEach(() => store.dispatch(redoEdit()));
+      edits.forEach(() => store.dispatch(redoEdit()));
 
-    expect(selectOpenPlay(store.getState())).toEqual({ ...editedPlay, updatedAt: expect.any(String) });
-  });
+      expect(selectOpenPlay(store.getState())).toEqual({
+        ...editedPlay,
+        updatedAt: expect.any(String),
+      });
+    },
+  );
 
   await fc.assert(property, { seed: 1 });
 });
@@ -79,15 +93,25 @@ it('shows the scene of the edit that it undoes', async () => {
 it('bounds the undo stack', async () => {
   const { store } = await openPlay();
 
-  for (let count = 0; count < 2 * MAX_UNDO_STEP_COUNT; count += 1) store.dispatch(editPlay(flipPlay));
+  for (let count = 0; count < 2 * MAX_UNDO_STEP_COUNT; count += 1) {
+    store.dispatch(editPlay(flipPlay));
+  }
 
   expect(store.getState().board.undoStack).toHaveLength(MAX_UNDO_STEP_COUNT);
 });
 
 describe.each<[string, Play, (play: Play, sceneIndex: number) => Play]>([
   ['50 scenes', buildPlay({ scenes: buildList(50, buildScene) }), addScene],
-  ['30 tokens', buildPlay({ tokens: buildList(30, buildToken) }), (play) => addToken(play, 0, 'DEFENCE')],
-  ['200 drawings', buildPlay({ drawings: buildList(200, buildDrawing) }), (play) => addDrawing(play, 0, buildDrawing())],
+  [
+    '30 tokens',
+    buildPlay({ tokens: buildList(30, buildToken) }),
+    (play) => addToken(play, 0, 'DEFENCE'),
+  ],
+  [
+    '200 drawings',
+    buildPlay({ drawings: buildList(200, buildDrawing) }),
+    (play) => addDrawing(play, 0, buildDrawing()),
+  ],
   ['500 points', buildPlay(), (play) => addDrawing(play, 0, buildFreehand(501))],
   ['1 MB', buildPlay({ drawings: buildList(100, () => buildFreehand(500)) }), duplicateScene],
 ])('an edit past the limit of %s', (limitText, play, edit) => {

@@ -1,0 +1,103 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { addScene } from '@/domain/play/sceneEdits';
+import { fillField, pressButton, pressControl } from '@/tests/support/appActions';
+import { longPressOnCourt, openBoard, selectTool, tapOnCourt } from '@/tests/support/boardActions';
+import { buildPlay } from '@/tests/support/builders';
+import { buildSetPlay, FORWARD, WING } from '@/tests/support/sceneBuilders';
+import { selectPickerOption } from '@/tests/support/selectPickerOption';
+
+describe('the token editor', () => {
+  it('opens on a long press, whichever tool is selected', async () => {
+    await openBoard({ plays: [buildSetPlay()] });
+    await selectTool('Cut');
+
+    await longPressOnCourt(WING);
+
+    expect(screen.getByLabelText('Number')).toHaveDisplayValue('2');
+  });
+
+  it('opens on a tap with Move', async () => {
+    await openBoard({ plays: [buildSetPlay()] });
+
+    await tapOnCourt(WING);
+
+    expect(screen.getByLabelText('Number')).toHaveDisplayValue('2');
+  });
+
+  it("opens from the token's accessibility action", async () => {
+    await openBoard({ plays: [buildSetPlay()] });
+
+    await fireEventAsync(screen.getByLabelText('Attacker 2'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'activate' },
+    });
+
+    expect(screen.getByLabelText('Number')).toHaveDisplayValue('2');
+  });
+
+  it('sets the colour, number, name and position in every scene', async () => {
+    const app = await openBoard({ plays: [addScene(buildSetPlay(), 0)] });
+    await longPressOnCourt(WING);
+    await fillField('Number', '#23');
+    await fillField('Name', ' Zoë ');
+    await selectPickerOption('Position', 'SG');
+    await pressControl('radio', 'Blue');
+
+    await pressButton('Done');
+
+    const details = { colour: '#1e88e5', number: 23, label: 'Zoë', position: 'SG' };
+    const tokens = app.getPlay().scenes.map((scene) => scene.tokens[FORWARD]);
+    expect(tokens).toMatchObject([details, details]);
+  });
+
+  it('saves when it is closed without Done', async () => {
+    await openBoard({ plays: [buildSetPlay()] });
+    await longPressOnCourt(WING);
+    await fillField('Name', 'Kai');
+
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('Attacker 2 Kai')).toBeOnTheScreen();
+  });
+
+  it('names the cause of an invalid number', async () => {
+    await openBoard({ plays: [buildSetPlay()] });
+    await longPressOnCourt(WING);
+
+    await fillField('Number', '100');
+
+    expect(screen.getByText('Use a number from 0 to 99')).toBeOnTheScreen();
+  });
+
+  it('removes the token', async () => {
+    await openBoard({ plays: [buildSetPlay()] });
+    await longPressOnCourt(WING);
+
+    await pressButton('Remove');
+
+    expect(screen.queryByLabelText('Attacker 2')).toBeNull();
+  });
+});
+
+describe('Add to court', () => {
+  it.each([
+    ['Attacker', 'OFFENCE'],
+    ['Defender', 'DEFENCE'],
+    ['Ball', 'BALL'],
+  ])('%s adds a token of kind %s', async (label, kind) => {
+    const app = await openBoard({ plays: [buildPlay()] });
+    await pressButton('Add to court');
+
+    await pressButton(label);
+
+    expect(app.getPlay().scenes[0].tokens).toMatchObject([{ kind }]);
+  });
+
+  it('offers no second ball', async () => {
+    await openBoard({ plays: [buildSetPlay()] });
+
+    await pressButton('Add to court');
+
+    expect(screen.getByRole('button', { name: 'Ball' })).toBeDisabled();
+  });
+});
