@@ -2,6 +2,8 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
+const { workletCallsRule } = require('./config/workletCallsRule');
+
 /** The project directories that each directory may import, besides itself. */
 const ALLOWED_IMPORTS = {
   app: ['components', 'hooks', 'store', 'services', 'domain', 'constants', 'global.css'],
@@ -76,8 +78,10 @@ module.exports = defineConfig([
   },
   {
     name: 'code that runs on Hermes',
-    files: ['{app,components,hooks,store,services,domain,constants}/**'],
+    files: ['{app,components,hooks,store,services,domain,constants}/**/*.{ts,tsx}'],
+    plugins: { pindown: { rules: { 'worklet-calls': workletCallsRule } } },
     rules: {
+      'pindown/worklet-calls': 'error',
       'import/no-nodejs-modules': 'error',
       'no-restricted-properties': [
         'error',

@@ -26,7 +26,9 @@ function createProject(platform) {
     moduleNameMapper: {
       '\\.css$': '<rootDir>/tests/support/emptyModule.ts',
       '^@/(.*)$': '<rootDir>/$1',
-      // The compiled module would use a second copy of the gesture handler, which is not mocked.
+      // Metro bundles the gesture handler's source. Its compiled copy has no worklets.
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },

@@ -75,7 +75,10 @@ export async function tapOnCourt(point: Point) {
 }
 
 export async function longPressOnCourt(point: Point) {
-  await fireGesture('court-long-press', [getTouch(point)]);
+  await fireGesture('court-long-press', [
+    { state: State.BEGAN },
+    { state: State.ACTIVE, ...getTouch(point) },
+  ]);
 }
 
 /** Starts a drag that stays in progress. `fireGestureHandler` always ends its gesture. */

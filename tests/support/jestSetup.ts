@@ -1,6 +1,8 @@
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+// Reanimated starts its frame registry in a timer, which importing Testing Library would discard.
+jest.runOnlyPendingTimers();
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

@@ -53,7 +53,6 @@ export const LiveStrokeLayer = memo(function LiveStrokeLayer({
       viewBox={`0 0 ${view.width} ${view.height}`}
     >
       <AnimatedPath
-        testID="live-stroke"
         animatedProps={animatedProps}
         fill="none"
         strokeLinecap="round"
