@@ -7,8 +7,10 @@ import { use, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { createBrowserServices } from './browser/createBrowserServices';
+import { suppressCourtClicks } from './browser/suppressCourtClicks';
 import { createPhoneServices } from './createPhoneServices';
 
+if (Platform.OS === 'web') suppressCourtClicks();
 const servicesPromise = Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
 
 function DevApp(): ReactElement {

@@ -7,7 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { FORMAT_LABELS } from '@/domain/format';
-import { formatUpdateDay } from '@/domain/playbook/playList';
+import { formatUpdateDay, getThumbnailSceneIndex } from '@/domain/playbook/playList';
 import type { Play } from '@/domain/schemas/play';
 import { formatCount } from '@/domain/text';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -61,7 +61,7 @@ export function PlayCard({
       onPress={() => onOpen(play)}
       className={`gap-3 rounded-card border border-divider bg-card p-2.5 active:bg-brand-soft ${isLargeText ? '' : 'flex-row items-center'}`}
     >
-      <PlayThumbnail play={play} width={88} height={78} />
+      <PlayThumbnail play={play} sceneIndex={getThumbnailSceneIndex(play)} width={88} height={78} />
       <View className={isLargeText ? '' : 'flex-1'}>
         <Text variant="heading-sm" numberOfLines={2}>
           {play.name}

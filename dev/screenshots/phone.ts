@@ -28,7 +28,7 @@ export class Phone {
 
   /** Launches the app on empty storage. `query` holds URL parameters, such as `sample&pro`. */
   async openApp(query = ''): Promise<void> {
-    if (this.page.url() !== 'about:blank') await this.page.evaluate('localStorage.clear()');
+    await this.page.addInitScript('localStorage.clear()');
     await this.page.goto(`/?${query}`, { timeout: LOAD_TIMEOUT_MS });
     await this.findControl('Playbook').waitFor({ timeout: LOAD_TIMEOUT_MS });
   }

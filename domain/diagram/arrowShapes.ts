@@ -7,7 +7,9 @@ import type { Point } from '@/domain/schemas/play';
 import { formatPolygon, formatPolyline } from './pathData';
 import type { Diagram, Shape } from './shapes';
 
-const ICON_SIZE = 24;
+const ICON_WIDTH = 34;
+const ICON_HEIGHT = 24;
+const ICON_STROKE_WIDTH = 2.2;
 
 function getDashArray(type: ArrowType, strokeWidth: number): number[] | undefined {
   if (type === 'ARROW_DASHED') return [2.2 * strokeWidth, 2.6 * strokeWidth];
@@ -70,15 +72,15 @@ export function buildArrowShapes(
   ];
 }
 
-/** Returns a 24 × 24 sample of an arrow type, for toolbars and legends. */
+/** Returns a short sample of an arrow type, for toolbars and legends. */
 export function buildArrowIcon(type: ArrowType, colour: string): Diagram {
   const points: Point[] = [
-    [1, ICON_SIZE / 2],
-    [ICON_SIZE - 1, ICON_SIZE / 2],
+    [ICON_STROKE_WIDTH / 2, ICON_HEIGHT / 2],
+    [ICON_WIDTH - ICON_STROKE_WIDTH / 2, ICON_HEIGHT / 2],
   ];
   return {
-    width: ICON_SIZE,
-    height: ICON_SIZE,
-    shapes: buildArrowShapes(type, points, colour, 1.6),
+    width: ICON_WIDTH,
+    height: ICON_HEIGHT,
+    shapes: buildArrowShapes(type, points, colour, ICON_STROKE_WIDTH),
   };
 }

@@ -9,22 +9,22 @@ import type { Shape } from './shapes';
 
 // View units, at a `symbolScale` of 1.
 const HIGHLIGHT_WIDTH = 12;
-const HANDLE_RADIUS = 6;
+/** A handle is a ring that fits around a player, so that it hides no number. */
+const HANDLE_RADIUS = 15;
 
 /** Returns a highlight along the selected drawing, and a handle at each end that can be dragged. */
 export function buildSelectionShapes(drawing: Drawing, view: CourtView): Shape[] {
   const highlight: Shape = {
     kind: 'path',
     pathData: formatPolyline(getViewOutline(drawing, view)),
-    stroke: colours.brand,
+    stroke: colours.accent,
     strokeWidth: getStrokeWidth(HIGHLIGHT_WIDTH, view),
     opacity: 0.2,
   };
   const handles = getHandlePoints(drawing).map((point): Shape => ({
     kind: 'path',
     pathData: formatCircle(convertToView(point, view), HANDLE_RADIUS * view.symbolScale),
-    fill: colours.card,
-    stroke: colours.brand,
+    stroke: colours.accent,
     strokeWidth: getStrokeWidth(2, view),
   }));
   return [highlight, ...handles];

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays, format, isSameYear, parseISO } from 'date-fns';
 
+import { findMinimumIndex } from '@/domain/arrays';
 import type { Play } from '@/domain/schemas/play';
 
 export function sortNewestFirst(plays: readonly Play[]): Play[] {
@@ -14,6 +15,11 @@ export function getTags(plays: readonly Play[]): string[] {
   return [...new Set(plays.flatMap((play) => play.tags))].sort((first, second) =>
     first.localeCompare(second),
   );
+}
+
+/** Returns the first scene with the most drawings, which tells plays from one formation apart. */
+export function getThumbnailSceneIndex({ scenes }: Play): number {
+  return findMinimumIndex(scenes, (scene) => -scene.drawings.length) ?? 0;
 }
 
 /** Formats the local day of `timestamp`: "Today", "Yesterday", "3 Jan" or "19 Dec 2025". */

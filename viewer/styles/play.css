@@ -87,7 +87,7 @@
 }
 
 .legend svg {
-  width: min(24px, 6vmin);
+  width: min(28px, 6.5vmin);
 }
 
 @media (orientation: landscape) {

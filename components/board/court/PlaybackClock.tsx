@@ -41,6 +41,8 @@ export function PlaybackClock({
   const speed = useAppSelector((state) => state.board.playbackSpeed);
   const timeline = useMemo(() => buildTimeline(scenes), [scenes]);
   const timeMs = useSharedValue(getItem(timeline.scenes, initialSceneIndex).startMs);
+  // Deactivating a frame callback is asynchronous, so it can run once more after playback stops.
+  const isRunning = useSharedValue(false);
 
   const reportScene = useCallback(
     (sceneIndex: number) => dispatch(playbackSceneReached(sceneIndex)),
@@ -50,6 +52,7 @@ export function PlaybackClock({
   const advanceFrame = useCallback(
     (frame: FrameInfo) => {
       'worklet';
+      if (!isRunning.get()) return;
       const previousMs = timeMs.get();
       const currentMs =
         previousMs + speed * Math.min(frame.timeSincePreviousFrame ?? 0, MAX_FRAME_MS);
@@ -63,15 +66,17 @@ export function PlaybackClock({
       const stopMs = timeline.durationMs + END_HOLD_MS;
       if (previousMs < stopMs && currentMs >= stopMs) scheduleOnRN(stopPlayback);
     },
-    [reportScene, speed, stopPlayback, timeMs, timeline, tokenPositions, view],
+    [isRunning, reportScene, speed, stopPlayback, timeMs, timeline, tokenPositions, view],
   );
   const frameCallback = useFrameCallback(advanceFrame, false);
 
   useEffect(() => {
+    isRunning.set(isPlaying);
     frameCallback.setActive(isPlaying);
     // A paused frame is projected again when the phone rotates.
     if (!isPlaying) tokenPositions.set(sampleViewPositions(timeline, timeMs.get(), view));
-  }, [frameCallback, isPlaying, timeMs, timeline, tokenPositions, view]);
+    return (): void => isRunning.set(false);
+  }, [frameCallback, isPlaying, isRunning, timeMs, timeline, tokenPositions, view]);
 
   return null;
 }

@@ -10,7 +10,8 @@ import { type ColourName, colours, typeScale } from '@/constants/theme';
 import { buildArrowIcon } from '@/domain/diagram/arrowShapes';
 import type { ArrowType } from '@/domain/play/drawingTypes';
 
-const GLYPH_SIZE = 24;
+const GLYPH_HEIGHT = 24;
+const ARROW_GLYPH_WIDTH = 28;
 /** The narrowest button, in points, that fits "Rectangle" at the caption size. */
 const FULL_LABEL_WIDTH = 54;
 
@@ -27,8 +28,8 @@ function ToolIcon({ glyph, colour }: { glyph: ToolGlyph; colour: ColourName }): 
   return (
     <DiagramView
       diagram={buildArrowIcon(glyph.arrowType, colours[colour])}
-      width={GLYPH_SIZE}
-      height={GLYPH_SIZE}
+      width={ARROW_GLYPH_WIDTH}
+      height={GLYPH_HEIGHT}
     />
   );
 }
@@ -67,7 +68,7 @@ export function ToolButton({
       className={`h-[46px] items-center justify-center rounded-control ${isSelected ? 'bg-brand' : ''} ${getPressableClassName(isDisabled)}`}
       style={{ width }}
     >
-      <View className="justify-center" style={{ height: GLYPH_SIZE }}>
+      <View className="justify-center" style={{ height: GLYPH_HEIGHT }}>
         <ToolIcon glyph={glyph} colour={colour} />
       </View>
       <Text

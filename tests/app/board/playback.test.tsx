@@ -136,6 +136,16 @@ describe('playback', () => {
     expect(app.getState().board.playbackStatus).toBe('stopped');
   });
 
+  it('returns the tokens to their stored positions when it stops', async () => {
+    await startPlayback();
+    await advanceTime(SCENE_MS / 2);
+
+    await pressButton('Scene 1');
+
+    await advanceTime(FRAME_MS);
+    expect(getDrawnPosition('Attacker 2')).toEqual(WING);
+  });
+
   it('never changes the play', async () => {
     const app = await startPlayback();
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { formatUpdateDay, getTags } from '@/domain/playbook/playList';
-import { buildPlay } from '@/tests/support/builders';
+import { formatUpdateDay, getTags, getThumbnailSceneIndex } from '@/domain/playbook/playList';
+import { buildDrawing, buildPlay, buildScene } from '@/tests/support/builders';
 
 describe('formatUpdateDay', () => {
   const now = new Date(2027, 0, 7, 0, 30);
@@ -13,6 +13,14 @@ describe('formatUpdateDay', () => {
     ['19 Dec 2026', new Date(2026, 11, 19)],
   ])('gives "%s" for its local day', (expectedText, date) => {
     expect(formatUpdateDay(date.toISOString(), now)).toBe(expectedText);
+  });
+});
+
+describe('getThumbnailSceneIndex', () => {
+  it('picks the first scene with the most drawings', () => {
+    const drawnScene = buildScene({ drawings: [buildDrawing()] });
+
+    expect(getThumbnailSceneIndex(buildPlay({ scenes: [buildScene(), drawnScene, drawnScene] }))).toBe(1);
   });
 });
 
