@@ -29,7 +29,14 @@ export function Board({ play }: { play: Play }): ReactElement {
   const sceneIndex = useAppSelector((state) => state.board.sceneIndex);
   const selectedDrawing = useAppSelector(selectSelectedDrawing);
   const isLandscape = width > height;
-  const sceneProps = { play, sceneIndex, selectedDrawing, isLandscape };
+  const scenePanel = (
+    <ScenePanel
+      play={play}
+      sceneIndex={sceneIndex}
+      selectedDrawing={selectedDrawing}
+      isLandscape={isLandscape}
+    />
+  );
   const toolbar = (
     <View style={{ padding: TOOLBAR_PADDING }}>
       <Toolbar buttonWidth={getToolButtonWidth(width, isLandscape)} />
@@ -43,7 +50,7 @@ export function Board({ play }: { play: Play }): ReactElement {
         className={`flex-1 ${isLandscape ? 'flex-row' : ''}`}
         style={{ paddingBottom: isLandscape ? insets.bottom : 0 }}
       >
-        <CourtArea {...sceneProps} />
+        <CourtArea play={play} sceneIndex={sceneIndex} selectedDrawing={selectedDrawing} />
         {isLandscape ? (
           <ScrollView
             className="grow-0"
@@ -51,11 +58,11 @@ export function Board({ play }: { play: Play }): ReactElement {
             style={{ width: SIDE_PANEL_WIDTH }}
           >
             {toolbar}
-            <ScenePanel {...sceneProps} />
+            {scenePanel}
           </ScrollView>
         ) : (
           <View>
-            <ScenePanel {...sceneProps} />
+            {scenePanel}
             <View
               className="border-t border-divider bg-card"
               style={{ paddingBottom: insets.bottom }}

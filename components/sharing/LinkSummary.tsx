@@ -28,7 +28,9 @@ export function LinkSummary({ url, isUpToDate }: LinkSummaryProps): ReactElement
             ? 'Anyone with the link can watch it in a browser. No app needed.'
             : 'The link shows the play as it was when you last shared it.'}
         </Text>
-        <Text weight="semibold">{url.replace(/^https?:\/\//, '')}</Text>
+        <Text weight="semibold" className="max-w-full">
+          {url.replace(/^https?:\/\//, '')}
+        </Text>
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TOUCH_TARGET, SCREEN_PADDING } from '@/constants/layout';
 import { colourSwatches } from '@/constants/theme';
+import { isLightColour } from '@/domain/contrast';
 
 import { Field } from './Field';
 import { Icon } from './Icon';
@@ -42,7 +43,13 @@ export function ColourPicker({ label, value, onChange }: ColourPickerProps): Rea
                   className="flex-1 items-center justify-center rounded-full"
                   style={{ backgroundColor: hex }}
                 >
-                  {isSelected && <Icon name="check" size={20} colour="card" />}
+                  {isSelected && (
+                    <Icon
+                      name="check"
+                      size={20}
+                      colour={isLightColour(hex) ? 'foreground' : 'card'}
+                    />
+                  )}
                 </View>
               </View>
             </Pressable>

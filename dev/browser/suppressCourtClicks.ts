@@ -4,8 +4,8 @@
  */
 export function suppressCourtClicks(): void {
   document.addEventListener('touchend', (event) => {
-    if (event.target instanceof Element && event.target.closest('[data-testid="court"]')) {
-      event.preventDefault();
-    }
+    const { target } = event;
+    const isOnCourt = target instanceof Element && target.closest('[data-testid="court"]');
+    if (isOnCourt && event.cancelable) event.preventDefault();
   });
 }

@@ -54,7 +54,7 @@ footer {
   border-top: 0.5pt solid ${colours['input-outline']};
   color: ${colours['foreground-secondary']}; font-size: 8.5pt;
 }
-footer svg { width: 18pt; height: 18pt; }
+footer svg { width: 22pt; height: 18pt; }
 footer span { margin-right: 10pt; }
 footer p { flex: 1; text-align: right; }
 `;

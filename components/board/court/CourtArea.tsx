@@ -13,26 +13,18 @@ interface CourtAreaProps {
   play: Play;
   sceneIndex: number;
   selectedDrawing: Drawing | undefined;
-  isLandscape: boolean;
 }
 
 /** Scales the court to fit the space that the bars leave. */
-export function CourtArea({
-  play,
-  sceneIndex,
-  selectedDrawing,
-  isLandscape,
-}: CourtAreaProps): ReactElement {
+export function CourtArea({ play, sceneIndex, selectedDrawing }: CourtAreaProps): ReactElement {
   const [area, setArea] = useState<LayoutRectangle | null>(null);
   const [editedTokenId, setEditedTokenId] = useState<string | null>(null);
   const { format, courtSide, scenes } = play;
+  // On a short phone the space between the bars is wider than it is high, even in portrait.
+  const orientation = area && area.width > area.height ? 'landscape' : 'portrait';
   const view = useMemo(
-    () =>
-      createCourtView(
-        { format, courtSide },
-        { orientation: isLandscape ? 'landscape' : 'portrait' },
-      ),
-    [courtSide, format, isLandscape],
+    () => createCourtView({ format, courtSide }, { orientation }),
+    [courtSide, format, orientation],
   );
   const scale = area ? Math.min(area.width / view.width, area.height / view.height) : 0;
   const editedToken = getItem(scenes, sceneIndex).tokens.find(({ id }) => id === editedTokenId);

@@ -20,7 +20,9 @@ describe('getThumbnailSceneIndex', () => {
   it('picks the first scene with the most drawings', () => {
     const drawnScene = buildScene({ drawings: [buildDrawing()] });
 
-    expect(getThumbnailSceneIndex(buildPlay({ scenes: [buildScene(), drawnScene, drawnScene] }))).toBe(1);
+    expect(
+      getThumbnailSceneIndex(buildPlay({ scenes: [buildScene(), drawnScene, drawnScene] })),
+    ).toBe(1);
   });
 });
 
