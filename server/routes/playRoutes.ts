@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import etag from '@fastify/etag';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
@@ -30,7 +32,8 @@ export async function registerPlayRoutes(
 ): Promise<void> {
   const encoder = new UploadEncoder();
   server.addHook('onClose', () => encoder.close());
-  await server.register(etag);
+  // The one-shot `hash` is faster than the plugin's default, which creates a Hash object per read.
+  await server.register(etag, { hashFn: (body) => hash('sha1', body, 'base64') });
 
   server.post('/plays', async (request, reply) => {
     const editSecretHash = hashBearerToken(request, editSecretSchema);
