@@ -5,6 +5,7 @@ import {
   type FastifyRequest,
   type FastifyServerOptions,
 } from 'fastify';
+import { destination } from 'pino';
 
 export interface LogStream {
   write(line: string): void;
@@ -22,9 +23,14 @@ class AnonymousLogController extends LogController {
   }
 }
 
+/** Batches lines, because a system call per request slows link reads. pino flushes it on exit. */
+function createBufferedStdout(): LogStream {
+  return destination({ sync: false, minLength: 4096, periodicFlush: 250 });
+}
+
 export function createLogOptions(
   level: string,
-  stream: LogStream | undefined,
+  stream: LogStream = createBufferedStdout(),
 ): Pick<FastifyServerOptions, 'logger' | 'logController' | 'childLoggerFactory'> {
   return {
     logger: { level, stream, base: null, serializers: { err: serializeError } },

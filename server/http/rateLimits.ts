@@ -11,7 +11,11 @@ export function createRateLimitOptions(config: ServerConfig): RateLimitPluginOpt
     keyGenerator: (request) => `${isCountedAsWrite(request) ? 'write' : 'read'} ${request.ip}`,
     max: (request) => (isCountedAsWrite(request) ? config.writeRateLimit : config.readRateLimit),
     // No client reads these headers, and they cost every link read time and bytes.
-    addHeadersOnExceeding: { 'x-ratelimit-limit': false, 'x-ratelimit-remaining': false, 'x-ratelimit-reset': false },
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     errorResponseBuilder: (_request, { max, after }) =>
       new HttpError(429, `Exceeded the limit of ${max} requests a minute; retry in ${after}`),
   };

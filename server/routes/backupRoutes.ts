@@ -15,7 +15,7 @@ import {
 import type { Database } from '../database/database';
 import { hashBearerToken } from '../http/bearerToken';
 import { HttpError } from '../http/httpError';
-import { sendGzippedJson } from '../http/sendGzippedJson';
+import { negotiateJsonBody } from '../http/negotiateJsonBody';
 import { UploadEncoder } from '../uploads/uploadEncoder';
 
 export function registerBackupRoutes(
@@ -48,7 +48,7 @@ export function registerBackupRoutes(
   server.get('/backup', async (request, reply) => {
     const backup = await findBackup(database, hashBearerToken(request, backupCodeSchema));
     if (!backup) throw createUnknownCodeError();
-    return sendGzippedJson(reply.header('etag', backup.etag), backup.document);
+    return negotiateJsonBody(reply.header('etag', backup.etag), backup.document);
   });
 
   server.delete('/backup', async (request, reply) => {

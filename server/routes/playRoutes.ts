@@ -1,6 +1,3 @@
-import { hash } from 'node:crypto';
-
-import etag from '@fastify/etag';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { editSecretSchema } from '@/domain/schemas/library';
@@ -18,7 +15,7 @@ import {
 } from '../database/playQueries';
 import { hashBearerToken } from '../http/bearerToken';
 import { HttpError } from '../http/httpError';
-import { sendGzippedJson } from '../http/sendGzippedJson';
+import { negotiateJsonBody } from '../http/negotiateJsonBody';
 import { createPublicId } from '../publicId';
 import { UploadEncoder } from '../uploads/uploadEncoder';
 
@@ -26,14 +23,12 @@ interface PlayRoute {
   Params: { publicId: string };
 }
 
-export async function registerPlayRoutes(
+export function registerPlayRoutes(
   server: FastifyInstance,
   { database }: { database: Database },
-): Promise<void> {
+): void {
   const encoder = new UploadEncoder();
   server.addHook('onClose', () => encoder.close());
-  // The one-shot `hash` is faster than the plugin's default, which creates a Hash object per read.
-  await server.register(etag, { hashFn: (body) => hash('sha1', body, 'base64') });
 
   server.post('/plays', async (request, reply) => {
     const editSecretHash = hashBearerToken(request, editSecretSchema);
@@ -66,7 +61,7 @@ export async function registerPlayRoutes(
     reply.header('cache-control', 'no-cache');
     const document = await findPlayDocument(database, parsePublicId(request));
     if (!document) throw createNotFoundError();
-    return sendGzippedJson(reply, document);
+    return negotiateJsonBody(reply, document);
   });
 }
 

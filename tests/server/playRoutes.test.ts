@@ -177,15 +177,6 @@ describe('GET /plays/:publicId', () => {
     expect(response.headers.get('cache-control')).toBe('no-cache');
   });
 
-  it('answers 304 while the play is unchanged', async () => {
-    const { path } = await publishPlay();
-    const etag = (await server.sendRequest('GET', path)).headers.get('etag') ?? '';
-
-    const response = await server.sendRequest('GET', path, { headers: { 'if-none-match': etag } });
-
-    expect(response.status).toBe(304);
-  });
-
   it.each([
     ['gzip, deflate, br', 'gzip'],
     ['identity', null],

@@ -64,8 +64,9 @@ describe('playback', () => {
     for (let elapsedMs = 500; elapsedMs < 3 * SCENE_MS; elapsedMs += FRAME_MS) {
       const commitCount = app.getCommitCount();
       await advanceTime(FRAME_MS);
-      if (app.getCommitCount() > commitCount)
+      if (app.getCommitCount() > commitCount) {
         sceneIndexAtEachCommit.push(app.getState().board.sceneIndex);
+      }
     }
 
     expect(sceneIndexAtEachCommit).toEqual([1, 2]);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from '@/tests/support/appActions';
 import { BoardScreen } from '@/app/playbook/BoardScreen';
+import { pressButton, pressControl } from '@/tests/support/appActions';
 import { buildGame, buildSquad } from '@/tests/support/builders';
 import { buildPlannedGame, getPlayerIds } from '@/tests/support/gameBuilders';
 import { renderGamePlan } from '@/tests/support/squadActions';

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { openTab, setAppState } from '@/tests/support/appActions';
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
+import { openTab, setAppState } from '@/tests/support/appActions';
 import { renderApp } from '@/tests/support/renderApp';
 
 const BUY_LABEL = 'Buy Pro · £9.99';

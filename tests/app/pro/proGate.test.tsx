@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton, setAppState } from '@/tests/support/appActions';
-import { buildPlay } from '@/tests/support/builders';
 import { openBoard, pressPlayOption } from '@/tests/support/boardActions';
+import { buildPlay } from '@/tests/support/builders';
 
 const BUY_LABEL = 'Buy Pro · £9.99';
 const play = buildPlay();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/tests/support/appActions';
 import { formatBackupCode } from '@/domain/backup/backupCode';
+import { pressButton } from '@/tests/support/appActions';
 import { buildGame, buildPlay, buildSquad } from '@/tests/support/builders';
 import { renderBackedUpSettings, renderSettings } from '@/tests/support/settingsActions';
 

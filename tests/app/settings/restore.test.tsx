@@ -1,10 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { pressButton } from '@/tests/support/appActions';
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
 import { formatBackupCode } from '@/domain/backup/backupCode';
 import { createBackupDocument } from '@/domain/backup/backupDocument';
 import { EMPTY_LIBRARY } from '@/domain/schemas/library';
+import { pressButton } from '@/tests/support/appActions';
 import { createBackedUpPhone } from '@/tests/support/backupPhones';
 import { buildPlay } from '@/tests/support/builders';
 import type { SeedOptions } from '@/tests/support/seedServices';

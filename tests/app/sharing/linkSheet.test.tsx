@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { pressButton } from '@/tests/support/appActions';
-import { buildToken } from '@/tests/support/builders';
 import { openBoard, pressPlayOption } from '@/tests/support/boardActions';
+import { buildToken } from '@/tests/support/builders';
 import {
   buildPublishedPlay,
   buildPublishedSeed,

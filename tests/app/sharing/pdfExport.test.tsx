@@ -1,6 +1,6 @@
-import { buildPlay, buildScene } from '@/tests/support/builders';
 import { advanceTime } from '@/tests/support/appActions';
 import { openBoard, pressPlayOption } from '@/tests/support/boardActions';
+import { buildPlay, buildScene } from '@/tests/support/builders';
 
 const play = buildPlay({ name: 'Horns', scenes: [buildScene({ note: '5 screens for 1.' })] });
 

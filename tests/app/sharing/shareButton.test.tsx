@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/tests/support/appActions';
-import { buildPlay, buildToken } from '@/tests/support/builders';
 import { openBoard } from '@/tests/support/boardActions';
+import { buildPlay, buildToken } from '@/tests/support/builders';
 import {
   buildPublishedPlay,
   buildPublishedSeed,

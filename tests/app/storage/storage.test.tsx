@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, setAppState } from '@/tests/support/appActions';
 import { playAdded } from '@/store/plays/playsSlice';
+import { advanceTime, setAppState } from '@/tests/support/appActions';
 import { buildPlay } from '@/tests/support/builders';
 import { renderApp } from '@/tests/support/renderApp';
 import { seedServices } from '@/tests/support/seedServices';
