@@ -46,6 +46,7 @@ module.exports = {
       { image: ICON_FOREGROUND_PATH, imageWidth: 240, backgroundColor: ICON_BACKGROUND_COLOUR },
     ],
     ['./config/withAsyncStorageSize', { sizeMb: 128 }],
+    './config/withLeftToRightLayout',
   ],
   extra: { apiBaseUrl: parseApiBaseUrl(process.env.API_BASE_URL) },
 };

@@ -3,7 +3,7 @@ const { withGradleProperties } = require('expo/config-plugins');
 const PROPERTY_KEY = 'AsyncStorage_db_size_in_MB';
 
 /**
- * Raises AsyncStorage's limit on Android, which is 6 MB by default: about 400 plays.
+ * Raises AsyncStorage's limit on Android, which is 6 MB by default: about 500 plays.
  *
  * @type {import('expo/config-plugins').ConfigPlugin<{ sizeMb: number }>}
  */
