@@ -1,3 +1,4 @@
+import { indexById } from '@/domain/library/indexById';
 import { EMPTY_LIBRARY } from '@/domain/schemas/library';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 import { replaceLibrary } from '@/services/storage/replaceLibrary';
@@ -13,8 +14,8 @@ export async function seedSampleData(storage: KeyValueStorage): Promise<void> {
   const { squads, games } = createSampleSquads();
   await replaceLibrary(storage, {
     ...EMPTY_LIBRARY,
-    plays: Object.fromEntries(createSamplePlays().map((play) => [play.id, play])),
-    squads: Object.fromEntries(squads.map((squad) => [squad.id, squad])),
-    games: Object.fromEntries(games.map((game) => [game.id, game])),
+    plays: indexById(createSamplePlays()),
+    squads: indexById(squads),
+    games: indexById(games),
   });
 }

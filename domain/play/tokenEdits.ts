@@ -1,16 +1,19 @@
 import { getItem } from '@/domain/arrays';
 import { getPlayableBounds, rotateToOtherEnd } from '@/domain/court/dimensions';
 import { findNearestIndex, isSamePoint } from '@/domain/geometry/points';
-import type { Play, Point, Scene, Token, TokenKind } from '@/domain/schemas/play';
+import type { Drawing, Play, Point, Scene, Token, TokenKind } from '@/domain/schemas/play';
 
 import { moveTokens } from './attachments';
 import { getSpotPosition } from './createPlay';
 import { createToken } from './createToken';
+import { isBallArrowType } from './drawingTypes';
 import type { FormationSpot } from './formations';
 import { getActiveHalf } from './occupiedHalf';
 import { replaceScene } from './replaceScene';
 import {
+  applyDrawing,
   createSceneState,
+  findMovedToken,
   getBallPosition,
   getEndState,
   getTokenPosition,
@@ -88,8 +91,22 @@ export function addToken(play: Play, sceneIndex: number, kind: TokenKind): Play 
   return kind === 'BALL' ? addBall(play) : addPlayer(play, sceneIndex, kind);
 }
 
+function removeTokenFromScene(scene: Scene, tokenId: string): Scene {
+  const drawings: Drawing[] = [];
+  let state = createSceneState(scene.tokens);
+  for (const drawing of scene.drawings) {
+    const movedIndex = isBallArrowType(drawing.type) ? null : findMovedToken(state, drawing);
+    if (movedIndex === null || getItem(scene.tokens, movedIndex).id !== tokenId) {
+      drawings.push(drawing);
+    }
+    state = applyDrawing(state, drawing);
+  }
+  return { ...scene, drawings, tokens: scene.tokens.filter((token) => token.id !== tokenId) };
+}
+
+/** Removes a token from every scene, with its cuts, dribbles and screens. Passes and shots stay. */
 export function removeToken(play: Play, tokenId: string): Play {
-  return mapSceneTokens(play, (tokens) => tokens.filter((token) => token.id !== tokenId));
+  return { ...play, scenes: play.scenes.map((scene) => removeTokenFromScene(scene, tokenId)) };
 }
 
 function hasDetails(token: Token, { colour, number, label, position }: TokenDetails): boolean {

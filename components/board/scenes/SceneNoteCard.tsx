@@ -9,7 +9,13 @@ import type { Scene } from '@/domain/schemas/play';
 
 import { formatSeconds } from './formatSeconds';
 
-const AUTO_HINT = 'Tap Auto, then drag from a player. Pindown picks the arrow.';
+/** Returns the next step for a play that has no drawings yet. */
+function getHint(scenes: Scene[]): string | null {
+  if (scenes.some((scene) => scene.drawings.length > 0)) return null;
+  return getItem(scenes, 0).tokens.length === 0
+    ? 'Add players and the ball with the button above the court.'
+    : 'Tap Auto, then drag from a player. Pindown picks the arrow.';
+}
 
 interface SceneNoteCardProps {
   scenes: Scene[];
@@ -26,8 +32,8 @@ export function SceneNoteCard({
   onPress,
 }: SceneNoteCardProps): ReactElement {
   const { note, durationMs } = getItem(scenes, sceneIndex);
-  const isHintShown = note === '' && scenes.every((scene) => scene.drawings.length === 0);
-  const text = isHintShown ? AUTO_HINT : note || 'Add a note for this scene';
+  const hint = note === '' ? getHint(scenes) : null;
+  const text = hint ?? (note || 'Add a note for this scene');
   const noteColour = note === '' ? 'foreground-secondary' : 'foreground';
 
   return (
@@ -35,7 +41,7 @@ export function SceneNoteCard({
       role="button"
       aria-label={`Scene note: ${text}`}
       onPress={() => onPress()}
-      className={`flex-1 flex-row items-center gap-2 rounded-card border px-3 active:opacity-60 ${isHintShown ? 'border-brand-soft bg-brand-soft' : 'border-divider bg-card'}`}
+      className={`flex-1 flex-row items-center gap-2 rounded-card border px-3 active:opacity-60 ${hint ? 'border-brand-soft bg-brand-soft' : 'border-divider bg-card'}`}
     >
       <View className="flex-1 gap-0.5">
         {!isCompact && (
@@ -51,7 +57,7 @@ export function SceneNoteCard({
         )}
         <Text
           variant={isCompact ? 'footnote' : 'paragraph'}
-          colour={isHintShown ? 'brand' : noteColour}
+          colour={hint ? 'brand' : noteColour}
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >

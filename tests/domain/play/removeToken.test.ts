@@ -1,0 +1,35 @@
+import { describe, expect, it } from 'vitest';
+
+import { removeToken } from '@/domain/play/tokenEdits';
+import { drawScenes } from '@/domain/tools/drawScenes';
+import {
+  BALL,
+  buildSetPlay,
+  CENTRE,
+  getDrawingTypes,
+  POST,
+  TOP,
+  WING,
+} from '@/tests/support/sceneBuilders';
+
+const play = drawScenes(buildSetPlay(), [
+  { strokes: [['ARROW_DASHED', TOP, WING]] },
+  {
+    strokes: [
+      ['SCREEN', POST, [22, 4]],
+      ['ARROW_SOLID', [22, 4], [26, 6]],
+      ['DRIBBLE', WING, [24, 10]],
+    ],
+  },
+]);
+const { tokens } = play.scenes[0];
+
+describe('removeToken', () => {
+  it("removes a player's chain of movements, and no one else's", () => {
+    expect(getDrawingTypes(removeToken(play, tokens[CENTRE].id), 1)).toEqual(['DRIBBLE']);
+  });
+
+  it('keeps the passes when it removes the ball', () => {
+    expect(getDrawingTypes(removeToken(play, tokens[BALL].id))).toEqual(['ARROW_DASHED']);
+  });
+});
