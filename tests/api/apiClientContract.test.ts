@@ -4,15 +4,14 @@ import { FakeApiClient } from '@/dev/fakes/fakeApiClient';
 import { MAX_BACKUP_BYTES, MAX_PLAY_BYTES } from '@/domain/limits';
 import type { ApiClient, ApiResult } from '@/services/api/apiClient';
 import { createHttpApiClient } from '@/services/api/httpApiClient';
-
 import {
   buildBackupCode,
   buildBackupDocument,
   buildEditSecret,
   buildSnapshot,
-} from '../support/apiBuilders';
-import { buildPlay } from '../support/builders';
-import { setUpTestServer } from '../support/testServer';
+} from '@/tests/support/apiBuilders';
+import { buildPlay } from '@/tests/support/builders';
+import { setUpTestServer } from '@/tests/support/testServer';
 
 const server = setUpTestServer();
 

@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { FakeApiClient } from '@/dev/fakes/fakeApiClient';
-
-import { buildEditSecret, buildSnapshot } from '../support/apiBuilders';
+import { buildEditSecret, buildSnapshot } from '@/tests/support/apiBuilders';
 
 describe('FakeApiClient', () => {
   it.each(['offline', 'timeout', 'unauthorized', 'notFound'] as const)(

@@ -6,15 +6,13 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import type { ApiClient } from '@/services/api/apiClient';
 import { createHttpApiClient } from '@/services/api/httpApiClient';
-
 import {
   buildBackupCode,
   buildBackupDocument,
   buildEditSecret,
   buildSnapshot,
-} from '../support/apiBuilders';
-
-const PUBLIC_ID = 'aB3dE5gH7k';
+} from '@/tests/support/apiBuilders';
+import { PUBLIC_ID } from '@/tests/support/sharingBuilders';
 
 const REQUESTS = {
   createPlay: (api: ApiClient) => api.createPlay(buildSnapshot(), buildEditSecret()),

@@ -2,10 +2,9 @@ import { beforeAll, describe, expect, it } from 'vitest';
 
 import { generateBackup } from '@/bench/support/generateBackup';
 import { createHttpApiClient } from '@/services/api/httpApiClient';
-
-import { buildBackupCode } from '../support/apiBuilders';
-import { selectRows } from '../support/testDatabase';
-import { setUpTestServer } from '../support/testServer';
+import { buildBackupCode } from '@/tests/support/apiBuilders';
+import { selectRows } from '@/tests/support/testDatabase';
+import { setUpTestServer } from '@/tests/support/testServer';
 
 const server = setUpTestServer();
 

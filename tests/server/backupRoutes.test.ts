@@ -4,10 +4,9 @@ import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 
 import { MAX_BACKUP_BYTES } from '@/domain/limits';
-
-import { buildBackupCode, buildBackupDocument } from '../support/apiBuilders';
-import { selectRows } from '../support/testDatabase';
-import { setUpTestServer } from '../support/testServer';
+import { buildBackupCode, buildBackupDocument } from '@/tests/support/apiBuilders';
+import { selectRows } from '@/tests/support/testDatabase';
+import { setUpTestServer } from '@/tests/support/testServer';
 
 const server = setUpTestServer();
 

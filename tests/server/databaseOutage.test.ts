@@ -1,8 +1,8 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 
-import { buildBackupCode, buildEditSecret, buildSnapshot } from '../support/apiBuilders';
-import { endDatabaseOutage, startDatabaseOutage } from '../support/testDatabase';
-import { setUpTestServer } from '../support/testServer';
+import { buildBackupCode, buildEditSecret, buildSnapshot } from '@/tests/support/apiBuilders';
+import { endDatabaseOutage, startDatabaseOutage } from '@/tests/support/testDatabase';
+import { setUpTestServer } from '@/tests/support/testServer';
 
 const server = setUpTestServer();
 

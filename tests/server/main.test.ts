@@ -6,13 +6,12 @@ import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { startServerProcess, type ServerProcess } from '@/dev/serverProcess';
 import { createTemporaryDatabase, dropTemporaryDatabase } from '@/dev/temporaryDatabase';
 import { createHttpApiClient } from '@/services/api/httpApiClient';
-
 import {
   buildBackupCode,
   buildBackupDocument,
   buildEditSecret,
   buildSnapshot,
-} from '../support/apiBuilders';
+} from '@/tests/support/apiBuilders';
 
 let databaseUrl: string;
 const servers: ServerProcess[] = [];

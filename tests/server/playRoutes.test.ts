@@ -3,11 +3,10 @@ import { createHash } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { MAX_PLAY_BYTES } from '@/domain/limits';
-
-import { buildEditSecret, buildSnapshot } from '../support/apiBuilders';
-import { buildPlay, buildScene, buildToken } from '../support/builders';
-import { selectRows } from '../support/testDatabase';
-import { setUpTestServer } from '../support/testServer';
+import { buildEditSecret, buildSnapshot } from '@/tests/support/apiBuilders';
+import { buildPlay, buildScene, buildToken } from '@/tests/support/builders';
+import { selectRows } from '@/tests/support/testDatabase';
+import { setUpTestServer } from '@/tests/support/testServer';
 
 /** A record as another client would write it: a `publicId`, and no scene note. */
 const EXAMPLE_RECORD = {

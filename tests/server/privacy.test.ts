@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { buildEditSecret, buildSnapshot } from '../support/apiBuilders';
-import { setUpTestServer } from '../support/testServer';
+import { buildEditSecret, buildSnapshot } from '@/tests/support/apiBuilders';
+import { setUpTestServer } from '@/tests/support/testServer';
 
 const server = setUpTestServer();
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { startTestServer, type TestServer } from '../support/testServer';
+import { startTestServer, type TestServer } from '@/tests/support/testServer';
 
 const MISSING_PLAY_PATH = '/plays/0000000000';
 

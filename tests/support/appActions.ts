@@ -1,7 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter, type AppStateStatus } from 'react-native';
 
 import type { TabParamList } from '@/app/navigation/routes';
+
+/** The Paywall's purchase button, with the default price of `FakeBilling`. */
+export const BUY_LABEL = 'Buy Pro · £9.99';
 
 /** Runs the timers and promises that are due within `durationMs`. */
 export async function advanceTime(durationMs: number) {
@@ -14,6 +17,12 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export async function pressButton(name: string | RegExp) {
   await pressControl('button', name);
+}
+
+export async function runAccessibilityAction(buttonName: string, actionName: string) {
+  await fireEventAsync(screen.getByRole('button', { name: buttonName }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
 }
 
 /** Replaces the text of the field labelled `label`. */

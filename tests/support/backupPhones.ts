@@ -21,7 +21,7 @@ export function createSecondPhone(api: FakeApiClient, seed: SeedOptions = {}) {
   return createTestStore({ ...seed, services: { ...createFakeServices(), api } });
 }
 
-export async function downloadAndRestore(store: AppStore, backupCode: string) {
+export async function downloadAndRestoreBackup(store: AppStore, backupCode: string) {
   const download = await store.dispatch(downloadBackup(backupCode));
   return download.ok ? store.dispatch(restoreBackup(download.backup)) : download;
 }

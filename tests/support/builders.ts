@@ -68,17 +68,18 @@ export function buildPlay({
   };
 }
 
-/** Builds `playerCount` players named "Player 1", "Player 2", … and numbered from 1. */
+/** Builds players numbered from 1. Without `playerNames`, they are "Player 1", "Player 2", … */
 export function buildSquad({
   playerCount = 8,
+  playerNames = Array.from({ length: playerCount }, (_, index) => `Player ${index + 1}`),
   id = createId(),
   ...overrides
-}: Partial<SquadRecord> & { playerCount?: number } = {}): SquadRecord {
-  const players = Array.from({ length: playerCount }, (_, index): Player => ({
+}: Partial<SquadRecord> & { playerCount?: number; playerNames?: string[] } = {}): SquadRecord {
+  const players = playerNames.map((name, index): Player => ({
     id: createId(),
     squadId: id,
     number: index + 1,
-    name: `Player ${index + 1}`,
+    name,
     position: POSITIONS[index % POSITIONS.length],
     merit: 3,
   }));

@@ -1,4 +1,4 @@
-import { renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { Provider } from 'react-redux';
 
@@ -29,7 +29,6 @@ export async function renderApp(options: SeedOptions = {}) {
   await launchApp();
   return {
     services,
-    user: userEvent.setup(),
     get store() {
       return getStore();
     },

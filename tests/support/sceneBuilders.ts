@@ -9,11 +9,11 @@ export const POST: Point = [25, 4.5];
 export const BASKET: Point = [26.43, 7.5];
 
 /** The token indices of `buildSetPlay`. */
-export const GUARD = 0;
-export const FORWARD = 1;
-export const CENTRE = 2;
-export const BALL = 3;
-export const DEFENDER = 4;
+export const GUARD_INDEX = 0;
+export const FORWARD_INDEX = 1;
+export const CENTRE_INDEX = 2;
+export const BALL_INDEX = 3;
+export const DEFENDER_INDEX = 4;
 
 /** Builds attacker 1 at TOP with the ball, 2 on the WING, 3 in the POST, and any `defenders`. */
 export function buildSetPlay({

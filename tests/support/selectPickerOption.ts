@@ -1,10 +1,12 @@
 import { Picker } from '@react-native-picker/picker';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+
+import { pressButton } from './appActions';
 
 /** Chooses the option with `value` in the PickerField labelled `label`. */
 export async function selectPickerOption(label: string, value: string | number) {
-  if (Platform.OS === 'ios') await userEvent.press(screen.getByRole('button', { name: label }));
+  if (Platform.OS === 'ios') await pressButton(label);
 
   const picker = screen
     .UNSAFE_getAllByType(Picker)
@@ -12,5 +14,5 @@ export async function selectPickerOption(label: string, value: string | number) 
   if (!picker) throw new Error(`No Picker has the label "${label}"`);
   await act(async () => picker.props.onValueChange(value));
 
-  if (Platform.OS === 'ios') await userEvent.press(screen.getByRole('button', { name: 'Done' }));
+  if (Platform.OS === 'ios') await pressButton('Done');
 }

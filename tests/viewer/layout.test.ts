@@ -1,16 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
 import { MAX_NOTE_LENGTH, MAX_PLAY_NAME_LENGTH, MAX_SCENE_COUNT } from '@/domain/limits';
-
-import { buildSnapshot } from '../support/apiBuilders';
-import { buildDrawing, buildScene, buildToken } from '../support/builders';
+import { buildSnapshot } from '@/tests/support/apiBuilders';
+import { buildDrawing, buildScene, buildToken } from '@/tests/support/builders';
 import {
   buildThreeSceneSnapshot,
   getButton,
   getCourt,
   readBounds,
   setUpViewer,
-} from '../support/viewerPage';
+} from '@/tests/support/viewerPage';
 
 const { openPlay } = setUpViewer();
 

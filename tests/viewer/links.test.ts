@@ -3,10 +3,10 @@ import { gzipSync } from 'node:zlib';
 import type { Response } from 'playwright-core';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { buildSnapshot } from '../support/apiBuilders';
-import { buildScene, buildToken } from '../support/builders';
-import { endDatabaseOutage, startDatabaseOutage } from '../support/testDatabase';
-import { getButton, getCourt, readHeading, setUpViewer } from '../support/viewerPage';
+import { buildSnapshot } from '@/tests/support/apiBuilders';
+import { buildScene, buildToken } from '@/tests/support/builders';
+import { endDatabaseOutage, startDatabaseOutage } from '@/tests/support/testDatabase';
+import { getButton, getCourt, readHeading, setUpViewer } from '@/tests/support/viewerPage';
 
 const { server, publishPlay, createPage, openPlay } = setUpViewer();
 

@@ -1,9 +1,9 @@
 import type { Page } from 'playwright-core';
 import { describe, expect, it } from 'vitest';
 
-import { buildSnapshot } from '../support/apiBuilders';
-import { buildDrawing, buildToken } from '../support/builders';
-import { getButton, getCourt, readBounds, setUpViewer } from '../support/viewerPage';
+import { buildSnapshot } from '@/tests/support/apiBuilders';
+import { buildDrawing, buildToken } from '@/tests/support/builders';
+import { getButton, getCourt, readBounds, setUpViewer } from '@/tests/support/viewerPage';
 
 const { openPlay } = setUpViewer();
 

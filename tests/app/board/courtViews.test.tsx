@@ -4,7 +4,7 @@ import { getOffset, roundToCentimetre } from '@/domain/geometry/points';
 import { advanceTime, pressButton, pressControl } from '@/tests/support/appActions';
 import { dragOnCourt, getDrawnPosition, openBoard } from '@/tests/support/boardActions';
 import { buildPlay, buildToken } from '@/tests/support/builders';
-import { buildSetPlay, FORWARD, getPosition, WING } from '@/tests/support/sceneBuilders';
+import { buildSetPlay, FORWARD_INDEX, getPosition, WING } from '@/tests/support/sceneBuilders';
 
 describe('switching to 3x3', () => {
   function getBasketOffsets(basket) {
@@ -78,7 +78,7 @@ describe('the side selector', () => {
 
     await dragOnCourt(WING, [6, 3]);
 
-    expect(getPosition(app.getPlay(), 0, FORWARD)).toEqual([6, 3]);
+    expect(getPosition(app.getPlay(), 0, FORWARD_INDEX)).toEqual([6, 3]);
   });
 
   it('offers to move the play to an empty half', async () => {
@@ -87,7 +87,7 @@ describe('the side selector', () => {
 
     await pressButton('Move the play here');
 
-    expect(getPosition(app.getPlay(), 0, FORWARD)).toEqual([7, 2]);
+    expect(getPosition(app.getPlay(), 0, FORWARD_INDEX)).toEqual([7, 2]);
   });
 
   it('opens Full from the chip that counts the tokens out of view', async () => {

@@ -1,7 +1,7 @@
 import { advanceTime, pressButton } from '@/tests/support/appActions';
 import { dragOnCourt, openBoard } from '@/tests/support/boardActions';
 import { buildPlay, buildSquad } from '@/tests/support/builders';
-import { buildSetPlay, FORWARD, getPosition, WING } from '@/tests/support/sceneBuilders';
+import { buildSetPlay, FORWARD_INDEX, getPosition, WING } from '@/tests/support/sceneBuilders';
 
 describe('an edit', () => {
   const play = buildSetPlay();
@@ -40,7 +40,7 @@ describe('an edit', () => {
 
     await app.relaunch();
 
-    expect(getPosition(app.getPlay(), 0, FORWARD)).toEqual([26, 14]);
+    expect(getPosition(app.getPlay(), 0, FORWARD_INDEX)).toEqual([26, 14]);
   });
 });
 

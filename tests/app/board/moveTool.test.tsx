@@ -4,9 +4,9 @@ import { pressButton, pressControl } from '@/tests/support/appActions';
 import { dragOnCourt, openBoard, tapOnCourt } from '@/tests/support/boardActions';
 import { buildDrawing } from '@/tests/support/builders';
 import {
-  BALL,
+  BALL_INDEX,
   buildSetPlay,
-  FORWARD,
+  FORWARD_INDEX,
   getDrawingTypes,
   getPosition,
   TOP,
@@ -25,7 +25,7 @@ describe('Move', () => {
 
     await dragOnCourt(WING, [26, 14]);
 
-    expect(getPosition(app.getPlay(), 0, FORWARD)).toEqual([26, 14]);
+    expect(getPosition(app.getPlay(), 0, FORWARD_INDEX)).toEqual([26, 14]);
   });
 
   it('carries the ball with its holder', async () => {
@@ -33,7 +33,7 @@ describe('Move', () => {
 
     await dragOnCourt(TOP, [18, 3]);
 
-    expect(getPosition(app.getPlay(), 0, BALL)).toEqual([18, 3]);
+    expect(getPosition(app.getPlay(), 0, BALL_INDEX)).toEqual([18, 3]);
   });
 
   it('gives a ball that is dropped near a player to that player', async () => {
@@ -42,7 +42,7 @@ describe('Move', () => {
 
     await dragOnCourt(holderShoulder, [21.4, 12.7]);
 
-    expect(getPosition(app.getPlay(), 0, BALL)).toEqual(WING);
+    expect(getPosition(app.getPlay(), 0, BALL_INDEX)).toEqual(WING);
   });
 
   it('stops a token 0.5 m outside the sideline', async () => {
@@ -50,7 +50,7 @@ describe('Move', () => {
 
     await dragOnCourt(WING, [21, 18]);
 
-    expect(getPosition(app.getPlay(), 0, FORWARD)).toEqual([21, 15.5]);
+    expect(getPosition(app.getPlay(), 0, FORWARD_INDEX)).toEqual([21, 15.5]);
   });
 
   it('plays a haptic when it picks a token up', async () => {

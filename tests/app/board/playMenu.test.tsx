@@ -1,16 +1,21 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { fillField, pressButton } from '@/tests/support/appActions';
 import { openBoard, pressPlayOption } from '@/tests/support/boardActions';
 import { buildDrawing, buildPlay } from '@/tests/support/builders';
-import { buildSetPlay, FORWARD, getDrawingTypes, getPosition } from '@/tests/support/sceneBuilders';
+import {
+  buildSetPlay,
+  FORWARD_INDEX,
+  getDrawingTypes,
+  getPosition,
+} from '@/tests/support/sceneBuilders';
 
 describe('renaming', () => {
   it('saves the name as it is typed', async () => {
     const app = await openBoard({ plays: [buildPlay({ name: 'Horns' })] });
     await pressButton('Rename Horns');
 
-    await app.user.type(screen.getByLabelText('Play name'), ' flare', { skipBlur: true });
+    await userEvent.type(screen.getByLabelText('Play name'), ' flare', { skipBlur: true });
 
     expect(app.getPlay().name).toBe('Horns flare');
   });
@@ -18,7 +23,7 @@ describe('renaming', () => {
   it('is one undo step', async () => {
     const app = await openBoard({ plays: [buildPlay({ name: 'Horns' })] });
     await pressButton('Rename Horns');
-    await app.user.type(screen.getByLabelText('Play name'), ' flare');
+    await userEvent.type(screen.getByLabelText('Play name'), ' flare');
 
     await pressButton('Undo');
 
@@ -72,7 +77,7 @@ describe('the play menu', () => {
 
     await pressPlayOption('Flip to the other side');
 
-    expect(getPosition(app.getPlay(), 0, FORWARD)).toEqual([21, 2]);
+    expect(getPosition(app.getPlay(), 0, FORWARD_INDEX)).toEqual([21, 2]);
   });
 
   it('clears the drawings', async () => {

@@ -48,10 +48,10 @@ describe('a three-scene play (acceptance check 10)', () => {
 
     const positions = await recordPositions(3 * SCENE_MS);
 
-    const steps = positions
+    const frameDistances = positions
       .slice(1)
       .map((position, index) => getDistance(positions[index], position));
-    expect(Math.max(...steps)).toBeLessThan(0.4);
+    expect(Math.max(...frameDistances)).toBeLessThan(0.4);
   });
 });
 

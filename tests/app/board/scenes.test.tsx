@@ -85,14 +85,14 @@ describe('the scene strip', () => {
 });
 
 describe('the scene menu', () => {
-  const ACTIONS = [
+  const MENU_ACTIONS = [
     { label: 'Duplicate scene', expectedNotes: ['A', 'B', 'B', 'C'] },
     { label: 'Delete scene', expectedNotes: ['A', 'C'] },
     { label: 'Move earlier', expectedNotes: ['B', 'A', 'C'] },
     { label: 'Move later', expectedNotes: ['A', 'C', 'B'] },
   ];
 
-  it.each(ACTIONS)('$label gives $expectedNotes', async ({ label, expectedNotes }) => {
+  it.each(MENU_ACTIONS)('$label gives $expectedNotes', async ({ label, expectedNotes }) => {
     const { getNotes } = await openThreeScenes();
     await openSceneMenu(2);
 
@@ -101,7 +101,7 @@ describe('the scene menu', () => {
     expect(getNotes()).toEqual(expectedNotes);
   });
 
-  it.each(ACTIONS)('$label can be undone', async ({ label }) => {
+  it.each(MENU_ACTIONS)('$label can be undone', async ({ label }) => {
     const { getNotes } = await openThreeScenes();
     await openSceneMenu(2);
     await pressButton(label);

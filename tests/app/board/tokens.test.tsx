@@ -1,10 +1,15 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { addScene } from '@/domain/play/sceneEdits';
-import { fillField, pressButton, pressControl } from '@/tests/support/appActions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  runAccessibilityAction,
+} from '@/tests/support/appActions';
 import { longPressOnCourt, openBoard, selectTool, tapOnCourt } from '@/tests/support/boardActions';
 import { buildPlay } from '@/tests/support/builders';
-import { buildSetPlay, FORWARD, WING } from '@/tests/support/sceneBuilders';
+import { buildSetPlay, FORWARD_INDEX, WING } from '@/tests/support/sceneBuilders';
 import { selectPickerOption } from '@/tests/support/selectPickerOption';
 
 describe('the token editor', () => {
@@ -28,9 +33,7 @@ describe('the token editor', () => {
   it("opens from the token's accessibility action", async () => {
     await openBoard({ plays: [buildSetPlay()] });
 
-    await fireEventAsync(screen.getByLabelText('Attacker 2'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'activate' },
-    });
+    await runAccessibilityAction('Attacker 2', 'activate');
 
     expect(screen.getByLabelText('Number')).toHaveDisplayValue('2');
   });
@@ -46,7 +49,7 @@ describe('the token editor', () => {
     await pressButton('Done');
 
     const details = { colour: '#1e88e5', number: 23, label: 'Zoë', position: 'SG' };
-    const tokens = app.getPlay().scenes.map((scene) => scene.tokens[FORWARD]);
+    const tokens = app.getPlay().scenes.map((scene) => scene.tokens[FORWARD_INDEX]);
     expect(tokens).toMatchObject([details, details]);
   });
 

@@ -46,8 +46,11 @@ describe('Balance minutes', () => {
   });
 
   it('offers the blocks that give four 3x3 players equal minutes', async () => {
-    const streetSquad = buildSquad({ playerCount: 4 });
-    await renderGamePlan(streetSquad, buildGame(streetSquad, { format: 'THREE', periods: 1 }));
+    const threeASideSquad = buildSquad({ playerCount: 4 });
+    await renderGamePlan(
+      threeASideSquad,
+      buildGame(threeASideSquad, { format: 'THREE', periods: 1 }),
+    );
     await pressButton('Balance minutes');
 
     await pressButton('Use 4 blocks');

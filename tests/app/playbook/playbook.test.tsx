@@ -1,8 +1,14 @@
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
-import { fillField, pressButton, pressControl } from '@/tests/support/appActions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  runAccessibilityAction,
+} from '@/tests/support/appActions';
 import { buildPlay, buildScene } from '@/tests/support/builders';
 import { renderApp } from '@/tests/support/renderApp';
+import { PUBLIC_ID } from '@/tests/support/sharingBuilders';
 
 const plays = [
   buildPlay({ name: 'Horns', tags: ['Man'], updatedAt: '2026-12-01T12:00:00.000Z' }),
@@ -12,12 +18,6 @@ const plays = [
 
 function getListedNames() {
   return screen.queryAllByTestId('play-card').map((card) => card.props.accessibilityLabel);
-}
-
-async function runCardAction(playName: string, actionName: string) {
-  await fireEventAsync(screen.getByRole('button', { name: playName }), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
 }
 
 describe('a fresh install (acceptance check 1)', () => {
@@ -45,7 +45,7 @@ describe('the list', () => {
     const play = buildPlay({
       format: 'THREE',
       scenes: [buildScene(), buildScene({ order: 1 })],
-      publicId: 'aB3dE5gH7k',
+      publicId: PUBLIC_ID,
       updatedAt: new Date(2020, 11, 19).toISOString(),
     });
 
@@ -107,7 +107,7 @@ describe('filters', () => {
   it('drops a tag filter when its last play is deleted', async () => {
     await renderApp({ plays });
     await pressButton('Tag Inbound');
-    await runCardAction('Box', 'delete');
+    await runAccessibilityAction('Box', 'delete');
 
     await pressButton('Delete');
 
@@ -128,14 +128,14 @@ describe('card actions', () => {
   it('duplicates a play', async () => {
     await renderApp({ plays });
 
-    await runCardAction('Box', 'duplicate');
+    await runAccessibilityAction('Box', 'duplicate');
 
     expect(getListedNames()).toContain('Box copy');
   });
 
   it('deletes a play after confirmation', async () => {
     await renderApp({ plays });
-    await runCardAction('Box', 'delete');
+    await runAccessibilityAction('Box', 'delete');
 
     await pressButton('Delete');
 
@@ -144,7 +144,7 @@ describe('card actions', () => {
 
   it('keeps the play when the confirmation is cancelled', async () => {
     await renderApp({ plays });
-    await runCardAction('Box', 'delete');
+    await runAccessibilityAction('Box', 'delete');
 
     await pressButton('Cancel');
 

@@ -1,15 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
-import { openTab, setAppState } from '@/tests/support/appActions';
+import { BUY_LABEL, openTab, pressButton, setAppState } from '@/tests/support/appActions';
 import { renderApp } from '@/tests/support/renderApp';
-
-const BUY_LABEL = 'Buy Pro · £9.99';
 
 async function openPaywall(services = createFakeServices()) {
   const app = await renderApp({ services });
   await openTab('Settings');
-  await app.user.press(screen.getByRole('button', { name: 'Get Pindown Pro' }));
+  await pressButton('Get Pindown Pro');
   return app;
 }
 
@@ -44,10 +42,10 @@ describe('the price', () => {
   it('loads on Try again', async () => {
     const services = createFakeServices();
     services.billing.isReachable = false;
-    const { user } = await openPaywall(services);
+    await openPaywall(services);
     services.billing.isReachable = true;
 
-    await user.press(screen.getByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
 
     expect(screen.getByRole('button', { name: BUY_LABEL })).toBeEnabled();
   });
@@ -55,18 +53,18 @@ describe('the price', () => {
 
 describe('Buy', () => {
   it('returns to Settings with Pro active', async () => {
-    const { user } = await openPaywall();
+    await openPaywall();
 
-    await user.press(screen.getByRole('button', { name: BUY_LABEL }));
+    await pressButton(BUY_LABEL);
 
     expect(screen.getByText('Active')).toBeOnTheScreen();
   });
 
   it('cannot be pressed again while the store answers', async () => {
-    const { user, services } = await openPaywall();
+    const { services } = await openPaywall();
     jest.spyOn(services.billing, 'buy').mockReturnValue(new Promise(() => {}));
 
-    await user.press(screen.getByRole('button', { name: BUY_LABEL }));
+    await pressButton(BUY_LABEL);
 
     expect(screen.getByRole('button', { name: BUY_LABEL })).toBeDisabled();
   });
@@ -76,27 +74,27 @@ describe('Buy', () => {
     ['cancelled', /Purchase cancelled/],
     ['pending', /Purchase pending/],
   ] as const)('says so when the purchase is %s', async (outcome, expectedText) => {
-    const { user, services } = await openPaywall();
+    const { services } = await openPaywall();
     services.billing.purchaseOutcome = outcome;
 
-    await user.press(screen.getByRole('button', { name: BUY_LABEL }));
+    await pressButton(BUY_LABEL);
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
   });
 
   it('says so when the store is unreachable', async () => {
-    const { user, services } = await openPaywall();
+    const { services } = await openPaywall();
     services.billing.isReachable = false;
 
-    await user.press(screen.getByRole('button', { name: BUY_LABEL }));
+    await pressButton(BUY_LABEL);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Can't reach the store/);
   });
 
   it('returns to Settings with Pro active when a pending purchase is approved', async () => {
-    const { user, services } = await openPaywall();
+    const { services } = await openPaywall();
     services.billing.purchaseOutcome = 'pending';
-    await user.press(screen.getByRole('button', { name: BUY_LABEL }));
+    await pressButton(BUY_LABEL);
 
     await act(async () => services.billing.approvePendingPurchase());
 
@@ -106,18 +104,18 @@ describe('Buy', () => {
 
 describe('Restore purchase', () => {
   it('returns to Settings with Pro active when the account owns it', async () => {
-    const { user, services } = await openPaywall();
+    const { services } = await openPaywall();
     services.billing.ownsPro = true;
 
-    await user.press(screen.getByRole('button', { name: 'Restore purchase' }));
+    await pressButton('Restore purchase');
 
     expect(screen.getByText('Active')).toBeOnTheScreen();
   });
 
   it('says so when the account does not own Pro', async () => {
-    const { user } = await openPaywall();
+    await openPaywall();
 
-    await user.press(screen.getByRole('button', { name: 'Restore purchase' }));
+    await pressButton('Restore purchase');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/No purchase to restore/);
   });
@@ -126,7 +124,7 @@ describe('Restore purchase', () => {
 describe('the Pro status in Settings', () => {
   it('stays active after a relaunch with the store unreachable', async () => {
     const app = await openPaywall();
-    await app.user.press(screen.getByRole('button', { name: BUY_LABEL }));
+    await pressButton(BUY_LABEL);
     app.services.billing.isReachable = false;
 
     await app.relaunch();

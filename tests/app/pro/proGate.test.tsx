@@ -1,10 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton, setAppState } from '@/tests/support/appActions';
+import { advanceTime, BUY_LABEL, pressButton, setAppState } from '@/tests/support/appActions';
 import { openBoard, pressPlayOption } from '@/tests/support/boardActions';
 import { buildPlay } from '@/tests/support/builders';
 
-const BUY_LABEL = 'Buy Pro · £9.99';
 const play = buildPlay();
 
 describe('without Pro', () => {
@@ -32,7 +31,7 @@ describe('after a purchase on the Paywall', () => {
 
     await pressButton(BUY_LABEL);
 
-    expect(app.getState().plays[play.id]?.scenes).toHaveLength(2);
+    expect(app.getPlay().scenes).toHaveLength(2);
   });
 
   it('adds one scene when Add scene was tapped twice', async () => {
@@ -45,7 +44,7 @@ describe('after a purchase on the Paywall', () => {
 
     await pressButton(BUY_LABEL);
 
-    expect(app.getState().plays[play.id]?.scenes).toHaveLength(2);
+    expect(app.getPlay().scenes).toHaveLength(2);
   });
 
   it('shares the play', async () => {
@@ -75,7 +74,7 @@ describe('after closing the Paywall', () => {
 
     await pressButton('Close');
 
-    expect(app.getState().plays[play.id]?.scenes).toHaveLength(1);
+    expect(app.getPlay().scenes).toHaveLength(1);
   });
 
   it('adds no scene when Pro is later bought for another action', async () => {
@@ -86,7 +85,7 @@ describe('after closing the Paywall', () => {
 
     await pressButton(BUY_LABEL);
 
-    expect(app.getState().plays[play.id]?.scenes).toHaveLength(1);
+    expect(app.getPlay().scenes).toHaveLength(1);
   });
 });
 

@@ -1,10 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
 import { formatBackupCode } from '@/domain/backup/backupCode';
 import { createBackupDocument } from '@/domain/backup/backupDocument';
 import { EMPTY_LIBRARY } from '@/domain/schemas/library';
-import { pressButton } from '@/tests/support/appActions';
+import { fillField, pressButton } from '@/tests/support/appActions';
 import { createBackedUpPhone } from '@/tests/support/backupPhones';
 import { buildPlay } from '@/tests/support/builders';
 import type { SeedOptions } from '@/tests/support/seedServices';
@@ -24,7 +24,7 @@ async function openRestoreSheet({ services = createFakeServices(), ...seed }: Se
 }
 
 async function findBackup(text = BACKUP_CODE) {
-  await userEvent.paste(screen.getByLabelText('Backup code'), text);
+  await fillField('Backup code', text);
   await pressButton('Find backup');
 }
 
@@ -137,7 +137,7 @@ describe('failures', () => {
 
 it('asks before it discards a typed code', async () => {
   await openRestoreSheet();
-  await userEvent.paste(screen.getByLabelText('Backup code'), '7KQ4-M2XD');
+  await fillField('Backup code', '7KQ4-M2XD');
 
   await pressButton('Close');
 

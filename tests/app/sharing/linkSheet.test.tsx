@@ -1,6 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/tests/support/appActions';
+import { BUY_LABEL, pressButton, pressControl } from '@/tests/support/appActions';
 import { openBoard, pressPlayOption } from '@/tests/support/boardActions';
 import { buildToken } from '@/tests/support/builders';
 import {
@@ -10,7 +10,7 @@ import {
   PUBLIC_ID,
 } from '@/tests/support/sharingBuilders';
 
-const URL = `https://pindown.example/p/${PUBLIC_ID}`;
+const PLAY_URL = `https://pindown.example/p/${PUBLIC_ID}`;
 const play = buildPublishedPlay({ tokens: [buildToken({ label: 'Sam' })], showPlayerNames: true });
 
 async function openLinkSheet({ isPro }: { isPro: boolean }) {
@@ -20,7 +20,7 @@ async function openLinkSheet({ isPro }: { isPro: boolean }) {
 }
 
 async function turnNamesOff() {
-  await userEvent.press(screen.getByRole('switch', { name: 'Show player names' }));
+  await pressControl('switch', 'Show player names');
 }
 
 describe('after an edit', () => {
@@ -86,7 +86,7 @@ describe('after Pro has lapsed', () => {
 
     await pressButton('Copy link');
 
-    expect(services.sharing.copiedTexts).toEqual([URL]);
+    expect(services.sharing.copiedTexts).toEqual([PLAY_URL]);
   });
 
   it("sends the play's name and link", async () => {
@@ -94,7 +94,7 @@ describe('after Pro has lapsed', () => {
 
     await pressButton('Send link');
 
-    expect(services.sharing.sharedTexts).toEqual([`Horns\n${URL}`]);
+    expect(services.sharing.sharedTexts).toEqual([`Horns\n${PLAY_URL}`]);
   });
 
   it.each([
@@ -121,7 +121,7 @@ describe('after Pro has lapsed', () => {
     await openLinkSheet({ isPro: false });
     await turnNamesOff();
 
-    await pressButton('Buy Pro · £9.99');
+    await pressButton(BUY_LABEL);
 
     expect(screen.getByRole('switch')).not.toBeChecked();
   });

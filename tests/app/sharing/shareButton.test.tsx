@@ -54,7 +54,7 @@ describe('Share', () => {
 
     await pressButton('Add scene');
 
-    expect(app.getState().plays[play.id]?.scenes).toHaveLength(2);
+    expect(app.getPlay().scenes).toHaveLength(2);
   });
 });
 
@@ -119,7 +119,7 @@ describe('Undo on the Board', () => {
     await pressButton('Undo');
 
     const [publicId] = app.services.api.plays.keys();
-    expect(app.getState().plays[play.id]).toMatchObject({ scenes: play.scenes, publicId });
+    expect(app.getPlay()).toMatchObject({ scenes: play.scenes, publicId });
   });
 
   it('keeps a play unpublished whose sharing was stopped after the edit', async () => {
@@ -132,6 +132,6 @@ describe('Undo on the Board', () => {
 
     await pressButton('Undo');
 
-    expect(app.getState().plays[play.id]).toMatchObject({ scenes: play.scenes, publicId: null });
+    expect(app.getPlay()).toMatchObject({ scenes: play.scenes, publicId: null });
   });
 });

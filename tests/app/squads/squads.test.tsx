@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { fillField, openTab, pressButton, pressControl } from '@/tests/support/appActions';
 import { buildGame, buildSquad } from '@/tests/support/builders';
@@ -75,9 +75,9 @@ describe('Squad edit', () => {
   });
 
   it('keeps the team name when it is erased letter by letter', async () => {
-    const { app, getSquad } = await renderSquadEdit({ ...squad, name: 'Owls' });
+    const { getSquad } = await renderSquadEdit({ ...squad, name: 'Owls' });
 
-    await app.user.type(screen.getByLabelText('Team name'), '{Backspace}'.repeat(4));
+    await userEvent.type(screen.getByLabelText('Team name'), '{Backspace}'.repeat(4));
 
     expect(getSquad().name).toBe('Owls');
   });

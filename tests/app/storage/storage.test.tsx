@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { playAdded } from '@/store/plays/playsSlice';
-import { advanceTime, setAppState } from '@/tests/support/appActions';
+import { advanceTime, pressButton, setAppState } from '@/tests/support/appActions';
 import { buildPlay } from '@/tests/support/builders';
 import { renderApp } from '@/tests/support/renderApp';
 import { seedServices } from '@/tests/support/seedServices';
@@ -23,24 +23,24 @@ it('saves a change when the app goes to the background inside the 500 ms', async
 });
 
 describe('a failed read', () => {
-  async function launchWithFailingReads() {
+  async function renderAppWithFailingReads() {
     const services = await seedServices({ plays: [play] });
     services.storage.failReads();
     return renderApp({ services });
   }
 
   it('shows an error in place of the tabs', async () => {
-    await launchWithFailingReads();
+    await renderAppWithFailingReads();
 
     expect(screen.getByText("Can't open your playbook")).toBeOnTheScreen();
     expect(screen.queryByTestId('tab-Playbook')).toBeNull();
   });
 
   it('loads the library on Retry', async () => {
-    const app = await launchWithFailingReads();
+    const app = await renderAppWithFailingReads();
     app.services.storage.clearFailures();
 
-    await app.user.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(app.getState().plays).toEqual({ [play.id]: play });
   });
@@ -67,14 +67,14 @@ describe('a failed write', () => {
     const app = await failToSavePlay();
     app.services.storage.clearFailures();
 
-    await app.user.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(screen.queryByText('Changes not saved')).toBeNull();
   });
 });
 
 describe('an unreadable record', () => {
-  async function launchWithRecord(text: string) {
+  async function renderAppWithRecord(text: string) {
     const services = await seedServices({ plays: [play, buildPlay()] });
     services.storage.values.set(`records/1/plays/${play.id}`, text);
     return renderApp({ services });
@@ -84,15 +84,15 @@ describe('an unreadable record', () => {
     ['{', /Can't open 1 play.*damaged/],
     ['{"version":2}', /Can't open 1 play.*newer version/],
   ])('with the text %s is reported with its cause', async (text, message) => {
-    await launchWithRecord(text);
+    await renderAppWithRecord(text);
 
     expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
 
   it('is no longer reported after Dismiss', async () => {
-    const app = await launchWithRecord('{');
+    await renderAppWithRecord('{');
 
-    await app.user.press(screen.getByRole('button', { name: 'Dismiss' }));
+    await pressButton('Dismiss');
 
     expect(screen.queryByRole('alert')).toBeNull();
   });

@@ -14,47 +14,52 @@ describe.each([
   ['3x3 court', 'THREE', ([x, y]: Point): Point => [11 - x, 15 - y]],
 ] as const)('%s', (_name, format, mapFromLeftEnd) => {
   const view = createCourtView({ format, courtSide: 'FULL' });
-  const project = (x: number, y: number) => convertToView(mapFromLeftEnd([x, y]), view);
+  const projectPoint = (x: number, y: number) => convertToView(mapFromLeftEnd([x, y]), view);
 
   it.each([
-    ['ring', formatCircle(project(1.575, 7.5), 0.225 * UNITS_PER_METRE)],
-    ['backboard', formatPolyline([project(1.2, 6.6), project(1.2, 8.4)])],
+    ['ring', formatCircle(projectPoint(1.575, 7.5), 0.225 * UNITS_PER_METRE)],
+    ['backboard', formatPolyline([projectPoint(1.2, 6.6), projectPoint(1.2, 8.4)])],
     [
       'key',
-      formatPolygon([project(0, 5.05), project(5.8, 5.05), project(5.8, 9.95), project(0, 9.95)]),
+      formatPolygon([
+        projectPoint(0, 5.05),
+        projectPoint(5.8, 5.05),
+        projectPoint(5.8, 9.95),
+        projectPoint(0, 9.95),
+      ]),
     ],
     [
       'outer free-throw semicircle',
-      formatArc(project(5.8, 5.7), project(5.8, 9.3), 1.8 * UNITS_PER_METRE),
+      formatArc(projectPoint(5.8, 5.7), projectPoint(5.8, 9.3), 1.8 * UNITS_PER_METRE),
     ],
     [
       'inner free-throw semicircle',
-      formatArc(project(5.8, 9.3), project(5.8, 5.7), 1.8 * UNITS_PER_METRE),
+      formatArc(projectPoint(5.8, 9.3), projectPoint(5.8, 5.7), 1.8 * UNITS_PER_METRE),
     ],
     [
       'three-point side line',
-      formatPolyline([project(0, 0.9), project(THREE_POINT_CORNER_DEPTH, 0.9)]),
+      formatPolyline([projectPoint(0, 0.9), projectPoint(THREE_POINT_CORNER_DEPTH, 0.9)]),
     ],
     [
       'three-point arc',
       formatArc(
-        project(THREE_POINT_CORNER_DEPTH, 0.9),
-        project(THREE_POINT_CORNER_DEPTH, 14.1),
+        projectPoint(THREE_POINT_CORNER_DEPTH, 0.9),
+        projectPoint(THREE_POINT_CORNER_DEPTH, 14.1),
         6.75 * UNITS_PER_METRE,
       ),
     ],
     [
       'no-charge semicircle',
-      formatArc(project(1.575, 6.225), project(1.575, 8.775), 1.275 * UNITS_PER_METRE),
+      formatArc(projectPoint(1.575, 6.225), projectPoint(1.575, 8.775), 1.275 * UNITS_PER_METRE),
     ],
-    ['no-charge extension', formatPolyline([project(1.2, 6.225), project(1.575, 6.225)])],
+    ['no-charge extension', formatPolyline([projectPoint(1.2, 6.225), projectPoint(1.575, 6.225)])],
     [
       'neutral-zone rebound mark',
       formatPolygon([
-        project(2.65, 5.05),
-        project(3.05, 5.05),
-        project(3.05, 4.95),
-        project(2.65, 4.95),
+        projectPoint(2.65, 5.05),
+        projectPoint(3.05, 5.05),
+        projectPoint(3.05, 4.95),
+        projectPoint(2.65, 4.95),
       ]),
     ],
   ])('has the %s at its rulebook position', (_marking, expectedPathData) => {

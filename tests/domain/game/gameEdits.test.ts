@@ -7,7 +7,7 @@ import { buildGame, buildSquad } from '@/tests/support/builders';
 import { buildPlannedGame, getPlayerIds } from '@/tests/support/gameBuilders';
 
 const squad = buildSquad();
-const ids = squad.players.map((player) => player.id);
+const playerIds = squad.players.map((player) => player.id);
 const SETTINGS = {
   opponent: 'Dock Street',
   date: '2027-01-10',
@@ -24,7 +24,7 @@ describe('createGame', () => {
 
   it('starts with every player available and one empty lineup per column', () => {
     expect(createGame(squad, SETTINGS)).toMatchObject({
-      availableIds: ids,
+      availableIds: playerIds,
       lineups: [[], [], [], []],
     });
   });
@@ -33,7 +33,7 @@ describe('createGame', () => {
 describe('applyGameSettings', () => {
   const game = buildPlannedGame(squad, [[1], [2], [3], [4]], {
     ...SETTINGS,
-    starterIds: ids.slice(0, 5),
+    starterIds: playerIds.slice(0, 5),
   });
 
   it.each([
@@ -52,7 +52,7 @@ describe('applyGameSettings', () => {
   it('keeps the first three pins on a change to 3x3', () => {
     const result = applyGameSettings(game, squad, { ...SETTINGS, format: 'THREE' });
 
-    expect(result.starterIds).toEqual(ids.slice(0, 3));
+    expect(result.starterIds).toEqual(playerIds.slice(0, 3));
   });
 
   it('starts a new plan under the same id on a change of squad', () => {
@@ -65,36 +65,38 @@ describe('applyGameSettings', () => {
 });
 
 describe('toggleAvailability', () => {
-  const game = buildPlannedGame(squad, [[1, 2], [1]], { starterIds: [ids[0]] });
+  const game = buildPlannedGame(squad, [[1, 2], [1]], { starterIds: [playerIds[0]] });
 
   it('removes an unavailable player from every lineup', () => {
-    expect(toggleAvailability(game, ids[0]).lineups).toEqual([[ids[1]], []]);
+    expect(toggleAvailability(game, playerIds[0]).lineups).toEqual([[playerIds[1]], []]);
   });
 
   it('removes the pin of an unavailable player', () => {
-    expect(toggleAvailability(game, ids[0]).starterIds).toEqual([]);
+    expect(toggleAvailability(game, playerIds[0]).starterIds).toEqual([]);
   });
 
   it('makes an unavailable player available', () => {
-    const result = toggleAvailability(buildGame(squad, { availableIds: [] }), ids[0]);
+    const result = toggleAvailability(buildGame(squad, { availableIds: [] }), playerIds[0]);
 
-    expect(result.availableIds).toEqual([ids[0]]);
+    expect(result.availableIds).toEqual([playerIds[0]]);
   });
 });
 
 describe('toggleStarter', () => {
-  const fullyPinnedGame = buildGame(squad, { starterIds: ids.slice(0, 5) });
+  const fullyPinnedGame = buildGame(squad, { starterIds: playerIds.slice(0, 5) });
 
   it('adds no pin beyond the lineup size', () => {
-    expect(toggleStarter(fullyPinnedGame, ids[5])).toBe(fullyPinnedGame);
+    expect(toggleStarter(fullyPinnedGame, playerIds[5])).toBe(fullyPinnedGame);
   });
 
   it('removes a pin when all are used', () => {
-    expect(toggleStarter(fullyPinnedGame, ids[0]).starterIds).toEqual(ids.slice(1, 5));
+    expect(toggleStarter(fullyPinnedGame, playerIds[0]).starterIds).toEqual(playerIds.slice(1, 5));
   });
 
   it('does not pin an unavailable player', () => {
-    expect(toggleStarter(buildGame(squad, { availableIds: [] }), ids[0]).starterIds).toEqual([]);
+    expect(toggleStarter(buildGame(squad, { availableIds: [] }), playerIds[0]).starterIds).toEqual(
+      [],
+    );
   });
 });
 
@@ -102,12 +104,12 @@ describe('toggleLineupCell', () => {
   it('changes one column only', () => {
     const game = buildPlannedGame(squad, [[1], [1]]);
 
-    expect(toggleLineupCell(game, 1, ids[0]).lineups).toEqual([[ids[0]], []]);
+    expect(toggleLineupCell(game, 1, playerIds[0]).lineups).toEqual([[playerIds[0]], []]);
   });
 
   it('does not put an unavailable player on court', () => {
     const game = buildGame(squad, { availableIds: [] });
 
-    expect(toggleLineupCell(game, 0, ids[0])).toBe(game);
+    expect(toggleLineupCell(game, 0, playerIds[0])).toBe(game);
   });
 });

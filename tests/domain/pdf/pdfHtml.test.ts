@@ -7,7 +7,7 @@ import { buildPdfHtml } from '@/domain/pdf/pdfHtml';
 import type { Play } from '@/domain/schemas/play';
 import { buildPlay, buildScene, buildToken } from '@/tests/support/builders';
 
-const PROSE = 'Wait for the screen, read the defender and then cut hard to the rim. '.repeat(5);
+const LONG_TEXT = 'Wait for the screen, read the defender and then cut hard to the rim. '.repeat(5);
 
 let browser: Browser;
 let page: Page;
@@ -103,8 +103,8 @@ describe('buildPdfHtml', () => {
   ] as const)(
     'prints $sceneCount scenes of view $courtSide with the longest texts on $expectedPageCount pages',
     async ({ courtSide, sceneCount, expectedPageCount }) => {
-      const name = PROSE.slice(0, MAX_PLAY_NAME_LENGTH);
-      const scenes = buildScenes(Array(sceneCount).fill(PROSE.slice(0, MAX_NOTE_LENGTH)));
+      const name = LONG_TEXT.slice(0, MAX_PLAY_NAME_LENGTH);
+      const scenes = buildScenes(Array(sceneCount).fill(LONG_TEXT.slice(0, MAX_NOTE_LENGTH)));
 
       await loadDocument([buildPlay({ name, courtSide, scenes })]);
 

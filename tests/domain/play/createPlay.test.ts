@@ -11,6 +11,7 @@ import { DEFENCES, FORMATIONS } from '@/domain/play/formations';
 import { createSceneState, getTokenPosition } from '@/domain/play/sceneState';
 import { playSchema } from '@/domain/schemas/play';
 import { buildPlay } from '@/tests/support/builders';
+import { buildPublishedPlay } from '@/tests/support/sharingBuilders';
 
 const NEW_PLAY_OPTIONS = (['FIVE', 'THREE'] as const).flatMap((format) =>
   FORMATIONS[format].flatMap((formation) =>
@@ -55,7 +56,7 @@ it('gives the ball of a lineup to the point guard', () => {
 });
 
 it('makes a duplicate unpublished', () => {
-  const play = buildPlay({ publicId: 'aB3dE5gH7k', publishedAt: '2027-01-04T18:00:00.000Z' });
+  const play = buildPublishedPlay();
 
   expect(duplicatePlay(play)).toMatchObject({ publicId: null, publishedAt: null });
 });
@@ -64,6 +65,6 @@ it('shortens the name of a duplicate without splitting an emoji', () => {
   expect(duplicatePlay(buildPlay({ name: '🏀'.repeat(30) })).name).toBe(`${'🏀'.repeat(27)} copy`);
 });
 
-it('numbers a default name that is taken', () => {
+it('numbers a default name that is already in use', () => {
   expect(getDefaultPlayName('Horns', ['Horns', 'Horns 2'])).toBe('Horns 3');
 });

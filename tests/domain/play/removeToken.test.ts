@@ -3,9 +3,9 @@ import { describe, expect, it } from 'vitest';
 import { removeToken } from '@/domain/play/tokenEdits';
 import { drawScenes } from '@/domain/tools/drawScenes';
 import {
-  BALL,
+  BALL_INDEX,
   buildSetPlay,
-  CENTRE,
+  CENTRE_INDEX,
   getDrawingTypes,
   POST,
   TOP,
@@ -26,10 +26,10 @@ const { tokens } = play.scenes[0];
 
 describe('removeToken', () => {
   it("removes a player's chain of movements, and no one else's", () => {
-    expect(getDrawingTypes(removeToken(play, tokens[CENTRE].id), 1)).toEqual(['DRIBBLE']);
+    expect(getDrawingTypes(removeToken(play, tokens[CENTRE_INDEX].id), 1)).toEqual(['DRIBBLE']);
   });
 
   it('keeps the passes when it removes the ball', () => {
-    expect(getDrawingTypes(removeToken(play, tokens[BALL].id))).toEqual(['ARROW_DASHED']);
+    expect(getDrawingTypes(removeToken(play, tokens[BALL_INDEX].id))).toEqual(['ARROW_DASHED']);
   });
 });

@@ -6,12 +6,19 @@ import { addScene, duplicateScene, removeScene } from '@/domain/play/sceneEdits'
 import { playSchema } from '@/domain/schemas/play';
 import { drawStrokes } from '@/domain/tools/drawScenes';
 import { playArbitrary } from '@/tests/support/playArbitraries';
-import { BALL, buildSetPlay, FORWARD, getPosition, TOP, WING } from '@/tests/support/sceneBuilders';
+import {
+  BALL_INDEX,
+  buildSetPlay,
+  FORWARD_INDEX,
+  getPosition,
+  TOP,
+  WING,
+} from '@/tests/support/sceneBuilders';
 
 const playWithCut = drawStrokes(buildSetPlay(), 0, [['ARROW_SOLID', WING, [26, 12]]]);
 
 it('starts an added scene where the movements end', () => {
-  expect(getPosition(addScene(playWithCut, 0), 1, FORWARD)).toEqual([26, 12]);
+  expect(getPosition(addScene(playWithCut, 0), 1, FORWARD_INDEX)).toEqual([26, 12]);
 });
 
 it('adds a scene with no drawings', () => {
@@ -34,7 +41,7 @@ describe('an edit to an earlier scene', () => {
   it('propagates through every following scene', () => {
     const play = drawStrokes(threeScenes, 0, [['ARROW_SOLID', WING, [26, 12]]]);
 
-    expect(getPosition(play, 2, FORWARD)).toEqual([26, 12]);
+    expect(getPosition(play, 2, FORWARD_INDEX)).toEqual([26, 12]);
   });
 
   it('leaves a position that the coach set by dragging', () => {
@@ -42,7 +49,7 @@ describe('an edit to an earlier scene', () => {
 
     const play = drawStrokes(dragged, 0, [['ARROW_SOLID', WING, [26, 12]]]);
 
-    expect(getPosition(play, 1, FORWARD)).toEqual([18, 12]);
+    expect(getPosition(play, 1, FORWARD_INDEX)).toEqual([18, 12]);
   });
 
   it('moves the start of a later arrow with its player', () => {
@@ -58,13 +65,13 @@ describe('an edit to an earlier scene', () => {
 
     const play = drawStrokes(dragged, 0, [['ARROW_DASHED', TOP, WING]]);
 
-    expect(getPosition(play, 1, BALL)).toEqual([18, 12]);
+    expect(getPosition(play, 1, BALL_INDEX)).toEqual([18, 12]);
   });
 
   it('returns a player to their start when their movement is erased', () => {
     const play = removeDrawings(addScene(playWithCut, 0), 0, () => true);
 
-    expect(getPosition(play, 1, FORWARD)).toEqual(WING);
+    expect(getPosition(play, 1, FORWARD_INDEX)).toEqual(WING);
   });
 });
 

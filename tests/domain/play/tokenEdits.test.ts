@@ -6,11 +6,11 @@ import { addToken, moveToken, removeToken, setTokenDetails } from '@/domain/play
 import { drawStrokes } from '@/domain/tools/drawScenes';
 import { buildPlay, buildToken } from '@/tests/support/builders';
 import {
-  BALL,
+  BALL_INDEX,
   buildSetPlay,
-  FORWARD,
+  FORWARD_INDEX,
   getPosition,
-  GUARD,
+  GUARD_INDEX,
   POST,
   TOP,
   WING,
@@ -28,7 +28,7 @@ it('adds a token on the half that the players occupy', () => {
   expect(getPosition(addToken(play, 0, 'DEFENCE'), 0, 1)[0]).toBeLessThan(14);
 });
 
-it('gives each of 30 new tokens its own spot', () => {
+it('gives each of 30 new tokens its own position', () => {
   let play = buildPlay();
 
   for (let count = 0; count < MAX_TOKEN_COUNT; count += 1) play = addToken(play, 0, 'OFFENCE');
@@ -55,15 +55,15 @@ it('changes the details of a token in every scene', () => {
   const play = addScene(buildSetPlay(), 0);
   const details = { colour: '#22734f', number: 23, label: 'Kai', position: 'SG' } as const;
 
-  const edited = setTokenDetails(play, play.scenes[0].tokens[GUARD].id, details);
+  const edited = setTokenDetails(play, play.scenes[0].tokens[GUARD_INDEX].id, details);
 
-  expect(edited.scenes.map((scene) => scene.tokens[GUARD])).toMatchObject([details, details]);
+  expect(edited.scenes.map((scene) => scene.tokens[GUARD_INDEX])).toMatchObject([details, details]);
 });
 
 it('removes a token from every scene', () => {
   const play = addScene(buildSetPlay(), 0);
 
-  const edited = removeToken(play, play.scenes[0].tokens[FORWARD].id);
+  const edited = removeToken(play, play.scenes[0].tokens[FORWARD_INDEX].id);
 
   expect(edited.scenes.map((scene) => scene.tokens.length)).toEqual([3, 3]);
 });
@@ -71,7 +71,7 @@ it('removes a token from every scene', () => {
 it('moves the end of a pass with its receiver', () => {
   const play = drawStrokes(buildSetPlay(), 0, [['ARROW_DASHED', TOP, WING]]);
 
-  expect(moveToken(play, 0, FORWARD, [26, 14]).scenes[0].drawings[0].points).toEqual([
+  expect(moveToken(play, 0, FORWARD_INDEX, [26, 14]).scenes[0].drawings[0].points).toEqual([
     TOP,
     [26, 14],
   ]);
@@ -80,7 +80,7 @@ it('moves the end of a pass with its receiver', () => {
 it('starts a pass at the new holder when the ball changes hands', () => {
   const play = drawStrokes(buildSetPlay(), 0, [['ARROW_DASHED', TOP, WING]]);
 
-  expect(moveToken(play, 0, BALL, POST).scenes[0].drawings[0].points).toEqual([POST, WING]);
+  expect(moveToken(play, 0, BALL_INDEX, POST).scenes[0].drawings[0].points).toEqual([POST, WING]);
 });
 
 it('moves the start of a second option with its player', () => {
@@ -89,11 +89,15 @@ it('moves the start of a second option with its player', () => {
     ['ARROW_SOLID', WING, [17, 11]],
   ]);
 
-  expect(moveToken(play, 0, FORWARD, [22, 14]).scenes[0].drawings[1].points[0]).toEqual([22, 14]);
+  expect(moveToken(play, 0, FORWARD_INDEX, [22, 14]).scenes[0].drawings[1].points[0]).toEqual([
+    22, 14,
+  ]);
 });
 
 it('keeps an arrow whole when its player is dragged onto its end', () => {
   const play = drawStrokes(buildSetPlay(), 0, [['ARROW_SOLID', WING, [26, 12]]]);
 
-  expect(moveToken(play, 0, FORWARD, [26, 12]).scenes[0].drawings).toEqual(play.scenes[0].drawings);
+  expect(moveToken(play, 0, FORWARD_INDEX, [26, 12]).scenes[0].drawings).toEqual(
+    play.scenes[0].drawings,
+  );
 });

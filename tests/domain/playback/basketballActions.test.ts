@@ -8,13 +8,13 @@ import { scheduleMovements } from '@/domain/playback/scheduleMovements';
 import type { Play, Point } from '@/domain/schemas/play';
 import { drawStrokes, type ScriptedStroke } from '@/domain/tools/drawScenes';
 import {
-  BALL,
+  BALL_INDEX,
   BASKET,
   buildSetPlay,
-  CENTRE,
-  DEFENDER,
-  FORWARD,
-  GUARD,
+  CENTRE_INDEX,
+  DEFENDER_INDEX,
+  FORWARD_INDEX,
+  GUARD_INDEX,
   POST,
   TOP,
   WING,
@@ -52,7 +52,7 @@ describe('a pin-down', () => {
   const play = drawPlay(['AUTO', WING, POST], ['AUTO', POST, [20, 2]], ['AUTO', TOP, [20, 2]]);
 
   it('holds the cutter until the screen is set', () => {
-    expect(getPositionsAfter(play, 1)[CENTRE]).toEqual(POST);
+    expect(getPositionsAfter(play, 1)[CENTRE_INDEX]).toEqual(POST);
   });
 
   it('runs the pass with the cut', () => {
@@ -87,7 +87,7 @@ describe('a pass to a cutter', () => {
 it('leaves the ball with the first of two passing options', () => {
   const play = drawPlay(['ARROW_DASHED', TOP, WING], ['ARROW_DASHED', TOP, POST]);
 
-  expect(getPositionsAfter(play, 5)[BALL]).toEqual(WING);
+  expect(getPositionsAfter(play, 5)[BALL_INDEX]).toEqual(WING);
 });
 
 describe('a shot and a rebound', () => {
@@ -107,11 +107,11 @@ describe('a guarded ball holder who dribbles', () => {
   const play = drawStrokes(buildSetPlay({ defenders: [defender] }), 0, [['AUTO', TOP, LANE]]);
 
   it('carries the ball', () => {
-    expect(getPositionsAfter(play, 0.5)[BALL]).toEqual(interpolatePoint(TOP, LANE, 0.5));
+    expect(getPositionsAfter(play, 0.5)[BALL_INDEX]).toEqual(interpolatePoint(TOP, LANE, 0.5));
   });
 
   it('leaves the defender standing', () => {
-    expect(getPositionsAfter(play, 1)[DEFENDER]).toEqual(defender);
+    expect(getPositionsAfter(play, 1)[DEFENDER_INDEX]).toEqual(defender);
   });
 });
 
@@ -130,7 +130,7 @@ describe('a duplicated scene', () => {
 it('moves a token straight to its position in a scene that was reordered after it', () => {
   const play = moveScene(addScene(drawPlay(['AUTO', WING, CORNER]), 0), 1, 0);
 
-  expect(getPositionsAfter(play, 0.5)[FORWARD]).toEqual(interpolatePoint(CORNER, WING, 0.5));
+  expect(getPositionsAfter(play, 0.5)[FORWARD_INDEX]).toEqual(interpolatePoint(CORNER, WING, 0.5));
 });
 
 it('runs unrelated movements together', () => {
@@ -146,13 +146,13 @@ it('moves the player who stands on a spot that a teammate is filling', () => {
 it('follows the curve of a movement', () => {
   const play = drawPlay(['DRIBBLE', TOP, [21, 8.5], [23, 7.5]]);
 
-  expect(getPositionsAfter(play, 0.5)[GUARD]).toEqual([21, 8.5]);
+  expect(getPositionsAfter(play, 0.5)[GUARD_INDEX]).toEqual([21, 8.5]);
 });
 
 it('eases into a movement', () => {
   const play = drawPlay(['DRIBBLE', TOP, [23, 7.5]]);
 
-  expect(getPositionsAfter(play, 0.25)[GUARD][0]).toBeLessThan(20);
+  expect(getPositionsAfter(play, 0.25)[GUARD_INDEX][0]).toBeLessThan(20);
 });
 
 it('ends on reaching a last scene that has no movements', () => {

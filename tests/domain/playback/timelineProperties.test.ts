@@ -10,7 +10,7 @@ import { sampleTimeline, sampleViewPositions } from '@/domain/playback/sampleTim
 import { scheduleMovements } from '@/domain/playback/scheduleMovements';
 import { playArbitrary } from '@/tests/support/playArbitraries';
 
-const PARAMETERS = { seed: 1, numRuns: 300 };
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };
 /** Divides every step and half-step, so that each boundary is sampled. */
 const SAMPLE_INTERVAL_MS = 125;
 
@@ -33,7 +33,7 @@ it('never makes a token jump', () => {
     expect(Math.max(...distances)).toBeLessThan(0.1);
   });
 
-  fc.assert(property, PARAMETERS);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 it('starts each scene at its stored positions', () => {
@@ -45,7 +45,7 @@ it('starts each scene at its stored positions', () => {
     expect(startPositions).toEqual(play.scenes.map((scene) => scene.tokens.map(getTokenPosition)));
   });
 
-  fc.assert(property, PARAMETERS);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 it('keeps a carried ball with its holder', () => {
@@ -71,7 +71,7 @@ it('keeps a carried ball with its holder', () => {
     },
   );
 
-  fc.assert(property, PARAMETERS);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 it.each(createSamplePlays())('animates every arrow of the sample play $name', ({ scenes }) => {

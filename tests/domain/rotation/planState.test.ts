@@ -5,12 +5,11 @@ import { getPlanWarning } from '@/domain/rotation/planWarning';
 import { buildGame, buildSquad } from '@/tests/support/builders';
 import { buildPlannedGame, getPlayerIds } from '@/tests/support/gameBuilders';
 
-const NAMES = ['Ana', 'Bo', 'Cy', 'Di', 'Ed', 'Flo', 'Gus'];
 const FIRST_FIVE = [1, 2, 3, 4, 5];
 const LAST_FIVE = [3, 4, 5, 6, 7];
 
-const squad = buildSquad({ playerCount: NAMES.length });
-const players = squad.players.map((player, index) => ({ ...player, name: NAMES[index] }));
+const squad = buildSquad({ playerNames: ['Ana', 'Bo', 'Cy', 'Di', 'Ed', 'Flo', 'Gus'] });
+const { players } = squad;
 
 describe('getPlanState', () => {
   it('is blocked with fewer available players than the lineup size', () => {
@@ -67,9 +66,9 @@ describe('getPlanWarning', () => {
     [9, 3],
     [13, undefined],
   ])('with %i players in one 3x3 block, suggests %s blocks', (playerCount, expected) => {
-    const streetSquad = buildSquad({ playerCount });
-    const game = buildPlannedGame(streetSquad, [[1, 2, 3]], { format: 'THREE' });
+    const threeASideSquad = buildSquad({ playerCount });
+    const game = buildPlannedGame(threeASideSquad, [[1, 2, 3]], { format: 'THREE' });
 
-    expect(getPlanWarning(game, streetSquad.players).suggestedBlockCount).toBe(expected);
+    expect(getPlanWarning(game, threeASideSquad.players).suggestedBlockCount).toBe(expected);
   });
 });

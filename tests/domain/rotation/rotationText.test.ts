@@ -5,12 +5,7 @@ import { formatRotationText } from '@/domain/rotation/rotationText';
 import { buildSquad } from '@/tests/support/builders';
 import { buildPlannedGame } from '@/tests/support/gameBuilders';
 
-const NAMES = ['Sam Lee', 'Sam Cole', 'Zoë Laurent', '李明'];
-const unnamedSquad = buildSquad({ playerCount: NAMES.length });
-const squad = {
-  ...unnamedSquad,
-  players: unnamedSquad.players.map((player, index) => ({ ...player, name: NAMES[index] })),
-};
+const squad = buildSquad({ playerNames: ['Sam Lee', 'Sam Cole', 'Zoë Laurent', '李明'] });
 
 describe('formatRotationText', () => {
   it('lists the game, each lineup and the minutes', () => {

@@ -5,7 +5,7 @@ import { playAdded, playRemoved } from '@/store/plays/playsSlice';
 import {
   createBackedUpPhone,
   createSecondPhone,
-  downloadAndRestore,
+  downloadAndRestoreBackup,
 } from '@/tests/support/backupPhones';
 import { buildPlay } from '@/tests/support/builders';
 import { createTestStore } from '@/tests/support/createTestStore';
@@ -124,7 +124,7 @@ describe('two phones with one code', () => {
   async function createPhonePair() {
     const first = await createBackedUpPhone({ plays: [play] });
     const second = await createSecondPhone(first.api);
-    await downloadAndRestore(second.store, first.backupCode);
+    await downloadAndRestoreBackup(second.store, first.backupCode);
     return { first, second };
   }
 

@@ -5,7 +5,7 @@ import { playAdded } from '@/store/plays/playsSlice';
 import {
   createBackedUpPhone,
   createSecondPhone,
-  downloadAndRestore,
+  downloadAndRestoreBackup,
   getLibrary,
 } from '@/tests/support/backupPhones';
 import { buildGame, buildPlay, buildSquad } from '@/tests/support/builders';
@@ -48,7 +48,7 @@ describe('a restore', () => {
   it('replaces the library', async () => {
     const { store, backupCode, newLibrary } = await prepareRestore();
 
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
 
     expect(getLibrary(store)).toEqual(newLibrary);
   });
@@ -56,7 +56,7 @@ describe('a restore', () => {
   it("makes the entered code this phone's code", async () => {
     const { store, services, backupCode } = await prepareRestore();
 
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
 
     expect(services.secureStorage.values.get('backupCode')).toBe(backupCode);
   });
@@ -65,7 +65,7 @@ describe('a restore', () => {
     const { store, services, backupCode } = await prepareRestore();
     services.secureStorage.failWrites();
 
-    const result = await downloadAndRestore(store, backupCode);
+    const result = await downloadAndRestoreBackup(store, backupCode);
 
     expect(result).toEqual({ ok: true, isCodeStored: false });
   });
@@ -73,7 +73,7 @@ describe('a restore', () => {
   it('keeps the stored entitlement', async () => {
     const { store, services, backupCode } = await prepareRestore({ isPro: true });
 
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
 
     const relaunched = await createTestStore({ services });
     expect(relaunched.store.getState().entitlement.pro).toBe(true);
@@ -84,7 +84,7 @@ describe('a restore', () => {
     const { lastBackupAt } = store.getState().backup;
     await vi.advanceTimersByTimeAsync(60_000);
 
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
 
     expect(store.getState().backup.lastBackupAt).toBe(lastBackupAt);
   });
@@ -92,7 +92,7 @@ describe('a restore', () => {
   it('removes the previous records from storage', async () => {
     const { store, services, backupCode } = await prepareRestore();
 
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
 
     expect([...services.storage.values.keys()].join()).not.toContain('records/1/');
   });
@@ -103,7 +103,7 @@ describe('autosave around a restore', () => {
     const { store, services, backupCode, newLibrary } = await prepareRestore();
     store.dispatch(playAdded(buildPlay()));
 
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
     await vi.runAllTimersAsync();
 
     expect(await readLibraryAfterRelaunch(services)).toEqual(newLibrary);
@@ -116,7 +116,7 @@ describe('autosave around a restore', () => {
     await store.dispatch(flushAutosave());
     services.storage.clearFailures();
 
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
     await vi.runAllTimersAsync();
 
     expect(await readLibraryAfterRelaunch(services)).toEqual(newLibrary);
@@ -131,7 +131,7 @@ describe('autosave around a restore', () => {
       return writeEntries(entries);
     });
 
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
     await vi.runAllTimersAsync();
 
     expect(await readLibraryAfterRelaunch(services)).toEqual(newLibrary);
@@ -140,7 +140,7 @@ describe('autosave around a restore', () => {
   it('saves a change made after the restore', async () => {
     const play = buildPlay();
     const { store, services, backupCode } = await prepareRestore();
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
 
     store.dispatch(playAdded(play));
     await vi.runAllTimersAsync();
@@ -157,7 +157,7 @@ describe('an interrupted restore', () => {
       const { store, services, backupCode, oldLibrary } = await prepareRestore();
       services.storage.failWritesAfter(writeCount);
 
-      await downloadAndRestore(store, backupCode);
+      await downloadAndRestoreBackup(store, backupCode);
 
       expect(await readLibraryAfterRelaunch(services)).toEqual(oldLibrary);
     },
@@ -167,7 +167,7 @@ describe('an interrupted restore', () => {
     const { store, services, backupCode, newLibrary } = await prepareRestore();
     services.storage.failWritesAfter(writeCount);
 
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
 
     expect(await readLibraryAfterRelaunch(services)).toEqual(newLibrary);
   });
@@ -179,7 +179,7 @@ describe('an interrupted restore', () => {
       throw new Error('Failed to write the manifest');
     });
 
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
 
     expect(await readLibraryAfterRelaunch(services)).toEqual(oldLibrary);
   });
@@ -189,7 +189,7 @@ describe('an interrupted restore', () => {
     const previousState = store.getState();
     services.storage.failWritesAfter(5);
 
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
 
     expect(store.getState()).toBe(previousState);
   });
@@ -198,7 +198,7 @@ describe('an interrupted restore', () => {
     const { store, services, backupCode } = await prepareRestore();
     services.storage.failWritesAfter(5);
 
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
 
     expect(services.secureStorage.values.size).toBe(0);
   });
@@ -206,12 +206,12 @@ describe('an interrupted restore', () => {
   it('adds none of its records to the next restore', async () => {
     const { store, services, backupCode } = await prepareRestore();
     services.storage.failWritesAfter(5);
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
     services.storage.clearFailures();
     const other = await createBackedUpPhone({ plays: [buildPlay()] });
     services.api.backups.set(other.backupCode, other.api.backups.get(other.backupCode));
 
-    await downloadAndRestore(store, other.backupCode);
+    await downloadAndRestoreBackup(store, other.backupCode);
 
     expect(await readLibraryAfterRelaunch(services)).toEqual(getLibrary(other.store));
   });

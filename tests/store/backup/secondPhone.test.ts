@@ -6,7 +6,7 @@ import { unpublishPlay } from '@/store/sharing/unpublishThunks';
 import {
   createBackedUpPhone,
   createSecondPhone,
-  downloadAndRestore,
+  downloadAndRestoreBackup,
   getLibrary,
 } from '@/tests/support/backupPhones';
 import { buildPlay, buildToken } from '@/tests/support/builders';
@@ -20,7 +20,7 @@ it('restores any library unchanged on a second, empty phone', async () => {
       const { api, backupCode } = await createBackedUpPhone(seed);
       const { store, services } = await createSecondPhone(api);
 
-      await downloadAndRestore(store, backupCode);
+      await downloadAndRestoreBackup(store, backupCode);
 
       const relaunched = await createTestStore({ services });
       const { plays, squads, games, editSecrets } = getLibrary(relaunched.store);
@@ -38,15 +38,15 @@ it('restores any library unchanged on a second, empty phone', async () => {
 describe('a restored shared play', () => {
   const play = buildPublishedPlay({ tokens: [buildToken({ label: 'Sam' })] });
 
-  async function restoreOnSecondPhone() {
+  async function restoreBackupOnSecondPhone() {
     const { api, backupCode } = await createBackedUpPhone(buildPublishedSeed(play));
     const { store } = await createSecondPhone(api, { isPro: true });
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
     return { store, api };
   }
 
   it('can be republished to the same link', async () => {
-    const { store, api } = await restoreOnSecondPhone();
+    const { store, api } = await restoreBackupOnSecondPhone();
 
     await store.dispatch(publishPlay(play.id, true));
 
@@ -54,7 +54,7 @@ describe('a restored shared play', () => {
   });
 
   it('can be unshared', async () => {
-    const { store, api } = await restoreOnSecondPhone();
+    const { store, api } = await restoreBackupOnSecondPhone();
 
     await store.dispatch(unpublishPlay(play.id));
 
@@ -64,7 +64,7 @@ describe('a restored shared play', () => {
   it('keeps its link on the phone that made the backup', async () => {
     const { store, api, backupCode } = await createBackedUpPhone(buildPublishedSeed(play));
 
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
 
     expect(api.plays.has(PUBLIC_ID)).toBe(true);
   });
@@ -73,7 +73,7 @@ describe('a restored shared play', () => {
     const { store, backupCode } = await createBackedUpPhone(buildPublishedSeed(play));
     await store.dispatch(publishPlay(play.id, true));
 
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
 
     expect(store.getState().plays[play.id].publishedAt).toBeNull();
   });
@@ -91,7 +91,7 @@ describe('a shared play that a restore removes', () => {
   it('loses its link', async () => {
     const { store, api, backupCode } = await prepareRestore();
 
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
 
     expect(api.plays.size).toBe(0);
   });
@@ -100,7 +100,7 @@ describe('a shared play that a restore removes', () => {
     const { store, services, api, backupCode, publicId } = await prepareRestore();
     vi.spyOn(api, 'deletePlay').mockResolvedValue({ ok: false, failure: { kind: 'offline' } });
 
-    await downloadAndRestore(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
 
     const relaunched = await createTestStore({ services });
     expect(relaunched.store.getState().pendingUnpublishes).toMatchObject([{ publicId }]);

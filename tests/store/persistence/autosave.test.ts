@@ -5,6 +5,12 @@ import { playAdded, playRemoved, publicationChanged } from '@/store/plays/playsS
 import { deletePlay } from '@/store/sharing/unpublishThunks';
 import { buildPlay, buildSquad } from '@/tests/support/builders';
 import { createTestStore } from '@/tests/support/createTestStore';
+import {
+  buildPublishedPlay,
+  buildPublishedSeed,
+  EDIT_SECRET,
+  PUBLIC_ID,
+} from '@/tests/support/sharingBuilders';
 
 beforeEach(() => {
   vi.useFakeTimers();
@@ -168,12 +174,8 @@ describe('after a failed write', () => {
   });
 
   it("has stored a deleted play's pending unpublish before any removal", async () => {
-    const link = { publicId: 'aB3dE5gH7k', editSecret: 'a'.repeat(32) };
-    const play = buildPlay({ publicId: link.publicId });
-    const { store, services } = await createTestStore({
-      plays: [play],
-      editSecrets: { [play.id]: link.editSecret },
-    });
+    const play = buildPublishedPlay();
+    const { store, services } = await createTestStore(buildPublishedSeed(play));
     services.api.failure = { kind: 'offline' };
     services.storage.failWritesAfter(1);
 
@@ -181,6 +183,8 @@ describe('after a failed write', () => {
     await store.dispatch(flushAutosave());
 
     const relaunched = await createTestStore({ services });
-    expect(relaunched.store.getState().pendingUnpublishes).toEqual([link]);
+    expect(relaunched.store.getState().pendingUnpublishes).toEqual([
+      { publicId: PUBLIC_ID, editSecret: EDIT_SECRET },
+    ]);
   });
 });

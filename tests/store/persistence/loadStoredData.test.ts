@@ -26,14 +26,14 @@ it('loads an empty library on a fresh install', async () => {
 });
 
 describe('a failed read', () => {
-  async function launchWithFailingReads(play = buildPlay()) {
+  async function createStoreWithFailingReads(play = buildPlay()) {
     const services = await seedServices({ plays: [play] });
     services.storage.failReads();
     return createTestStore({ services });
   }
 
   it('is reported, and not treated as an empty library', async () => {
-    const { store } = await launchWithFailingReads();
+    const { store } = await createStoreWithFailingReads();
 
     expect(store.getState().persistence.loadStatus).toBe('failed');
   });
@@ -58,7 +58,7 @@ describe('a failed read', () => {
   });
 
   it('keeps autosave off', async () => {
-    const { store, services } = await launchWithFailingReads();
+    const { store, services } = await createStoreWithFailingReads();
 
     store.dispatch(playAdded(buildPlay()));
     await store.dispatch(flushAutosave());
@@ -68,7 +68,7 @@ describe('a failed read', () => {
 
   it('can be retried', async () => {
     const play = buildPlay();
-    const { store, services } = await launchWithFailingReads(play);
+    const { store, services } = await createStoreWithFailingReads(play);
     services.storage.clearFailures();
 
     await store.dispatch(loadStoredData());
@@ -90,26 +90,26 @@ describe.each([
   const key = `records/1/plays/${buildPlay().id}`;
   const validPlay = buildPlay();
 
-  async function launchWithRecord() {
+  async function createStoreWithRecord() {
     const services = await seedServices({ plays: [validPlay] });
     services.storage.values.set(key, text);
     return createTestStore({ services });
   }
 
   it('is reported', async () => {
-    const { store } = await launchWithRecord();
+    const { store } = await createStoreWithRecord();
 
     expect(store.getState().persistence.unreadableRecords).toEqual([{ kind: 'plays', reason }]);
   });
 
   it('does not stop the other records from loading', async () => {
-    const { store } = await launchWithRecord();
+    const { store } = await createStoreWithRecord();
 
     expect(store.getState().plays).toEqual({ [validPlay.id]: validPlay });
   });
 
   it('stays in storage after a later save', async () => {
-    const { store, services } = await launchWithRecord();
+    const { store, services } = await createStoreWithRecord();
 
     store.dispatch(playAdded(buildPlay()));
     await store.dispatch(flushAutosave());

@@ -6,12 +6,12 @@ import { playSnapshotSchema } from '@/domain/schemas/play';
 import backupDocument from '@/tests/fixtures/version1/backupDocument.json';
 import deviceRecords from '@/tests/fixtures/version1/deviceRecords.json';
 import publishedSnapshot from '@/tests/fixtures/version1/publishedSnapshot.json';
-import { downloadAndRestore, getLibrary } from '@/tests/support/backupPhones';
+import { downloadAndRestoreBackup, getLibrary } from '@/tests/support/backupPhones';
 import { createTestStore } from '@/tests/support/createTestStore';
 
 const BACKUP_CODE = '7KQ4M2XD9HTBW5RC3FJN';
 
-function launchOnDeviceRecords() {
+function loadDeviceRecords() {
   const services = createFakeServices();
   for (const [key, value] of Object.entries(deviceRecords)) {
     services.storage.values.set(key, JSON.stringify(value));
@@ -25,18 +25,18 @@ describe('version 1 device records', () => {
   it.each(records)('load %s', async (key, record) => {
     const statePath = key.replace('records/1/', '').split('/');
 
-    const { store } = await launchOnDeviceRecords();
+    const { store } = await loadDeviceRecords();
 
     expect(store.getState()).toHaveProperty(statePath, record.data);
   });
 });
 
 it('restores the version 1 backup document to the library of the device records', async () => {
-  const original = await launchOnDeviceRecords();
+  const original = await loadDeviceRecords();
   const { store, services } = await createTestStore();
   services.api.backups.set(BACKUP_CODE, { document: backupDocument, etag: '"1"' });
 
-  await downloadAndRestore(store, BACKUP_CODE);
+  await downloadAndRestoreBackup(store, BACKUP_CODE);
 
   expect(getLibrary(store)).toEqual(getLibrary(original.store));
 });
