@@ -5,7 +5,7 @@ import Constants from 'expo-constants';
 import { DevSettings } from 'react-native';
 
 import { createDevApiClient } from './createDevApiClient';
-import { FakeBilling } from './fakes/fakeBilling';
+import { createDevBilling } from './createDevBilling';
 import { seedSampleData } from './sampleData/seedSampleData';
 
 async function resetStorage({ hasSampleData }: { hasSampleData: boolean }): Promise<void> {
@@ -24,5 +24,9 @@ export async function createPhoneServices(): Promise<Services> {
   if (process.env.EXPO_PUBLIC_SAMPLE_DATA) await seedSampleData(AsyncStorage);
 
   const metroHostname = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
-  return { ...nativeServices, api: createDevApiClient(metroHostname), billing: new FakeBilling() };
+  return {
+    ...nativeServices,
+    api: createDevApiClient(metroHostname),
+    billing: await createDevBilling(),
+  };
 }

@@ -30,7 +30,8 @@ function renderShape(shape: Shape, index: number): ReactElement {
     case 'path':
       return (
         <Path
-          key={index}
+          // On iOS, a mounted Path keeps its dashes when `strokeDasharray` is removed.
+          key={shape.dashArray ? `${index}-dashed` : index}
           d={shape.pathData}
           fill={shape.fill ?? 'none'}
           stroke={shape.stroke}

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -28,6 +28,8 @@ interface SheetPanelProps {
 const SLIDE_TIMING = { duration: 250, easing: Easing.out(Easing.cubic) };
 /** The downward drag of the header, in points, that closes the sheet. */
 const CLOSE_DRAG_DISTANCE = 80;
+/** With less height above the keyboard, in points, a fixed footer would hide the focused field. */
+const MIN_FIXED_FOOTER_HEIGHT = 280;
 
 /** `children` are mounted only while the sheet is open, so their state resets each time. */
 export function BottomSheet({
@@ -45,6 +47,8 @@ export function BottomSheet({
 function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const isFooterFixed = windowHeight - keyboardHeight >= MIN_FIXED_FOOTER_HEIGHT;
   const offsetY = useSharedValue(windowHeight / 2);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
@@ -97,8 +101,9 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): Reac
             contentContainerClassName="gap-3 px-4 pb-3 pt-1"
           >
             {children}
+            {!isFooterFixed && footer}
           </ScrollView>
-          {footer ? <View className="gap-2 px-4 pb-3 pt-2">{footer}</View> : null}
+          {footer && isFooterFixed ? <View className="gap-2 px-4 pb-3 pt-2">{footer}</View> : null}
         </View>
       </Animated.View>
     </KeyboardAvoidingView>

@@ -50,14 +50,28 @@ export function PickerField<Value extends string | number>({
   );
 }
 
-/** The iOS picker is a 216 pt inline wheel, so it opens in a sheet. */
-function WheelPicker<Value>({
+function Wheel<Value>({
   label,
   value,
-  valueText,
   onChange,
   children,
 }: PickerControlProps<Value>): ReactElement {
+  const [selectedValue, handleChange] = useImmediateValue(value, onChange);
+  return (
+    <Picker
+      accessibilityLabel={label}
+      selectedValue={selectedValue}
+      onValueChange={handleChange}
+      itemStyle={{ color: colours.foreground, fontFamily: fontFamilies.medium }}
+    >
+      {children}
+    </Picker>
+  );
+}
+
+/** The iOS picker is a 216 pt inline wheel, so it opens in a sheet. */
+function WheelPicker<Value>(props: PickerControlProps<Value>): ReactElement {
+  const { label, valueText } = props;
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -68,14 +82,7 @@ function WheelPicker<Value>({
         onClose={() => setIsOpen(false)}
         footer={<Button label="Done" onPress={() => setIsOpen(false)} />}
       >
-        <Picker
-          accessibilityLabel={label}
-          selectedValue={value}
-          onValueChange={(nextValue) => onChange(nextValue)}
-          itemStyle={{ color: colours.foreground, fontFamily: fontFamilies.medium }}
-        >
-          {children}
-        </Picker>
+        <Wheel {...props} />
       </BottomSheet>
     </>
   );

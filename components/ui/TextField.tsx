@@ -1,10 +1,11 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { colours } from '@/constants/theme';
 
 import { Field, type FieldProps } from './Field';
 import { INPUT_TEXT_STYLE } from './inputTextStyle';
+import { useImmediateValue } from './useImmediateValue';
 
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'className'> {
   value: string;
@@ -23,20 +24,7 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  // A sheet's portal delivers `value` one commit after the keystroke. The input renders a local
-  // copy, because a controlled input that sees the previous value resets its text and caret.
-  const [text, setText] = useState(value);
-  const [previousValue, setPreviousValue] = useState(value);
-  if (value !== previousValue) {
-    setPreviousValue(value);
-    setText(value);
-  }
-
-  function handleChangeText(nextText: string): void {
-    setText(nextText);
-    onChangeText(nextText);
-  }
-
+  const [text, handleChangeText] = useImmediateValue(value, onChangeText);
   const heightClassName = multiline ? 'max-h-60 min-h-24' : 'min-h-11';
   const borderClassName = error
     ? 'border-danger focus:border-danger'

@@ -41,7 +41,7 @@ export function ToggleGroup<Value>({
             }}
             className="min-h-11 min-w-11 shrink grow p-[3px] active:opacity-60"
           >
-            <View className={`grow justify-center rounded-control border px-1.5 ${stateClassName}`}>
+            <View className={`grow justify-center rounded-control border px-0.5 ${stateClassName}`}>
               <Text
                 weight="semibold"
                 colour={isSelected ? 'foreground' : 'foreground-secondary'}

@@ -1,12 +1,13 @@
 import './preview.css';
 
 import type { ApiClient } from '@/services/api/apiClient';
+import type { Billing } from '@/services/billing/billing';
 import type { Services } from '@/services/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createDevApiClient } from '@/dev/createDevApiClient';
+import { createDevBilling } from '@/dev/createDevBilling';
 import { FakeApiClient } from '@/dev/fakes/fakeApiClient';
-import { FakeBilling } from '@/dev/fakes/fakeBilling';
 import { FakeDevice } from '@/dev/fakes/fakeDevice';
 import { seedSampleData } from '@/dev/sampleData/seedSampleData';
 
@@ -23,8 +24,9 @@ function createApiClient(parameters: URLSearchParams): ApiClient {
   return api;
 }
 
-function createBilling(parameters: URLSearchParams): FakeBilling {
-  const billing = new FakeBilling({ ownsPro: parameters.has('pro') });
+async function createBilling(parameters: URLSearchParams): Promise<Billing> {
+  const billing = await createDevBilling();
+  if (parameters.has('pro')) billing.ownsPro = true;
   const mode = parameters.get('billing');
   if (mode === 'refuse') billing.purchaseOutcome = 'refused';
   if (mode === 'cancel') billing.purchaseOutcome = 'cancelled';
@@ -33,21 +35,16 @@ function createBilling(parameters: URLSearchParams): FakeBilling {
   return billing;
 }
 
-/**
- * Creates the services of the browser preview. Its URL takes these parameters:
- *
- * - `sample` fills an empty app with sample data.
- * - `pro` starts with Pro.
- * - `api=fake|offline|timeout` replaces the server with the in-memory client.
- * - `billing=refuse|cancel|pending|unreachable` sets how the store answers.
- */
+/** Creates the services of the browser preview. docs/development.md lists its URL parameters. */
 export async function createBrowserServices(): Promise<Services> {
   const parameters = new URLSearchParams(window.location.search);
-  if (parameters.has('sample')) await seedSampleData(AsyncStorage);
+  if (parameters.has('sample') || process.env.EXPO_PUBLIC_SAMPLE_DATA) {
+    await seedSampleData(AsyncStorage);
+  }
 
   return {
     api: createApiClient(parameters),
-    billing: createBilling(parameters),
+    billing: await createBilling(parameters),
     storage: AsyncStorage,
     secureStorage: {
       getItemAsync: (key) => AsyncStorage.getItem(`secure/${key}`),

@@ -22,7 +22,8 @@ export const nativeSharing: Sharing = {
     const { width, height, margin } = PDF_PAGE;
     // Only iOS reads `margins`. Android reads the document's @page rule.
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
-    const { uri } = await printToFileAsync({ html, width, height, margins });
+    // Without `textZoom`, Android scales the text by the system font size and overflows the pages.
+    const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
 
     // expo-print names the file with a UUID, and the recipient sees the file name.
     const namedFile = new File(Paths.cache, fileName);

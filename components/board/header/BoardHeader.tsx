@@ -30,7 +30,7 @@ export function BoardHeader({ play, isLandscape }: BoardHeaderProps): ReactEleme
   return (
     <>
       <DetailHeader title={<PlayNameField name={play.name} />}>
-        {isLandscape && <View className="w-80 pl-2">{courtControls}</View>}
+        {isLandscape && <View className="w-[340px] pl-2">{courtControls}</View>}
         <ShareButton playId={play.id} isIconOnly={isNarrow || isLargeText} />
         <PlayMenu play={play} />
       </DetailHeader>
