@@ -66,15 +66,26 @@ describe('PUT /backup', () => {
     expect(Object.values(rows[0]).join()).not.toContain(token);
   });
 
-  it('accepts exactly one of concurrent uploads with the same If-Match', async () => {
-    const { token, etag } = await createBackup();
+  describe('of concurrent uploads with the same If-Match', () => {
     const documents = Array.from({ length: 10 }, () => buildBackupDocument());
 
-    const responses = await Promise.all(documents.map((body) => updateBackup(token, etag, body)));
+    async function uploadDocumentsConcurrently() {
+      const { token, etag } = await createBackup();
+      const responses = await Promise.all(documents.map((body) => updateBackup(token, etag, body)));
+      return { token, statuses: responses.map((response) => response.status) };
+    }
 
-    const statuses = responses.map((response) => response.status);
-    expect([...statuses].sort()).toEqual([204, ...Array(9).fill(412)]);
-    expect(await readBackup(token)).toEqual(documents[statuses.indexOf(204)]);
+    it('accepts exactly one', async () => {
+      const { statuses } = await uploadDocumentsConcurrently();
+
+      expect(statuses.sort()).toEqual([204, ...Array(9).fill(412)]);
+    });
+
+    it('stores the one that it accepts', async () => {
+      const { token, statuses } = await uploadDocumentsConcurrently();
+
+      expect(await readBackup(token)).toEqual(documents[statuses.indexOf(204)]);
+    });
   });
 
   it('accepts exactly one of concurrent first uploads', async () => {
@@ -105,7 +116,7 @@ describe('PUT /backup', () => {
     expect(response.status).toBe(201);
   });
 
-  it('answers 413 and names the limit for one byte more', async () => {
+  it('answers 413 and names the limit for one byte over 32 MB', async () => {
     const { response } = await createBackup(buildGzipOfSize(MAX_BACKUP_BYTES + 1));
 
     expect(response.status).toBe(413);

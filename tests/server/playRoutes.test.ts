@@ -142,21 +142,29 @@ describe('POST /plays', () => {
 describe.each(['PUT', 'DELETE'])(
   '%s /plays/:publicId by someone who has only the link',
   (method) => {
-    it.each([
+    describe.each([
       ['no token', () => undefined],
       ['the public id as the token', (publicId: string) => publicId],
       ['the edit secret of another play', async () => (await publishPlay()).token],
-    ])('is refused with %s', async (_title, getToken) => {
-      const { publicId, path } = await publishPlay(buildSnapshot({ name: 'Horns' }));
-      const token = await getToken(publicId);
+    ])('with %s', (_title, getToken) => {
+      async function sendUnauthorizedWrite() {
+        const { publicId, path } = await publishPlay(buildSnapshot({ name: 'Horns' }));
+        const token = await getToken(publicId);
+        const body = buildSnapshot({ name: 'Changed' });
+        return { path, response: await server.sendRequest(method, path, { token, body }) };
+      }
 
-      const response = await server.sendRequest(method, path, {
-        token,
-        body: buildSnapshot({ name: 'Changed' }),
+      it('answers 401', async () => {
+        const { response } = await sendUnauthorizedWrite();
+
+        expect(response.status).toBe(401);
       });
 
-      expect(response.status).toBe(401);
-      expect((await readPlay(path)).name).toBe('Horns');
+      it('leaves the play unchanged', async () => {
+        const { path } = await sendUnauthorizedWrite();
+
+        expect((await readPlay(path)).name).toBe('Horns');
+      });
     });
   },
 );

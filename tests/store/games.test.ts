@@ -52,7 +52,7 @@ describe('undo history', () => {
     expect(store.getState().gameHistory[game.id]).toHaveLength(1);
   });
 
-  it('keeps the latest 50 steps', async () => {
+  it('holds at most 50 steps', async () => {
     const { store } = await createTestStore(library);
 
     for (let editCount = 0; editCount < 60; editCount += 1) {

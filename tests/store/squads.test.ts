@@ -39,11 +39,11 @@ it('replaces only the changed player', async () => {
 });
 
 it.each([
-  ['a later game', { date: '2027-01-09' }, true],
-  ['a game today', { date: '2027-01-07' }, true],
-  ['a past game', { date: '2027-01-06' }, false],
-])('sets the availability of a new player in %s', async (_description, overrides, expected) => {
-  const game = buildGame(squad, overrides);
+  ['a later game', true, '2027-01-09'],
+  ['a game today', true, '2027-01-07'],
+  ['a past game', false, '2027-01-06'],
+])('sets the availability of a new player in %s to %s', async (_description, expected, date) => {
+  const game = buildGame(squad, { date });
   const { store } = await createTestStore({ squads: [squad], games: [game] });
   const newPlayer = createPlayer(squad.id, { number: 30, name: 'Sam', position: 'C', merit: 3 });
 

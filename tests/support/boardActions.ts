@@ -36,7 +36,7 @@ export async function pressPlayOption(label: string) {
   await pressButton(label);
 }
 
-/** `label` is the text on the tool's button. */
+/** `label` is the start of the tool's accessibility label. */
 export async function selectTool(label: string) {
   await pressControl('radio', new RegExp(`^${label}\\b`));
 }

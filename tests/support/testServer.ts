@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import type { IncomingMessage } from 'node:http';
+
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 
 import { createTemporaryDatabase, dropTemporaryDatabase } from '@/dev/temporaryDatabase';
@@ -37,6 +40,11 @@ export class TestServer {
     this.fastify?.server.closeAllConnections();
     await this.fastify?.close();
     if (this.databaseUrl) await dropTemporaryDatabase(this.databaseUrl);
+  }
+
+  async waitForRequest(): Promise<IncomingMessage> {
+    const [request] = await once(this.fastify.server, 'request');
+    return request;
   }
 
   sendRequest(method: string, path: string, { token, body, headers }: RequestOptions = {}) {

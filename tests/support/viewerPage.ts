@@ -34,7 +34,7 @@ export function setUpViewer() {
   afterAll(() => browser.close());
 
   /** Publishes through the app's HTTP client. */
-  async function publishPlay(snapshot: PlaySnapshot = buildThreeSceneSnapshot()) {
+  async function publishSnapshot(snapshot: PlaySnapshot = buildThreeSceneSnapshot()) {
     const api = createHttpApiClient(server.url);
     const editSecret = buildEditSecret();
     const result = await api.createPlay(snapshot, editSecret);
@@ -51,7 +51,7 @@ export function setUpViewer() {
 
   /** The page's clock is paused: `page.clock.runFor` advances playback. */
   async function openPlay(snapshot?: PlaySnapshot, viewport = PHONE_VIEWPORT) {
-    const { link } = await publishPlay(snapshot);
+    const { link } = await publishSnapshot(snapshot);
     const page = await createPage(viewport);
     await page.clock.install({ time: 0 });
     await page.clock.pauseAt(3_600_000);
@@ -60,7 +60,7 @@ export function setUpViewer() {
     return page;
   }
 
-  return { server, publishPlay, createPage, openPlay };
+  return { server, publishSnapshot, createPage, openPlay };
 }
 
 export function getCourt(page: Page) {

@@ -98,6 +98,17 @@ describe('playback', () => {
     expect(screen.getByText('Elbow')).toBeOnTheScreen();
   });
 
+  it('covers one scene in the time of two at 0.5×', async () => {
+    await openBoard({ plays: [play] });
+    await pressButton('Speed 1×');
+    await pressButton('Speed 2×');
+
+    await pressButton('Play');
+    await advanceTime(2.4 * SCENE_MS);
+
+    expect(screen.getByText('Block')).toBeOnTheScreen();
+  });
+
   it('holds the position while paused', async () => {
     await startPlayback();
     await advanceTime(SCENE_MS / 2);

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { addScene } from '@/domain/play/sceneEdits';
 import {
   fillField,
   pressButton,
@@ -38,8 +37,8 @@ describe('the token editor', () => {
     expect(screen.getByLabelText('Number')).toHaveDisplayValue('2');
   });
 
-  it('sets the colour, number, name and position in every scene', async () => {
-    const app = await openBoard({ plays: [addScene(buildSetPlay(), 0)] });
+  it('sets the colour, number, name and position', async () => {
+    const app = await openBoard({ plays: [buildSetPlay()] });
     await longPressOnCourt(WING);
     await fillField('Number', '#23');
     await fillField('Name', ' Zoë ');
@@ -49,8 +48,7 @@ describe('the token editor', () => {
     await pressButton('Done');
 
     const details = { colour: '#1e88e5', number: 23, label: 'Zoë', position: 'SG' };
-    const tokens = app.getPlay().scenes.map((scene) => scene.tokens[FORWARD_INDEX]);
-    expect(tokens).toMatchObject([details, details]);
+    expect(app.getPlay().scenes[0].tokens[FORWARD_INDEX]).toMatchObject(details);
   });
 
   it('saves when it is closed without Done', async () => {

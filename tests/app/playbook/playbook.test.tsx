@@ -5,10 +5,11 @@ import {
   pressButton,
   pressControl,
   runAccessibilityAction,
+  setAppState,
 } from '@/tests/support/appActions';
 import { buildPlay, buildScene } from '@/tests/support/builders';
 import { renderApp } from '@/tests/support/renderApp';
-import { PUBLIC_ID } from '@/tests/support/sharingBuilders';
+import { buildPublishedPlay, buildPublishedSeed, PUBLIC_ID } from '@/tests/support/sharingBuilders';
 
 const plays = [
   buildPlay({ name: 'Horns', tags: ['Man'], updatedAt: '2026-12-01T12:00:00.000Z' }),
@@ -149,5 +150,29 @@ describe('card actions', () => {
     await pressButton('Cancel');
 
     expect(getListedNames()).toContain('Box');
+  });
+});
+
+describe('deleting a shared play', () => {
+  const play = buildPublishedPlay();
+
+  it('warns that its link will stop working', async () => {
+    await renderApp(buildPublishedSeed(play));
+
+    await runAccessibilityAction(play.name, 'delete');
+
+    expect(screen.getByText(/its shared link will stop working/)).toBeOnTheScreen();
+  });
+
+  it('offline stops the link when the app next returns to the foreground', async () => {
+    const { services } = await renderApp(buildPublishedSeed(play));
+    services.api.failure = { kind: 'offline' };
+    await runAccessibilityAction(play.name, 'delete');
+    await pressButton('Delete');
+    services.api.failure = null;
+
+    await setAppState('active');
+
+    expect(services.api.plays.size).toBe(0);
   });
 });

@@ -1,31 +1,22 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { addScene } from '@/domain/play/sceneEdits';
 import { advanceTime, BUY_LABEL, pressButton, setAppState } from '@/tests/support/appActions';
 import { openBoard, pressPlayOption } from '@/tests/support/boardActions';
 import { buildPlay } from '@/tests/support/builders';
 
 const play = buildPlay();
 
-describe('without Pro', () => {
-  it.each(['Add scene', 'Share'])('%s opens the Paywall', async (label) => {
+describe('Add scene without Pro (acceptance check 9)', () => {
+  it('opens the Paywall', async () => {
     await openBoard({ plays: [play] });
 
-    await pressButton(label);
+    await pressButton('Add scene');
 
     expect(screen.getByRole('heading', { name: 'Pindown Pro' })).toBeOnTheScreen();
   });
 
-  it('Export PDF opens the Paywall', async () => {
-    await openBoard({ plays: [play] });
-
-    await pressPlayOption('Export PDF');
-
-    expect(screen.getByRole('heading', { name: 'Pindown Pro' })).toBeOnTheScreen();
-  });
-});
-
-describe('after a purchase on the Paywall', () => {
-  it('adds the scene', async () => {
+  it('adds the scene after a purchase', async () => {
     const app = await openBoard({ plays: [play] });
     await pressButton('Add scene');
 
@@ -33,7 +24,29 @@ describe('after a purchase on the Paywall', () => {
 
     expect(app.getPlay().scenes).toHaveLength(2);
   });
+});
 
+describe('on a two-scene play without Pro', () => {
+  async function duplicateFirstScene() {
+    await pressButton('Scene 1');
+    await pressButton('Duplicate scene');
+  }
+
+  it.each([
+    ['Share', () => pressButton('Share')],
+    ['Export PDF', () => pressPlayOption('Export PDF')],
+    ['Duplicate play', () => pressPlayOption('Duplicate play')],
+    ['Duplicate scene', duplicateFirstScene],
+  ])('%s opens the Paywall', async (_label, runAction) => {
+    await openBoard({ plays: [addScene(play, 0)] });
+
+    await runAction();
+
+    expect(screen.getByRole('heading', { name: 'Pindown Pro' })).toBeOnTheScreen();
+  });
+});
+
+describe('after a purchase on the Paywall', () => {
   it('adds one scene when Add scene was tapped twice', async () => {
     const app = await openBoard({ plays: [play] });
     const addButton = screen.getByRole('button', { name: 'Add scene' });

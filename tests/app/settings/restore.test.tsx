@@ -29,9 +29,9 @@ async function findBackup(text = BACKUP_CODE) {
 }
 
 describe('on a new phone', () => {
-  it('restores a backup that is still there after a relaunch', async () => {
+  it('keeps the restored library after a relaunch', async () => {
     const app = await openRestoreSheet();
-    await findBackup('7kq4 m2xd 9htb w5rc 3fol');
+    await findBackup();
 
     await pressButton('Restore');
 
@@ -41,7 +41,7 @@ describe('on a new phone', () => {
 
   it('shows the entered code as its own after the restore', async () => {
     await openRestoreSheet();
-    await findBackup();
+    await findBackup('7kq4 m2xd 9htb w5rc 3fol');
 
     await pressButton('Restore');
 

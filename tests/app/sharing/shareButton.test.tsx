@@ -32,25 +32,37 @@ describe('Share', () => {
   });
 
   it.each([
-    ['offline', "Can't publish offline", /No connection/],
-    ['timeout', "Can't publish", /too slow/],
-    ['tooLarge', "Can't publish", /up to 1 MB/],
-    ['unauthorized', "Can't publish", /Share a duplicate/],
-  ] as const)('reports the failure %s as "%s"', async (kind, title, messagePattern) => {
+    ['timeout', /too slow/],
+    ['tooLarge', /up to 1 MB/],
+    ['unauthorized', /Share a duplicate/],
+  ] as const)('names the cause of the failure %s', async (kind, messagePattern) => {
     const { services } = await openBoard({ plays: [play], isPro: true });
     services.api.failure = { kind };
 
     await pressButton('Share');
 
     expect(services.notifications.notices).toEqual([
-      { kind: 'error', title, message: expect.stringMatching(messagePattern) },
+      { kind: 'error', title: "Can't publish", message: expect.stringMatching(messagePattern) },
     ]);
   });
+});
 
-  it('leaves the play editable when offline', async () => {
-    const app = await openBoard({ plays: [play], isPro: true });
+describe('Share in airplane mode (acceptance check 12)', () => {
+  async function sharePlayOffline() {
+    const app = await openBoard({ plays: [buildPlay()], isPro: true });
     app.services.api.failure = { kind: 'offline' };
     await pressButton('Share');
+    return app;
+  }
+
+  it(`says "Can't publish offline"`, async () => {
+    const { services } = await sharePlayOffline();
+
+    expect(services.notifications.notices).toMatchObject([{ title: "Can't publish offline" }]);
+  });
+
+  it('leaves the play editable', async () => {
+    const app = await sharePlayOffline();
 
     await pressButton('Add scene');
 

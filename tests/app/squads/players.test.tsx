@@ -16,27 +16,39 @@ async function enterNewPlayer(name: string, number: string) {
 }
 
 describe('adding a player', () => {
-  it('saves the number, name and position, with a merit of 3', async () => {
+  it('saves the number, name and position', async () => {
     const { getSquad } = await enterNewPlayer('Дарья Ли', '07');
     await selectPickerOption('Position', 'C');
 
     await pressButton('Save');
 
-    expect(getSquad().players[2]).toMatchObject({
-      number: 7,
-      name: 'Дарья Ли',
-      position: 'C',
-      merit: 3,
-    });
+    expect(getSquad().players[2]).toMatchObject({ number: 7, name: 'Дарья Ли', position: 'C' });
   });
 
-  it('acceptance check 3: shows an error and blocks the save for a used number', async () => {
-    const { getSquad } = await enterNewPlayer('Sam', '2');
+  it('defaults the merit to 3', async () => {
+    const { getSquad } = await enterNewPlayer('Sam', '7');
 
     await pressButton('Save');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Number 2 is already used by Player 2');
-    expect(getSquad().players).toEqual(squad.players);
+    expect(getSquad().players[2].merit).toBe(3);
+  });
+
+  describe('with a number that is already used (acceptance check 3)', () => {
+    it('shows a validation error', async () => {
+      await enterNewPlayer('Sam', '2');
+
+      await pressButton('Save');
+
+      expect(screen.getByRole('alert')).toHaveTextContent('Number 2 is already used by Player 2');
+    });
+
+    it('blocks the save', async () => {
+      const { getSquad } = await enterNewPlayer('Sam', '2');
+
+      await pressButton('Save');
+
+      expect(getSquad().players).toEqual(squad.players);
+    });
   });
 
   it('clears the error once the number is corrected', async () => {

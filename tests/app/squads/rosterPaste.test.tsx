@@ -75,13 +75,20 @@ describe('Paste a list', () => {
     ]);
   });
 
-  it('refuses 201 rows without losing the text', async () => {
+  describe('with 201 rows', () => {
     const text = Array(201).fill('Sam').join('\n');
 
-    await previewList(text);
+    it('names the limit', async () => {
+      await previewList(text);
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/Paste up to 200 rows/);
-    expect(screen.getByLabelText(LIST_LABEL)).toHaveProp('value', text);
+      expect(screen.getByRole('alert')).toHaveTextContent(/Paste up to 200 rows/);
+    });
+
+    it('keeps the text', async () => {
+      await previewList(text);
+
+      expect(screen.getByLabelText(LIST_LABEL)).toHaveProp('value', text);
+    });
   });
 
   it('leaves with an unsaved list only after a confirmation', async () => {

@@ -41,7 +41,7 @@ describe('Squads list', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a team name');
   });
 
-  it('acceptance check 2: lists 7 unique numbers after adding 8 players and deleting one', async () => {
+  it('lists 7 unique numbers after adding 8 players and deleting one (acceptance check 2)', async () => {
     await renderSquads();
     await pressButton('New squad');
     await fillField('Team name', 'Riverside');

@@ -80,3 +80,14 @@ it.each<['FIVE' | 'THREE', string, Point[]]>([
 
   expect(renderShapes(buildCourtShapes(view))).toContain(expectedPathData);
 });
+
+it.each([
+  [5.7, 9.3],
+  [9.3, 5.7],
+])('draws the half of the centre circle from y = %d to y = %d', (startY, endY) => {
+  const view = createCourtView({ format: 'FIVE', courtSide: 'FULL' });
+  const [start, end] = [startY, endY].map((y) => convertToView([14, y], view));
+  const expectedPathData = formatArc(start, end, 1.8 * UNITS_PER_METRE);
+
+  expect(renderShapes(buildCourtShapes(view))).toContain(expectedPathData);
+});

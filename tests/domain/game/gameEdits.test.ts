@@ -22,11 +22,12 @@ describe('createGame', () => {
     expect(gameRecordSchema.safeParse(createGame(squad, SETTINGS)).success).toBe(true);
   });
 
-  it('starts with every player available and one empty lineup per column', () => {
-    expect(createGame(squad, SETTINGS)).toMatchObject({
-      availableIds: playerIds,
-      lineups: [[], [], [], []],
-    });
+  it('starts with every player available', () => {
+    expect(createGame(squad, SETTINGS).availableIds).toEqual(playerIds);
+  });
+
+  it('starts with one empty lineup per column', () => {
+    expect(createGame(squad, SETTINGS).lineups).toEqual([[], [], [], []]);
   });
 });
 

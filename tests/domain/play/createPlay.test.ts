@@ -42,17 +42,24 @@ describe.each(NEW_PLAY_OPTIONS)('$format $formationId against $defenceId', (opti
   });
 });
 
-it('gives the ball of a lineup to the point guard', () => {
+describe('createLineupPlay', () => {
   const players = [
     { number: 21, name: 'Noor', position: 'C' as const },
     { number: 4, name: 'Maya', position: 'PG' as const },
     { number: 9, name: 'Ines', position: 'SF' as const },
   ];
+  const play = createLineupPlay({ name: 'P1', format: 'THREE', colour: '#22734f', players });
+  const { tokens } = play.scenes[0];
 
-  const { tokens } = createLineupPlay({ name: 'P1', format: 'THREE', colour: '#22734f', players })
-    .scenes[0];
+  it('gives the ball to the point guard', () => {
+    expect(tokens[createSceneState(tokens).holderIndex].label).toBe('Maya');
+  });
 
-  expect(tokens[createSceneState(tokens).holderIndex].label).toBe('Maya');
+  it("gives every player the squad's colour", () => {
+    const attackers = tokens.filter(({ kind }) => kind === 'OFFENCE');
+
+    expect(attackers.map(({ colour }) => colour)).toEqual(Array(3).fill('#22734f'));
+  });
 });
 
 it('makes a duplicate unpublished', () => {

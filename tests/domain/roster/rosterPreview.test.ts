@@ -53,14 +53,16 @@ describe('markDuplicateNumbers', () => {
 });
 
 describe('fillMissingFields', () => {
-  it('assigns the lowest free numbers and the least used positions', () => {
+  it('assigns the lowest free numbers', () => {
     const rows = fillMissingFields(parseRoster('Sam\n2 Ana SG\nBo'), SQUAD_PLAYERS);
 
-    expect(getValidPlayers(rows)).toEqual([
-      { number: 3, name: 'Sam', position: 'SF', merit: 3 },
-      { number: 2, name: 'Ana', position: 'SG', merit: 3 },
-      { number: 4, name: 'Bo', position: 'PF', merit: 3 },
-    ]);
+    expect(getValidPlayers(rows).map(({ number }) => number)).toEqual([3, 2, 4]);
+  });
+
+  it('assigns the least used positions', () => {
+    const rows = fillMissingFields(parseRoster('Sam\n2 Ana SG\nBo'), SQUAD_PLAYERS);
+
+    expect(getValidPlayers(rows).map(({ position }) => position)).toEqual(['SF', 'SG', 'PF']);
   });
 
   it('leaves 00 for the coach to correct', () => {
@@ -74,4 +76,8 @@ describe('fillMissingFields', () => {
 
     expect(rows[99].errors).toMatchObject([{ message: 'No number' }]);
   });
+});
+
+it('gives a pasted player a merit of 3', () => {
+  expect(getValidPlayers(parseRoster('7 Sam PG'))).toMatchObject([{ merit: 3 }]);
 });

@@ -55,7 +55,7 @@ describe('the first backup', () => {
 });
 
 describe('a later backup', () => {
-  it('uses the same code and meets no conflict after a relaunch', async () => {
+  it('uploads under the same code after a relaunch', async () => {
     const { services, backupCode } = await createBackedUpPhone({ plays: [play] });
     const { store } = await createTestStore({ services });
 
