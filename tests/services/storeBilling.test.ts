@@ -147,6 +147,17 @@ describe('restore', () => {
   it('resolves to false when the account has no purchase', async () => {
     await expect(billing.restore()).resolves.toBe(false);
   });
+
+  if (isIos) {
+    it('finds a purchase that StoreKit lists only after a sync', async () => {
+      mockIap.syncIOS.mockImplementation(async () => {
+        mockIap.getAvailableItems.mockResolvedValue([buildPurchase()]);
+        return true;
+      });
+
+      await expect(billing.restore()).resolves.toBe(true);
+    });
+  }
 });
 
 describe('isPro', () => {

@@ -133,6 +133,16 @@ describe('the Pro status in Settings', () => {
     expect(screen.getByText('Active')).toBeOnTheScreen();
   });
 
+  it('offers Pro again at the first launch after a refund', async () => {
+    const app = await renderApp({ isPro: true });
+    app.services.billing.refundPurchase();
+
+    await app.relaunch();
+    await openTab('Settings');
+
+    expect(screen.getByRole('button', { name: 'Get Pindown Pro' })).toBeOnTheScreen();
+  });
+
   it('offers Pro again when the app returns to the foreground after a refund', async () => {
     const { services } = await renderApp({ isPro: true });
     await openTab('Settings');

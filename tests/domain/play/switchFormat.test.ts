@@ -6,7 +6,7 @@ import { duplicateScene } from '@/domain/play/sceneEdits';
 import { getTokenPosition } from '@/domain/play/sceneState';
 import { switchFormat } from '@/domain/play/switchFormat';
 import type { CourtSide, Play, Point } from '@/domain/schemas/play';
-import { buildDrawing, buildPlay, buildToken } from '@/tests/support/builders';
+import { buildDrawing, buildPlay, buildScene, buildToken } from '@/tests/support/builders';
 import { buildSetPlay, getPosition } from '@/tests/support/sceneBuilders';
 
 const HALF_COURT_BASKET: Point = [9.425, 7.5];
@@ -66,6 +66,15 @@ it.each<[string, CourtSide, Point[], Point]>([
   const { play } = switchFormat(buildPlayAt(courtSide, ...positions), 'THREE');
 
   expect(getPosition(play, 0, 0)).toEqual(expectedPosition);
+});
+
+it('counts the players of every scene to find the occupied half', () => {
+  const token = buildToken({ y: 4 });
+  const scenes = [25, 3, 3].map((x, order) => buildScene({ order, tokens: [{ ...token, x }] }));
+
+  const { play } = switchFormat(buildPlay({ courtSide: 'FULL', scenes }), 'THREE');
+
+  expect(getPosition(play, 1, 0)).toEqual([8, 11]);
 });
 
 it('places a 3x3 play on the right half', () => {

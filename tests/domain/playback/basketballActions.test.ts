@@ -7,6 +7,7 @@ import { sampleTimeline } from '@/domain/playback/sampleTimeline';
 import { scheduleMovements } from '@/domain/playback/scheduleMovements';
 import type { Play, Point } from '@/domain/schemas/play';
 import { drawStrokes, type ScriptedStroke } from '@/domain/tools/drawScenes';
+import { buildDrawing } from '@/tests/support/builders';
 import {
   BALL_INDEX,
   BASKET,
@@ -157,4 +158,19 @@ it('eases into a movement', () => {
 
 it('ends on reaching a last scene that has no movements', () => {
   expect(buildTimeline(addScene(buildSetPlay(), 0).scenes).durationMs).toBe(STEP_MS);
+});
+
+it("gives each step the scene's durationMs", () => {
+  const [twoStepScene] = drawPlay(['AUTO', TOP, WING], ['AUTO', TOP, LANE]).scenes;
+
+  expect(buildTimeline([{ ...twoStepScene, durationMs: 400 }]).durationMs).toBe(800);
+});
+
+it.each([
+  [1, 0.29],
+  [0, 0.31],
+])('finds %i movements for an arrow that starts %d m from a player', (movementCount, distance) => {
+  const arrow = buildDrawing({ points: [[WING[0] + distance, WING[1]], CORNER] });
+
+  expect(getStepIndices(buildSetPlay({ drawings: [arrow] }))).toHaveLength(movementCount);
 });
