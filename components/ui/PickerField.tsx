@@ -8,6 +8,7 @@ import { colours, fontFamilies } from '@/constants/theme';
 import { Button } from './Button';
 import { Field, type FieldProps } from './Field';
 import { FieldButton } from './FieldButton';
+import { useImmediateValue } from './useImmediateValue';
 
 /** Above zero, because TalkBack skips a fully transparent view. */
 const TRANSPARENT_PICKER_OPACITY = 0.01;
