@@ -1,5 +1,5 @@
 import { findMinimumIndex, getItem, getLastItem } from '@/domain/arrays';
-import { getDistance } from '@/domain/geometry/points';
+import { getDistance, isSamePoint } from '@/domain/geometry/points';
 import type { DrawingSnapshot, Point, SceneSnapshot, TokenSnapshot } from '@/domain/schemas/play';
 
 import { isArrowType, isBallArrowType } from './drawingTypes';
@@ -19,24 +19,43 @@ export function getTokenPosition(token: TokenSnapshot): Point {
   return [token.x, token.y];
 }
 
-/**
- * Returns the index of the player nearest to `point` within `radius`, or null. Where one player
- * has cut to the spot on which another still stands, the one who has not moved wins.
- */
-export function findPlayerAt(
-  state: Pick<SceneState, 'tokens' | 'positions'>,
+type PlayerFilter = (token: TokenSnapshot, index: number) => boolean;
+type TokenLayout = Pick<SceneState, 'tokens' | 'positions'>;
+
+function findNearestPlayer(
+  { tokens, positions }: TokenLayout,
   point: Point,
   radius: number,
-  isCandidate?: (token: TokenSnapshot, index: number) => boolean,
+  isCandidate?: PlayerFilter,
 ): number | null {
-  return findMinimumIndex(state.positions, (position, index) => {
+  return findMinimumIndex(positions, (position, index) => {
     const distance = getDistance(position, point);
     if (distance > radius) return Infinity;
-    const token = getItem(state.tokens, index);
-    if (token.kind === 'BALL' || isCandidate?.(token, index) === false) return Infinity;
-    const hasMoved = position[0] !== token.x || position[1] !== token.y;
-    return hasMoved ? distance + ATTACH_RADIUS : distance;
+    const token = getItem(tokens, index);
+    return token.kind === 'BALL' || isCandidate?.(token, index) === false ? Infinity : distance;
   });
+}
+
+/**
+ * Returns the index of the player nearest to `point` within `radius`, or null. Where a player has
+ * cut to the spot on which a teammate still stands, the teammate wins.
+ */
+export function findPlayerAt(
+  layout: TokenLayout,
+  point: Point,
+  radius: number,
+  isCandidate?: PlayerFilter,
+): number | null {
+  const nearestIndex = findNearestPlayer(layout, point, radius, isCandidate);
+  if (nearestIndex === null) return null;
+
+  const { kind } = getItem(layout.tokens, nearestIndex);
+  const spot = getItem(layout.positions, nearestIndex);
+  const isUnmovedTeammate: PlayerFilter = (token, index) =>
+    token.kind === kind &&
+    isSamePoint(getTokenPosition(token), getItem(layout.positions, index)) &&
+    isCandidate?.(token, index) !== false;
+  return findNearestPlayer(layout, spot, ATTACH_RADIUS, isUnmovedTeammate) ?? nearestIndex;
 }
 
 export function getBallPosition(state: SceneState): Point | null {
@@ -54,7 +73,7 @@ export function createSceneState(
 ): SceneState {
   const ballIndex = tokens.findIndex((token) => token.kind === 'BALL');
   if (ballIndex === -1) return { tokens, positions, ballIndex: null, holderIndex: null };
-  const holderIndex = findPlayerAt(
+  const holderIndex = findNearestPlayer(
     { tokens, positions },
     getItem(positions, ballIndex),
     ATTACH_RADIUS,
@@ -84,6 +103,16 @@ export function placeToken(state: SceneState, tokenIndex: number, position: Poin
 export function applyDrawing(state: SceneState, drawing: DrawingSnapshot): SceneState {
   const tokenIndex = findMovedToken(state, drawing);
   return tokenIndex === null ? state : placeToken(state, tokenIndex, getLastItem(drawing.points));
+}
+
+/** Returns, for each drawing, the index of the player whom it moves, or null. */
+export function getMovedPlayerIndices(scene: SceneSnapshot): (number | null)[] {
+  let state = createSceneState(scene.tokens);
+  return scene.drawings.map((drawing) => {
+    const playerIndex = isBallArrowType(drawing.type) ? null : findMovedToken(state, drawing);
+    state = applyDrawing(state, drawing);
+    return playerIndex;
+  });
 }
 
 /** Returns the state after all of the scene's movements. */

@@ -1,21 +1,19 @@
 import { getItem } from '@/domain/arrays';
 import { getPlayableBounds, rotateToOtherEnd } from '@/domain/court/dimensions';
 import { findNearestIndex, isSamePoint } from '@/domain/geometry/points';
-import type { Drawing, Play, Point, Scene, Token, TokenKind } from '@/domain/schemas/play';
+import type { Play, Point, Scene, Token, TokenKind } from '@/domain/schemas/play';
 
 import { moveTokens } from './attachments';
 import { getSpotPosition } from './createPlay';
 import { createToken } from './createToken';
-import { isBallArrowType } from './drawingTypes';
 import type { FormationSpot } from './formations';
 import { getActiveHalf } from './occupiedHalf';
 import { replaceScene } from './replaceScene';
 import {
-  applyDrawing,
   createSceneState,
-  findMovedToken,
   getBallPosition,
   getEndState,
+  getMovedPlayerIndices,
   getTokenPosition,
   placeToken,
 } from './sceneState';
@@ -92,16 +90,13 @@ export function addToken(play: Play, sceneIndex: number, kind: TokenKind): Play 
 }
 
 function removeTokenFromScene(scene: Scene, tokenId: string): Scene {
-  const drawings: Drawing[] = [];
-  let state = createSceneState(scene.tokens);
-  for (const drawing of scene.drawings) {
-    const movedIndex = isBallArrowType(drawing.type) ? null : findMovedToken(state, drawing);
-    if (movedIndex === null || getItem(scene.tokens, movedIndex).id !== tokenId) {
-      drawings.push(drawing);
-    }
-    state = applyDrawing(state, drawing);
-  }
-  return { ...scene, drawings, tokens: scene.tokens.filter((token) => token.id !== tokenId) };
+  const tokenIndex = scene.tokens.findIndex((token) => token.id === tokenId);
+  const movedPlayerIndices = getMovedPlayerIndices(scene);
+  return {
+    ...scene,
+    tokens: scene.tokens.filter((_, index) => index !== tokenIndex),
+    drawings: scene.drawings.filter((_, index) => movedPlayerIndices[index] !== tokenIndex),
+  };
 }
 
 /** Removes a token from every scene, with its cuts, dribbles and screens. Passes and shots stay. */

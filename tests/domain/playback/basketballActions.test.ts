@@ -174,3 +174,17 @@ it.each([
 
   expect(getStepIndices(buildSetPlay({ drawings: [arrow] }))).toHaveLength(movementCount);
 });
+
+describe('a cut that ends beside a defender', () => {
+  it('leaves the pass and the next dribble with the cutter', () => {
+    const play = drawStrokes(buildSetPlay({ defenders: [[24.2, 9.1]] }), 0, [
+      ['AUTO', WING, LANE],
+      ['AUTO', TOP, LANE],
+      ['AUTO', LANE, CORNER],
+    ]);
+
+    const positions = getPositionsAfter(play, 2);
+
+    expect([positions[FORWARD_INDEX], positions[BALL_INDEX]]).toEqual([CORNER, CORNER]);
+  });
+});
