@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { getDistance, getOffset } from '@/domain/geometry/points';
-import { duplicateScene } from '@/domain/play/sceneEdits';
+import { addScene, duplicateScene } from '@/domain/play/sceneEdits';
 import { getTokenPosition } from '@/domain/play/sceneState';
 import { switchFormat } from '@/domain/play/switchFormat';
 import type { CourtSide, Play, Point } from '@/domain/schemas/play';
@@ -129,5 +129,39 @@ describe('a ball holder who is clamped onto another player', () => {
 
   it('keeps their arrow', () => {
     expect(play.scenes[0].drawings[0].points[0]).toEqual(getPosition(play, 0, 1));
+  });
+});
+
+describe('drawings beyond the 3x3 court', () => {
+  it('ends a cut where its shifted player starts the next scene', () => {
+    const tokens = [buildToken({ x: 15, y: 7.5 }), buildToken({ x: 22, y: 3 })];
+    const drawings = [
+      buildDrawing({
+        points: [
+          [22, 3],
+          [16.5, 7.5],
+        ],
+      }),
+    ];
+
+    const { play } = switchFormat(addScene(buildPlay({ tokens, drawings }), 0), 'THREE');
+
+    expect(play.scenes[0].drawings[0].points.at(-1)).toEqual(getPosition(play, 1, 1));
+  });
+
+  it('drops a circle that clamping flattens into a point', () => {
+    const drawings = [
+      buildDrawing({
+        type: 'CIRCLE',
+        points: [
+          [10, 7],
+          [12, 7],
+        ],
+      }),
+    ];
+
+    const { play } = switchFormat(buildPlay({ drawings }), 'THREE');
+
+    expect(play.scenes[0].drawings).toEqual([]);
   });
 });
