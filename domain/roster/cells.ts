@@ -32,6 +32,10 @@ export function getFilledCells(cells: string[]): string[] {
   return cells.filter((cell) => cell !== '');
 }
 
+export function joinCells(cells: string[]): string {
+  return getFilledCells(cells).join(', ');
+}
+
 /** Papa Parse's own detection expects equal cell counts, which titles and typed lines break. */
 function detectDelimiter(text: string): string | undefined {
   const lines = text.split('\n').map((line) => line.trim());

@@ -1,4 +1,7 @@
+import { findMinimumIndex } from '@/domain/arrays';
+
 import { getCellType, getFilledCells, type CellType } from './cells';
+import { parsePosition } from './position';
 
 /** The column index of each field; -1 where the table has no such column. */
 export interface ColumnLayout {
@@ -72,6 +75,13 @@ function findNumberColumn(columns: string[][], types: CellType[]): number {
   return new Set(secondColumn).size === secondColumn.length ? secondIndex : firstIndex;
 }
 
+/** A gender column's "F" also reads as a position, so the column with the most distinct values wins. */
+function findPositionColumn(columns: string[][], types: CellType[]): number {
+  const getCost = (cells: string[], index: number): number =>
+    types[index] === 'position' ? -new Set(cells.filter(parsePosition)).size : Infinity;
+  return findMinimumIndex(columns, getCost) ?? -1;
+}
+
 /** Infers the layout of a table with no header from what most cells of each column hold. */
 export function inferColumnLayout(rows: string[][]): ColumnLayout {
   const tableRows = rows.filter((cells) => cells.length > 1);
@@ -88,12 +98,15 @@ export function inferColumnLayout(rows: string[][]): ColumnLayout {
   const hasLastNameColumn =
     types[nameIndex + 1] === 'text' &&
     isMajority(columns[nameIndex] ?? [], (cell) => !cell.includes(' ')) &&
-    isMajority(columns[nameIndex + 1] ?? [], (cell) => !/\d|^(?:yes|no)$/i.test(cell));
+    isMajority(
+      columns[nameIndex + 1] ?? [],
+      (cell) => !/\d|^(?:yes|no|left|right|male|female)$/i.test(cell),
+    );
 
   return {
     numberIndex: findNumberColumn(columns, types),
     nameIndex,
     lastNameIndex: hasLastNameColumn ? nameIndex + 1 : -1,
-    positionIndex: types.indexOf('position'),
+    positionIndex: findPositionColumn(columns, types),
   };
 }

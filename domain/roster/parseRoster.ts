@@ -1,39 +1,13 @@
-import { getCellType, getFilledCells, splitIntoCells } from './cells';
+import { getCellType, getFilledCells, joinCells, splitIntoCells } from './cells';
 import { inferColumnLayout, parseHeaderRow, type ColumnLayout } from './columnLayout';
 import { markDuplicateNumbers } from './rosterPreview';
 import { createRosterRow, type RosterRow } from './rosterRow';
 import { matchesLayout, readTableRow } from './tableRow';
+import { removeTitleRows } from './titleRows';
 import { detectListStyle, parseTypedLine } from './typedLine';
 
 /** A header is searched for among this many leading rows. The rows before it are titles. */
 const MAX_HEADER_ROW_COUNT = 8;
-
-const TITLE_PATTERN =
-  /:$|^sep=|\b(?:roster|squad|team|players|names?|line-?up|list|season|basketball|u-?\d\d?s?|\d\d?u|under \d\d?s?|20\d\d)\b/i;
-
-function joinCells(cells: string[]): string {
-  return getFilledCells(cells).join(', ');
-}
-
-/** A name alone is a valid row, so a title needs a title's words and none of a player's fields. */
-function isTitleRow(cells: string[]): boolean {
-  const line = joinCells(cells);
-  if (!TITLE_PATTERN.test(line) || /^\d\d?\b|#\d/.test(line)) return false;
-  return line.split(', ').every((cell) => !['number', 'position'].includes(getCellType(cell)));
-}
-
-function removeTitleRows(rows: string[][]): string[][] {
-  // Above a table that starts with its number column, a line with no jersey number is a title.
-  const tableIndex = rows.findIndex(([firstCell = '']) => getCellType(firstCell) === 'number');
-  const tableRows = tableIndex < 0 ? [] : rows.slice(tableIndex);
-  const hasTable = tableRows.length > 1 && tableRows.every((cells) => cells.length > 1);
-
-  const startIndex = rows.findIndex((cells, index) => {
-    const isAboveTable = hasTable && index < tableIndex && joinCells(cells) === cells[0];
-    return !isTitleRow(cells) && !(isAboveTable && !/\d/.test(joinCells(cells)));
-  });
-  return startIndex < 0 ? [] : rows.slice(startIndex);
-}
 
 /** Turns a single line of names, "Sam, Ana, Maya", into one row per name. */
 function splitInlineList(rows: string[][]): string[][] {

@@ -53,6 +53,17 @@ describe('a typed list', () => {
     expect(parseFields('Sam Lee\n8 Ana\n9 Bo')[0]).toEqual([null, 'Sam Lee', null]);
   });
 
+  it.each([
+    'Sam Lee 7 PG (team captain)\nAna Cole 8 SG',
+    'Sam Lee (team captain)\nAna Cole',
+    'Ana List\nSam Lee',
+    'Sam Lee U14 7 PG\nAna Cole U14 8 SG',
+    'Sam Lee U14\nAna Cole U13',
+    'Sam Lee 7 PG 2013\nAna Cole 8 SG',
+  ])('takes no player of %j for a title', (text) => {
+    expect(parseRoster(text)).toHaveLength(2);
+  });
+
   it('reads one line of names as several players', () => {
     expect(parseRoster('Sam, Ana, Bo').map((row) => row.name)).toEqual(['Sam', 'Ana', 'Bo']);
   });
@@ -79,6 +90,7 @@ describe('spreadsheet cells', () => {
   it.each([
     '7\tSam Lee\tPG\n23\tZoë O’Neil-Park\tC',
     '\t7\tSam\tLee\tPG\t13\tsam@example.com\n\t23\tZoë\tO’Neil-Park\tC\t13\tzoe@example.com',
+    '7,Sam Lee,F,PG\n23,Zoë O’Neil-Park,F,C',
     '1\tSam Lee\t7\tPG\n2\tZoë O’Neil-Park\t23\tC',
     '# Exported: 2027-01-04\n# Source: club\n7\tSam Lee\tPG\n23\tZoë O’Neil-Park\tC',
     'Riverside Hawks,,\n7,Sam Lee,PG\n,,\n23,Zoë O’Neil-Park,C',
