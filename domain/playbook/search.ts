@@ -2,9 +2,16 @@ import Fuse from 'fuse.js';
 
 import type { Play } from '@/domain/schemas/play';
 
+interface SearchEntry {
+  play: Play;
+  /** The search words of the play's name and tags, joined by spaces. */
+  text: string;
+  /** The same words with no spaces, from each word on: "pickandroll", "androll", "roll". */
+  compounds: string[];
+}
+
 export interface SearchIndex {
-  /** Each play with the search words of its name and tags, joined by spaces. */
-  entries: { play: Play; text: string }[];
+  entries: SearchEntry[];
   /** The distinct search words of all plays. */
   vocabulary: string[];
 }
@@ -36,11 +43,14 @@ function getSearchWords(text: string): string[] {
     .filter((word) => word !== '');
 }
 
+function createSearchEntry(play: Play): SearchEntry {
+  const words = getSearchWords([play.name, ...play.tags].join(' '));
+  const compounds = words.map((_, index) => words.slice(index).join(''));
+  return { play, text: words.join(' '), compounds };
+}
+
 export function createSearchIndex(plays: readonly Play[]): SearchIndex {
-  const entries = plays.map((play) => ({
-    play,
-    text: getSearchWords([play.name, ...play.tags].join(' ')).join(' '),
-  }));
+  const entries = plays.map(createSearchEntry);
   return { entries, vocabulary: [...new Set(entries.flatMap(({ text }) => text.split(' ')))] };
 }
 
@@ -79,7 +89,11 @@ export function searchPlays(index: SearchIndex, query: string): Play[] {
   for (const word of getSearchWords(query)) {
     if (entries.length === 0) break;
     const spellings = getSpellings(index.vocabulary, word);
-    entries = entries.filter(({ text }) => spellings.some((spelling) => text.includes(spelling)));
+    entries = entries.filter(
+      ({ text, compounds }) =>
+        spellings.some((spelling) => text.includes(spelling)) ||
+        compounds.some((compound) => compound.startsWith(word)),
+    );
   }
   return entries.map(({ play }) => play);
 }

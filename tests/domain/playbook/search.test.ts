@@ -22,6 +22,7 @@ describe('searchPlays', () => {
     ['a tag', 'timeout', 'Elevator'],
     ['a name and a tag together', 'man horns', 'Horns pin-down'],
     ['a space for a hyphen', 'pin down', 'Horns pin-down'],
+    ['a hyphen for a space', 'ecran-haut', 'Écran haut'],
     ['surrounding spaces', '  horns ', 'Horns pin-down'],
     ['a missing accent', 'ecran', 'Écran haut'],
     ['a plain letter for a stroked one', 'zaslona', 'Zasłona'],
