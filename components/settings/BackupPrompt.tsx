@@ -54,7 +54,7 @@ export function BackupPrompt({
         <ConfirmDialog
           isOpen
           title="The cloud holds a different backup"
-          message="Another phone may have backed up with this code. Restore shows you that backup first. Replace erases it and keeps what is on this phone."
+          message="Another phone backed up with this code, or a backup that timed out got through. Restore shows you that backup first. Replace erases it and keeps what is on this phone."
           confirmLabel="Restore"
           onConfirm={() => onRestore(outcome.backupCode)}
           secondaryAction={{

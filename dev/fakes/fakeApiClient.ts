@@ -28,6 +28,12 @@ export class FakeApiClient implements ApiClient {
     return `https://pindown.example/p/${publicId}`;
   }
 
+  checkPlay(publicId: string): Promise<ApiResult<null>> {
+    return this.handleRequest(() =>
+      this.plays.has(publicId) ? { ok: true, value: null } : createFailure('notFound'),
+    );
+  }
+
   createPlay(snapshot: PlaySnapshot, editSecret: string): Promise<ApiResult<{ publicId: string }>> {
     return this.handleRequest(() => {
       if (!editSecretSchema.safeParse(editSecret).success) return createFailure('unauthorized');

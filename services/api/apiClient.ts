@@ -22,6 +22,8 @@ export type BackupPrecondition =
 /** Requests never reject: each failure is an `ApiResult`. */
 export interface ApiClient {
   getPlayUrl(publicId: string): string;
+  /** Succeeds if the link is live, and fails with `notFound` if it is not. */
+  checkPlay(publicId: string): Promise<ApiResult<null>>;
   createPlay(snapshot: PlaySnapshot, editSecret: string): Promise<ApiResult<{ publicId: string }>>;
   updatePlay(
     publicId: string,

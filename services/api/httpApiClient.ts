@@ -12,9 +12,9 @@ const TOO_LARGE: ApiResult<never> = { ok: false, failure: { kind: 'tooLarge' } }
 
 // Each schema rejects the "200 OK" HTML page with which a captive portal answers every request.
 const etagHeadersSchema = z.object({ etag: z.string() });
-const publishResponseSchema = z.object({ data: z.object({ publicId: publicIdSchema }) });
-const createResponseSchema = publishResponseSchema.transform(({ data }) => data);
-const updateResponseSchema = publishResponseSchema.transform(() => null);
+const playResponseSchema = z.object({ data: z.object({ publicId: publicIdSchema }) });
+const createResponseSchema = playResponseSchema.transform(({ data }) => data);
+const existingPlayResponseSchema = playResponseSchema.transform(() => null);
 const deleteResponseSchema = z.object({ status: z.literal(204) }).transform(() => null);
 const uploadResponseSchema = z
   .object({ status: z.literal([201, 204]), headers: etagHeadersSchema })
@@ -30,6 +30,11 @@ export function createHttpApiClient(baseUrl: string): ApiClient {
   return {
     getPlayUrl: (publicId) => `${rootUrl}/p/${publicId}`,
 
+    checkPlay(publicId): Promise<ApiResult<null>> {
+      const url = `${rootUrl}/plays/${publicId}`;
+      return sendRequest({ method: 'GET', url }, existingPlayResponseSchema);
+    },
+
     async createPlay(snapshot, editSecret): Promise<ApiResult<{ publicId: string }>> {
       if (isSnapshotTooLarge(snapshot)) return TOO_LARGE;
       const url = `${rootUrl}/plays`;
@@ -41,7 +46,10 @@ export function createHttpApiClient(baseUrl: string): ApiClient {
       if (isSnapshotTooLarge(snapshot)) return TOO_LARGE;
       const url = `${rootUrl}/plays/${publicId}`;
       const headers = buildBearerHeader(editSecret);
-      return sendRequest({ method: 'PUT', url, headers, data: snapshot }, updateResponseSchema);
+      return sendRequest(
+        { method: 'PUT', url, headers, data: snapshot },
+        existingPlayResponseSchema,
+      );
     },
 
     deletePlay(publicId, editSecret): Promise<ApiResult<null>> {

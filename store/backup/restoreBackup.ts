@@ -5,7 +5,7 @@ import { replaceLibrary } from '@/services/storage/replaceLibrary';
 import { deviceStateLoaded, libraryLoaded } from '@/store/loadActions';
 import { loadSucceeded } from '@/store/persistence/persistenceSlice';
 import type { RootState } from '@/store/rootReducer';
-import { retryPendingUnpublishes } from '@/store/sharing/unpublishThunks';
+import { clearStoppedLinks, retryPendingUnpublishes } from '@/store/sharing/unpublishThunks';
 import type { AppThunk } from '@/store/store';
 
 import type { BackupFailure } from './backupFailure';
@@ -48,8 +48,9 @@ export function restoreBackup(backup: DownloadedBackup): AppThunk<Promise<Restor
     }
 
     const { ok: isCodeStored } = await writeBackupCode(secureStorage, backup.backupCode);
-    // Not awaited: each request can take 10 s, and the links stay pending until they are stopped.
+    // Not awaited, because each request can take 10 s.
     void dispatch(retryPendingUnpublishes());
+    void dispatch(clearStoppedLinks());
     return { ok: true, isCodeStored };
   };
 }

@@ -27,9 +27,13 @@ export function publishPlay(
   showPlayerNames?: boolean,
 ): AppThunk<Promise<PublishResult>> {
   return async (dispatch, getState) => {
-    const { plays, linkRequests } = getState();
+    const { plays, linkRequests, editSecrets } = getState();
     const play = plays[playId];
     if (!play || linkRequests[playId]) return { status: 'cancelled' };
+    // The secret's record was unreadable at launch. A new secret would overwrite it in storage.
+    if (play.publicId !== null && !editSecrets[playId]) {
+      return { status: 'failed', failure: { kind: 'unauthorized' } };
+    }
 
     dispatch(linkRequestStarted({ playId, request: 'publish' }));
     const result = await dispatch(publishSnapshot(play, showPlayerNames ?? play.showPlayerNames));

@@ -8,6 +8,30 @@ import { editSecretRemoved } from './editSecretsSlice';
 import { linkRequestFinished, linkRequestStarted } from './linkRequestsSlice';
 import { unpublishDequeued, unpublishesQueued } from './pendingUnpublishesSlice';
 
+/** The next link can have another audience, so the choice about names is reset too. */
+function clearPublication(playId: string): AppThunk {
+  return (dispatch) => {
+    dispatch(
+      publicationChanged({ playId, publicId: null, publishedAt: null, showPlayerNames: null }),
+    );
+    dispatch(editSecretRemoved({ playId }));
+  };
+}
+
+/** A backup can hold links that were stopped after it was made. Marks their plays as not shared. */
+export function clearStoppedLinks(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api }) => {
+    for (const { id, publicId } of Object.values(getState().plays)) {
+      if (publicId === null) continue;
+      const result = await api.checkPlay(publicId);
+      if (result.ok) continue;
+      if (result.failure.kind !== 'notFound') return;
+      // The play can have been shared again during the request.
+      if (getState().plays[id]?.publicId === publicId) dispatch(clearPublication(id));
+    }
+  };
+}
+
 /** Deletes the server copy of play `playId`. After a failure the play is still published. */
 export function unpublishPlay(playId: string): AppThunk<Promise<ApiResult<null>>> {
   return async (dispatch, getState, { api }) => {
@@ -18,13 +42,7 @@ export function unpublishPlay(playId: string): AppThunk<Promise<ApiResult<null>>
     const result = await deleteLink(api, link);
     dispatch(linkRequestFinished({ playId }));
 
-    if (result.ok) {
-      // The next link can have another audience, so the choice about names is reset too.
-      dispatch(
-        publicationChanged({ playId, publicId: null, publishedAt: null, showPlayerNames: null }),
-      );
-      dispatch(editSecretRemoved({ playId }));
-    }
+    if (result.ok) dispatch(clearPublication(playId));
     return result;
   };
 }

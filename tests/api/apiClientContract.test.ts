@@ -97,6 +97,16 @@ describe.each([
       expect(await readName(publicId)).toBe('Flex');
     });
 
+    it('confirms a published link', async () => {
+      const { publicId } = await publishPlay();
+
+      expect(await api.checkPlay(publicId)).toEqual({ ok: true, value: null });
+    });
+
+    it('reports an unknown link as not found', async () => {
+      expect(await api.checkPlay('aB3dE5gH7k')).toEqual(buildFailure('notFound'));
+    });
+
     it('removes a deleted play', async () => {
       const { publicId, editSecret } = await publishPlay();
 

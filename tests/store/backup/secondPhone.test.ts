@@ -69,6 +69,25 @@ describe('a restored shared play', () => {
     expect(api.plays.has(PUBLIC_ID)).toBe(true);
   });
 
+  it('is not shared if its link was stopped after the backup', async () => {
+    const { store, backupCode } = await createBackedUpPhone(buildPublishedSeed(play));
+    await store.dispatch(unpublishPlay(play.id));
+
+    await downloadAndRestoreBackup(store, backupCode);
+
+    await expect.poll(() => store.getState().plays[play.id].publicId).toBeNull();
+  });
+
+  it('stays shared if its link cannot be checked', async () => {
+    const { store, api, backupCode } = await createBackedUpPhone(buildPublishedSeed(play));
+    vi.spyOn(api, 'checkPlay').mockResolvedValue({ ok: false, failure: { kind: 'timeout' } });
+
+    await downloadAndRestoreBackup(store, backupCode);
+
+    await expect.poll(() => api.checkPlay).toHaveResolved();
+    expect(store.getState().plays[play.id].publicId).toBe(PUBLIC_ID);
+  });
+
   it('has an out-of-date link if it was republished after the backup', async () => {
     const { store, backupCode } = await createBackedUpPhone(buildPublishedSeed(play));
     await store.dispatch(publishPlay(play.id, true));

@@ -35,6 +35,8 @@ it('restores the version 1 backup document to the library of the device records'
   const original = await loadDeviceRecords();
   const { store, services } = await createTestStore();
   services.api.backups.set(BACKUP_CODE, { document: backupDocument, etag: '"1"' });
+  const [editSecret] = Object.values(backupDocument.editSecrets);
+  services.api.plays.set(publishedSnapshot.publicId, { snapshot: publishedSnapshot, editSecret });
 
   await downloadAndRestoreBackup(store, BACKUP_CODE);
 

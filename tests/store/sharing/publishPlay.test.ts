@@ -162,6 +162,15 @@ describe('a republish', () => {
     showPlayerNames: true,
   });
 
+  it('writes no new edit secret when the stored one has not loaded', async () => {
+    const publishedPlay = buildPublishedPlay();
+    const { store } = await createTestStore({ plays: [publishedPlay] });
+
+    await store.dispatch(publishPlay(publishedPlay.id));
+
+    expect(store.getState().editSecrets).toEqual({});
+  });
+
   it('keeps the stored names choice', async () => {
     const { store, services } = await createTestStore(buildPublishedSeed(play));
 
