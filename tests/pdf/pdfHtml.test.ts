@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { chromium, type Browser, type Page } from 'playwright-core';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
@@ -8,6 +10,16 @@ import type { Play } from '@/domain/schemas/play';
 import { buildPlay, buildScene, buildToken } from '@/tests/support/builders';
 
 const LONG_TEXT = 'Wait for the screen, read the defender and then cut hard to the rim. '.repeat(5);
+
+const FONT_PATH = 'node_modules/@expo-google-fonts/barlow/400Regular/Barlow_400Regular.ttf';
+/** Barlow at 105% is a little wider than Helvetica, and does not depend on the installed fonts. */
+const FIXED_FONT_STYLE = `
+  @font-face {
+    font-family: Fixed;
+    src: url(data:font/ttf;base64,${readFileSync(FONT_PATH, 'base64')});
+    size-adjust: 105%;
+  }
+  body { font-family: Fixed; }`;
 
 let browser: Browser;
 let page: Page;
@@ -28,6 +40,8 @@ function getTexts(selector: string) {
 }
 
 async function countPrintedPages() {
+  await page.addStyleTag({ content: FIXED_FONT_STYLE });
+  await page.evaluate(() => document.fonts.load('1em Fixed'));
   const pdf = await page.pdf({ preferCSSPageSize: true });
   return pdf.toString('latin1').match(/\/Type \/Page\b/g)?.length;
 }
