@@ -14,6 +14,9 @@ import { editPlay, reorderScene } from '@/store/board/editThunks';
 import { ReorderableItem, type ReorderDrag } from './ReorderableItem';
 import { SceneThumbnail, THUMBNAIL_FRAME_WIDTH, THUMBNAIL_HEIGHT } from './SceneThumbnail';
 
+/** The number of thumbnails that are drawn beyond each edge of the strip. */
+const OVERSCAN_COUNT = 4;
+
 interface SceneStripProps {
   play: Play;
   sceneIndex: number;
@@ -25,10 +28,13 @@ export function SceneStrip({ play, sceneIndex, onOpenSceneMenu }: SceneStripProp
   const runGatedAction = useProGate();
   const scrollViewRef = useRef<ScrollView>(null);
   const [visibleWidth, setVisibleWidth] = useState(0);
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
   const drag = useSharedValue<ReorderDrag | null>(null);
   const view = createCourtView(play, { isThumbnail: true });
   const thumbnailWidth = Math.round((THUMBNAIL_HEIGHT * view.width) / view.height);
   const itemWidth = thumbnailWidth + THUMBNAIL_FRAME_WIDTH;
+  const firstDrawnIndex = firstVisibleIndex - OVERSCAN_COUNT;
+  const lastDrawnIndex = firstVisibleIndex + Math.ceil(visibleWidth / itemWidth) + OVERSCAN_COUNT;
 
   const centreCurrentScene = useCallback(() => {
     scrollViewRef.current?.scrollTo({
@@ -68,6 +74,10 @@ export function SceneStrip({ play, sceneIndex, onOpenSceneMenu }: SceneStripProp
         className="shrink grow-0"
         contentContainerClassName="py-0.5"
         onLayout={(event) => setVisibleWidth(event.nativeEvent.layout.width)}
+        onScroll={(event) =>
+          setFirstVisibleIndex(Math.floor(event.nativeEvent.contentOffset.x / itemWidth))
+        }
+        scrollEventThrottle={16}
         onContentSizeChange={centreCurrentScene}
       >
         {play.scenes.map((scene, index) => (
@@ -86,6 +96,7 @@ export function SceneStrip({ play, sceneIndex, onOpenSceneMenu }: SceneStripProp
               sceneIndex={index}
               width={thumbnailWidth}
               isCurrent={index === sceneIndex}
+              isDrawn={index >= firstDrawnIndex && index <= lastDrawnIndex}
               onPress={handlePress}
             />
           </ReorderableItem>

@@ -15,6 +15,8 @@ interface SceneThumbnailProps extends Pick<Play, 'format' | 'courtSide'> {
   sceneIndex: number;
   width: number;
   isCurrent: boolean;
+  /** False for a scene that is scrolled out of view, which only reserves its space. */
+  isDrawn: boolean;
   onPress: (sceneIndex: number) => void;
 }
 
@@ -25,6 +27,7 @@ export const SceneThumbnail = memo(function SceneThumbnail({
   sceneIndex,
   width,
   isCurrent,
+  isDrawn,
   onPress,
 }: SceneThumbnailProps): ReactElement {
   return (
@@ -36,11 +39,15 @@ export const SceneThumbnail = memo(function SceneThumbnail({
       onPress={() => onPress(sceneIndex)}
       className={`rounded-control border-2 p-0.5 active:opacity-60 ${isCurrent ? 'border-brand' : 'border-transparent'}`}
     >
-      <PlayThumbnail
-        play={{ format, courtSide, scenes: [scene] }}
-        width={width}
-        height={THUMBNAIL_HEIGHT}
-      />
+      {isDrawn ? (
+        <PlayThumbnail
+          play={{ format, courtSide, scenes: [scene] }}
+          width={width}
+          height={THUMBNAIL_HEIGHT}
+        />
+      ) : (
+        <View style={{ width, height: THUMBNAIL_HEIGHT }} />
+      )}
       <View
         className={`absolute bottom-0.5 left-0.5 h-4 min-w-4 flex-row items-center justify-center rounded-full px-1 ${isCurrent ? 'bg-brand' : 'bg-card'}`}
       >
