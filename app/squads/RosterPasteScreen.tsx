@@ -10,7 +10,7 @@ import { RosterPreview } from '@/components/squad/RosterPreview';
 import { readPastedRoster, type PastedRoster } from '@/domain/roster/pastedRoster';
 import type { RosterRow } from '@/domain/roster/rosterRow';
 import type { Player } from '@/domain/schemas/squad';
-import { createPlayer } from '@/domain/squad/createSquad';
+import { createSquadPlayer } from '@/domain/squad/createSquad';
 import type { PlayerFields } from '@/domain/squad/playerDraft';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
@@ -64,7 +64,7 @@ export function RosterPasteScreen({
   }
 
   function handleSave(playerFields: PlayerFields[]): void {
-    const players = playerFields.map((fields) => createPlayer(squadId, fields));
+    const players = playerFields.map((fields) => createSquadPlayer(squadId, fields));
     dispatch(playersAdded({ squadId, players }));
     setIsSaved(true);
   }

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { BottomSheet } from '@/components/shared/BottomSheet';
-import { DiscardChangesDialog } from '@/components/shared/DiscardChangesDialog';
+import { FormSheet } from '@/components/shared/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { formatBackupCode, parseBackupCode } from '@/domain/backup/backupCode';
@@ -26,7 +25,6 @@ export function RestoreCodeSheet({
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
   const [isDownloading, setIsDownloading] = useState(false);
-  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
   const currentCodeText = currentCode === null ? null : formatBackupCode(currentCode);
 
   function handleChangeText(nextText: string): void {
@@ -47,55 +45,38 @@ export function RestoreCodeSheet({
     else setError(describeBackupFailure(result.failure));
   }
 
-  function handleClose(): void {
-    const hasTypedText = text.trim() !== '' && text !== currentCodeText;
-    if (hasTypedText) setIsDiscardDialogOpen(true);
-    else onClose();
-  }
-
   return (
-    <>
-      <BottomSheet
-        isOpen
-        title="Restore from backup"
-        onClose={handleClose}
-        footer={
-          <Button
-            label="Find backup"
-            isLoading={isDownloading}
-            onPress={() => void handleSubmit()}
-          />
-        }
-      >
-        <TextField
-          label="Backup code"
-          value={text}
-          onChangeText={handleChangeText}
-          onSubmitEditing={() => void handleSubmit()}
-          error={error}
-          hint="It is in Settings on the phone that made the backup. Nothing changes here until you confirm."
-          placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
-          autoFocus={initialText === ''}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          keyboardType="ascii-capable"
-          returnKeyType="go"
-        />
-        {currentCodeText !== null && text === '' && (
-          <Button
-            label="Use this phone's code"
-            icon="key-outline"
-            variant="secondary"
-            onPress={() => handleChangeText(currentCodeText)}
-          />
-        )}
-      </BottomSheet>
-      <DiscardChangesDialog
-        isOpen={isDiscardDialogOpen}
-        onDiscard={onClose}
-        onCancel={() => setIsDiscardDialogOpen(false)}
+    <FormSheet
+      title="Restore from backup"
+      hasUnsavedInput={text.trim() !== '' && text !== currentCodeText}
+      onClose={onClose}
+      footer={
+        <Button label="Find backup" isLoading={isDownloading} onPress={() => void handleSubmit()} />
+      }
+    >
+      <TextField
+        label="Backup code"
+        value={text}
+        onChangeText={handleChangeText}
+        onSubmitEditing={() => void handleSubmit()}
+        error={error}
+        hint="It is in Settings on the phone that made the backup. Nothing changes here until you confirm."
+        placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
+        autoFocus={initialText === ''}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        keyboardType="ascii-capable"
+        returnKeyType="go"
       />
-    </>
+      {currentCodeText !== null && text === '' && (
+        <Button
+          label="Use this phone's code"
+          icon="key-outline"
+          variant="secondary"
+          onPress={() => handleChangeText(currentCodeText)}
+        />
+      )}
+    </FormSheet>
   );
 }

@@ -6,7 +6,7 @@ import { FormSheet } from '@/components/shared/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { SquadRecord } from '@/domain/schemas/squad';
-import { createPlayer } from '@/domain/squad/createSquad';
+import { createSquadPlayer } from '@/domain/squad/createSquad';
 import type { PlayerFields } from '@/domain/squad/playerDraft';
 import { DEFAULT_MERIT, getLeastUsedPosition } from '@/domain/squad/players';
 import { formatCount } from '@/domain/text';
@@ -35,7 +35,7 @@ export function AddPlayerSheet({ squad, onClose }: AddPlayerSheetProps): ReactEl
   useAnnouncement(statusText);
 
   function addPlayer(fields: PlayerFields): void {
-    dispatch(playersAdded({ squadId: squad.id, players: [createPlayer(squad.id, fields)] }));
+    dispatch(playersAdded({ squadId: squad.id, players: [createSquadPlayer(squad.id, fields)] }));
   }
 
   function handleSave(): void {

@@ -5,7 +5,7 @@ import { buildRotationInput } from '@/domain/game/planEdits';
 import { balanceMinutes } from '@/domain/rotation/lineups';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { SquadRecord } from '@/domain/schemas/squad';
-import { createPlayer, createSquad } from '@/domain/squad/createSquad';
+import { createSquadPlayer, createSquad } from '@/domain/squad/createSquad';
 import type { PlayerFields } from '@/domain/squad/playerDraft';
 import { addDays, nextSaturday } from 'date-fns';
 
@@ -30,7 +30,7 @@ const PARK_CREW_PLAYERS: PlayerFields[] = [
 
 function createSampleSquad(name: string, colour: string, players: PlayerFields[]): SquadRecord {
   const squad = createSquad({ name, colour });
-  return { ...squad, players: players.map((fields) => createPlayer(squad.id, fields)) };
+  return { ...squad, players: players.map((fields) => createSquadPlayer(squad.id, fields)) };
 }
 
 /** `dayOffset` counts from next Saturday, so the sample always has upcoming and past games. */

@@ -16,6 +16,6 @@ export function createSquad({ name, colour }: Pick<Squad, 'name' | 'colour'>): S
   };
 }
 
-export function createPlayer(squadId: string, fields: PlayerFields): Player {
+export function createSquadPlayer(squadId: string, fields: PlayerFields): Player {
   return { ...fields, id: createId(), squadId };
 }

@@ -1,5 +1,5 @@
 import { buildRotationInput, getAvailablePlayers } from '@/domain/game/planEdits';
-import { createLineupPlay, getDefaultPlayName } from '@/domain/play/createPlay';
+import { createLineupPlay } from '@/domain/play/createPlay';
 import { getColumnLabel } from '@/domain/rotation/columns';
 import {
   balanceMinutes,
@@ -8,7 +8,7 @@ import {
 } from '@/domain/rotation/lineups';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { PlayerId, SquadRecord } from '@/domain/schemas/squad';
-import { playAdded } from '@/store/plays/playsSlice';
+import { addPlayWithUniqueName } from '@/store/playbook/addPlayWithUniqueName';
 import type { AppThunk } from '@/store/store';
 
 import { selectAllGames } from './gameSelectors';
@@ -59,17 +59,14 @@ export function addLineupPlay(
   squad: SquadRecord,
   columnIndex: number,
 ): AppThunk<string> {
-  return (dispatch, getState) => {
-    const baseName = `${getColumnLabel(game, columnIndex)} vs ${game.opponent}`;
-    const existingNames = Object.values(getState().plays).map((play) => play.name);
+  return (dispatch) => {
     const lineup = game.lineups[columnIndex] ?? [];
     const play = createLineupPlay({
-      name: getDefaultPlayName(baseName, existingNames),
+      name: `${getColumnLabel(game, columnIndex)} vs ${game.opponent}`,
       format: game.format,
       colour: squad.colour,
       players: getAvailablePlayers(game, squad).filter(({ id }) => lineup.includes(id)),
     });
-    dispatch(playAdded(play));
-    return play.id;
+    return dispatch(addPlayWithUniqueName(play)).id;
   };
 }

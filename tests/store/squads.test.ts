@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { createPlayer } from '@/domain/squad/createSquad';
+import { createSquadPlayer } from '@/domain/squad/createSquad';
 import { selectPlayerGameCount } from '@/store/games/gameSelectors';
 import {
   playerChanged,
@@ -45,7 +45,12 @@ it.each([
 ])('sets the availability of a new player in %s to %s', async (_description, expected, date) => {
   const game = buildGame(squad, { date });
   const { store } = await createTestStore({ squads: [squad], games: [game] });
-  const newPlayer = createPlayer(squad.id, { number: 30, name: 'Sam', position: 'C', merit: 3 });
+  const newPlayer = createSquadPlayer(squad.id, {
+    number: 30,
+    name: 'Sam',
+    position: 'C',
+    merit: 3,
+  });
 
   store.dispatch(playersAdded({ squadId: squad.id, players: [newPlayer] }));
 
