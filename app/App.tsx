@@ -12,7 +12,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ErrorBoundary } from '@/components/shared/ErrorBoundary';
 import { StorageGate } from '@/components/storage/StorageGate';
 import { OverlayHost } from '@/components/ui/OverlayHost';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppSelector } from '@/hooks/storeHooks';
 import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/services/services';
 import { createAppStore } from '@/store/store';

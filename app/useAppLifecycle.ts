@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { refreshEntitlement, watchPurchases } from '@/store/entitlement/entitlementThunks';
 import { flushAutosave } from '@/store/persistence/flushAutosave';
 import { loadStoredData } from '@/store/persistence/loadStoredData';

@@ -4,7 +4,7 @@ import { duplicatePlay } from '@/domain/play/createPlay';
 import type { Play } from '@/domain/schemas/play';
 import { addPlayWithUniqueName } from '@/store/playbook/addPlayWithUniqueName';
 
-import { useAppDispatch } from './useAppDispatch';
+import { useAppDispatch } from './storeHooks';
 import { useProGate } from './useProGate';
 import { useServices } from './useServices';
 

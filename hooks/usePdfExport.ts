@@ -4,7 +4,7 @@ import type { Play } from '@/domain/schemas/play';
 import type { Notice } from '@/services/notifications/notifications';
 import { sharePdf, type PdfFailure } from '@/store/sharing/sharePdf';
 
-import { useAppDispatch } from './useAppDispatch';
+import { useAppDispatch } from './storeHooks';
 import { useProGate } from './useProGate';
 import { useServices } from './useServices';
 

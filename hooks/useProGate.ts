@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { isActionAllowed, type GatedAction } from '@/domain/pro/proGate';
 import { selectIsPro } from '@/store/entitlement/entitlementSlice';
 
-import { useAppStore } from './useAppStore';
+import { useAppStore } from './storeHooks';
 
 type RunGatedAction = (action: GatedAction, callback: () => void) => void;
 

@@ -8,8 +8,7 @@ import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { IconButton } from '@/components/ui/IconButton';
 import { getPlanState } from '@/domain/rotation/planState';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { selectCanUndoGameEdit } from '@/store/games/gameSelectors';
 import { undoGameEdit } from '@/store/games/gameThunks';
 

@@ -7,7 +7,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { EmptyPlaceholder } from '@/components/shared/EmptyPlaceholder';
 import { NewSquadSheet } from '@/components/squad/NewSquadSheet';
 import { Button } from '@/components/ui/Button';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppSelector } from '@/hooks/storeHooks';
 import { selectAllGames, selectDefaultGameSquad } from '@/store/games/gameSelectors';
 
 export function GamesScreen(): ReactElement {

@@ -8,7 +8,7 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { PaywallActions } from '@/components/pro/PaywallActions';
 import { ProBenefits } from '@/components/pro/ProBenefits';
 import { IconButton } from '@/components/ui/IconButton';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppSelector } from '@/hooks/storeHooks';
 import { useServices } from '@/hooks/useServices';
 import { selectIsPro } from '@/store/entitlement/entitlementSlice';
 

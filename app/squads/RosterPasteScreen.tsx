@@ -12,8 +12,7 @@ import type { RosterRow } from '@/domain/roster/rosterRow';
 import type { Player } from '@/domain/schemas/squad';
 import { createSquadPlayer } from '@/domain/squad/createSquad';
 import type { PlayerFields } from '@/domain/squad/playerDraft';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { playersAdded } from '@/store/squads/squadsSlice';
 
 export function RosterPasteScreen({

@@ -15,8 +15,7 @@ import { SquadNameField } from '@/components/squad/SquadNameField';
 import { Button } from '@/components/ui/Button';
 import { ColourPicker } from '@/components/ui/ColourPicker';
 import { formatCount } from '@/domain/text';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { squadChanged } from '@/store/squads/squadsSlice';
 
 export function SquadEditScreen({

@@ -7,7 +7,7 @@ import { EmptyPlaceholder } from '@/components/shared/EmptyPlaceholder';
 import { NewSquadSheet } from '@/components/squad/NewSquadSheet';
 import { SquadCard } from '@/components/squad/SquadCard';
 import { Button } from '@/components/ui/Button';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppSelector } from '@/hooks/storeHooks';
 import { selectSortedSquads } from '@/store/squads/squadSelectors';
 
 export function SquadsScreen(): ReactElement {

@@ -3,7 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Play } from '@/domain/schemas/play';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppSelector } from '@/hooks/storeHooks';
 import { selectSelectedDrawing } from '@/store/board/boardSelectors';
 
 import { CourtArea } from './court/CourtArea';

@@ -14,7 +14,7 @@ import { canToggleStarter, toggleAvailability, toggleStarter } from '@/domain/ga
 import type { GameRecord } from '@/domain/schemas/game';
 import type { Player, SquadRecord } from '@/domain/schemas/squad';
 import { sortPlayersByNumber } from '@/domain/squad/players';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { editGame } from '@/store/games/gameThunks';
 
 interface AvailabilityListProps {

@@ -10,7 +10,7 @@ import { formatGameDate, isUpcomingGame } from '@/domain/game/gameDate';
 import { getColumnLabel } from '@/domain/rotation/columns';
 import { getPlanState } from '@/domain/rotation/planState';
 import type { GameRecord } from '@/domain/schemas/game';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppSelector } from '@/hooks/storeHooks';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 function getPlanBadge(game: GameRecord, isUpcoming: boolean): ComponentProps<typeof Badge> {

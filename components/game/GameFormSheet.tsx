@@ -12,7 +12,7 @@ import { DEFAULT_PERIOD_SETTINGS, type GameSettings } from '@/domain/game/gameSe
 import type { SquadRecord } from '@/domain/schemas/squad';
 import { parseOpponentName } from '@/domain/squad/names';
 import { formatCount } from '@/domain/text';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppSelector } from '@/hooks/storeHooks';
 import { selectSortedSquads } from '@/store/squads/squadSelectors';
 
 import { GameDateField } from './GameDateField';

@@ -9,7 +9,7 @@ import { getPlanState } from '@/domain/rotation/planState';
 import { formatRotationText } from '@/domain/rotation/rotationText';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { SquadRecord } from '@/domain/schemas/squad';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { useServices } from '@/hooks/useServices';
 import { gameRemoved } from '@/store/games/gamesSlice';
 import { editGame } from '@/store/games/gameThunks';

@@ -9,7 +9,7 @@ import { BLOCKED_PLAN_MESSAGE, getPlanState } from '@/domain/rotation/planState'
 import { getPlanWarning } from '@/domain/rotation/planWarning';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { SquadRecord } from '@/domain/schemas/squad';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { balanceGame, planGameByMerit } from '@/store/games/gameThunks';
 import type { AppThunk } from '@/store/store';
 

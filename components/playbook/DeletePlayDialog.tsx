@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
 import type { Play } from '@/domain/schemas/play';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { deletePlay } from '@/store/sharing/unpublishThunks';
 
 interface DeletePlayDialogProps {

@@ -10,7 +10,7 @@ import { createPlay } from '@/domain/play/createPlay';
 import { DEFENCES, FORMATIONS, type DefenceId } from '@/domain/play/formations';
 import type { Format } from '@/domain/schemas/common';
 import type { Play } from '@/domain/schemas/play';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { addPlayWithUniqueName } from '@/store/playbook/addPlayWithUniqueName';
 
 import { FormationPicker } from './FormationPicker';

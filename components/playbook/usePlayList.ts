@@ -5,7 +5,7 @@ import { EMPTY_FILTER, filterPlays, type PlayFilter } from '@/domain/playbook/pl
 import { getTags, sortNewestFirst } from '@/domain/playbook/playList';
 import { createSearchIndex } from '@/domain/playbook/search';
 import type { Play } from '@/domain/schemas/play';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppSelector } from '@/hooks/storeHooks';
 
 interface PlayList {
   /** Newest first. */

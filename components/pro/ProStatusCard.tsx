@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ListItem } from '@/components/shared/ListItem';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppSelector } from '@/hooks/storeHooks';
 import { selectIsPro } from '@/store/entitlement/entitlementSlice';
 
 export function ProStatusCard(): ReactElement {

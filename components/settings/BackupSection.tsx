@@ -4,8 +4,7 @@ import { ListItem } from '@/components/shared/ListItem';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { formatBackupCode } from '@/domain/backup/backupCode';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useServices } from '@/hooks/useServices';
 import {
   backUpLibrary,

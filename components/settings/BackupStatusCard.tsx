@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { describeBackupState } from '@/domain/backup/describeBackupState';
 import { formatRecordCounts } from '@/domain/library/recordCounts';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppSelector } from '@/hooks/storeHooks';
 import { describeBackupFailure, type BackupFailure } from '@/store/backup/backupFailure';
 import { selectRecordCounts } from '@/store/backup/backupSelectors';
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
 import { ListItem } from '@/components/shared/ListItem';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { useServices } from '@/hooks/useServices';
 import { describeBackupFailure } from '@/store/backup/backupFailure';
 import { deleteCloudBackup } from '@/store/backup/deleteCloudBackup';

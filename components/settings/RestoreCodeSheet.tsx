@@ -4,7 +4,7 @@ import { FormSheet } from '@/components/shared/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { formatBackupCode, parseBackupCode } from '@/domain/backup/backupCode';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { describeBackupFailure } from '@/store/backup/backupFailure';
 import { downloadBackup, type DownloadedBackup } from '@/store/backup/downloadBackup';
 

@@ -10,8 +10,8 @@ import { createSquadPlayer } from '@/domain/squad/createSquad';
 import type { PlayerFields } from '@/domain/squad/playerDraft';
 import { DEFAULT_MERIT, getLeastUsedPosition } from '@/domain/squad/players';
 import { formatCount } from '@/domain/text';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { playersAdded } from '@/store/squads/squadsSlice';
 
 import { MeritField } from './MeritStars';

@@ -6,8 +6,7 @@ import { FormSheet } from '@/components/shared/FormSheet';
 import { Button } from '@/components/ui/Button';
 import type { Player, SquadRecord } from '@/domain/schemas/squad';
 import { formatCount } from '@/domain/text';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { selectPlayerGameCount } from '@/store/games/gameSelectors';
 import { playerChanged, playerRemoved } from '@/store/squads/squadsSlice';
 

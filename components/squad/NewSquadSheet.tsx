@@ -8,7 +8,7 @@ import { TextField } from '@/components/ui/TextField';
 import { colourSwatches } from '@/constants/theme';
 import { createSquad } from '@/domain/squad/createSquad';
 import { parseSquadName } from '@/domain/squad/names';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { squadAdded } from '@/store/squads/squadsSlice';
 
 /** Creates a squad and opens it. */

@@ -4,7 +4,7 @@ import { ListItem } from '@/components/shared/ListItem';
 import { Card } from '@/components/ui/Card';
 import { Switch } from '@/components/ui/Switch';
 import type { Squad } from '@/domain/schemas/squad';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { squadChanged } from '@/store/squads/squadsSlice';
 
 const LABEL = 'Even out the season';

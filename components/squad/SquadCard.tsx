@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { isLightColour } from '@/domain/contrast';
 import type { SquadRecord } from '@/domain/schemas/squad';
 import { formatCount } from '@/domain/text';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppSelector } from '@/hooks/storeHooks';
 import { selectSquadGameCount } from '@/store/games/gameSelectors';
 
 export function SquadCard({ squad }: { squad: SquadRecord }): ReactElement {

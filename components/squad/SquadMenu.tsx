@@ -7,8 +7,7 @@ import { OptionsSheet } from '@/components/shared/OptionsSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import type { SquadRecord } from '@/domain/schemas/squad';
 import { formatCount } from '@/domain/text';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { selectSquadGameCount } from '@/store/games/gameSelectors';
 import { squadRemoved } from '@/store/squads/squadsSlice';
 

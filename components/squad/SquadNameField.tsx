@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { TextField } from '@/components/ui/TextField';
 import type { Squad } from '@/domain/schemas/squad';
 import { parseSquadName } from '@/domain/squad/names';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { squadChanged } from '@/store/squads/squadsSlice';
 
 /** Saves the name as it is typed. While the text is invalid, the squad keeps its earlier name. */

@@ -149,7 +149,7 @@ function appendToName(name: string, suffix: string): string {
 }
 
 /** Returns `baseName`, with the lowest number that sets it apart from `existingNames`. */
-export function getDefaultPlayName(baseName: string, existingNames: string[]): string {
+export function createUniqueName(baseName: string, existingNames: string[]): string {
   let name = appendToName(baseName, '');
   for (let number = 2; existingNames.includes(name); number += 1) {
     name = appendToName(baseName, ` ${number}`);

@@ -1,3 +1,4 @@
+import type { Result } from '@/domain/result';
 import type { BackupDocument } from '@/domain/schemas/backup';
 import type { PlaySnapshot } from '@/domain/schemas/play';
 
@@ -13,7 +14,7 @@ export type ApiFailure =
   | { kind: 'invalidResponse' }
   | { kind: 'serverError' };
 
-export type ApiResult<T> = { ok: true; value: T } | { ok: false; failure: ApiFailure };
+export type ApiResult<T> = Result<T, ApiFailure>;
 
 /** `create` sends `If-None-Match: *`, `match` sends `If-Match`, and `replace` sends neither. */
 export type BackupPrecondition =

@@ -1,4 +1,4 @@
-import { getDefaultPlayName } from '@/domain/play/createPlay';
+import { createUniqueName } from '@/domain/play/createPlay';
 import type { Play } from '@/domain/schemas/play';
 import { playAdded } from '@/store/plays/playsSlice';
 import type { AppThunk } from '@/store/store';
@@ -7,7 +7,7 @@ import type { AppThunk } from '@/store/store';
 export function addPlayWithUniqueName(play: Play): AppThunk<Play> {
   return (dispatch, getState) => {
     const existingNames = Object.values(getState().plays).map(({ name }) => name);
-    const namedPlay = { ...play, name: getDefaultPlayName(play.name, existingNames) };
+    const namedPlay = { ...play, name: createUniqueName(play.name, existingNames) };
     dispatch(playAdded(namedPlay));
     return namedPlay;
   };

@@ -14,7 +14,7 @@ import type { Shape } from '@/domain/diagram/shapes';
 import { getViewPositions } from '@/domain/diagram/tokenLayout';
 import { buildPreviousPositionShapes } from '@/domain/diagram/tokenShapes';
 import type { Drawing, Scene } from '@/domain/schemas/play';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppSelector } from '@/hooks/storeHooks';
 
 import { LiveStrokeLayer } from './LiveStrokeLayer';
 import { PlaybackClock } from './PlaybackClock';

@@ -9,7 +9,7 @@ import { getStrokeWidth } from '@/domain/diagram/drawingShapes';
 import { formatPolyline } from '@/domain/diagram/pathData';
 import { ERASER_SIZE_RATIO } from '@/domain/tools/eraserTool';
 import { getPreviewOutline } from '@/domain/tools/previewOutline';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppSelector } from '@/hooks/storeHooks';
 
 import type { LiveDrag } from './useCourtInput';
 

@@ -8,7 +8,7 @@ import { getViewPositions, isTokenVisible } from '@/domain/diagram/tokenLayout';
 import { isViewedHalfEmpty } from '@/domain/play/occupiedHalf';
 import { moveToOtherHalf } from '@/domain/play/transformPlay';
 import type { Play } from '@/domain/schemas/play';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { editPlay } from '@/store/board/editThunks';
 
 interface OutOfViewChipsProps {

@@ -12,8 +12,7 @@ import type { CourtView } from '@/domain/court/courtView';
 import { buildTimeline } from '@/domain/playback/buildTimeline';
 import { getSceneIndexAt, sampleViewPositions } from '@/domain/playback/sampleTimeline';
 import type { Point, Scene } from '@/domain/schemas/play';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { playbackSceneReached, playbackStopped } from '@/store/board/boardSlice';
 
 /** How long the final positions stay on screen before the Board returns to editing. */

@@ -11,7 +11,7 @@ import { createTokenDraft, parseTokenDraft, type TokenDraft } from '@/domain/pla
 import { removeToken, setTokenDetails } from '@/domain/play/tokenEdits';
 import { positionSchema } from '@/domain/schemas/common';
 import type { Token } from '@/domain/schemas/play';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { editPlay } from '@/store/board/editThunks';
 

@@ -8,7 +8,7 @@ import { convertToCourt, type CourtView, UNITS_PER_METRE } from '@/domain/court/
 import { getViewPositions } from '@/domain/diagram/tokenLayout';
 import type { Point } from '@/domain/schemas/play';
 import type { DragPreview } from '@/domain/tools/tool';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/storeHooks';
 import { selectCurrentScene } from '@/store/board/boardSelectors';
 import { beginStroke, findTouchedToken, finishStroke, tapCourt } from '@/store/board/gestureThunks';
 

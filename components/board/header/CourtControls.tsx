@@ -7,7 +7,7 @@ import { ToggleGroup } from '@/components/ui/ToggleGroup';
 import { FORMAT_OPTIONS } from '@/domain/format';
 import { addToken } from '@/domain/play/tokenEdits';
 import type { CourtSide, Play, TokenKind } from '@/domain/schemas/play';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { changeFormat } from '@/store/board/changeFormat';
 import { editPlay } from '@/store/board/editThunks';
 

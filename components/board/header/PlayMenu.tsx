@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { removeDrawings } from '@/domain/play/drawingEdits';
 import { flipPlay } from '@/domain/play/transformPlay';
 import type { Play } from '@/domain/schemas/play';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { useDuplicatePlay } from '@/hooks/useDuplicatePlay';
 import { usePdfExport } from '@/hooks/usePdfExport';
 import { playbackStopped } from '@/store/board/boardSlice';

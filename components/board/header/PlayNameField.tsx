@@ -7,7 +7,7 @@ import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
 import { fontFamilies } from '@/constants/theme';
 import { MAX_PLAY_NAME_LENGTH } from '@/domain/limits';
 import { normalizeLine } from '@/domain/text';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { editPlay } from '@/store/board/editThunks';
 
 /** Saves on each keystroke, so that leaving the Board with the keyboard open loses nothing. */

@@ -7,8 +7,7 @@ import { TextField } from '@/components/ui/TextField';
 import { MAX_TAG_COUNT } from '@/domain/limits';
 import { addTags } from '@/domain/play/tags';
 import { getTags } from '@/domain/playbook/playList';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { editPlay } from '@/store/board/editThunks';
 
 interface TagSheetProps {

@@ -6,8 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
 import { getItem } from '@/domain/arrays';
 import { PLAYBACK_SPEEDS } from '@/domain/playback/timeline';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { playbackSpeedChanged } from '@/store/board/boardSlice';
 import { togglePlayback } from '@/store/board/togglePlayback';
 

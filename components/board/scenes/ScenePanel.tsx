@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { SelectionBar } from '@/components/board/toolbar/SelectionBar';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
 import type { Drawing, Play } from '@/domain/schemas/play';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { playbackStopped } from '@/store/board/boardSlice';
 
 import { PlaybackButtons } from './PlaybackButtons';

@@ -9,7 +9,7 @@ import { getItem } from '@/domain/arrays';
 import { MAX_NOTE_LENGTH, MAX_STEP_DURATION_MS, MIN_STEP_DURATION_MS } from '@/domain/limits';
 import { duplicateScene, removeScene, setSceneDetails } from '@/domain/play/sceneEdits';
 import type { Scene } from '@/domain/schemas/play';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { useProGate } from '@/hooks/useProGate';
 import { editPlay, reorderScene } from '@/store/board/editThunks';
 

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { createCourtView } from '@/domain/court/courtView';
 import { addScene } from '@/domain/play/sceneEdits';
 import type { Play } from '@/domain/schemas/play';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/storeHooks';
 import { useProGate } from '@/hooks/useProGate';
 import { sceneSelected } from '@/store/board/boardSlice';
 import { editPlay, reorderScene } from '@/store/board/editThunks';

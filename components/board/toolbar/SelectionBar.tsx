@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
 import { removeDrawings } from '@/domain/play/drawingEdits';
 import type { Drawing } from '@/domain/schemas/play';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { drawingSelected } from '@/store/board/boardSlice';
 import { editPlay } from '@/store/board/editThunks';
 

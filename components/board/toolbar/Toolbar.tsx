@@ -1,8 +1,7 @@
 import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { selectCurrentStyle } from '@/store/board/boardSelectors';
 import { toolSelected } from '@/store/board/boardSlice';
 import { redoEdit, undoEdit } from '@/store/board/editThunks';

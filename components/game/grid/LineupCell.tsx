@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { toggleLineupCell } from '@/domain/game/planEdits';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { editGame } from '@/store/games/gameThunks';
 
 interface LineupCellProps {

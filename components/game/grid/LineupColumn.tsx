@@ -7,7 +7,7 @@ import { MAX_TOKEN_COUNT } from '@/domain/limits';
 import { getColumnLabel } from '@/domain/rotation/columns';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { Player, SquadRecord } from '@/domain/schemas/squad';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { addLineupPlay } from '@/store/games/gameThunks';
 
 import type { GridLayout } from './gridLayout';

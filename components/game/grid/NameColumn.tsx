@@ -6,7 +6,7 @@ import { describeSeasonDelta } from '@/domain/rotation/season';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { Player } from '@/domain/schemas/squad';
 import { getShortName } from '@/domain/squad/players';
-import { useAppSelector } from '@/hooks/useAppSelector';
+import { useAppSelector } from '@/hooks/storeHooks';
 import { selectSeasonMinuteDeltas } from '@/store/games/gameSelectors';
 
 import type { GridLayout } from './gridLayout';

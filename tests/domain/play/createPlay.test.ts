@@ -5,7 +5,7 @@ import {
   createLineupPlay,
   createPlay,
   duplicatePlay,
-  getDefaultPlayName,
+  createUniqueName,
 } from '@/domain/play/createPlay';
 import { DEFENCES, FORMATIONS } from '@/domain/play/formations';
 import { createSceneState, getTokenPosition } from '@/domain/play/sceneState';
@@ -73,5 +73,5 @@ it('shortens the name of a duplicate without splitting an emoji', () => {
 });
 
 it('numbers a default name that is already in use', () => {
-  expect(getDefaultPlayName('Horns', ['Horns', 'Horns 2'])).toBe('Horns 3');
+  expect(createUniqueName('Horns', ['Horns', 'Horns 2'])).toBe('Horns 3');
 });
