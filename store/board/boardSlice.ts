@@ -2,10 +2,15 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { DEFAULT_DRAWING_STYLE, type DrawingStyle, type ToolId } from '@/domain/tools/tool';
 import { libraryLoaded } from '@/store/loadActions';
+import {
+  createUndoHistory,
+  recordStep,
+  redoStep,
+  undoStep,
+  type UndoHistory,
+} from '@/store/undoHistory';
 
-import { editApplied, editRedone, editUndone, type PlayEdit } from './editActions';
-
-export const MAX_UNDO_STEP_COUNT = 100;
+import { editApplied, editRedone, editUndone, type PlayRevision } from './editActions';
 
 /** The editing session of the play that is open on the Board. None of it is stored. */
 interface BoardState {
@@ -14,8 +19,7 @@ interface BoardState {
   toolId: ToolId;
   style: DrawingStyle;
   selectedDrawingId: string | null;
-  undoStack: PlayEdit[];
-  redoStack: PlayEdit[];
+  history: UndoHistory<PlayRevision>;
   playbackStatus: 'stopped' | 'playing' | 'paused';
   playbackSpeed: number;
 }
@@ -26,8 +30,7 @@ const initialState: BoardState = {
   toolId: 'MOVE',
   style: DEFAULT_DRAWING_STYLE,
   selectedDrawingId: null,
-  undoStack: [],
-  redoStack: [],
+  history: createUndoHistory(),
   playbackStatus: 'stopped',
   playbackSpeed: 1,
 };
@@ -84,22 +87,15 @@ export const boardSlice = createSlice({
     builder
       .addCase(libraryLoaded, () => initialState)
       .addCase(editApplied, (state, { payload: { edit } }) => {
-        const lastEdit = state.undoStack.at(-1);
-        if (edit.mergeKey !== undefined && edit.mergeKey === lastEdit?.mergeKey) {
-          lastEdit.after = edit.after;
-        } else state.undoStack.push(edit);
-        if (state.undoStack.length > MAX_UNDO_STEP_COUNT) state.undoStack.shift();
-        state.redoStack = [];
+        recordStep(state.history, edit);
         showScene(state, edit.after.sceneIndex);
       })
       .addCase(editUndone, (state, { payload: { edit } }) => {
-        state.undoStack.pop();
-        state.redoStack.push(edit);
+        undoStep(state.history);
         showScene(state, edit.before.sceneIndex);
       })
       .addCase(editRedone, (state, { payload: { edit } }) => {
-        state.redoStack.pop();
-        state.undoStack.push(edit);
+        redoStep(state.history);
         showScene(state, edit.after.sceneIndex);
       });
   },

@@ -1,23 +1,18 @@
 import { createAction } from '@reduxjs/toolkit';
 
 import type { Play } from '@/domain/schemas/play';
+import type { UndoStep } from '@/store/undoHistory';
 
 /** The fields that the Board edits. Undo restores only these, so it never changes a link. */
 export type PlayContent = Pick<Play, 'name' | 'format' | 'courtSide' | 'scenes' | 'tags'>;
 
-interface Revision {
+export interface PlayRevision {
   content: PlayContent;
   /** The scene that the Board shows with this content. */
   sceneIndex: number;
 }
 
-/** One undo step. Its two revisions share every scene that the edit left unchanged. */
-export interface PlayEdit {
-  before: Revision;
-  after: Revision;
-  /** Consecutive edits with the same key, such as the keystrokes of a name, form one undo step. */
-  mergeKey?: string;
-}
+type PlayEdit = UndoStep<PlayRevision>;
 
 function prepareEdit(
   playId: string,

@@ -48,16 +48,16 @@ export function reorderScene(fromIndex: number, toIndex: number): AppThunk {
 
 export function undoEdit(): AppThunk {
   return (dispatch, getState) => {
-    const { playId, undoStack } = getState().board;
-    const edit = undoStack.at(-1);
+    const { playId, history } = getState().board;
+    const edit = history.undoStack.at(-1);
     if (playId && edit) dispatch(editUndone(playId, edit));
   };
 }
 
 export function redoEdit(): AppThunk {
   return (dispatch, getState) => {
-    const { playId, redoStack } = getState().board;
-    const edit = redoStack.at(-1);
+    const { playId, history } = getState().board;
+    const edit = history.redoStack.at(-1);
     if (playId && edit) dispatch(editRedone(playId, edit));
   };
 }

@@ -3,13 +3,22 @@ import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import type { GameRecord } from '@/domain/schemas/game';
 import { libraryLoaded } from '@/store/loadActions';
 import { playerRemoved, playersAdded, squadRemoved } from '@/store/squads/squadsSlice';
+import { createUndoHistory, recordStep, undoStep, type UndoHistory } from '@/store/undoHistory';
 
-import { gameEdited, gameRemoved, gameReverted } from './gamesSlice';
+import { gameEdited, gameEditUndone, gameRemoved } from './gamesSlice';
 
-const MAX_UNDO_COUNT = 50;
+/** The undo history of each game, keyed by game id. It is not persisted. */
+type GameHistories = Record<string, UndoHistory<GameRecord>>;
 
-/** The earlier versions of each game, oldest first, keyed by game id. They are not persisted. */
-const initialState: Record<string, GameRecord[]> = {};
+const initialState: GameHistories = {};
+
+/** Once a squad's players change, a revision of its games could hold a deleted id or lack a new one. */
+function clearSquadHistories(histories: GameHistories, squadId: string): void {
+  for (const [gameId, { undoStack }] of Object.entries(histories)) {
+    const revisions = undoStack.flatMap(({ before, after }) => [before, after]);
+    if (revisions.some((game) => game.squadId === squadId)) delete histories[gameId];
+  }
+}
 
 export const gameHistorySlice = createSlice({
   name: 'gameHistory',
@@ -17,20 +26,22 @@ export const gameHistorySlice = createSlice({
   reducers: {},
   extraReducers: (builder) => {
     builder
-      .addCase(gameEdited, (state, action) => {
-        const { previous } = action.payload;
-        state[previous.id] = [...(state[previous.id] ?? []), previous].slice(-MAX_UNDO_COUNT);
+      .addCase(libraryLoaded, () => initialState)
+      .addCase(gameEdited, (state, { payload: step }) => {
+        const history = state[step.after.id] ?? createUndoHistory();
+        recordStep(history, step);
+        state[step.after.id] = history;
       })
-      .addCase(gameReverted, (state, action) => {
-        state[action.payload.id]?.pop();
+      .addCase(gameEditUndone, (state, { payload: step }) => {
+        const history = state[step.after.id];
+        if (history) undoStep(history);
       })
-      .addCase(gameRemoved, (state, action) => {
-        delete state[action.payload];
+      .addCase(gameRemoved, (state, { payload: gameId }) => {
+        delete state[gameId];
       })
-      // After these actions an earlier version could hold a deleted id, or lack a new player.
-      .addMatcher(
-        isAnyOf(libraryLoaded, squadRemoved, playersAdded, playerRemoved),
-        () => initialState,
+      .addCase(squadRemoved, (state, { payload: squadId }) => clearSquadHistories(state, squadId))
+      .addMatcher(isAnyOf(playersAdded, playerRemoved), (state, { payload: { squadId } }) =>
+        clearSquadHistories(state, squadId),
       );
   },
 });

@@ -21,7 +21,7 @@ export function selectPlayerGameCount(state: RootState, playerId: string): numbe
 }
 
 export function selectCanUndoGameEdit(state: RootState, gameId: string): boolean {
-  return (state.gameHistory[gameId]?.length ?? 0) > 0;
+  return (state.gameHistory[gameId]?.undoStack.length ?? 0) > 0;
 }
 
 /** Returns null unless the game's squad evens out the season. */

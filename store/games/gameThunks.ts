@@ -12,22 +12,22 @@ import { addPlayWithUniqueName } from '@/store/playbook/addPlayWithUniqueName';
 import type { AppThunk } from '@/store/store';
 
 import { selectAllGames } from './gameSelectors';
-import { gameEdited, gameReverted } from './gamesSlice';
+import { gameEdited, gameEditUndone } from './gamesSlice';
 
 /** Applies `update` as one undo step. An update that changes nothing adds no step. */
 export function editGame(gameId: string, update: (game: GameRecord) => GameRecord): AppThunk {
   return (dispatch, getState) => {
-    const previous = getState().games[gameId];
-    if (!previous) return;
-    const next = update(previous);
-    if (JSON.stringify(next) !== JSON.stringify(previous)) dispatch(gameEdited({ previous, next }));
+    const before = getState().games[gameId];
+    if (!before) return;
+    const after = update(before);
+    if (JSON.stringify(after) !== JSON.stringify(before)) dispatch(gameEdited({ before, after }));
   };
 }
 
 export function undoGameEdit(gameId: string): AppThunk {
   return (dispatch, getState) => {
-    const previous = getState().gameHistory[gameId]?.at(-1);
-    if (previous) dispatch(gameReverted(previous));
+    const step = getState().gameHistory[gameId]?.undoStack.at(-1);
+    if (step) dispatch(gameEditUndone(step));
   };
 }
 

@@ -6,6 +6,7 @@ import type { GameRecord } from '@/domain/schemas/game';
 import type { Library } from '@/domain/schemas/library';
 import { libraryLoaded } from '@/store/loadActions';
 import { playerRemoved, playersAdded, squadRemoved } from '@/store/squads/squadsSlice';
+import type { UndoStep } from '@/store/undoHistory';
 
 const initialState: Library['games'] = {};
 
@@ -16,13 +17,11 @@ export const gamesSlice = createSlice({
     gameAdded(state, action: PayloadAction<GameRecord>) {
       state[action.payload.id] = action.payload;
     },
-    /** The undo history stores `previous`. */
-    gameEdited(state, action: PayloadAction<{ previous: GameRecord; next: GameRecord }>) {
-      state[action.payload.next.id] = action.payload.next;
+    gameEdited(state, { payload: { after } }: PayloadAction<UndoStep<GameRecord>>) {
+      state[after.id] = after;
     },
-    /** The payload is the latest entry of the game's undo history. */
-    gameReverted(state, action: PayloadAction<GameRecord>) {
-      state[action.payload.id] = action.payload;
+    gameEditUndone(state, { payload: { before } }: PayloadAction<UndoStep<GameRecord>>) {
+      state[before.id] = before;
     },
     gameRemoved(state, action: PayloadAction<string>) {
       delete state[action.payload];
@@ -56,4 +55,4 @@ export const gamesSlice = createSlice({
   },
 });
 
-export const { gameAdded, gameEdited, gameReverted, gameRemoved } = gamesSlice.actions;
+export const { gameAdded, gameEdited, gameEditUndone, gameRemoved } = gamesSlice.actions;

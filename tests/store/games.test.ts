@@ -3,14 +3,16 @@ import { describe, expect, it } from 'vitest';
 import { toggleLineupCell } from '@/domain/game/planEdits';
 import { selectCanUndoGameEdit } from '@/store/games/gameSelectors';
 import { balanceGame, editGame, planGameByMerit, undoGameEdit } from '@/store/games/gameThunks';
-import { playerRemoved } from '@/store/squads/squadsSlice';
+import { playerRemoved, playersAdded, squadRemoved } from '@/store/squads/squadsSlice';
+import { MAX_UNDO_STEP_COUNT } from '@/store/undoHistory';
 import { buildGame, buildSquad } from '@/tests/support/builders';
 import { createTestStore } from '@/tests/support/createTestStore';
 import { buildPlannedGame, getPlayerIds } from '@/tests/support/gameBuilders';
 
 const squad = buildSquad();
 const game = buildGame(squad);
-const library = { squads: [squad], games: [game] };
+const otherSquad = buildSquad();
+const library = { squads: [squad, otherSquad], games: [game] };
 
 describe('balanceGame', () => {
   it.each([
@@ -49,19 +51,35 @@ describe('undo history', () => {
 
     store.dispatch(balanceGame(game));
 
-    expect(store.getState().gameHistory[game.id]).toHaveLength(1);
+    expect(store.getState().gameHistory[game.id].undoStack).toHaveLength(1);
   });
 
-  it('holds at most 50 steps', async () => {
+  it('bounds the undo stack', async () => {
     const { store } = await createTestStore(library);
 
-    for (let editCount = 0; editCount < 60; editCount += 1) {
+    for (let editCount = 0; editCount <= MAX_UNDO_STEP_COUNT; editCount += 1) {
       store.dispatch(
         editGame(game.id, (current) => toggleLineupCell(current, 0, squad.players[0].id)),
       );
     }
 
-    expect(store.getState().gameHistory[game.id]).toHaveLength(50);
+    expect(store.getState().gameHistory[game.id].undoStack).toHaveLength(MAX_UNDO_STEP_COUNT);
+  });
+
+  it.each([
+    ['gains a player', playersAdded({ squadId: otherSquad.id, players: buildSquad().players })],
+    [
+      'loses a player',
+      playerRemoved({ squadId: otherSquad.id, playerId: otherSquad.players[0].id }),
+    ],
+    ['is deleted', squadRemoved(otherSquad.id)],
+  ])('is kept when another squad %s', async (_description, action) => {
+    const { store } = await createTestStore(library);
+    store.dispatch(balanceGame(game));
+
+    store.dispatch(action);
+
+    expect(selectCanUndoGameEdit(store.getState(), game.id)).toBe(true);
   });
 
   it('is cleared when a player is deleted', async () => {

@@ -19,8 +19,8 @@ export const Toolbar = memo(function Toolbar({ buttonWidth }: ToolbarProps): Rea
   const dispatch = useAppDispatch();
   const currentToolId = useAppSelector((state) => state.board.toolId);
   const colour = useAppSelector((state) => selectCurrentStyle(state).colour);
-  const canUndo = useAppSelector((state) => state.board.undoStack.length > 0);
-  const canRedo = useAppSelector((state) => state.board.redoStack.length > 0);
+  const canUndo = useAppSelector((state) => state.board.history.undoStack.length > 0);
+  const canRedo = useAppSelector((state) => state.board.history.redoStack.length > 0);
   const [isStyleSheetOpen, setIsStyleSheetOpen] = useState(false);
 
   return (

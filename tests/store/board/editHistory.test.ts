@@ -7,8 +7,9 @@ import { addToken } from '@/domain/play/tokenEdits';
 import { flipPlay } from '@/domain/play/transformPlay';
 import type { Play, Point } from '@/domain/schemas/play';
 import { selectOpenPlay } from '@/store/board/boardSelectors';
-import { boardOpened, MAX_UNDO_STEP_COUNT, sceneSelected } from '@/store/board/boardSlice';
+import { boardOpened, sceneSelected } from '@/store/board/boardSlice';
 import { editPlay, redoEdit, undoEdit } from '@/store/board/editThunks';
+import { MAX_UNDO_STEP_COUNT } from '@/store/undoHistory';
 import { buildDrawing, buildPlay, buildScene, buildToken } from '@/tests/support/builders';
 import { createTestStore } from '@/tests/support/createTestStore';
 import { newPlayArbitrary, playEditArbitrary } from '@/tests/support/playArbitraries';
@@ -77,7 +78,7 @@ it('empties the redo stack on a new edit', async () => {
 
   store.dispatch(editPlay(addScene));
 
-  expect(store.getState().board.redoStack).toEqual([]);
+  expect(store.getState().board.history.redoStack).toEqual([]);
 });
 
 it('shows the scene of the edit that it undoes', async () => {
@@ -97,7 +98,7 @@ it('bounds the undo stack', async () => {
     store.dispatch(editPlay(flipPlay));
   }
 
-  expect(store.getState().board.undoStack).toHaveLength(MAX_UNDO_STEP_COUNT);
+  expect(store.getState().board.history.undoStack).toHaveLength(MAX_UNDO_STEP_COUNT);
 });
 
 describe.each<[string, Play, (play: Play, sceneIndex: number) => Play]>([
