@@ -10,7 +10,7 @@ import { createLogOptions, type LogStream } from './http/logging';
 import { createRateLimitOptions } from './http/rateLimits';
 import { addSecurityHeaders } from './http/securityHeaders';
 import { registerBackupRoutes } from './routes/backupRoutes';
-import { registerPlayRoutes } from './routes/playRoutes';
+import { registerLinkRoutes } from './routes/linkRoutes';
 import { registerViewerRoutes } from './routes/viewerRoutes';
 import { UPLOAD_CONTENT_TYPES } from './uploads/encodeUpload';
 
@@ -48,7 +48,8 @@ export async function createServer(
     await database.query('SELECT 1', []);
     return { status: 'ok' };
   });
-  await server.register(registerPlayRoutes, { database });
+  await server.register(registerLinkRoutes, { database, kind: 'play' });
+  await server.register(registerLinkRoutes, { database, kind: 'collection' });
   await server.register(registerBackupRoutes, { database });
   await server.register(registerViewerRoutes);
   return server;

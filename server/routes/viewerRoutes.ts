@@ -5,6 +5,8 @@ import type { FastifyInstance } from 'fastify';
 
 import { publicIdSchema } from '@/domain/schemas/play';
 
+import { LINK_TYPES } from '../linkTypes';
+
 /** The output directory of `npm run build:viewer`. */
 const VIEWER_DIRECTORY = path.resolve(__dirname, '../../dist/viewer');
 
@@ -18,16 +20,18 @@ export async function registerViewerRoutes(server: FastifyInstance): Promise<voi
     maxAge: '1y',
   });
 
-  server.get<{ Params: { publicId?: string } }>('/p/:publicId?', (request, reply) => {
-    const publicId = publicIdSchema.safeParse(request.params.publicId).data;
-    if (publicId) {
-      // The browser requests the play while it is still downloading the page.
-      reply.header('link', `</plays/${publicId}>; rel=preload; as=fetch; crossorigin`);
-    }
-    // The page holds the rest of its policy, with the hashes of its inline script and style.
-    return reply
-      .header('content-security-policy', "frame-ancestors 'none'")
-      .header('cache-control', 'no-cache')
-      .sendFile('index.html', VIEWER_DIRECTORY, { cacheControl: false });
-  });
+  for (const { viewerPath, resourceName } of Object.values(LINK_TYPES)) {
+    server.get<{ Params: { publicId?: string } }>(`${viewerPath}/:publicId?`, (request, reply) => {
+      const publicId = publicIdSchema.safeParse(request.params.publicId).data;
+      if (publicId) {
+        // The browser requests the play while it is still downloading the page.
+        reply.header('link', `</${resourceName}/${publicId}>; rel=preload; as=fetch; crossorigin`);
+      }
+      // The page holds the rest of its policy, with the hashes of its inline script and style.
+      return reply
+        .header('content-security-policy', "frame-ancestors 'none'")
+        .header('cache-control', 'no-cache')
+        .sendFile('index.html', VIEWER_DIRECTORY, { cacheControl: false });
+    });
+  }
 }

@@ -1,13 +1,16 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 
-import { MAX_BACKUP_BYTES, MAX_PLAY_BYTES } from '@/domain/limits';
+import { MAX_BACKUP_BYTES } from '@/domain/limits';
 import { backupEnvelopeSchema } from '@/domain/schemas/backup';
+import { collectionSnapshotSchema } from '@/domain/schemas/collectionSnapshot';
 import { describeSchemaError } from '@/domain/schemas/describeSchemaError';
 import { playSnapshotSchema } from '@/domain/schemas/play';
 
+import { LINK_TYPES, type LinkKind } from '../linkTypes';
+
 export const UPLOAD_CONTENT_TYPES = ['application/json', 'application/gzip'];
 
-export type UploadTarget = { kind: 'play'; publicId: string } | { kind: 'backup' };
+export type UploadTarget = { kind: LinkKind; publicId: string } | { kind: 'backup' };
 
 export interface Upload {
   target: UploadTarget;
@@ -25,7 +28,9 @@ export type UploadResult = { ok: true; gzippedJson: Uint8Array } | UploadFailure
 
 /** Validates a request body and returns the bytes to store. Blocks its thread while it runs. */
 export function encodeUpload({ target, body }: Upload): UploadResult {
-  return target.kind === 'play' ? encodePlay(body, target.publicId) : encodeBackup(body);
+  return target.kind === 'backup'
+    ? encodeBackup(body)
+    : encodeLink(body, target.kind, target.publicId);
 }
 
 export function describeSizeLimit(maxBytes: number): string {
@@ -33,10 +38,11 @@ export function describeSizeLimit(maxBytes: number): string {
 }
 
 /** Keeps only the schema's fields, so that a link cannot serve anything else. */
-function encodePlay(body: Uint8Array, publicId: string): UploadResult {
-  const json = parseJsonBody(body, MAX_PLAY_BYTES);
+function encodeLink(body: Uint8Array, kind: LinkKind, publicId: string): UploadResult {
+  const json = parseJsonBody(body, LINK_TYPES[kind].maxBytes);
   if (!json.ok) return json;
-  const snapshot = playSnapshotSchema.safeParse(json.value);
+  const schema = kind === 'play' ? playSnapshotSchema : collectionSnapshotSchema;
+  const snapshot = schema.safeParse(json.value);
   if (!snapshot.success) return createFailure(400, describeSchemaError(snapshot.error));
   return { ok: true, gzippedJson: gzipSync(JSON.stringify({ publicId, ...snapshot.data })) };
 }

@@ -199,3 +199,17 @@ describe('GET /plays/:publicId', () => {
     expect(await response.json()).toMatchObject(buildSnapshot());
   });
 });
+
+describe.each([
+  ['/plays', buildSnapshot()],
+  ['/collections', { version: 2, name: 'Zone offence', plays: [buildSnapshot()] }],
+])('DELETE %s', (path, body) => {
+  it('stops the link that has the edit secret', async () => {
+    const token = buildEditSecret();
+    await server.sendRequest('POST', path, { token, body });
+
+    const response = await server.sendRequest('DELETE', path, { token });
+
+    expect(response.status).toBe(204);
+  });
+});

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+import { MAX_COLLECTION_NAME_LENGTH, MAX_COLLECTION_PLAY_COUNT } from '@/domain/limits';
+
+import { playSnapshotSchema } from './play';
+
+/**
+ * What a collection's link holds: its own copy of each play, in order. Collections began with play
+ * format version 2, so there is no version 1.
+ */
+export const collectionSnapshotSchema = z.object({
+  version: z.literal(2),
+  name: z.string().min(1).max(MAX_COLLECTION_NAME_LENGTH),
+  // An empty list is valid, so that an update can remove a collection's last play from its link.
+  plays: z.array(playSnapshotSchema).max(MAX_COLLECTION_PLAY_COUNT),
+});
+
+export type CollectionSnapshot = z.infer<typeof collectionSnapshotSchema>;

@@ -1,0 +1,16 @@
+import { MAX_COLLECTION_BYTES, MAX_PLAY_BYTES } from '@/domain/limits';
+
+export type LinkKind = 'play' | 'collection';
+
+/** All that differs between a play's link and a collection's, apart from the snapshot's schema. */
+interface LinkType {
+  /** The first segment of the API paths, and the table's name. */
+  resourceName: 'plays' | 'collections';
+  viewerPath: string;
+  maxBytes: number;
+}
+
+export const LINK_TYPES: Record<LinkKind, LinkType> = {
+  play: { resourceName: 'plays', viewerPath: '/p', maxBytes: MAX_PLAY_BYTES },
+  collection: { resourceName: 'collections', viewerPath: '/c', maxBytes: MAX_COLLECTION_BYTES },
+};

@@ -1,0 +1,21 @@
+-- Up Migration
+
+-- A row that release 1.0 wrote has version 1 and no name. Its first read upgrades it.
+-- The name is UTF-8, for link previews. text would reject \u0000.
+ALTER TABLE plays
+  ADD COLUMN version smallint NOT NULL DEFAULT 1,
+  ADD COLUMN name bytea NOT NULL DEFAULT '';
+
+CREATE TABLE collections (
+  public_id text PRIMARY KEY,
+  edit_secret_hash bytea NOT NULL UNIQUE,
+  document bytea NOT NULL,
+  updated_at timestamptz NOT NULL DEFAULT now(),
+  version smallint NOT NULL DEFAULT 2,
+  name bytea NOT NULL DEFAULT ''
+);
+
+-- Down Migration
+
+DROP TABLE collections;
+ALTER TABLE plays DROP COLUMN version, DROP COLUMN name;
