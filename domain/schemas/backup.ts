@@ -12,17 +12,6 @@ export const backupCodeSchema = z
   .string()
   .regex(/^[0-9A-HJKMNP-TV-Z]{20}$/, 'Expected 20 Crockford base32 characters');
 
-/** All that the server checks, so that it also stores the backups of newer app versions. */
-export const backupEnvelopeSchema = z.object({
-  version: z.int().positive(),
-  squads: z.array(z.unknown()),
-  players: z.array(z.unknown()),
-  games: z.array(z.unknown()),
-  lineupCells: z.array(z.unknown()),
-  plays: z.array(z.unknown()),
-  editSecrets: z.record(z.string(), z.unknown()),
-});
-
 export const backupDocumentSchema = z.object({
   version: z.literal(BACKUP_VERSION),
   squads: z.array(squadSchema),

@@ -1,7 +1,8 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 
+import { z } from 'zod';
+
 import { MAX_BACKUP_BYTES } from '@/domain/limits';
-import { backupEnvelopeSchema } from '@/domain/schemas/backup';
 import { collectionSnapshotSchema } from '@/domain/schemas/collectionSnapshot';
 import { describeSchemaError } from '@/domain/schemas/describeSchemaError';
 import { playSnapshotSchema } from '@/domain/schemas/play';
@@ -9,6 +10,16 @@ import { playSnapshotSchema } from '@/domain/schemas/play';
 import { LINK_TYPES, type LinkKind } from '../linkTypes';
 
 export const UPLOAD_CONTENT_TYPES = ['application/json', 'application/gzip'];
+
+/** All that the server checks, so that it also stores the backups of newer app versions. */
+const backupEnvelopeSchema = z.object({
+  version: z.int().positive(),
+  squads: z.array(z.unknown()),
+  players: z.array(z.unknown()),
+  games: z.array(z.unknown()),
+  lineupCells: z.array(z.unknown()),
+  plays: z.array(z.unknown()),
+});
 
 export type UploadTarget = { kind: LinkKind; publicId: string } | { kind: 'backup' };
 
