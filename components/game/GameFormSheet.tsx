@@ -58,7 +58,7 @@ export function GameFormSheet({
       return;
     }
     onClose();
-    onSubmit(squad, { ...settings, opponent: opponentResult.name });
+    onSubmit(squad, { ...settings, opponent: opponentResult.value });
   }
 
   return (
@@ -72,7 +72,7 @@ export function GameFormSheet({
         ref={opponentInputRef}
         label="Opponent"
         value={settings.opponent}
-        error={hasSubmitted && !opponentResult.ok ? opponentResult.message : null}
+        error={hasSubmitted && !opponentResult.ok ? opponentResult.failure : null}
         onChangeText={(opponent) => updateSettings({ opponent })}
         autoFocus={mode === 'create'}
         autoCapitalize="words"

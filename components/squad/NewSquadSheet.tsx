@@ -23,7 +23,7 @@ export function NewSquadSheet({ onClose }: { onClose: () => void }): ReactElemen
   function handleCreate(): void {
     setHasSubmitted(true);
     if (!nameResult.ok) return;
-    const squad = createSquad({ name: nameResult.name, colour });
+    const squad = createSquad({ name: nameResult.value, colour });
     dispatch(squadAdded(squad));
     onClose();
     navigation.navigate('SquadEdit', { squadId: squad.id });
@@ -39,7 +39,7 @@ export function NewSquadSheet({ onClose }: { onClose: () => void }): ReactElemen
       <TextField
         label="Team name"
         value={nameText}
-        error={hasSubmitted && !nameResult.ok ? nameResult.message : null}
+        error={hasSubmitted && !nameResult.ok ? nameResult.failure : null}
         onChangeText={setNameText}
         autoFocus
         autoCapitalize="words"

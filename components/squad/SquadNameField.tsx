@@ -18,7 +18,7 @@ export function SquadNameField({ squad }: { squad: Squad }): ReactElement {
     const nextResult = parseSquadName(text);
     setEdit({ text, originalName });
     dispatch(
-      squadChanged({ squadId: squad.id, name: nextResult.ok ? nextResult.name : originalName }),
+      squadChanged({ squadId: squad.id, name: nextResult.ok ? nextResult.value : originalName }),
     );
   }
 
@@ -30,7 +30,7 @@ export function SquadNameField({ squad }: { squad: Squad }): ReactElement {
     <TextField
       label="Team name"
       value={value}
-      error={result.ok ? null : result.message}
+      error={result.ok ? null : result.failure}
       onChangeText={handleChangeText}
       onBlur={handleBlur}
       autoCapitalize="words"

@@ -28,7 +28,7 @@ export function usePlayerForm(initialDraft: PlayerDraft, teammates: NumberOwner[
 
   return {
     draft,
-    errors: hasFailedSubmit && !result.ok ? result.errors : {},
+    errors: hasFailedSubmit && !result.ok ? result.failure : {},
     isDirty: !shallowEqual(draft, initialDraft),
     updateDraft(newChanges): void {
       setChanges((current) => ({ ...current, ...newChanges }));
@@ -38,7 +38,7 @@ export function usePlayerForm(initialDraft: PlayerDraft, teammates: NumberOwner[
       setHasFailedSubmit(false);
     },
     submitDraft(onValid): void {
-      if (result.ok) onValid(result.fields);
+      if (result.ok) onValid(result.value);
       else setHasFailedSubmit(true);
     },
   };

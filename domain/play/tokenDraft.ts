@@ -1,5 +1,5 @@
 import { MAX_PLAYER_NAME_LENGTH } from '@/domain/limits';
-import { parseJerseyNumber } from '@/domain/roster/jerseyNumber';
+import { parseJerseyNumber } from '@/domain/squad/jerseyNumber';
 import { normalizeLine } from '@/domain/text';
 
 import type { TokenDetails } from './tokenEdits';
@@ -27,8 +27,8 @@ export function parseTokenDraft(draft: TokenDraft): ParsedTokenDraft {
   let number: number | null = null;
   if (normalizeLine(draft.numberText) !== '') {
     const result = parseJerseyNumber(draft.numberText);
-    if (result.ok) number = result.number;
-    else errors.number = result.message;
+    if (result.ok) number = result.value;
+    else errors.number = result.failure;
   }
 
   const details = { colour: draft.colour, position: draft.position, label, number };

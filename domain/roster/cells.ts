@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
+import { parseJerseyNumber } from '@/domain/squad/jerseyNumber';
 import { normalizeLine } from '@/domain/text';
 
-import { parseJerseyNumber } from './jerseyNumber';
 import { parsePosition } from './position';
 
 export type CellType = 'blank' | 'number' | 'position' | 'text' | 'other';

@@ -1,7 +1,7 @@
 import { positionSchema, type Position } from '@/domain/schemas/common';
+import { parseJerseyNumber } from '@/domain/squad/jerseyNumber';
 import { parsePlayerName } from '@/domain/squad/names';
 
-import { parseJerseyNumber } from './jerseyNumber';
 import { parsePosition } from './position';
 
 type RosterField = 'number' | 'name' | 'position';
@@ -42,16 +42,16 @@ export function createRosterRow(texts: RosterFieldTexts): RosterRow {
   }
 
   const numberResult = parseJerseyNumber(texts.number);
-  if (!numberResult.ok) addError('number', `“${texts.number}”: ${numberResult.message}`);
+  if (!numberResult.ok) addError('number', `“${texts.number}”: ${numberResult.failure}`);
 
   const nameResult = parsePlayerName(texts.name);
-  if (!nameResult.ok) addError('name', nameResult.message);
+  if (!nameResult.ok) addError('name', nameResult.failure);
 
   const position = parsePositionCell(texts.position);
   if (!position) addError('position', `“${texts.position}” is not a position`);
 
   return {
-    number: numberResult.ok ? numberResult.number : null,
+    number: numberResult.ok ? numberResult.value : null,
     // A name that is too long is kept whole, for the coach to shorten.
     name: texts.name === '' ? null : texts.name,
     position,

@@ -3,17 +3,19 @@ import {
   MAX_PLAYER_NAME_LENGTH,
   MAX_SQUAD_NAME_LENGTH,
 } from '@/domain/limits';
+import type { Result } from '@/domain/result';
 import { normalizeLine } from '@/domain/text';
 
-type NameResult = { ok: true; name: string } | { ok: false; message: string };
+/** The cleaned name, or the message for its field. */
+type NameResult = Result<string, string>;
 
 function parseName(text: string, maxLength: number, emptyMessage: string): NameResult {
   const name = normalizeLine(text);
-  if (name === '') return { ok: false, message: emptyMessage };
+  if (name === '') return { ok: false, failure: emptyMessage };
   if (name.length > maxLength) {
-    return { ok: false, message: `Shorten the name to ${maxLength} characters` };
+    return { ok: false, failure: `Shorten the name to ${maxLength} characters` };
   }
-  return { ok: true, name };
+  return { ok: true, value: name };
 }
 
 export function parseSquadName(text: string): NameResult {

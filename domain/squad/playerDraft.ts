@@ -1,6 +1,7 @@
-import { parseJerseyNumber } from '@/domain/roster/jerseyNumber';
+import type { Result } from '@/domain/result';
 import type { Player } from '@/domain/schemas/squad';
 
+import { parseJerseyNumber } from './jerseyNumber';
 import { parsePlayerName } from './names';
 
 export type PlayerFields = Pick<Player, 'number' | 'name' | 'position' | 'merit'>;
@@ -19,28 +20,29 @@ export interface NumberOwner {
   name: string | null;
 }
 
-type PlayerResult = { ok: true; fields: PlayerFields } | { ok: false; errors: PlayerErrors };
-
 /** Returns a message if one of `owners` has `number`. */
 export function findNumberConflict(number: number, owners: NumberOwner[]): string | undefined {
   const owner = owners.find((candidate) => candidate.number === number);
   return owner && `Number ${number} is already used by ${owner.name ?? 'another player'}`;
 }
 
-export function validatePlayerDraft(draft: PlayerDraft, teammates: NumberOwner[]): PlayerResult {
+export function validatePlayerDraft(
+  draft: PlayerDraft,
+  teammates: NumberOwner[],
+): Result<PlayerFields, PlayerErrors> {
   const numberResult = parseJerseyNumber(draft.numberText);
   const nameResult = parsePlayerName(draft.name);
   const errors: PlayerErrors = {
     number: numberResult.ok
-      ? findNumberConflict(numberResult.number, teammates)
-      : numberResult.message,
-    name: nameResult.ok ? undefined : nameResult.message,
+      ? findNumberConflict(numberResult.value, teammates)
+      : numberResult.failure,
+    name: nameResult.ok ? undefined : nameResult.failure,
   };
-  if (!numberResult.ok || !nameResult.ok || errors.number) return { ok: false, errors };
+  if (!numberResult.ok || !nameResult.ok || errors.number) return { ok: false, failure: errors };
 
   const { position, merit } = draft;
   return {
     ok: true,
-    fields: { number: numberResult.number, name: nameResult.name, position, merit },
+    value: { number: numberResult.value, name: nameResult.value, position, merit },
   };
 }

@@ -33,7 +33,7 @@ describe('adding a player', () => {
     expect(getSquad().players[2].merit).toBe(3);
   });
 
-  describe('with a number that is already used (acceptance check 3)', () => {
+  describe('with a number that is already used', () => {
     it('shows a validation error', async () => {
       await enterNewPlayer('Sam', '2');
 

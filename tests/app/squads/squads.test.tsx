@@ -41,7 +41,7 @@ describe('Squads list', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a team name');
   });
 
-  it('lists 7 unique numbers after adding 8 players and deleting one (acceptance check 2)', async () => {
+  it('lists 7 unique numbers after adding 8 players and deleting one', async () => {
     await renderSquads();
     await pressButton('New squad');
     await fillField('Team name', 'Riverside');

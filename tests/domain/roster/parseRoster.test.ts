@@ -141,7 +141,7 @@ describe('row errors', () => {
   it.each([
     [',Sam,PG', 'number', 'No number'],
     ['TBC,Sam,PG', 'number', 'No number'],
-    ['00,Sam,PG', 'number', '“00”: Use 0 instead of 00'],
+    ['00,Sam,PG', 'number', "“00”: 00 can't be saved. Use any free number from 0 to 99"],
     ['123,Sam,PG', 'number', '“123”: Use a number from 0 to 99'],
     ['4,Sam,PG', 'number', 'Number 4 is already used by Maya'],
     ['7 Sam 13 PG', 'number', 'More than one number: 7, 13'],

@@ -10,12 +10,12 @@ describe('validatePlayerDraft', () => {
   it.each(['Zoë O’Neil', '李明', 'محمد علي', 'Дарья', 'अर्जुन', 'Sam 🏀'])(
     'keeps the name "%s"',
     (name) => {
-      expect(validatePlayerDraft({ ...DRAFT, name }, []).fields.name).toBe(name);
+      expect(validatePlayerDraft({ ...DRAFT, name }, []).value.name).toBe(name);
     },
   );
 
   it('removes stray white space from the name', () => {
-    expect(validatePlayerDraft({ ...DRAFT, name: ' Sam\u00a0 Lee ' }, []).fields.name).toBe(
+    expect(validatePlayerDraft({ ...DRAFT, name: ' Sam\u00a0 Lee ' }, []).value.name).toBe(
       'Sam Lee',
     );
   });
@@ -25,19 +25,19 @@ describe('validatePlayerDraft', () => {
       { number: 7, name: 'Ana' },
     ]);
 
-    expect(result).toEqual({ ok: false, errors: { number: 'Number 7 is already used by Ana' } });
+    expect(result).toEqual({ ok: false, failure: { number: 'Number 7 is already used by Ana' } });
   });
 
   it('rejects a name of 31 characters', () => {
-    const { errors } = validatePlayerDraft({ ...DRAFT, name: 'a'.repeat(31) }, []);
+    const { failure } = validatePlayerDraft({ ...DRAFT, name: 'a'.repeat(31) }, []);
 
-    expect(errors).toEqual({ name: 'Shorten the name to 30 characters' });
+    expect(failure).toEqual({ name: 'Shorten the name to 30 characters' });
   });
 
   it('reports both blank fields at once', () => {
-    const { errors } = validatePlayerDraft({ ...DRAFT, numberText: '', name: ' ' }, []);
+    const { failure } = validatePlayerDraft({ ...DRAFT, numberText: '', name: ' ' }, []);
 
-    expect(errors).toEqual({ number: 'Enter a number', name: 'Enter a name' });
+    expect(failure).toEqual({ number: 'Enter a number', name: 'Enter a name' });
   });
 });
 

@@ -1,7 +1,6 @@
 import { MAX_JERSEY_NUMBER } from '@/domain/limits';
+import type { Result } from '@/domain/result';
 import { normalizeLine } from '@/domain/text';
-
-type JerseyNumberResult = { ok: true; number: number } | { ok: false; message: string };
 
 /** An optional "#" or "No." prefix, the digits, and a spreadsheet's optional ".0" or ",0". */
 const JERSEY_NUMBER_PATTERN = /^(?:#|n[or°]\.?|')? ?(\d+)(?:[.,]0*)?$/i;
@@ -15,15 +14,20 @@ function normalizeDigits(text: string): string {
 }
 
 /** Reads a typed or pasted jersey number: "7", "07", "#7" and "7.0" are all 7. */
-export function parseJerseyNumber(text: string): JerseyNumberResult {
+export function parseJerseyNumber(text: string): Result<number, string> {
   const normalizedText = normalizeDigits(normalizeLine(text));
-  if (normalizedText === '') return { ok: false, message: 'Enter a number' };
+  if (normalizedText === '') return { ok: false, failure: 'Enter a number' };
 
   const digits = JERSEY_NUMBER_PATTERN.exec(normalizedText)?.[1];
   // 0 and 00 are different jerseys, and an integer cannot hold the difference.
-  if (digits === '00') return { ok: false, message: 'Use 0 instead of 00' };
-  if (digits === undefined || Number(digits) > MAX_JERSEY_NUMBER) {
-    return { ok: false, message: `Use a number from 0 to ${MAX_JERSEY_NUMBER}` };
+  if (digits === '00') {
+    return {
+      ok: false,
+      failure: `00 can't be saved. Use any free number from 0 to ${MAX_JERSEY_NUMBER}`,
+    };
   }
-  return { ok: true, number: Number(digits) };
+  if (digits === undefined || Number(digits) > MAX_JERSEY_NUMBER) {
+    return { ok: false, failure: `Use a number from 0 to ${MAX_JERSEY_NUMBER}` };
+  }
+  return { ok: true, value: Number(digits) };
 }
