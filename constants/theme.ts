@@ -16,6 +16,8 @@ export const colours = {
   danger: '#b42318',
   'danger-soft': '#fdecea',
   ball: '#ee7b2b',
+  cone: '#f2b705',
+  ink: '#1b1f24',
 } as const;
 
 export type ColourName = keyof typeof colours;
@@ -38,11 +40,11 @@ export const colourSwatches = [
   { name: 'Navy', hex: colours.brand },
   { name: 'Blue', hex: '#1e88e5' },
   { name: 'Green', hex: colours.success },
-  { name: 'Yellow', hex: '#f2b705' },
+  { name: 'Yellow', hex: colours.cone },
   { name: 'Orange', hex: colours.ball },
   { name: 'Red', hex: colours.danger },
   { name: 'Purple', hex: '#6b3fa0' },
-  { name: 'Black', hex: '#1b1f24' },
+  { name: 'Black', hex: colours.ink },
 ] as const;
 
 /** Android selects a custom font by family name alone, so each weight has its own. */

@@ -29,3 +29,23 @@ export function findMinimumIndex<T>(
   });
   return minimumIndex;
 }
+
+export function insertItem<T>(items: readonly T[], index: number, item: T): T[] {
+  return [...items.slice(0, index), item, ...items.slice(index)];
+}
+
+export function replaceItem<T>(items: readonly T[], index: number, item: T): T[] {
+  return items.map((other, otherIndex) => (otherIndex === index ? item : other));
+}
+
+export function moveItem<T>(items: readonly T[], fromIndex: number, toIndex: number): T[] {
+  const otherItems = items.filter((_, index) => index !== fromIndex);
+  return insertItem(otherItems, toIndex, getItem(items, fromIndex));
+}
+
+/** Returns 0, 1, and the fractions that divide that range into `stepCount` equal steps. */
+export function listFractions(stepCount: number): number[] {
+  const fractions = [0];
+  for (let step = 1; step < stepCount; step += 1) fractions.push(step / stepCount);
+  return [...fractions, 1];
+}

@@ -1,16 +1,19 @@
 export const MAX_PLAY_NAME_LENGTH = 60;
 export const MAX_PLAY_BYTES = 1_000_000;
 export const MAX_SCENE_COUNT = 50;
-export const MAX_TOKEN_COUNT = 30;
+export const MAX_TOKEN_COUNT = 40;
+export const MAX_OPTION_COUNT = 4;
+export const MAX_OPTION_NAME_LENGTH = 24;
 export const MAX_TAG_COUNT = 5;
 export const MAX_TAG_LENGTH = 24;
 
 export const MAX_DRAWING_COUNT = 200;
 export const MAX_NOTE_LENGTH = 280;
-export const MIN_STEP_DURATION_MS = 250;
-export const MAX_STEP_DURATION_MS = 10_000;
-export const DEFAULT_STEP_DURATION_MS = 1500;
+export const MIN_PACE_MS = 250;
+export const MAX_PACE_MS = 10_000;
+export const DEFAULT_PACE_MS = 1500;
 export const MAX_DRAWING_POINT_COUNT = 500;
+export const MAX_TEXT_LENGTH = 40;
 
 export const MAX_SQUAD_NAME_LENGTH = 40;
 export const MAX_PLAYER_NAME_LENGTH = 30;

@@ -11,3 +11,7 @@ export function normalizeLine(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+export function getFirstName(name: string): string {
+  return name.split(' ')[0] ?? '';
+}

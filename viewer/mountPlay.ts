@@ -1,7 +1,7 @@
 import { buildArrowIcon } from '@/domain/diagram/arrowShapes';
 import { renderDiagram } from '@/domain/diagram/svgMarkup';
 import { FORMAT_LABELS } from '@/domain/format';
-import { ARROW_LEGEND, isArrowType } from '@/domain/play/drawingTypes';
+import { ARROW_LEGEND, isArrowType } from '@/domain/actions/drawingTypes';
 import { buildTimeline } from '@/domain/playback/buildTimeline';
 import type { PlaySnapshot, SceneSnapshot } from '@/domain/schemas/play';
 

@@ -7,22 +7,25 @@ import {
   COURT_WIDTH,
   getCourtBounds,
   getPlayableBounds,
-  OUT_OF_BOUNDS_DEPTH,
 } from './dimensions';
 
 /** A view unit is about one point on a phone. SVG text does not render at metre-sized fonts. */
 export const UNITS_PER_METRE = 20;
 
-/** How far a token and the ball at its shoulder reach from its centre, at a `symbolScale` of 1. */
-const SYMBOL_REACH_METRES = 0.75;
+/** The bounding radius of a token with a ball at its shoulder, at a `symbolScale` of 1. */
+const SYMBOL_RADIUS_METRES = 0.75;
+/** In metres from the end line. */
+const MIN_CROPPED_DEPTH = 9;
 const FULL_COURT_SYMBOL_SCALE = 1.25;
 const THUMBNAIL_SYMBOL_SCALE = 1.4;
 
-interface CourtViewOptions {
+export interface CourtViewOptions {
   /** Applies to the full court only: upright in portrait, horizontal in landscape. */
   orientation?: 'portrait' | 'landscape';
   /** A thumbnail has larger symbols and no text. */
   isThumbnail?: boolean;
+  /** In metres. Crops a half court's far end, and any court's surround, to this area. */
+  contentBounds?: Bounds;
 }
 
 /** The visible part of a court and its rotation. `width` and `height` are in view units. */
@@ -42,19 +45,36 @@ export interface CourtView {
   isThumbnail: boolean;
 }
 
+/** Keeps the court centred, and keeps the whole three-point arc. */
+function getCroppedBounds(format: Format, courtSide: CourtSide, content: Bounds): Bounds {
+  const court = getCourtBounds(format, courtSide);
+  const sideMargin = Math.max(0, -content.minY, content.maxY - COURT_WIDTH);
+  const minX = courtSide === 'RIGHT' ? court.maxX - MIN_CROPPED_DEPTH : court.minX;
+  const maxX = courtSide === 'LEFT' ? MIN_CROPPED_DEPTH : court.maxX;
+  return {
+    minX: Math.min(minX, content.minX),
+    maxX: Math.max(maxX, content.maxX),
+    minY: -sideMargin,
+    maxY: COURT_WIDTH + sideMargin,
+  };
+}
+
 export function createCourtView(
   court: { format: Format; courtSide: CourtSide },
-  { orientation = 'landscape', isThumbnail = false }: CourtViewOptions = {},
+  { orientation = 'landscape', isThumbnail = false, contentBounds }: CourtViewOptions = {},
 ): CourtView {
   const { format } = court;
   const courtSide = format === 'THREE' ? 'RIGHT' : court.courtSide;
   const isHorizontal = courtSide === 'FULL' && orientation === 'landscape';
   const courtScale = courtSide === 'FULL' ? FULL_COURT_SYMBOL_SCALE : 1;
   const symbolScale = courtScale * (isThumbnail ? THUMBNAIL_SYMBOL_SCALE : 1);
-  const margin = OUT_OF_BOUNDS_DEPTH + SYMBOL_REACH_METRES * symbolScale;
-  const { minX, maxX } = getCourtBounds(format, courtSide);
+  const margin = SYMBOL_RADIUS_METRES * symbolScale;
+  const playableBounds = contentBounds
+    ? getCroppedBounds(format, courtSide, contentBounds)
+    : getPlayableBounds(format, courtSide);
+  const { minX, maxX, minY, maxY } = playableBounds;
   const lengthUnits = Math.round((maxX - minX + 2 * margin) * UNITS_PER_METRE);
-  const widthUnits = Math.round((COURT_WIDTH + 2 * margin) * UNITS_PER_METRE);
+  const widthUnits = Math.round((maxY - minY + 2 * margin) * UNITS_PER_METRE);
   return {
     format,
     courtSide,
@@ -62,7 +82,7 @@ export function createCourtView(
     height: isHorizontal ? widthUnits : lengthUnits,
     centre: [(minX + maxX) / 2, CENTRE_Y],
     xAxis: isHorizontal ? [1, 0] : [0, courtSide === 'LEFT' ? 1 : -1],
-    playableBounds: getPlayableBounds(format, courtSide),
+    playableBounds,
     symbolScale,
     isThumbnail,
   };

@@ -33,9 +33,11 @@ export function rotateToOtherEnd(point: Point, format: Format): Point {
   return [COURT_LENGTHS[format] - point[0], COURT_WIDTH - point[1]];
 }
 
-export function getNearestBasket(point: Point, format: Format): Point {
+export function getBasket(half: CourtHalf, format: Format): Point {
   const leftBasket: Point = [BASKET_DEPTH, CENTRE_Y];
-  return format === 'FIVE' && point[0] < CENTRE_X
-    ? leftBasket
-    : rotateToOtherEnd(leftBasket, format);
+  return format === 'FIVE' && half === 'LEFT' ? leftBasket : rotateToOtherEnd(leftBasket, format);
+}
+
+export function getNearestBasket(point: Point, format: Format): Point {
+  return getBasket(point[0] < CENTRE_X ? 'LEFT' : 'RIGHT', format);
 }

@@ -1,12 +1,14 @@
 import { getItem, getLastItem } from '@/domain/arrays';
 import { getDirection, getPerpendicular, translatePoint } from '@/domain/geometry/points';
 import { getPolylineLength, resamplePolyline, truncatePolyline } from '@/domain/geometry/polylines';
-import type { ArrowType } from '@/domain/play/drawingTypes';
+import type { ArrowType } from '@/domain/actions/drawingTypes';
 import type { Point } from '@/domain/schemas/play';
 
 import { formatPolygon, formatPolyline } from './pathData';
-import type { Diagram, Shape } from './shapes';
+import type { Diagram, PathShape } from './shapes';
 
+/** Bounds the cost of a dribble that crosses the court many times. */
+const MAX_ZIGZAG_SEGMENT_COUNT = 300;
 const ICON_WIDTH = 34;
 const ICON_HEIGHT = 24;
 const ICON_STROKE_WIDTH = 2.2;
@@ -19,7 +21,8 @@ function getDashArray(type: ArrowType, strokeWidth: number): number[] | undefine
 }
 
 function buildZigzag(points: Point[], spacing: number): Point[] {
-  const samples = resamplePolyline(points, Math.round(getPolylineLength(points) / spacing));
+  const segmentCount = Math.round(getPolylineLength(points) / spacing);
+  const samples = resamplePolyline(points, Math.min(segmentCount, MAX_ZIGZAG_SEGMENT_COUNT));
   return samples.map((sample, index) => {
     const previous = samples[index - 1];
     const next = samples[index + 1];
@@ -39,7 +42,7 @@ export function buildArrowShapes(
   points: Point[],
   stroke: string,
   strokeWidth: number,
-): Shape[] {
+): PathShape[] {
   const length = getPolylineLength(points);
   const headLength = 4 + 2.25 * strokeWidth;
   const shaft = truncatePolyline(points, length - headLength);
@@ -53,6 +56,13 @@ export function buildArrowShapes(
   if (type === 'SCREEN') {
     const pathData = formatPolyline(points) + formatPolyline(getCrossLine(tip, headLength));
     return [{ kind: 'path', pathData, stroke, strokeWidth }];
+  }
+  if (type === 'HANDOFF') {
+    const bars = [0.3, 0.8].map((setback) =>
+      getCrossLine(translatePoint(tip, direction, -setback * headLength), 0.85 * headLength),
+    );
+    const lines = [[...buildZigzag(shaft, 0.55 * headLength), tip], ...bars];
+    return [{ kind: 'path', pathData: lines.map(formatPolyline).join(''), stroke, strokeWidth }];
   }
   const line = type === 'DRIBBLE' ? buildZigzag(shaft, 0.55 * headLength) : shaft;
   const headBase = getCrossLine(translatePoint(tip, direction, -headLength), 0.58 * headLength);

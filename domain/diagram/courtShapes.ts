@@ -19,7 +19,7 @@ import {
   formatPolyline,
   formatRoundedRectangle,
 } from './pathData';
-import type { PathShape, Shape } from './shapes';
+import { mergePaths, type PathShape, type Shape } from './shapes';
 
 // Metres, from the FIBA Official Basketball Rules 2022, article 2. A depth is from the end line.
 const LINE_WIDTH = 0.05;
@@ -59,40 +59,40 @@ function buildLineShape(pathData: string, view: CourtView): PathShape & { stroke
 
 /** Formats two lines, `halfWidth` either side of the long axis, joined at `arcDepth` by an arc. */
 function formatArch(
-  project: EndProjection,
+  projectPoint: EndProjection,
   startDepth: number,
   arcDepth: number,
   halfWidth: number,
   radius: number,
 ): string {
   return [
-    formatPolyline([project(startDepth, -halfWidth), project(arcDepth, -halfWidth)]),
+    formatPolyline([projectPoint(startDepth, -halfWidth), projectPoint(arcDepth, -halfWidth)]),
     formatArc(
-      project(arcDepth, -halfWidth),
-      project(arcDepth, halfWidth),
+      projectPoint(arcDepth, -halfWidth),
+      projectPoint(arcDepth, halfWidth),
       radius * UNITS_PER_METRE,
     ),
-    formatPolyline([project(arcDepth, halfWidth), project(startDepth, halfWidth)]),
+    formatPolyline([projectPoint(arcDepth, halfWidth), projectPoint(startDepth, halfWidth)]),
   ].join('');
 }
 
 function formatBox(
-  project: EndProjection,
+  projectPoint: EndProjection,
   [nearDepth, farDepth]: readonly [number, number],
   fromOffset: number,
   toOffset: number,
 ): string {
   return formatPolygon([
-    project(nearDepth, fromOffset),
-    project(farDepth, fromOffset),
-    project(farDepth, toOffset),
-    project(nearDepth, toOffset),
+    projectPoint(nearDepth, fromOffset),
+    projectPoint(farDepth, fromOffset),
+    projectPoint(farDepth, toOffset),
+    projectPoint(nearDepth, toOffset),
   ]);
 }
 
-function buildEndShapes(half: CourtHalf, view: CourtView): Shape[] {
+function buildEndShapes(half: CourtHalf, view: CourtView): PathShape[] {
   const palette = courtColours[view.format];
-  const project: EndProjection = (depth, lateralOffset) => {
+  const projectPoint: EndProjection = (depth, lateralOffset) => {
     const leftPoint: Point = [depth, CENTRE_Y + lateralOffset];
     return convertToView(
       half === 'LEFT' ? leftPoint : rotateToOtherEnd(leftPoint, view.format),
@@ -101,19 +101,19 @@ function buildEndShapes(half: CourtHalf, view: CourtView): Shape[] {
   };
   const circleRadius = CIRCLE_RADIUS * UNITS_PER_METRE;
   const formatInnerSemicircle = (depth: number): string =>
-    formatArc(project(depth, CIRCLE_RADIUS), project(depth, -CIRCLE_RADIUS), circleRadius);
+    formatArc(projectPoint(depth, CIRCLE_RADIUS), projectPoint(depth, -CIRCLE_RADIUS), circleRadius);
 
-  const key = formatBox(project, [0, KEY_DEPTH], -KEY_HALF_WIDTH, KEY_HALF_WIDTH);
+  const key = formatBox(projectPoint, [0, KEY_DEPTH], -KEY_HALF_WIDTH, KEY_HALF_WIDTH);
   const arcs = [
-    formatArch(project, 0, THREE_POINT_STRAIGHT_DEPTH, THREE_POINT_HALF_WIDTH, THREE_POINT_RADIUS),
-    formatArch(project, BACKBOARD_DEPTH, BASKET_DEPTH, NO_CHARGE_RADIUS, NO_CHARGE_RADIUS),
-    formatArc(project(KEY_DEPTH, -CIRCLE_RADIUS), project(KEY_DEPTH, CIRCLE_RADIUS), circleRadius),
+    formatArch(projectPoint, 0, THREE_POINT_STRAIGHT_DEPTH, THREE_POINT_HALF_WIDTH, THREE_POINT_RADIUS),
+    formatArch(projectPoint, BACKBOARD_DEPTH, BASKET_DEPTH, NO_CHARGE_RADIUS, NO_CHARGE_RADIUS),
+    formatArc(projectPoint(KEY_DEPTH, -CIRCLE_RADIUS), projectPoint(KEY_DEPTH, CIRCLE_RADIUS), circleRadius),
     view.format === 'FIVE' ? formatInnerSemicircle(CENTRE_X) : '',
   ];
   const reboundMarks = REBOUND_MARK_DEPTHS.flatMap((depths) =>
     [-1, 1].map((side) =>
       formatBox(
-        project,
+        projectPoint,
         depths,
         side * KEY_HALF_WIDTH,
         side * (KEY_HALF_WIDTH + REBOUND_MARK_LENGTH),
@@ -122,14 +122,18 @@ function buildEndShapes(half: CourtHalf, view: CourtView): Shape[] {
   );
   const backboard = buildLineShape(
     formatPolyline([
-      project(BACKBOARD_DEPTH, -BACKBOARD_HALF_WIDTH),
-      project(BACKBOARD_DEPTH, BACKBOARD_HALF_WIDTH),
+      projectPoint(BACKBOARD_DEPTH, -BACKBOARD_HALF_WIDTH),
+      projectPoint(BACKBOARD_DEPTH, BACKBOARD_HALF_WIDTH),
     ]),
     view,
   );
-  const ring = formatCircle(project(BASKET_DEPTH, 0), RING_RADIUS * UNITS_PER_METRE);
+  const ring = formatCircle(projectPoint(BASKET_DEPTH, 0), RING_RADIUS * UNITS_PER_METRE);
+  const keyShape = { ...buildLineShape(key, view), fill: palette.key };
+  if (view.isThumbnail) {
+    return [keyShape, buildLineShape(arcs.join('') + backboard.pathData + ring, view)];
+  }
   return [
-    { ...buildLineShape(key, view), fill: palette.key },
+    keyShape,
     buildLineShape(arcs.join(''), view),
     { ...buildLineShape(formatInnerSemicircle(KEY_DEPTH), view), dashArray: [6.65, 6.65] },
     { kind: 'path', pathData: reboundMarks.join(''), fill: palette.lines },
@@ -138,7 +142,7 @@ function buildEndShapes(half: CourtHalf, view: CourtView): Shape[] {
   ];
 }
 
-function buildFullCourtLines(view: CourtView): Shape {
+function buildFullCourtLines(view: CourtView): PathShape {
   const formatCrossLine = (x: number, endY: number): string =>
     formatPolyline([convertToView([x, -OVERHANG_LENGTH], view), convertToView([x, endY], view)]);
   const centreLine = formatCrossLine(CENTRE_X, COURT_WIDTH + OVERHANG_LENGTH);
@@ -179,9 +183,9 @@ export function buildCourtShapes(view: CourtView): Shape[] {
   const hasEndLabels = view.height > view.width && !view.isThumbnail;
   return [
     ...floorShapes,
-    ...buildEndShapes('LEFT', view),
+    ...mergePaths([...buildEndShapes('LEFT', view),
     ...buildEndShapes('RIGHT', view),
-    buildFullCourtLines(view),
+    buildFullCourtLines(view)]),
     ...(hasEndLabels ? buildEndLabels(view) : []),
   ];
 }

@@ -1,59 +1,55 @@
-import { getItem, getLastItem } from '@/domain/arrays';
-import { convertToView, type CourtView, UNITS_PER_METRE } from '@/domain/court/courtView';
-import { getDistance } from '@/domain/geometry/points';
-import { getPolylineLength, truncatePolyline } from '@/domain/geometry/polylines';
-import { getDrawingOutline } from '@/domain/play/drawingOutline';
-import { isArrowType } from '@/domain/play/drawingTypes';
-import { createSceneState, findPlayerAt, type SceneState } from '@/domain/play/sceneState';
-import type { DrawingSnapshot, Point, SceneSnapshot } from '@/domain/schemas/play';
+import { colours } from '@/constants/theme';
+import { isArrowType } from '@/domain/actions/drawingTypes';
+import type { ResolvedScene } from '@/domain/actions/resolveScene';
+import { convertToView, type CourtView } from '@/domain/court/courtView';
 
 import { buildArrowShapes } from './arrowShapes';
+import { type DrawingLayout, layOutDrawings } from './drawingLayout';
 import { formatPolyline } from './pathData';
-import type { Shape } from './shapes';
-import { getTokenRadius } from './tokenLayout';
+import { mergePaths, type PathShape } from './shapes';
 
-const ARROWHEAD_GAP = 2;
 const THUMBNAIL_STROKE_SCALE = 1.6;
+const SKETCH_OPACITY = 0.45;
 
-export function getViewOutline(drawing: DrawingSnapshot, view: CourtView): Point[] {
-  return getDrawingOutline(drawing).map((point) => convertToView(point, view));
+/** Overrides how one drawing is painted. An `opacity` of 0 leaves it out. */
+export interface Emphasis {
+  opacity?: number;
+  colour?: string;
 }
 
 export function getStrokeWidth(drawingWidth: number, view: CourtView): number {
   return drawingWidth * view.symbolScale * (view.isThumbnail ? THUMBNAIL_STROKE_SCALE : 1);
 }
 
-/** Returns the length, in view units, of an arrow's end that a player's disc would cover. */
-function getCoveredLength(end: Point, state: SceneState, view: CourtView): number {
-  const clearance = getTokenRadius('OFFENCE', view) + ARROWHEAD_GAP;
-  const playerIndex = findPlayerAt(state, end, clearance / UNITS_PER_METRE);
-  if (playerIndex === null) return 0;
-  return clearance - getDistance(end, getItem(state.positions, playerIndex)) * UNITS_PER_METRE;
+function buildLineShapes(
+  { drawing, outline }: DrawingLayout,
+  stroke: string,
+  view: CourtView,
+): PathShape[] {
+  const points = outline.map((point) => convertToView(point, view));
+  const strokeWidth = getStrokeWidth(drawing.width, view);
+  return isArrowType(drawing.type)
+    ? buildArrowShapes(drawing.type, points, stroke, strokeWidth)
+    : [{ kind: 'path', pathData: formatPolyline(points), stroke, strokeWidth }];
 }
 
+/** Returns every drawing but text, as one path for each style. */
 export function buildDrawingShapes(
-  scene: Pick<SceneSnapshot, 'tokens' | 'drawings'>,
+  resolved: ResolvedScene,
   view: CourtView,
-): Shape[] {
-  const state = createSceneState(scene.tokens);
-  return scene.drawings.flatMap((drawing): Shape[] => {
-    const outline = getViewOutline(drawing, view);
-    const strokeWidth = getStrokeWidth(drawing.width, view);
-    if (!isArrowType(drawing.type)) {
-      return [
-        { kind: 'path', pathData: formatPolyline(outline), stroke: drawing.colour, strokeWidth },
-      ];
-    }
-    const length = getPolylineLength(outline);
-    const visibleLength = Math.max(
-      length - getCoveredLength(getLastItem(drawing.points), state, view),
-      length / 2,
-    );
-    return buildArrowShapes(
-      drawing.type,
-      truncatePolyline(outline, visibleLength),
-      drawing.colour,
-      strokeWidth,
-    );
+  getEmphasis?: (layout: DrawingLayout) => Emphasis,
+): PathShape[] {
+  const shapes = layOutDrawings(resolved, view).flatMap((layout) => {
+    const { drawing, action } = layout;
+    const isLightSketch =
+      !action && isArrowType(drawing.type) && resolved.actions.length > 0 && !view.isThumbnail;
+    const {
+      opacity = isLightSketch ? SKETCH_OPACITY : 1,
+      colour = action?.isBlocked ? colours.warning : drawing.colour,
+    } = getEmphasis?.(layout) ?? {};
+    if (opacity === 0 || drawing.type === 'TEXT') return [];
+    const lineShapes = buildLineShapes(layout, colour, view);
+    return opacity === 1 ? lineShapes : lineShapes.map((shape) => ({ ...shape, opacity }));
   });
+  return mergePaths(shapes);
 }

@@ -1,38 +1,57 @@
+import type { ResolvedScene } from '@/domain/actions/resolveScene';
 import { getItem } from '@/domain/arrays';
 import type { CourtView } from '@/domain/court/courtView';
-import type { SceneSnapshot, TokenKind, TokenSnapshot } from '@/domain/schemas/play';
+import type { Token, TokenKind } from '@/domain/schemas/play';
 
 import { buildCourtShapes } from './courtShapes';
 import { buildDrawingShapes } from './drawingShapes';
-import type { Diagram, Shape } from './shapes';
+import { buildLabelShape, layOutNames, layOutTexts } from './labels';
+import { buildOrderLetterShapes } from './orderLetters';
+import { type Diagram, mergePaths, type Shape } from './shapes';
 import { getViewPositions, isTokenVisible } from './tokenLayout';
-import { buildTokenShapes } from './tokenShapes';
+import { buildTokenBody, buildTokenShapes } from './tokenShapes';
 
-const PAINT_LAYERS: Record<TokenKind, number> = { DEFENCE: 0, OFFENCE: 1, BALL: 2 };
+const PAINT_LAYERS: Record<TokenKind, number> = { CONE: 0, DEFENCE: 1, COACH: 2, OFFENCE: 3, BALL: 4 };
 
-/** Returns token indices from bottom to top: defenders, attackers, then the ball. */
-export function getPaintOrder(tokens: readonly TokenSnapshot[]): number[] {
+/** Returns token indices from bottom to top. */
+export function getPaintOrder(tokens: readonly Token[]): number[] {
   const getLayer = (index: number): number => PAINT_LAYERS[getItem(tokens, index).kind];
   return tokens
     .map((_, index) => index)
     .sort((first, second) => getLayer(first) - getLayer(second) || first - second);
 }
 
-/** Returns a still picture of a scene: the court, its drawings and its tokens. */
-export function buildSceneDiagram(
-  scene: Pick<SceneSnapshot, 'tokens' | 'drawings'>,
-  view: CourtView,
-): Diagram {
-  const viewPositions = getViewPositions(scene.tokens, view);
-  const tokenShapes = getPaintOrder(scene.tokens).flatMap((index): Shape[] => {
-    const token = getItem(scene.tokens, index);
-    const origin = getItem(viewPositions, index);
-    if (!isTokenVisible(token.kind, origin, view)) return [];
-    return [{ kind: 'group', origin, shapes: buildTokenShapes(token, view) }];
-  });
+function buildSceneShapes(resolved: ResolvedScene, view: CourtView): Shape[] {
+  const { tokens, drawings } = resolved.scene;
+  const viewPositions = getViewPositions(resolved.start, view);
+  const visibleTokens = getPaintOrder(tokens)
+    .map((index) => ({ index, token: getItem(tokens, index), origin: getItem(viewPositions, index) }))
+    .filter(({ token, origin }) => isTokenVisible(token.kind, origin, view));
+  if (view.isThumbnail) {
+    const bodies = visibleTokens.map(({ token, origin }) => buildTokenBody(token, view, origin));
+    return [...buildDrawingShapes(resolved, view), ...mergePaths(bodies)];
+  }
+
+  const names = layOutNames(resolved, view);
+  return [
+    ...visibleTokens.flatMap(({ index, origin }) => {
+      const name = names[index];
+      return name ? [buildLabelShape(name, origin)] : [];
+    }),
+    ...layOutTexts(drawings, view).map((label) => buildLabelShape(label)),
+    ...buildDrawingShapes(resolved, view),
+    ...buildOrderLetterShapes(resolved, view),
+    ...visibleTokens.map(
+      ({ token, origin }): Shape => ({ kind: 'group', origin, shapes: buildTokenShapes(token, view) }),
+    ),
+  ];
+}
+
+/** Returns a still picture of a scene. A thumbnail has no text, and one shape for each style. */
+export function buildSceneDiagram(resolved: ResolvedScene, view: CourtView): Diagram {
   return {
     width: view.width,
     height: view.height,
-    shapes: [...buildCourtShapes(view), ...buildDrawingShapes(scene, view), ...tokenShapes],
+    shapes: [...buildCourtShapes(view), ...buildSceneShapes(resolved, view)],
   };
 }

@@ -1,12 +1,14 @@
+import type { ResolvedScene } from '@/domain/actions/resolveScene';
+import { canAct, findHolder, listHeldBalls, type SceneState } from '@/domain/actions/sceneState';
 import { getItem } from '@/domain/arrays';
-import { convertToView, type CourtView } from '@/domain/court/courtView';
-import { translatePoint } from '@/domain/geometry/points';
-import { createSceneState, findPlayerAt, type SceneState } from '@/domain/play/sceneState';
-import type { Point, TokenKind, TokenSnapshot } from '@/domain/schemas/play';
+import { convertToView, type CourtView, UNITS_PER_METRE } from '@/domain/court/courtView';
+import { getDistance, isSamePoint, translatePoint } from '@/domain/geometry/points';
+import type { Point, TokenKind } from '@/domain/schemas/play';
 
 // View units, at a `symbolScale` of 1.
 const PLAYER_RADIUS = 11.5;
 const BALL_RADIUS = 5.8;
+const END_MARKER_RADIUS = 8.6;
 
 // In metres.
 const SHOULDER_OFFSETS: Point[] = [
@@ -22,41 +24,57 @@ export function getTokenRadius(kind: TokenKind, view: CourtView): number {
   return (kind === 'BALL' ? BALL_RADIUS : PLAYER_RADIUS) * view.symbolScale;
 }
 
-/**
- * A held ball has its holder's position, and is drawn at the first shoulder at which it hides no
- * other player's number. Returns that offset in metres, or no offset for a loose ball.
- */
-export function getBallOffset(state: SceneState): Point {
-  const { holderIndex } = state;
-  if (holderIndex === null) return [0, 0];
-  const isShoulderFree = (offset: Point): boolean => {
-    const ballCentre = translatePoint(getItem(state.positions, holderIndex), offset);
-    return (
-      findPlayerAt(state, ballCentre, BALL_CLEARANCE, (_, index) => index !== holderIndex) === null
-    );
-  };
-  return SHOULDER_OFFSETS.find(isShoulderFree) ?? getItem(SHOULDER_OFFSETS, 0);
+export function getEndMarkerRadius(view: CourtView): number {
+  return END_MARKER_RADIUS * view.symbolScale;
 }
 
-export function projectTokens(
-  positions: Point[],
-  ballIndex: number | null,
-  ballOffset: Point,
-  view: CourtView,
-): Point[] {
-  'worklet';
-  return positions.map((position, index) =>
-    convertToView(
-      index === ballIndex ? translatePoint(position, ballOffset, view.symbolScale) : position,
-      view,
-    ),
+/** Returns the radius of a player's disc, in metres. */
+export function getDiscRadiusMetres(view: CourtView): number {
+  return getTokenRadius('OFFENCE', view) / UNITS_PER_METRE;
+}
+
+/** Returns the indices of the players who end the scene somewhere else, and so have an end marker. */
+export function listMovedPlayers({ start, end }: Pick<ResolvedScene, 'start' | 'end'>): number[] {
+  return start.tokens.flatMap((token, index) =>
+    canAct(token) && !isSamePoint(getItem(start.positions, index), getItem(end.positions, index))
+      ? [index]
+      : [],
   );
 }
 
-/** Returns where each token is drawn and touched, in view units. */
-export function getViewPositions(tokens: readonly TokenSnapshot[], view: CourtView): Point[] {
-  const state = createSceneState(tokens);
-  return projectTokens(state.positions, state.ballIndex, getBallOffset(state), view);
+/**
+ * A held ball has its holder's position, and is drawn at a shoulder at which it hides no other
+ * player's number and no other ball. Returns that offset in metres, or no offset for a loose ball.
+ */
+export function getBallOffset(state: SceneState, ballIndex: number): Point {
+  const holderIndex = findHolder(state, ballIndex);
+  if (holderIndex === null) return [0, 0];
+  const { tokens, positions } = state;
+  const freeOffsets = SHOULDER_OFFSETS.filter((offset) => {
+    const ballCentre = translatePoint(getItem(positions, holderIndex), offset);
+    return !tokens.some(
+      (token, index) =>
+        index !== holderIndex &&
+        canAct(token) &&
+        getDistance(getItem(positions, index), ballCentre) <= BALL_CLEARANCE,
+    );
+  });
+  const offsets = freeOffsets.length > 0 ? freeOffsets : SHOULDER_OFFSETS;
+  return getItem(offsets, listHeldBalls(state, holderIndex).indexOf(ballIndex) % offsets.length);
+}
+
+/** Returns where each token is drawn and touched, in metres. */
+export function getDrawnPositions(state: SceneState, view: CourtView): Point[] {
+  return state.positions.map((position, index) =>
+    getItem(state.tokens, index).kind === 'BALL'
+      ? translatePoint(position, getBallOffset(state, index), view.symbolScale)
+      : position,
+  );
+}
+
+/** Returns `getDrawnPositions` in view units. */
+export function getViewPositions(state: SceneState, view: CourtView): Point[] {
+  return getDrawnPositions(state, view).map((position) => convertToView(position, view));
 }
 
 /** A token on the other half is hidden as soon as the edge of the view would cut it. */

@@ -1,193 +1,125 @@
-import { colours, courtColours } from '@/constants/theme';
+import { colours } from '@/constants/theme';
+import type { ResolvedScene } from '@/domain/actions/resolveScene';
+import { getItem } from '@/domain/arrays';
 import { getContrastColour, isLightColour } from '@/domain/contrast';
 import { convertToView, type CourtView } from '@/domain/court/courtView';
-import { clampValue } from '@/domain/geometry/points';
-import { getTokenPosition } from '@/domain/play/sceneState';
-import type { Point, TokenSnapshot } from '@/domain/schemas/play';
+import { translatePoint } from '@/domain/geometry/points';
+import type { Point, Token } from '@/domain/schemas/play';
 
-import { formatArc, formatCircle, formatPolyline, formatRoundedRectangle } from './pathData';
-import type { Shape } from './shapes';
-import { getTokenRadius } from './tokenLayout';
+import { formatArc, formatCircle, formatPolygon, formatPolyline } from './pathData';
+import { buildTextShape, mergePaths, type PathShape, type Shape } from './shapes';
+import { getEndMarkerRadius, getTokenRadius, listMovedPlayers } from './tokenLayout';
 
 const ORIGIN: Point = [0, 0];
-const MAX_CAPTION_NAME_LENGTH = 12;
-/** From the middle of a digit to its baseline, as a fraction of the font size. */
-const BASELINE_OFFSET = 0.35;
 
-// View units, at a `symbolScale` of 1.
-const CAPTION_FONT_SIZE = 9.5;
-const CAPTION_HEIGHT = 12;
-/** The font size of a token's number, by character count. */
-const NUMBER_FONT_SIZES = [0, 14, 12, 9.5];
+// Outlines, as multiples of the token's radius.
+// prettier-ignore
+const COACH_OUTLINE: Point[] = [[0, -1.15], [1.15, 0], [0, 1.15], [-1.15, 0]];
+// prettier-ignore
+const CONE_OUTLINE: Point[] =
+  [[0, -0.8], [0.55, 0.5], [0.8, 0.5], [0.8, 0.68], [-0.8, 0.68], [-0.8, 0.5], [-0.55, 0.5]];
 
-function buildBallShapes(token: TokenSnapshot, view: CourtView): Shape[] {
-  const radius = getTokenRadius('BALL', view);
-  const outline = { stroke: colours.foreground, strokeWidth: 0.6 * view.symbolScale };
-  const disc: Shape = {
+/** The font size of a token's number, by character count, as a multiple of its radius. */
+const NUMBER_FONT_RATIOS = [0, 1.22, 1.04, 0.83];
+
+type TokenLook = Pick<Token, 'kind' | 'colour' | 'number'>;
+
+/** Returns what is written on a token: "4", "x4", "C", or nothing. */
+export function getTokenSymbol({ kind, number }: Omit<TokenLook, 'colour'>): string {
+  if (kind === 'BALL' || kind === 'CONE') return '';
+  if (kind === 'COACH') return 'C';
+  return `${kind === 'DEFENCE' ? 'x' : ''}${number ?? ''}`;
+}
+
+/** Returns a token's outline and fill, which is all that a thumbnail shows. */
+export function buildTokenBody({ kind, colour }: TokenLook, view: CourtView, centre: Point): PathShape {
+  const radius = getTokenRadius(kind, view);
+  const formatOutline = (outline: Point[]): string =>
+    formatPolygon(outline.map((corner) => translatePoint(centre, corner, radius)));
+  const buildShape = (pathData: string, fill: string, stroke: string, width: number): PathShape => ({
     kind: 'path',
-    pathData: formatCircle(ORIGIN, radius),
-    fill: token.colour,
-    ...outline,
-  };
-  if (view.isThumbnail) return [disc];
+    pathData,
+    fill,
+    stroke,
+    strokeWidth: width * view.symbolScale,
+  });
+  switch (kind) {
+    case 'OFFENCE':
+      return buildShape(formatCircle(centre, radius), colour, colours.card, 1.3);
+    case 'DEFENCE':
+      return buildShape(formatCircle(centre, radius), colours.card, colour, 1.8);
+    case 'BALL':
+      return buildShape(formatCircle(centre, radius), colour, colours.foreground, 0.6);
+    case 'COACH':
+      return buildShape(formatOutline(COACH_OUTLINE), colour, colours.card, 1.3);
+    case 'CONE':
+      return buildShape(formatOutline(CONE_OUTLINE), colour, colours.foreground, 0.6);
+  }
+}
+
+function buildBallSeams(view: CourtView): PathShape {
+  const radius = getTokenRadius('BALL', view);
   const diagonal = radius * Math.SQRT1_2;
+  // prettier-ignore
   const seams = [
-    formatPolyline([
-      [-radius, 0],
-      [radius, 0],
-    ]),
-    formatPolyline([
-      [0, -radius],
-      [0, radius],
-    ]),
+    formatPolyline([[-radius, 0], [radius, 0]]),
+    formatPolyline([[0, -radius], [0, radius]]),
     formatArc([-diagonal, -diagonal], [-diagonal, diagonal], radius),
     formatArc([diagonal, diagonal], [diagonal, -diagonal], radius),
   ];
-  return [disc, { kind: 'path', pathData: seams.join(''), ...outline, opacity: 0.55 }];
+  return {
+    kind: 'path',
+    pathData: seams.join(''),
+    stroke: colours.foreground,
+    strokeWidth: 0.6 * view.symbolScale,
+    opacity: 0.55,
+  };
 }
 
-function buildDiscShape(token: TokenSnapshot, view: CourtView): Shape {
-  const pathData = formatCircle(ORIGIN, getTokenRadius(token.kind, view));
-  return token.kind === 'DEFENCE'
-    ? {
-        kind: 'path',
-        pathData,
-        fill: colours.card,
-        stroke: token.colour,
-        strokeWidth: 1.8 * view.symbolScale,
-      }
-    : {
-        kind: 'path',
-        pathData,
-        fill: token.colour,
-        stroke: colours.card,
-        strokeWidth: 1.3 * view.symbolScale,
-      };
-}
-
-function getNumberColour({ kind, colour }: TokenSnapshot): string {
-  if (kind !== 'DEFENCE') return getContrastColour(colour);
+function getColourOnWhite(colour: string): string {
   return isLightColour(colour) ? colours.foreground : colour;
 }
 
-function buildNumberShapes(token: TokenSnapshot, view: CourtView): Shape[] {
-  const text = `${token.kind === 'DEFENCE' ? 'x' : ''}${token.number ?? ''}`;
+function buildSymbolShapes(token: TokenLook, centre: Point, radius: number, fill: string): Shape[] {
+  const text = getTokenSymbol(token);
   if (text === '') return [];
-  const fontSize = (NUMBER_FONT_SIZES[text.length] ?? 0) * view.symbolScale;
-  return [
-    {
-      kind: 'text',
-      text,
-      x: 0,
-      y: fontSize * BASELINE_OFFSET,
-      fontSize,
-      fill: getNumberColour(token),
-    },
-  ];
+  return [buildTextShape(text, centre, (NUMBER_FONT_RATIOS[text.length] ?? 0) * radius, fill)];
 }
 
-function getCaption({ label, position }: TokenSnapshot): string {
-  const characters = Array.from(label);
-  const shortenedName = `${characters
-    .slice(0, MAX_CAPTION_NAME_LENGTH - 1)
-    .join('')
-    .trimEnd()}…`;
-  const name = characters.length > MAX_CAPTION_NAME_LENGTH ? shortenedName : label;
-  return [name, position].filter(Boolean).join(' · ');
-}
-
-/** Estimates a character's width as a fraction of the font size. Diagrams cannot measure text. */
-function estimateCharacterWidth(character: string): number {
-  if (character >= '\u2e80') return 1.1;
-  if (" ·.,'iljI".includes(character)) return 0.26;
-  if ('mwMW…'.includes(character)) return 0.82;
-  return character === character.toLowerCase() && character < '\u0370' ? 0.54 : 0.64;
-}
-
-function getCaptionHalfWidth(caption: string, view: CourtView): number {
-  const textWidth = Array.from(caption).reduce(
-    (width, character) => width + estimateCharacterWidth(character),
-    0,
-  );
-  return ((textWidth + 0.5) * CAPTION_FONT_SIZE * view.symbolScale) / 2;
-}
-
-/** The caption is below the token, and shifts sideways or above it to stay inside the view. */
-function buildCaptionShapes(token: TokenSnapshot, view: CourtView): Shape[] {
-  if (token.label === '' && token.position === null) return [];
-  const text = getCaption(token);
-  const [tokenX, tokenY] = convertToView(getTokenPosition(token), view);
-  const fontSize = CAPTION_FONT_SIZE * view.symbolScale;
-  const halfWidth = getCaptionHalfWidth(text, view);
-  const halfHeight = (CAPTION_HEIGHT * view.symbolScale) / 2;
-  const distance = getTokenRadius(token.kind, view) + 1.25 * halfHeight;
-  const x = clampValue(tokenX, halfWidth, view.width - halfWidth) - tokenX;
-  const y = tokenY + distance + halfHeight > view.height ? -distance : distance;
-  const backing = {
-    minX: x - halfWidth,
-    maxX: x + halfWidth,
-    minY: y - halfHeight,
-    maxY: y + halfHeight,
-  };
-  return [
-    {
-      kind: 'path',
-      pathData: formatRoundedRectangle(backing, halfHeight / 2),
-      fill: courtColours[view.format].floor,
-    },
-    {
-      kind: 'text',
-      text,
-      x,
-      y: y + fontSize * BASELINE_OFFSET,
-      fontSize,
-      fill: colours.foreground,
-    },
-  ];
-}
-
-/** Returns the half-width and half-height of a box, centred on the token, that holds its shapes. */
-export function getTokenExtent(token: TokenSnapshot, view: CourtView): Point {
-  const discExtent = getTokenRadius(token.kind, view) + 2 * view.symbolScale;
-  const caption = getCaption(token);
-  if (caption === '') return [discExtent, discExtent];
-  return [
-    Math.max(discExtent, 2 * getCaptionHalfWidth(caption, view)),
-    discExtent + CAPTION_HEIGHT * view.symbolScale,
-  ];
+/** Returns half the side of a square, centred on the token, that holds its shapes. */
+export function getTokenExtent({ kind }: TokenLook, view: CourtView): number {
+  return getTokenRadius(kind, view) + 3 * view.symbolScale;
 }
 
 /** Returns a token's shapes, centred on the origin. */
-export function buildTokenShapes(token: TokenSnapshot, view: CourtView): Shape[] {
-  if (token.kind === 'BALL') return buildBallShapes(token, view);
-  if (view.isThumbnail) return [buildDiscShape(token, view)];
-  return [
-    ...buildCaptionShapes(token, view),
-    buildDiscShape(token, view),
-    ...buildNumberShapes(token, view),
-  ];
+export function buildTokenShapes(token: TokenLook, view: CourtView): Shape[] {
+  const { kind, colour } = token;
+  const body = buildTokenBody(token, view, ORIGIN);
+  if (kind === 'BALL') return [body, buildBallSeams(view)];
+  const fill = kind === 'DEFENCE' ? getColourOnWhite(colour) : getContrastColour(colour);
+  return [body, ...buildSymbolShapes(token, ORIGIN, getTokenRadius(kind, view), fill)];
 }
 
-/** Returns a faint ring where each player who has since moved stood in the previous scene. */
-export function buildPreviousPositionShapes(
-  tokens: readonly TokenSnapshot[],
-  previousTokens: readonly TokenSnapshot[],
-  view: CourtView,
-): Shape[] {
-  return previousTokens
-    .filter(
-      ({ kind, x, y }, index) =>
-        kind !== 'BALL' && (x !== tokens[index]?.x || y !== tokens[index].y),
-    )
-    .map((token) => ({
+/** Returns a numbered ring where each player who moves in the scene ends it. */
+export function buildEndMarkerShapes(resolved: ResolvedScene, view: CourtView): Shape[] {
+  const radius = getEndMarkerRadius(view);
+  const markers = listMovedPlayers(resolved).map((index) => ({
+    token: getItem(resolved.scene.tokens, index),
+    centre: convertToView(getItem(resolved.end.positions, index), view),
+  }));
+  const rings = mergePaths(
+    markers.map(({ token, centre }) => ({
       kind: 'path',
-      pathData: formatCircle(
-        convertToView(getTokenPosition(token), view),
-        0.8 * getTokenRadius(token.kind, view),
-      ),
-      stroke: token.colour,
-      strokeWidth: 1.3 * view.symbolScale,
-      dashArray: [2.5, 3.3],
-      opacity: 0.35,
-    }));
+      pathData: formatCircle(centre, radius),
+      fill: colours.card,
+      stroke: getColourOnWhite(token.colour),
+      strokeWidth: view.symbolScale,
+      dashArray: [2.2 * view.symbolScale, 2.3 * view.symbolScale],
+      opacity: 0.85,
+    })),
+  );
+  const symbols = markers.flatMap(({ token, centre }) =>
+    buildSymbolShapes(token, centre, radius, getColourOnWhite(token.colour)),
+  );
+  return [...rings, ...symbols];
 }

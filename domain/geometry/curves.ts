@@ -1,16 +1,14 @@
 import { getItem } from '@/domain/arrays';
 import type { Point } from '@/domain/schemas/play';
 
-import { getDirection, getDistance, translatePoint } from './points';
+import { getDirection, getDistance, getDotProduct, translatePoint } from './points';
 
 const SAMPLE_SPACING_METRES = 0.3;
 const MAX_SAMPLES_PER_SEGMENT = 12;
+/** Bounds the cost of a drawing with hundreds of long segments. */
+const MAX_SAMPLE_COUNT = 240;
 /** A turn sharper than 75° stays a corner, so that a V-cut is not rounded off. */
 const CORNER_COSINE = Math.cos((75 * Math.PI) / 180);
-
-function getDotProduct(first: Point, second: Point): number {
-  return first[0] * second[0] + first[1] * second[1];
-}
 
 /** Returns the unit tangent at `points[index]`, or null at an end or a corner. */
 function getTangent(points: Point[], index: number): Point | null {
@@ -53,8 +51,10 @@ function getBezierPoint(
 
 /** Returns a dense polyline along a smooth curve through `points`, which are in metres. */
 export function smoothPolyline(points: Point[]): Point[] {
-  if (points.length < 3) return points;
+  if (points.length < 3 || points.length > MAX_SAMPLE_COUNT) return points;
   const tangents = points.map((_, index) => getTangent(points, index));
+  const maxSamplesPerSegment = Math.min(
+ MAX_SAMPLES_PER_SEGMENT, Math.floor(MAX_SAMPLE_COUNT / points.length));
   const samples = [getItem(points, 0)];
   for (let index = 1; index < points.length; index += 1) {
     const start = getItem(points, index - 1);
@@ -67,7 +67,7 @@ export function smoothPolyline(points: Point[]): Point[] {
     const endControl = translatePoint(end, endTangent, -length / 3);
     const sampleCount = Math.min(
       Math.ceil(length / SAMPLE_SPACING_METRES),
-      MAX_SAMPLES_PER_SEGMENT,
+      maxSamplesPerSegment,
     );
     for (let sampleIndex = 1; sampleIndex < sampleCount; sampleIndex += 1) {
       samples.push(getBezierPoint(start, startControl, endControl, end, sampleIndex / sampleCount));

@@ -5,14 +5,14 @@ import { type Bounds, expandBounds } from './points';
 import { getDistanceToSegment } from './polylines';
 
 export function getBounds(points: Point[]): Bounds {
-  const xValues = points.map((point) => point[0]);
-  const yValues = points.map((point) => point[1]);
-  return {
-    minX: Math.min(...xValues),
-    maxX: Math.max(...xValues),
-    minY: Math.min(...yValues),
-    maxY: Math.max(...yValues),
-  };
+  const bounds = { minX: Infinity, maxX: -Infinity, minY: Infinity, maxY: -Infinity };
+  for (const point of points) {
+    bounds.minX = Math.min(bounds.minX, point[0]);
+    bounds.maxX = Math.max(bounds.maxX, point[0]);
+    bounds.minY = Math.min(bounds.minY, point[1]);
+    bounds.maxY = Math.max(bounds.maxY, point[1]);
+  }
+  return bounds;
 }
 
 function doBoundsOverlap(first: Bounds, second: Bounds): boolean {

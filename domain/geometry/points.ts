@@ -42,7 +42,9 @@ export function expandBounds(bounds: Bounds, distance: number): Bounds {
 
 export function getDistance(from: Point, to: Point): number {
   'worklet';
-  return Math.hypot(to[0] - from[0], to[1] - from[1]);
+  const deltaX = to[0] - from[0];
+  const deltaY = to[1] - from[1];
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 /** Returns the vector from `from` to `to`. */
@@ -55,6 +57,10 @@ export function getOffset(from: Point, to: Point): Point {
 export function getDirection(from: Point, to: Point): Point {
   const distance = getDistance(from, to);
   return distance === 0 ? [0, 0] : [(to[0] - from[0]) / distance, (to[1] - from[1]) / distance];
+}
+
+export function getDotProduct(first: Point, second: Point): number {
+  return first[0] * second[0] + first[1] * second[1];
 }
 
 export function getPerpendicular(vector: Point): Point {

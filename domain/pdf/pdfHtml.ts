@@ -6,7 +6,7 @@ import { buildSceneDiagram } from '@/domain/diagram/sceneDiagram';
 import { escapeMarkup, renderDiagram } from '@/domain/diagram/svgMarkup';
 import { isTokenVisible } from '@/domain/diagram/tokenLayout';
 import { FORMAT_LABELS } from '@/domain/format';
-import { ARROW_LEGEND } from '@/domain/play/drawingTypes';
+import { ARROW_LEGEND } from '@/domain/actions/drawingTypes';
 import type { Play } from '@/domain/schemas/play';
 import { formatCount } from '@/domain/text';
 

@@ -1,30 +1,26 @@
-import { getItem } from '@/domain/arrays';
+import { isBallArrowType } from '@/domain/actions/drawingTypes';
+import { findPreviousSceneIndex } from '@/domain/actions/resolvePlay';
+import { canAct, getTokenPosition } from '@/domain/actions/sceneState';
+import { getLastItem } from '@/domain/arrays';
 import { COURT_WIDTH, getCourtBounds } from '@/domain/court/dimensions';
+import { getBounds } from '@/domain/geometry/intersection';
 import {
   clampPoint,
   getDistance,
   isInsideBounds,
-  isSamePoint,
   roundToCentimetre,
   translatePoint,
 } from '@/domain/geometry/points';
 import { getPolylineLength } from '@/domain/geometry/polylines';
-import type { Drawing, Point, Scene } from '@/domain/schemas/play';
+import type { Drawing, Point, Scene, Token } from '@/domain/schemas/play';
 
-import { reattachArrows, setTokenPositions, stretchPolyline } from './attachments';
-import { isArrowType, MIN_ARROW_LENGTH } from './drawingTypes';
-import {
-  createSceneState,
-  getEndState,
-  getMovedPlayerIndices,
-  getTokenPosition,
-} from './sceneState';
-import { transformScene } from './transformPlay';
+import { setTokenPosition } from './sceneStarts';
 
 const HALF_COURT_BOUNDS = getCourtBounds('THREE');
 // In metres.
 const MIN_PLAYER_SPACING = 1;
 const BORDER_SEARCH_STEP = 0.05;
+const MIN_VISIBLE_LENGTH = 0.5;
 
 function clampToHalfCourt(point: Point): Point {
   return clampPoint(point, HALF_COURT_BOUNDS);
@@ -48,77 +44,94 @@ function findFreeBorderPoint(borderPoint: Point, otherPlayers: Point[]): Point {
   return borderPoint;
 }
 
-function getClampedPositions(scene: Scene): Point[] {
-  const { positions, ballIndex, holderIndex } = createSceneState(scene.tokens);
-  const placedPlayers = positions.filter(
-    (position, index) => index !== ballIndex && isInsideBounds(position, HALF_COURT_BOUNDS),
+function isOffCourt(point: Point): boolean {
+  return !isInsideBounds(point, HALF_COURT_BOUNDS);
+}
+
+/** Where each player is at one point of the clamped play, by token id. */
+type PlayerPositions = Map<string, Point>;
+
+/** Records that a player goes to `point`, or to a free point of the border, and returns where. */
+function placePlayer(positions: PlayerPositions, playerId: string, point: Point): Point {
+  positions.delete(playerId);
+  const position = isOffCourt(point)
+    ? findFreeBorderPoint(clampToHalfCourt(point), [...positions.values()])
+    : point;
+  positions.set(playerId, position);
+  return position;
+}
+
+/** `setScenes` derives every start but those of the first scene and the overridden ones. */
+function clampTokens(tokens: Token[], positions: PlayerPositions): Token[] {
+  const placedPlayers = tokens.filter(
+    (token) =>
+      canAct(token) && (token.hasPositionOverride || !(token.assignment || positions.has(token.id))),
   );
-  const clampedPositions = positions.map((position, index) => {
-    if (index === ballIndex || isInsideBounds(position, HALF_COURT_BOUNDS)) {
-      return clampToHalfCourt(position);
-    }
-    const borderPoint = findFreeBorderPoint(clampToHalfCourt(position), placedPlayers);
-    placedPlayers.push(borderPoint);
-    return borderPoint;
+  for (const player of placedPlayers) positions.set(player.id, getTokenPosition(player));
+  return tokens.map((token) => {
+    const point = getTokenPosition(token);
+    return setTokenPosition(
+      token,
+      placedPlayers.includes(token)
+        ? placePlayer(positions, token.id, point)
+        : clampToHalfCourt(point),
+    );
   });
-  if (
-    ballIndex !== null &&
-    holderIndex !== null &&
-    !isInsideBounds(getItem(positions, holderIndex), HALF_COURT_BOUNDS)
-  ) {
-    clampedPositions[ballIndex] = getItem(clampedPositions, holderIndex);
+}
+
+/** Moves `points`, which are wholly outside the court, just inside its border. */
+function translateOntoCourt(points: Point[]): Point[] {
+  const { minX, maxX, minY, maxY } = getBounds(points);
+  const offset = clampPoint([0, 0], {
+    minX: HALF_COURT_BOUNDS.minX - minX,
+    maxX: HALF_COURT_BOUNDS.maxX - maxX,
+    minY: HALF_COURT_BOUNDS.minY - minY,
+    maxY: HALF_COURT_BOUNDS.maxY - maxY,
+  });
+  return points.map((point) => roundToCentimetre(clampToHalfCourt(translatePoint(point, offset))));
+}
+
+function clampDrawing(drawing: Drawing, positions: PlayerPositions): Drawing {
+  const { type, action } = drawing;
+  const points = drawing.points.map(clampToHalfCourt);
+  if (!action) {
+    const isFlattened = getPolylineLength(points) < MIN_VISIBLE_LENGTH;
+    return { ...drawing, points: isFlattened ? translateOntoCourt(drawing.points) : points };
   }
-  return clampedPositions;
+  if (isBallArrowType(type) || action.isAnchored) return { ...drawing, points };
+  const end = placePlayer(positions, action.actorId, getLastItem(drawing.points));
+  return { ...drawing, points: [...points.slice(0, -1), end] };
 }
 
-/** Clamping can flatten a drawing that is wholly outside the court into a point. */
-function isCollapsed({ type, points }: Drawing): boolean {
-  const length = getPolylineLength(points);
-  return isArrowType(type) ? length < MIN_ARROW_LENGTH : length === 0;
+/** Moves everything outside the 3x3 court to its border, with players clear of each other. */
+export function clampScenes(scenes: Scene[]): Scene[] {
+  const endPositions: PlayerPositions[] = [];
+  return scenes.map((scene, sceneIndex) => {
+    const positions = new Map(endPositions[findPreviousSceneIndex({ scenes }, sceneIndex) ?? -1]);
+    endPositions.push(positions);
+    const tokens = clampTokens(scene.tokens, positions);
+    const drawings = scene.drawings.map((drawing) => clampDrawing(drawing, positions));
+    return { ...scene, tokens, drawings };
+  });
 }
 
-/** Stretches the player's last movement, if they have one, to `end`. */
-function setMovementEnd(scene: Scene, playerIndex: number, end: Point): Scene {
-  const movement = scene.drawings[getMovedPlayerIndices(scene).lastIndexOf(playerIndex)];
-  if (!movement) return scene;
-  const start = getItem(movement.points, 0);
-  const points = stretchPolyline(movement.points, start, end, HALF_COURT_BOUNDS);
-  const drawings = scene.drawings.map((other) =>
-    other === movement ? { ...other, points } : other,
-  );
-  return reattachArrows(scene, { ...scene, drawings }, HALF_COURT_BOUNDS, movement.id);
+export interface ClampCounts {
+  clampedTokenCount: number;
+  /** The clamped tokens that are not balls or cones. */
+  clampedPlayerCount: number;
+  clampedDrawingCount: number;
 }
 
-function clampScene(scene: Scene, nextScene: Scene | undefined): Scene {
-  let clampedScene = reattachArrows(
-    scene,
-    setTokenPositions(transformScene(scene, clampToHalfCourt), getClampedPositions(scene)),
-    HALF_COURT_BOUNDS,
-  );
-
-  // A movement that led to a player's position in the next scene follows them along the border.
-  if (nextScene) {
-    const nextPositions = getClampedPositions(nextScene);
-    for (const [index, end] of getEndState(scene).positions.entries()) {
-      const isContinued = isSamePoint(end, getTokenPosition(getItem(nextScene.tokens, index)));
-      if (isContinued && !isInsideBounds(end, HALF_COURT_BOUNDS)) {
-        clampedScene = setMovementEnd(clampedScene, index, getItem(nextPositions, index));
-      }
-    }
-  }
-  return {
-    ...clampedScene,
-    drawings: clampedScene.drawings.filter((drawing) => !isCollapsed(drawing)),
-  };
-}
-
-/** Moves everything outside the 3x3 court to its border. Each token is counted once. */
-export function clampScenes(scenes: Scene[]): { scenes: Scene[]; clampedTokenCount: number } {
-  const clampedTokens = scenes
+/** Counts what `clampScenes` moves. A token counts once, and an assigned defender not at all. */
+export function countClampedItems(scenes: Scene[]): ClampCounts {
+  const tokens = scenes
     .flatMap((scene) => scene.tokens)
-    .filter((token) => !isInsideBounds(getTokenPosition(token), HALF_COURT_BOUNDS));
+    .filter((token) => !token.assignment && isOffCourt(getTokenPosition(token)));
   return {
-    scenes: scenes.map((scene, index) => clampScene(scene, scenes[index + 1])),
-    clampedTokenCount: new Set(clampedTokens.map((token) => token.id)).size,
+    clampedTokenCount: new Set(tokens.map(({ id }) => id)).size,
+    clampedPlayerCount: new Set(tokens.filter(canAct).map(({ id }) => id)).size,
+    clampedDrawingCount: scenes
+      .flatMap((scene) => scene.drawings)
+      .filter(({ points }) => points.some(isOffCourt)).length,
   };
 }

@@ -2,12 +2,12 @@ import { getItem } from '@/domain/arrays';
 import { BASKET_DEPTH, CENTRE_Y, COURT_LENGTHS } from '@/domain/court/dimensions';
 import { getDirection, translatePoint } from '@/domain/geometry/points';
 import { createId } from '@/domain/ids';
-import { DEFAULT_STEP_DURATION_MS, MAX_PLAY_NAME_LENGTH } from '@/domain/limits';
+import { DEFAULT_PACE_MS, MAX_PLAY_NAME_LENGTH } from '@/domain/limits';
 import type { Format, Position } from '@/domain/schemas/common';
 import type { CourtSide, Play, Point, Token } from '@/domain/schemas/play';
 import type { Player } from '@/domain/schemas/squad';
 
-import { createToken } from './createToken';
+import { createHeldBall, createToken } from './createToken';
 import {
   type DefenceId,
   type Formation,
@@ -54,14 +54,16 @@ function createFormationTokens(
   formation: Formation,
   defenceId: DefenceId,
 ): Token[] {
-  const attackerPositions = formation.spots.map((spot) => getSpotPosition(spot, format));
-  const ballPosition = attackerPositions[formation.holderIndex];
+  const attackers = formation.spots.map((spot, index) =>
+    createToken('OFFENCE', getSpotPosition(spot, format), index + 1),
+  );
+  const holder = attackers[formation.holderIndex];
   return [
-    ...attackerPositions.map((position, index) => createToken('OFFENCE', position, index + 1)),
+    ...attackers,
     ...getDefenderPositions(format, formation, defenceId).map((position, index) =>
       createToken('DEFENCE', position, index + 1),
     ),
-    ...(ballPosition ? [createToken('BALL', ballPosition, null)] : []),
+    ...(holder ? [createHeldBall(holder)] : []),
   ];
 }
 
@@ -87,12 +89,14 @@ function createOneScenePlay(
   const scene = {
     id: createId(),
     order: 0,
-    durationMs: DEFAULT_STEP_DURATION_MS,
+    durationMs: DEFAULT_PACE_MS,
     note: '',
+    optionId: null,
+    startsWithFade: false,
     tokens,
     drawings: [],
   };
-  return { ...createUnpublishedIdentity(), name, format, courtSide, tags: [], scenes: [scene] };
+  return { ...createUnpublishedIdentity(), name, format, courtSide, defence: null, options: [], tags: [], scenes: [scene] };
 }
 
 interface NewPlayOptions {
@@ -137,7 +141,8 @@ export function createLineupPlay({ name, format, colour, players }: LineupPlayOp
       const token = createToken('OFFENCE', getSpotPosition(spot, format), player.number);
       return { ...token, colour, label: player.name, position: player.position };
     });
-  const ball = createToken('BALL', getSpotPosition(getItem(spots, 0), format), null);
+  const ball = tokens[0]
+ ? createHeldBall(tokens[0]) : createToken('BALL', getSpotPosition(getItem(spots, 0), format), null);
   return createOneScenePlay(name, format, format === 'FIVE' ? 'FULL' : 'RIGHT', [...tokens, ball]);
 }
 

@@ -7,6 +7,8 @@ const DEFAULT_COLOURS: Record<TokenKind, string> = {
   OFFENCE: colours.brand,
   DEFENCE: colours.danger,
   BALL: colours.ball,
+  COACH: colours.ink,
+  CONE: colours.cone,
 };
 
 export function createToken(kind: TokenKind, position: Point, number: number | null): Token {
@@ -18,7 +20,14 @@ export function createToken(kind: TokenKind, position: Point, number: number | n
     number,
     label: '',
     position: null,
+    assignment: null,
+    holderId: null,
+    hasPositionOverride: false,
     x,
     y,
   };
+}
+
+export function createHeldBall(holder: Token): Token {
+  return { ...createToken('BALL', [holder.x, holder.y], null), holderId: holder.id };
 }

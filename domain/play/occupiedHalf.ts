@@ -1,3 +1,4 @@
+import { canAct } from '@/domain/actions/sceneState';
 import { CENTRE_X, type CourtHalf } from '@/domain/court/dimensions';
 import type { Play } from '@/domain/schemas/play';
 
@@ -5,7 +6,7 @@ import type { Play } from '@/domain/schemas/play';
 function countPlayersOnHalf(play: Play, half: CourtHalf): number {
   return play.scenes
     .flatMap((scene) => scene.tokens)
-    .filter(({ kind, x }) => kind !== 'BALL' && (x < CENTRE_X ? 'LEFT' : 'RIGHT') === half).length;
+    .filter((token) => canAct(token) && (token.x < CENTRE_X ? 'LEFT' : 'RIGHT') === half).length;
 }
 
 /** Returns the half with more player positions. A tie is the right half. */

@@ -1,62 +1,99 @@
-import { getItem } from '@/domain/arrays';
+import { getItem, insertItem, moveItem } from '@/domain/arrays';
 import { createId } from '@/domain/ids';
-import type { Play, Scene } from '@/domain/schemas/play';
+import type { Play, Scene, Token } from '@/domain/schemas/play';
 
-import { setTokenPositions } from './attachments';
-import { getEndState } from './sceneState';
+import { setScenes, updateScene } from './sceneStarts';
 
-function setScenes(play: Play, scenes: Scene[]): Play {
+function setPositionOverride(token: Token, hasPositionOverride: boolean): Token {
+  return token.hasPositionOverride === hasPositionOverride
+    ? token
+    : { ...token, hasPositionOverride };
+}
+
+/** Returns an empty scene that will start where `scene` ends. */
+export function createFollowingScene(scene: Scene): Scene {
   return {
-    ...play,
-    scenes: scenes.map((scene, order) => (scene.order === order ? scene : { ...scene, order })),
-  };
-}
-
-function insertScene(scenes: Scene[], index: number, scene: Scene): Scene[] {
-  return [...scenes.slice(0, index), scene, ...scenes.slice(index)];
-}
-
-/** Inserts a scene after `sceneIndex` that starts where that scene's movements end. */
-export function addScene(play: Play, sceneIndex: number): Play {
-  const scene = getItem(play.scenes, sceneIndex);
-  const nextScene = {
-    ...setTokenPositions(scene, getEndState(scene).positions),
+    ...scene,
     id: createId(),
     note: '',
+    startsWithFade: false,
+    tokens: scene.tokens.map((token) => setPositionOverride(token, false)),
     drawings: [],
   };
-  return setScenes(play, insertScene(play.scenes, sceneIndex + 1, nextScene));
 }
 
-export function duplicateScene(play: Play, sceneIndex: number): Play {
-  const copy = { ...getItem(play.scenes, sceneIndex), id: createId() };
-  return setScenes(play, insertScene(play.scenes, sceneIndex + 1, copy));
+/** Inserts a scene after `sceneIndex`, in the same option, that starts where that scene ends. */
+export function addScene(play: Play, sceneIndex: number): Play {
+  const scene = createFollowingScene(getItem(play.scenes, sceneIndex));
+  return setScenes(play, insertItem(play.scenes, sceneIndex + 1, scene));
 }
 
-/** Removes a scene, unless it is the only one. */
-export function removeScene(play: Play, sceneIndex: number): Play {
-  if (play.scenes.length === 1) return play;
-  return setScenes(
-    play,
-    play.scenes.filter((_, index) => index !== sceneIndex),
+/** An assigned defender's override means that they were dragged, so it is kept as it is. */
+function setStartOverrides(tokens: Token[], hasPositionOverride: boolean): Token[] {
+  return tokens.map((token) =>
+    token.assignment ? token : setPositionOverride(token, hasPositionOverride),
   );
 }
 
+export function duplicateScene(play: Play, sceneIndex: number): Play {
+  const scene = getItem(play.scenes, sceneIndex);
+  const tokens = setStartOverrides(scene.tokens, true);
+  const copy = { ...scene, id: createId(), startsWithFade: true, tokens };
+  return setScenes(play, insertItem(play.scenes, sceneIndex + 1, copy));
+}
+
+/** A play keeps at least one shared scene. */
+export function canRemoveScene({ scenes }: Play, sceneIndex: number): boolean {
+  return sceneIndex > 0 || scenes[1]?.optionId === null;
+}
+
+/** Keeps `scenes`, and the options that still have one. A single option is no longer an option. */
+export function keepScenes(play: Play, scenes: Scene[]): Play {
+  const options = play.options.filter(({ id }) => scenes.some((scene) => scene.optionId === id));
+  if (options.length > 1) return setScenes({ ...play, options }, scenes);
+  return setScenes(
+    { ...play, options: [] },
+    scenes.map((scene) => (scene.optionId === null ? scene : { ...scene, optionId: null })),
+  );
+}
+
+/** Removing the first scene leaves the next as it looks. */
+export function removeScene(play: Play, sceneIndex: number): Play {
+  if (!canRemoveScene(play, sceneIndex)) return play;
+  const scenes = play.scenes.filter((_, index) => index !== sceneIndex);
+  if (sceneIndex === 0) {
+    const scene = getItem(scenes, 0);
+    scenes[0] = { ...scene, startsWithFade: false, tokens: setStartOverrides(scene.tokens, false) };
+  }
+  return keepScenes(play, scenes);
+}
+
+/** A scene moves among the shared scenes, or within its own option. */
+export function canMoveScene({ scenes }: Play, fromIndex: number, toIndex: number): boolean {
+  return fromIndex !== toIndex && getItem(scenes, fromIndex).optionId === scenes[toIndex]?.optionId;
+}
+
+/** If another scene comes first, the two exchange their starts, so the opening positions stay. */
 export function moveScene(play: Play, fromIndex: number, toIndex: number): Play {
-  if (fromIndex === toIndex) return play;
-  const otherScenes = play.scenes.filter((_, index) => index !== fromIndex);
-  return setScenes(play, insertScene(otherScenes, toIndex, getItem(play.scenes, fromIndex)));
+  if (!canMoveScene(play, fromIndex, toIndex)) return play;
+  const scenes = moveItem(play.scenes, fromIndex, toIndex);
+  const oldFirst = getItem(play.scenes, 0);
+  const newFirst = getItem(scenes, 0);
+  if (newFirst !== oldFirst) {
+    const { tokens, startsWithFade } = newFirst;
+    scenes[scenes.indexOf(oldFirst)] = { ...oldFirst, tokens, startsWithFade };
+    scenes[0] = { ...newFirst, tokens: oldFirst.tokens, startsWithFade: false };
+  }
+  return setScenes(play, scenes);
 }
 
 export function setSceneDetails(
   play: Play,
   sceneIndex: number,
-  details: Pick<Scene, 'note' | 'durationMs'>,
+  details: Partial<Pick<Scene, 'note' | 'durationMs'>>,
 ): Play {
-  const { note, durationMs } = getItem(play.scenes, sceneIndex);
-  if (details.note === note && details.durationMs === durationMs) return play;
-  return setScenes(
-    play,
-    play.scenes.map((scene, index) => (index === sceneIndex ? { ...scene, ...details } : scene)),
-  );
+  const scene = getItem(play.scenes, sceneIndex);
+  const { note, durationMs } = { ...scene, ...details };
+  if (note === scene.note && durationMs === scene.durationMs) return play;
+  return updateScene(play, sceneIndex, { note, durationMs });
 }

@@ -1,107 +1,85 @@
-import { getItem } from '@/domain/arrays';
-import { getPlayableBounds, rotateToOtherEnd } from '@/domain/court/dimensions';
-import { findNearestIndex, isSamePoint } from '@/domain/geometry/points';
-import type { Play, Point, Scene, Token, TokenKind } from '@/domain/schemas/play';
+import { isReleaseType } from '@/domain/actions/drawingTypes';
+import { resolvePlay } from '@/domain/actions/resolvePlay';
+import { findAction, type ResolvedScene } from '@/domain/actions/resolveScene';
+import { canAct, getTokenPosition } from '@/domain/actions/sceneState';
+import { findMinimumIndex, getItem, replaceItem } from '@/domain/arrays';
+import { getDistance } from '@/domain/geometry/points';
+import type { Drawing, Play, Point, Scene, Token, TokenKind } from '@/domain/schemas/play';
 
-import { moveTokens } from './attachments';
-import { getSpotPosition } from './createPlay';
 import { createToken } from './createToken';
-import type { FormationSpot } from './formations';
-import { getActiveHalf } from './occupiedHalf';
-import { replaceScene } from './replaceScene';
-import {
-  createSceneState,
-  getBallPosition,
-  getEndState,
-  getMovedPlayerIndices,
-  getTokenPosition,
-  placeToken,
-} from './sceneState';
+import { detachFromTarget } from './drawingEdits';
+import { setScenes, setTokenPosition, updateScene, updateTokens } from './sceneStarts';
 
 export type TokenDetails = Pick<Token, 'colour' | 'number' | 'label' | 'position'>;
 
-/** In metres. */
-const NEW_TOKEN_CLEARANCE = 1.3;
-/** Rows from the top of the arc to the basket, each filled from the middle outwards. */
-const NEW_TOKEN_SPOTS = [10, 8, 6, 4, 2.5].flatMap((depth) =>
-  [7.5, 9.5, 5.5, 11.5, 3.5, 13.5, 1.5].map((across): FormationSpot => [depth, across]),
-);
+// In metres.
+/** A ball that is dropped this near to a player is theirs. */
+const CATCH_RADIUS = 1;
+/** A token that is dropped this near to its derived position returns to it. */
+const RETURN_RADIUS = 0.4;
 
-function findFreePosition(play: Play, sceneIndex: number): Point {
-  const isLeftHalf = getActiveHalf(play) === 'LEFT';
-  const candidates = NEW_TOKEN_SPOTS.map((spot) => {
-    const position = getSpotPosition(spot, play.format);
-    return isLeftHalf ? rotateToOtherEnd(position, play.format) : position;
+function findCatcherId(tokens: Token[], position: Point): string | null {
+  const index = findMinimumIndex(tokens, (token) => {
+    const distance = getDistance(getTokenPosition(token), position);
+    return canAct(token) && distance <= CATCH_RADIUS ? distance : Infinity;
   });
-  const findCandidate = (scenes: Scene[]): Point | undefined => {
-    const takenPositions = scenes.flatMap((scene) => scene.tokens.map(getTokenPosition));
-    return candidates.find(
-      (candidate) => findNearestIndex(takenPositions, candidate, NEW_TOKEN_CLEARANCE) === null,
-    );
-  };
-  return (
-    findCandidate(play.scenes) ??
-    findCandidate([getItem(play.scenes, sceneIndex)]) ??
-    getItem(candidates, 0)
-  );
+  return index === null ? null : getItem(tokens, index).id;
 }
 
-function mapSceneTokens(play: Play, mapTokens: (tokens: Token[]) => Token[]): Play {
-  return {
-    ...play,
-    scenes: play.scenes.map((scene) => ({ ...scene, tokens: mapTokens(scene.tokens) })),
-  };
+/** Returns the colour that most of `teammates` wear, if more than half of two or more do. */
+function findTeamColour(teammates: Token[]): string | undefined {
+  return teammates.find(({ colour }) => {
+    const wearerCount = teammates.filter((teammate) => teammate.colour === colour).length;
+    return wearerCount > Math.max(teammates.length / 2, 1);
+  })?.colour;
 }
 
-function addPlayer(play: Play, sceneIndex: number, kind: TokenKind): Play {
-  const teammates = getItem(play.scenes, 0).tokens.filter((token) => token.kind === kind);
+function createNextToken(tokens: Token[], kind: TokenKind, position: Point): Token {
+  if (kind !== 'OFFENCE' && kind !== 'DEFENCE') {
+    const holderId = kind === 'BALL' ? findCatcherId(tokens, position) : null;
+    return { ...createToken(kind, position, null), holderId };
+  }
+  const teammates = tokens.filter((token) => token.kind === kind);
   let number = 1;
   while (teammates.some((teammate) => teammate.number === number)) number += 1;
-  const token = createToken(kind, findFreePosition(play, sceneIndex), number);
-  const player = { ...token, colour: teammates[0]?.colour ?? token.colour };
-  return mapSceneTokens(play, (tokens) => [...tokens, player]);
+  const token = createToken(kind, position, number);
+  return { ...token, colour: findTeamColour(teammates) ?? token.colour };
 }
 
-export function hasBall(play: Play): boolean {
-  return getItem(play.scenes, 0).tokens.some((token) => token.kind === 'BALL');
+/** Appends a token to every scene. A ball on a player of scene `sceneIndex` is theirs. */
+export function addToken(play: Play, sceneIndex: number, kind: TokenKind, position: Point): Play {
+  const token = createNextToken(getItem(play.scenes, sceneIndex).tokens, kind, position);
+  return updateTokens(play, (tokens) => [...tokens, token]);
 }
 
-/** Gives the ball to the first attacker, and follows its possession through the scenes. */
-function addBall(play: Play): Play {
-  if (hasBall(play)) return play;
-  const ball = createToken('BALL', findFreePosition(play, 0), null);
-  let holderIndex = getItem(play.scenes, 0).tokens.findIndex((token) => token.kind === 'OFFENCE');
-  let loosePosition = getTokenPosition(ball);
-  const scenes = play.scenes.map((scene) => {
-    const holder = scene.tokens[holderIndex];
-    const [x, y] = holder ? getTokenPosition(holder) : loosePosition;
-    const sceneWithBall = { ...scene, tokens: [...scene.tokens, { ...ball, x, y }] };
-    const endState = getEndState(sceneWithBall);
-    holderIndex = endState.holderIndex ?? -1;
-    loosePosition = getBallPosition(endState) ?? loosePosition;
-    return sceneWithBall;
+function removeTokenFromScene(scene: Scene, resolved: ResolvedScene, tokenId: string): Scene {
+  const tokens = scene.tokens
+    .filter(({ id }) => id !== tokenId)
+    .map((token) => {
+      const { holderId, assignment } = token;
+      if (holderId === tokenId) return { ...token, holderId: null };
+      const isGuarding = assignment && 'attackerId' in assignment && assignment.attackerId === tokenId;
+      return isGuarding ? { ...token, assignment: null } : token;
+    });
+  const drawings = scene.drawings.flatMap((drawing, drawingIndex): Drawing[] => {
+    if (drawing.action?.actorId === tokenId) return [];
+    const action = findAction(resolved, drawingIndex);
+    if (!action || drawing.action?.targetId !== tokenId) return [drawing];
+    const isPassOrHandoff = isReleaseType(action.type) && action.type !== 'ARROW_DOTTED';
+    return isPassOrHandoff ? [] : [detachFromTarget(drawing, action, null)];
   });
-  return { ...play, scenes };
+  return { ...scene, tokens, drawings };
 }
 
-/** Adds a token to every scene, on a spot that is free in the scene at `sceneIndex`. */
-export function addToken(play: Play, sceneIndex: number, kind: TokenKind): Play {
-  return kind === 'BALL' ? addBall(play) : addPlayer(play, sceneIndex, kind);
-}
-
-function removeTokenFromScene(scene: Scene, tokenId: string): Scene {
-  const tokenIndex = scene.tokens.findIndex((token) => token.id === tokenId);
-  const movedPlayerIndices = getMovedPlayerIndices(scene);
-  return {
-    ...scene,
-    tokens: scene.tokens.filter((_, index) => index !== tokenIndex),
-    drawings: scene.drawings.filter((_, index) => movedPlayerIndices[index] !== tokenIndex),
-  };
-}
-
-/** Removes a token from every scene, with its cuts, dribbles and screens. Passes and shots stay. */
+/** Removes a token from every scene, with its actions and the passes and hand-offs to it. */
 export function removeToken(play: Play, tokenId: string): Play {
-  return { ...play, scenes: play.scenes.map((scene) => removeTokenFromScene(scene, tokenId)) };
+  const resolvedScenes = resolvePlay(play);
+  return setScenes(
+    play,
+    play.scenes.map((scene, index) =>
+      removeTokenFromScene(scene, getItem(resolvedScenes, index), tokenId),
+    ),
+  );
 }
 
 function hasDetails(token: Token, { colour, number, label, position }: TokenDetails): boolean {
@@ -116,25 +94,44 @@ function hasDetails(token: Token, { colour, number, label, position }: TokenDeta
 export function setTokenDetails(play: Play, tokenId: string, details: TokenDetails): Play {
   const currentToken = getItem(play.scenes, 0).tokens.find((token) => token.id === tokenId);
   if (!currentToken || hasDetails(currentToken, details)) return play;
-  return mapSceneTokens(play, (tokens) =>
+  return updateTokens(play, (tokens) =>
     tokens.map((token) => (token.id === tokenId ? { ...token, ...details } : token)),
   );
 }
 
-/** Moves one token in one scene, with the ball that it holds and its attached arrow ends. */
+/**
+ * Sets where a token starts one scene, or every scene for a cone. A ball that is dropped on a player
+ * is theirs. Returning a token to its derived position clears its override.
+ */
 export function moveToken(
   play: Play,
   sceneIndex: number,
   tokenIndex: number,
   position: Point,
 ): Play {
-  const scene = getItem(play.scenes, sceneIndex);
-  const state = createSceneState(scene.tokens);
-  if (isSamePoint(getItem(state.positions, tokenIndex), position)) return play;
-  const { positions } = placeToken(state, tokenIndex, position);
-  return replaceScene(
-    play,
-    sceneIndex,
-    moveTokens(scene, positions, getPlayableBounds(play.format)),
-  );
+  const { tokens } = getItem(play.scenes, sceneIndex);
+  const token = getItem(tokens, tokenIndex);
+  const holderId = token.kind === 'BALL' ? findCatcherId(tokens, position) : null;
+  const isAtDropPoint = (candidate: Token, radius: number): boolean =>
+    candidate.holderId === holderId &&
+    (holderId !== null || getDistance(getTokenPosition(candidate), position) <= radius);
+  if (isAtDropPoint(token, 0)) return play;
+
+  const movedToken = { ...setTokenPosition(token, position), holderId };
+  if (token.kind === 'CONE') {
+    return updateTokens(play, (sceneTokens) => replaceItem(sceneTokens, tokenIndex, movedToken));
+  }
+  const applyMove = (hasPositionOverride: boolean): Play =>
+    updateScene(play, sceneIndex, {
+      tokens: replaceItem(tokens, tokenIndex, { ...movedToken, hasPositionOverride }),
+    });
+  const hasDerivedPosition = sceneIndex > 0 || token.assignment !== null;
+  if (!hasDerivedPosition) return applyMove(false);
+
+  if (token.hasPositionOverride) {
+    const derivedPlay = applyMove(false);
+    const derivedToken = getItem(getItem(derivedPlay.scenes, sceneIndex).tokens, tokenIndex);
+    if (isAtDropPoint(derivedToken, RETURN_RADIUS)) return derivedPlay;
+  }
+  return applyMove(true);
 }

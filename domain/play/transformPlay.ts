@@ -1,32 +1,41 @@
+import { getTokenPosition } from '@/domain/actions/sceneState';
 import { COURT_WIDTH, rotateToOtherEnd } from '@/domain/court/dimensions';
-import { roundToCentimetre } from '@/domain/geometry/points';
-import type { Play, Point, Scene } from '@/domain/schemas/play';
+import { getOffset, roundToCentimetre } from '@/domain/geometry/points';
+import type { Drawing, Play, Point, Scene } from '@/domain/schemas/play';
 
-import { setTokenPositions } from './attachments';
-import { getTokenPosition } from './sceneState';
+import { setScenes, setTokenPosition } from './sceneStarts';
 
-/** Applies `mapPoint` to every token position and drawing point of a scene. */
-export function transformScene(scene: Scene, mapPoint: (point: Point) => Point): Scene {
-  const mapAndRound = (point: Point): Point => roundToCentimetre(mapPoint(point));
-  return {
-    ...setTokenPositions(scene, scene.tokens.map(getTokenPosition).map(mapAndRound)),
-    drawings: scene.drawings.map((drawing) => ({
-      ...drawing,
-      points: drawing.points.map(mapAndRound),
-    })),
-  };
+type PointMapper = (point: Point) => Point;
+
+function transformDrawing(drawing: Drawing, mapPoint: PointMapper): Drawing {
+  const points = drawing.points.map((point) => roundToCentimetre(mapPoint(point)));
+  const { action } = drawing;
+  if (!action?.anchorOffset) return { ...drawing, points };
+  const anchorOffset = roundToCentimetre(getOffset(mapPoint([0, 0]), mapPoint(action.anchorOffset)));
+  return { ...drawing, points, action: { ...action, anchorOffset } };
 }
 
-export function transformPlay(play: Play, mapPoint: (point: Point) => Point): Play {
-  return { ...play, scenes: play.scenes.map((scene) => transformScene(scene, mapPoint)) };
+/** Applies a translation, rotation or reflection to every token and drawing. */
+export function transformScenes(scenes: Scene[], mapPoint: PointMapper): Scene[] {
+  return scenes.map((scene) => ({
+    ...scene,
+    tokens: scene.tokens.map((token) =>
+      setTokenPosition(token, roundToCentimetre(mapPoint(getTokenPosition(token)))),
+    ),
+    drawings: scene.drawings.map((drawing) => transformDrawing(drawing, mapPoint)),
+  }));
 }
 
 /** Mirrors the play in the line between the baskets: the right wing becomes the left wing. */
 export function flipPlay(play: Play): Play {
-  return transformPlay(play, ([x, y]) => [x, COURT_WIDTH - y]);
+  return setScenes(play, transformScenes(play.scenes, ([x, y]) => [x, COURT_WIDTH - y]));
 }
 
 /** Moves the play to the other basket. A right wing stays a right wing. */
 export function moveToOtherHalf(play: Play): Play {
-  return transformPlay(play, (point) => rotateToOtherEnd(point, play.format));
+  const basketSide = play.defence?.basketSide === 'LEFT' ? 'RIGHT' : 'LEFT';
+  return setScenes(
+    { ...play, defence: play.defence && { ...play.defence, basketSide } },
+    transformScenes(play.scenes, (point) => rotateToOtherEnd(point, play.format)),
+  );
 }

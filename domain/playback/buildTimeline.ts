@@ -1,110 +1,99 @@
-import { getItem, getLastItem } from '@/domain/arrays';
-import { getBallOffset } from '@/domain/diagram/tokenLayout';
-import { isSamePoint } from '@/domain/geometry/points';
-import { resamplePolyline } from '@/domain/geometry/polylines';
-import { createSceneState, getTokenPosition } from '@/domain/play/sceneState';
-import type { Point, SceneSnapshot } from '@/domain/schemas/play';
+import { listSceneIndices, resolvePlay } from '@/domain/actions/resolvePlay';
+import { hasPart, type ResolvedScene } from '@/domain/actions/resolveScene';
+import { isHolder, type SceneState } from '@/domain/actions/sceneState';
+import { getItem } from '@/domain/arrays';
+import { DEFAULT_PACE_MS } from '@/domain/limits';
+import { buildActionTracks } from '@/domain/motion/actionTracks';
+import { scheduleActions } from '@/domain/motion/scheduleActions';
+import { CATCH_HOLD_MS } from '@/domain/motion/timingRules';
+import {
+  appendKeyframe,
+  appendStraightMove,
+  getTrackEnd,
+  getTrackEndMs,
+  type Track,
+} from '@/domain/motion/track';
+import type { PlayContent } from '@/domain/schemas/play';
 
-import { sampleTrack } from './sampleTimeline';
-import { isTokenInvolved, type ScheduledMovement, scheduleMovements } from './scheduleMovements';
-import type { SceneTimeline, Timeline, Track, TrackSegment } from './timeline';
+import { buildBallTimelines } from './ballTimelines';
+import { FADE_MS, type SceneTimeline, type Timeline } from './timeline';
 
-type TimeSpan = Omit<TrackSegment, 'points'>;
-
-function getTrackEnd(track: Track): Point {
-  return track.segments.length === 0
-    ? track.start
-    : getLastItem(getLastItem(track.segments).points);
+/** A token with no part in the scene leaves at once, and any other when the actions have ended. */
+function moveToNextStart(
+  tracks: Track[],
+  { scene, actions, end }: ResolvedScene,
+  nextStart: SceneState,
+  actionsEndMs: number,
+): void {
+  tracks.forEach((track, index) => {
+    const isInvolved =
+      getItem(scene.tokens, index).kind === 'BALL' ||
+      isHolder(end, index) ||
+      actions.some((action) => hasPart(action, index));
+    const startMs = isInvolved ? actionsEndMs : 0;
+    const target = getItem(nextStart.positions, index);
+    appendStraightMove(track, target, startMs, startMs + scene.durationMs);
+  });
 }
 
-/** Adds a straight run to `target`, unless the track already ends there. */
-function extendTrack(track: Track, target: Point, span: TimeSpan): void {
-  const start = getTrackEnd(track);
-  if (!isSamePoint(start, target)) track.segments.push({ ...span, points: [start, target] });
+function cutToNextStart(tracks: Track[], nextStart: SceneState, cutMs: number): void {
+  tracks.forEach((track, index) => {
+    appendKeyframe(track, cutMs, getTrackEnd(track));
+    appendKeyframe(track, cutMs, getItem(nextStart.positions, index));
+  });
 }
 
-function buildMovementTracks(
-  scene: SceneSnapshot,
-  movements: ScheduledMovement[],
-  steps: TimeSpan[],
-): Track[] {
-  const tracks = scene.tokens.map((token): Track => ({
-    start: getTokenPosition(token),
-    segments: [],
-  }));
-  for (const { path, movingIndices, stepIndex } of movements) {
-    const pointsAfterStart = resamplePolyline(path, path.length - 1).slice(1);
-    for (const track of movingIndices.map((index) => getItem(tracks, index))) {
-      track.segments.push({
-        ...getItem(steps, stepIndex),
-        points: [getTrackEnd(track), ...pointsAfterStart],
-      });
-    }
-  }
-  return tracks;
-}
-
-function buildBallOffsetTrack(
-  scene: SceneSnapshot,
-  tokenTracks: Track[],
-  steps: TimeSpan[],
-): Track {
-  const offsetTrack: Track = { start: getBallOffset(createSceneState(scene.tokens)), segments: [] };
-  for (const step of steps) {
-    const endPositions = tokenTracks.map((track) =>
-      sampleTrack(track, step.startMs + step.durationMs),
-    );
-    extendTrack(offsetTrack, getBallOffset(createSceneState(scene.tokens, endPositions)), step);
-  }
-  return offsetTrack;
+/** The next scene waits for a receiver to control the ball, and a scene with no action is shown. */
+function getMinimumDurationMs({ scene }: ResolvedScene, actionsEndMs: number): number {
+  if (actionsEndMs === 0) return scene.durationMs;
+  return actionsEndMs + Math.round((CATCH_HOLD_MS * scene.durationMs) / DEFAULT_PACE_MS);
 }
 
 function buildSceneTimeline(
-  scene: SceneSnapshot,
-  nextScene: SceneSnapshot | undefined,
-  startMs: number,
-): SceneTimeline {
-  const movements = scheduleMovements(scene);
-  const stepCount = Math.max(
-    nextScene ? 1 : 0,
-    ...movements.map((movement) => movement.stepIndex + 1),
-  );
-  const steps = Array.from({ length: stepCount }, (_, index) => ({
-    startMs: index * scene.durationMs,
-    durationMs: scene.durationMs,
-  }));
-  const tokenTracks = buildMovementTracks(scene, movements, steps);
-
-  // A token with no part in a movement has all the steps to reach its position in the next scene.
-  const allSteps = { startMs: 0, durationMs: stepCount * scene.durationMs };
-  const extraStep = { startMs: allSteps.durationMs, durationMs: scene.durationMs / 2 };
-  nextScene?.tokens.forEach((token, index) => {
-    const isInvolved = movements.some((movement) => isTokenInvolved(movement, index));
-    extendTrack(
-      getItem(tokenTracks, index),
-      getTokenPosition(token),
-      isInvolved ? extraStep : allSteps,
-    );
-  });
-  if (tokenTracks.some((track) => track.segments.at(-1)?.startMs === extraStep.startMs)) {
-    steps.push(extraStep);
+  resolved: ResolvedScene,
+  next: ResolvedScene | undefined,
+): Omit<SceneTimeline, 'sceneIndex' | 'startMs'> {
+  const schedule = scheduleActions(resolved);
+  const actionsEndMs = Math.max(0, ...schedule.map(({ endMs }) => endMs));
+  const tokenTracks = buildActionTracks(resolved.start, schedule);
+  if (next && !next.scene.startsWithFade) {
+    moveToNextStart(tokenTracks, resolved, next.start, actionsEndMs);
   }
 
+  let durationMs = Math.max(
+    next ? getMinimumDurationMs(resolved, actionsEndMs) : 0,
+    ...tokenTracks.map(getTrackEndMs),
+  );
+  let cutMs: number | null = null;
+  if (next?.scene.startsWithFade) {
+    cutMs = durationMs + FADE_MS;
+    durationMs = cutMs + FADE_MS;
+    cutToNextStart(tokenTracks, next.start, cutMs);
+  }
   return {
-    startMs,
-    durationMs: steps.reduce((totalMs, step) => totalMs + step.durationMs, 0),
+    durationMs,
+    actions: schedule.map(({ action, startMs, endMs }) => ({
+      drawingIndex: action.drawingIndex,
+      startMs,
+      endMs,
+    })),
     tokenTracks,
-    ballOffsetTrack: buildBallOffsetTrack(scene, tokenTracks, steps),
+    balls: buildBallTimelines(resolved.start, schedule, next?.start, durationMs),
+    cutMs,
   };
 }
 
-export function buildTimeline(scenes: SceneSnapshot[]): Timeline {
+/** Builds the motion of the shared scenes and of one option, by default the first. */
+export function buildTimeline(play: PlayContent, optionId?: string | null): Timeline {
+  const resolvedScenes = resolvePlay(play);
+  const sceneIndices = listSceneIndices(play, optionId);
   let durationMs = 0;
-  const sceneTimelines = scenes.map((scene, index) => {
-    const sceneTimeline = buildSceneTimeline(scene, scenes[index + 1], durationMs);
+  const scenes = sceneIndices.map((sceneIndex, index): SceneTimeline => {
+    const next = resolvedScenes[sceneIndices[index + 1] ?? -1];
+    const sceneTimeline = buildSceneTimeline(getItem(resolvedScenes, sceneIndex), next);
+    const startMs = durationMs;
     durationMs += sceneTimeline.durationMs;
-    return sceneTimeline;
+    return { ...sceneTimeline, sceneIndex, startMs };
   });
-  const { ballIndex } = createSceneState(getItem(scenes, 0).tokens);
-  return { durationMs, ballIndex, scenes: sceneTimelines };
+  return { durationMs, scenes };
 }

@@ -1,54 +1,63 @@
 import { getItem } from '@/domain/arrays';
-import type { CourtView } from '@/domain/court/courtView';
-import { projectTokens } from '@/domain/diagram/tokenLayout';
-import { interpolatePoint } from '@/domain/geometry/points';
+import { convertToView, type CourtView } from '@/domain/court/courtView';
+import { translatePoint } from '@/domain/geometry/points';
+import { sampleTrack } from '@/domain/motion/track';
 import type { Point } from '@/domain/schemas/play';
 
-import type { Timeline, Track } from './timeline';
+import { type BallTimeline, FADE_MS, type SceneTimeline, type Timeline } from './timeline';
 
 // These functions run on the UI thread for every frame. A worklet captures the functions that it
 // calls when it is defined, so each is declared before its callers.
 
-/** Returns the index of the last item that has started by `timeMs`, or 0 if none has. */
-function findStartedIndex(items: readonly { startMs: number }[], timeMs: number): number {
+/** How much larger a ball is drawn at the top of a shot's arc. */
+const SHOT_GROWTH = 0.7;
+
+/** What to draw at one time. Arrays are in token order. */
+export interface Frame {
+  /** In view units. A held ball is at its holder's shoulder. */
+  positions: Point[];
+  scales: number[];
+  /** Applies to every token. */
+  opacity: number;
+}
+
+export function getSceneTimelineAt({ scenes }: Timeline, timeMs: number): SceneTimeline {
   'worklet';
   let index = 0;
-  while (index + 1 < items.length && getItem(items, index + 1).startMs <= timeMs) index += 1;
-  return index;
-}
-
-export function sampleTrack(track: Track, timeMs: number): Point {
-  'worklet';
-  const segment = track.segments[findStartedIndex(track.segments, timeMs)];
-  if (!segment || timeMs < segment.startMs) return track.start;
-  const { points } = segment;
-  const progress = Math.min((timeMs - segment.startMs) / segment.durationMs, 1);
-  const easedProgress = progress * progress * (3 - 2 * progress);
-  const fractionalIndex = easedProgress * (points.length - 1);
-  const from = getItem(points, Math.floor(fractionalIndex));
-  return interpolatePoint(
-    from,
-    points[Math.floor(fractionalIndex) + 1] ?? from,
-    fractionalIndex % 1,
-  );
-}
-
-export function getSceneIndexAt(timeline: Timeline, timeMs: number): number {
-  'worklet';
-  return findStartedIndex(timeline.scenes, timeMs);
+  while (index + 1 < scenes.length && getItem(scenes, index + 1).startMs <= timeMs) index += 1;
+  return getItem(scenes, index);
 }
 
 /** Returns each token's court position, in metres and in token order. */
 export function sampleTimeline(timeline: Timeline, timeMs: number): Point[] {
   'worklet';
-  const scene = getItem(timeline.scenes, getSceneIndexAt(timeline, timeMs));
+  const scene = getSceneTimelineAt(timeline, timeMs);
   return scene.tokenTracks.map((track) => sampleTrack(track, timeMs - scene.startMs));
 }
 
-/** Returns where each token is drawn, in view units: a held ball is at its holder's shoulder. */
-export function sampleViewPositions(timeline: Timeline, timeMs: number, view: CourtView): Point[] {
+function getBallScale({ shots }: BallTimeline, sceneTimeMs: number): number {
   'worklet';
-  const scene = getItem(timeline.scenes, getSceneIndexAt(timeline, timeMs));
-  const ballOffset = sampleTrack(scene.ballOffsetTrack, timeMs - scene.startMs);
-  return projectTokens(sampleTimeline(timeline, timeMs), timeline.ballIndex, ballOffset, view);
+  const shot = shots.find(({ startMs, endMs }) => startMs < sceneTimeMs && sceneTimeMs < endMs);
+  if (!shot) return 1;
+  const progress = (sceneTimeMs - shot.startMs) / (shot.endMs - shot.startMs);
+  return 1 + SHOT_GROWTH * 4 * progress * (1 - progress);
+}
+
+export function sampleFrame(timeline: Timeline, timeMs: number, view: CourtView): Frame {
+  'worklet';
+  const { startMs, balls, cutMs } = getSceneTimelineAt(timeline, timeMs);
+  const sceneTimeMs = timeMs - startMs;
+  const positions = sampleTimeline(timeline, timeMs);
+  const scales = positions.map(() => 1);
+  for (const ball of balls) {
+    const { ballIndex } = ball;
+    const offset = sampleTrack(ball.offsetTrack, sceneTimeMs);
+    positions[ballIndex] = translatePoint(getItem(positions, ballIndex), offset, view.symbolScale);
+    scales[ballIndex] = getBallScale(ball, sceneTimeMs);
+  }
+  return {
+    positions: positions.map((position) => convertToView(position, view)),
+    scales,
+    opacity: cutMs === null ? 1 : Math.min(Math.abs(sceneTimeMs - cutMs) / FADE_MS, 1),
+  };
 }

@@ -1,18 +1,21 @@
 import { z } from 'zod';
 
 import {
-  DEFAULT_STEP_DURATION_MS,
+  DEFAULT_PACE_MS,
   MAX_DRAWING_COUNT,
   MAX_DRAWING_POINT_COUNT,
   MAX_NOTE_LENGTH,
+  MAX_OPTION_COUNT,
+  MAX_OPTION_NAME_LENGTH,
   MAX_PLAY_NAME_LENGTH,
   MAX_PLAYER_NAME_LENGTH,
   MAX_SCENE_COUNT,
-  MAX_STEP_DURATION_MS,
+  MAX_PACE_MS,
   MAX_TAG_COUNT,
   MAX_TAG_LENGTH,
+  MAX_TEXT_LENGTH,
   MAX_TOKEN_COUNT,
-  MIN_STEP_DURATION_MS,
+  MIN_PACE_MS,
 } from '@/domain/limits';
 
 import {
@@ -32,14 +35,35 @@ export const publicIdSchema = z
   .string()
   .regex(/^[0-9A-Za-z]{10}$/, 'Expected 10 base62 characters');
 
-const tokenSnapshotSchema = z.object({
-  kind: z.enum(['OFFENCE', 'DEFENCE', 'BALL']),
-  x: coordinateSchema,
-  y: coordinateSchema,
+export const tokenSchema = z.object({
+  id: idSchema,
+  kind: z.enum(['OFFENCE', 'DEFENCE', 'BALL', 'COACH', 'CONE']),
   colour: colourSchema,
   number: jerseyNumberSchema.nullable(),
   label: z.string().max(MAX_PLAYER_NAME_LENGTH),
   position: positionSchema.nullable(),
+  /** Whom a defender guards, or which of a zone's five positions they play. Null stands still. */
+  assignment: z
+    .union([z.object({ attackerId: idSchema }), z.object({ slotIndex: z.int().min(0).max(4) })])
+    .nullable(),
+  /** Who holds a ball at the start of the scene. */
+  holderId: idSchema.nullable(),
+  /** If false, `x`, `y` and `holderId` are derived: from the previous scene, or the assignment. */
+  hasPositionOverride: z.boolean(),
+  x: coordinateSchema,
+  y: coordinateSchema,
+});
+
+const actionSchema = z.object({
+  /** A player, or the loose ball that a pass or shot starts from. */
+  actorId: idSchema,
+  /** The receiver, the teammate screened for, or the loose ball that a run collects. */
+  targetId: idSchema.nullable(),
+  /** True if the arrow was dragged onto its target, and so ends wherever the target is. */
+  isAnchored: z.boolean(),
+  /** From the target to the point that the arrow aims at, for a screen on their defender. */
+  anchorOffset: z.tuple([z.number().min(-38).max(38), z.number().min(-38).max(38)]).optional(),
+  timing: z.enum(['AUTO', 'WITH_PREVIOUS', 'AFTER_PREVIOUS']),
 });
 
 const drawingSnapshotSchema = z.object({
@@ -49,39 +73,55 @@ const drawingSnapshotSchema = z.object({
     'ARROW_DASHED',
     'DRIBBLE',
     'SCREEN',
+    'HANDOFF',
     'FREEHAND',
     'RECT',
     'CIRCLE',
+    'TEXT',
   ]),
-  points: z.array(pointSchema).min(2).max(MAX_DRAWING_POINT_COUNT),
   colour: colourSchema,
   /** Line width, in points on a phone-sized court. */
   width: z.number().positive().max(20),
+  /** Null for a sketch, and for every drawing that is not an arrow. */
+  action: actionSchema.nullable(),
+  /** Present only on a `TEXT` drawing, whose two points are both its centre. */
+  text: z.string().max(MAX_TEXT_LENGTH).optional(),
+  points: z.array(pointSchema).min(2).max(MAX_DRAWING_POINT_COUNT),
 });
 
 const sceneSnapshotSchema = z.object({
   order: z.int().min(0),
-  /** The duration of each step of the scene. */
-  durationMs: z
-    .int()
-    .min(MIN_STEP_DURATION_MS)
-    .max(MAX_STEP_DURATION_MS)
-    .default(DEFAULT_STEP_DURATION_MS),
-  note: z.string().max(MAX_NOTE_LENGTH).default(''),
-  tokens: z.array(tokenSnapshotSchema).max(MAX_TOKEN_COUNT),
+  /** The pace: every duration in the scene scales by `durationMs / DEFAULT_PACE_MS`. */
+  durationMs: z.int().min(MIN_PACE_MS).max(MAX_PACE_MS),
+  note: z.string().max(MAX_NOTE_LENGTH),
+  /** Null for a scene that every option shares. */
+  optionId: idSchema.nullable(),
+  /** True if playback fades to this scene, and does not move the tokens to their starts in it. */
+  startsWithFade: z.boolean(),
+  tokens: z.array(tokenSchema).max(MAX_TOKEN_COUNT),
   drawings: z.array(drawingSnapshotSchema).max(MAX_DRAWING_COUNT),
 });
 
-const tokenSchema = tokenSnapshotSchema.extend({ id: idSchema });
 const drawingSchema = drawingSnapshotSchema.extend({ id: idSchema });
 const sceneSchema = sceneSnapshotSchema.extend({
   id: idSchema,
-  tokens: z.array(tokenSchema).max(MAX_TOKEN_COUNT),
   drawings: z.array(drawingSchema).max(MAX_DRAWING_COUNT),
 });
 
+const optionSchema = z.object({
+  id: idSchema,
+  name: z.string().min(1).max(MAX_OPTION_NAME_LENGTH),
+});
+
+const defenceSchema = z.object({
+  defenceId: z.enum(['man', '2-3', '3-2', '1-3-1', '1-2-1-1', '2-2-1']),
+  /** The basket that the defenders protect. */
+  basketSide: z.enum(['LEFT', 'RIGHT']),
+  isSwitchingEnabled: z.boolean(),
+});
+
 /** Playback matches tokens by index, so every scene must have the same token count. */
-function createSceneListSchema<T extends z.ZodType<{ tokens: unknown[] }>>(
+export function createSceneListSchema<T extends z.ZodType<{ tokens: unknown[] }>>(
   itemSchema: T,
 ): z.ZodArray<T> {
   return z
@@ -94,15 +134,27 @@ function createSceneListSchema<T extends z.ZodType<{ tokens: unknown[] }>>(
     );
 }
 
-/** What a published link holds: no ids, tags or timestamps. */
-export const playSnapshotSchema = z.object({
+const playContentSchema = z.object({
   name: z.string().min(1).max(MAX_PLAY_NAME_LENGTH),
   format: formatSchema,
   courtSide: z.enum(['FULL', 'LEFT', 'RIGHT']),
-  scenes: createSceneListSchema(sceneSnapshotSchema),
+  defence: defenceSchema.nullable(),
+  options: z.array(optionSchema).max(MAX_OPTION_COUNT),
+  /** The shared scenes, then the scenes of each option in the order of `options`. */
+  scenes: createSceneListSchema(sceneSnapshotSchema).refine(
+    (scenes) => scenes[0]?.optionId === null,
+    'Expected the first scene to have no optionId',
+  ),
 });
 
-export const playSchema = playSnapshotSchema.extend({
+export const SNAPSHOT_VERSION = 2;
+
+/** What a published link holds: no tags or timestamps, and only the ids that it refers to. */
+export const playSnapshotSchema = playContentSchema.extend({
+  version: z.literal(SNAPSHOT_VERSION),
+});
+
+export const playSchema = playContentSchema.extend({
   id: idSchema,
   scenes: createSceneListSchema(sceneSchema),
   tags: z.array(z.string().min(1).max(MAX_TAG_LENGTH)).max(MAX_TAG_COUNT),
@@ -114,14 +166,17 @@ export const playSchema = playSnapshotSchema.extend({
 });
 
 export type Point = z.infer<typeof pointSchema>;
-export type TokenSnapshot = z.infer<typeof tokenSnapshotSchema>;
+export type Token = z.infer<typeof tokenSchema>;
+export type Action = z.infer<typeof actionSchema>;
 export type DrawingSnapshot = z.infer<typeof drawingSnapshotSchema>;
 export type SceneSnapshot = z.infer<typeof sceneSnapshotSchema>;
+/** What a stored play and a published one have in common: all that drawing and playback need. */
+export type PlayContent = z.infer<typeof playContentSchema>;
 export type PlaySnapshot = z.infer<typeof playSnapshotSchema>;
-export type Token = z.infer<typeof tokenSchema>;
 export type Drawing = z.infer<typeof drawingSchema>;
 export type Scene = z.infer<typeof sceneSchema>;
 export type Play = z.infer<typeof playSchema>;
+export type Defence = z.infer<typeof defenceSchema>;
 export type TokenKind = Token['kind'];
 export type DrawingType = Drawing['type'];
 export type CourtSide = Play['courtSide'];

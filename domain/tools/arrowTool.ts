@@ -1,100 +1,48 @@
+import { type ArrowType, isBallArrowType } from '@/domain/actions/drawingTypes';
 import { getItem, getLastItem } from '@/domain/arrays';
 import { convertToView } from '@/domain/court/courtView';
-import { getDistance, roundToCentimetre } from '@/domain/geometry/points';
-import {
-  getDistanceToSegment,
-  getPolylineLength,
-  resamplePolyline,
-} from '@/domain/geometry/polylines';
+import { getPolylineLength } from '@/domain/geometry/polylines';
 import { addDrawing } from '@/domain/play/drawingEdits';
-import { type ArrowType, isBallArrowType, MIN_ARROW_LENGTH } from '@/domain/play/drawingTypes';
-import {
-  ATTACH_RADIUS,
-  findPlayerAt,
-  getEndState,
-  type SceneState,
-} from '@/domain/play/sceneState';
+import { updateScene } from '@/domain/play/sceneStarts';
 import type { Play, Point } from '@/domain/schemas/play';
 
-import { simplifyStroke } from './simplifyStroke';
-import { findEndSnap, findStartSnap, SNAP_RADIUS } from './snapping';
-import { type DragPreview, fitToView, getScene, type Tool, type ToolContext } from './tool';
+import { type ArrowToolId, findActor } from './dragActor';
+import { insertAction } from './insertAction';
+import { findRepairInsertion } from './repairInsertion';
+import { simplifyArrow } from './simplifyStroke';
+import { type DragPreview, fitToView, getScene, MIN_ARROW_LENGTH, type Tool, type ToolContext } from './tool';
 
-// In metres.
-const SIMPLIFY_TOLERANCE = 0.16;
-const MIN_STRAIGHT_TOLERANCE = 0.25;
-/** One centimetre more than 1 m, so that the clearance survives rounding. */
-const SCREEN_CLEARANCE = 1.01;
-const SCREEN_SEARCH_STEP = 0.05;
-/** A longer drag may stray further, by this fraction of its length, and still count as straight. */
-const STRAIGHT_TOLERANCE_RATIO = 0.05;
-
-function simplifyArrow(points: Point[]): Point[] {
-  const start = getItem(points, 0);
-  const end = getLastItem(points);
-  const tolerance = Math.max(
-    MIN_STRAIGHT_TOLERANCE,
-    STRAIGHT_TOLERANCE_RATIO * getDistance(start, end),
-  );
-  const isNearlyStraight = points.every(
-    (point) => getDistanceToSegment(point, start, end) <= tolerance,
-  );
-  return isNearlyStraight ? [start, end] : simplifyStroke(points, SIMPLIFY_TOLERANCE);
+/** Adds an arrow that moves nobody, wherever it starts. */
+export function drawSketch(context: ToolContext, type: ArrowType, stroke: Point[]): Play {
+  const { play, sceneIndex, view, style } = context;
+  const curve = simplifyArrow(stroke.map((point) => fitToView(point, view)));
+  const points = isBallArrowType(type) ? [getItem(curve, 0), getLastItem(curve)] : curve;
+  if (getPolylineLength(points) < MIN_ARROW_LENGTH) return play;
+  return addDrawing(play, sceneIndex, { type, ...style, points });
 }
 
-/** Starts `points` at `snap`, and drops the points near it, which would leave a hook. */
-function snapFirstPoint(points: Point[], snap: Point | null): Point[] {
-  if (!snap) return points;
-  const firstClearIndex = points.findIndex(
-    (point, index) => index > 0 && getDistance(point, snap) > SNAP_RADIUS,
-  );
-  return firstClearIndex === -1
-    ? [snap, getLastItem(points)]
-    : [snap, ...points.slice(firstClearIndex)];
-}
-
-/** Shortens a screen until its end is clear of every player but the screener. */
-function stopClearOfPlayers(points: Point[], state: SceneState): Point[] {
-  const screenerIndex = findPlayerAt(state, getItem(points, 0), ATTACH_RADIUS);
-  const samples = resamplePolyline(
-    points,
-    Math.ceil(getPolylineLength(points) / SCREEN_SEARCH_STEP),
-  );
-  const lastClearIndex = samples.findLastIndex(
-    (sample) =>
-      findPlayerAt(state, sample, SCREEN_CLEARANCE, (_, index) => index !== screenerIndex) === null,
-  );
-  return samples.slice(0, Math.max(lastClearIndex, 1) + 1);
-}
-
-function buildArrowPoints(context: ToolContext, type: ArrowType, stroke: Point[]): Point[] {
-  const state = getEndState(getScene(context));
-  const fittedStroke = stroke.map((point) => fitToView(point, context.view));
-  const fromStart = snapFirstPoint(
-    fittedStroke,
-    findStartSnap(context, state, type, getItem(stroke, 0)),
-  );
-  const endSnap = findEndSnap(context, state, type, getItem(fromStart, 0), getLastItem(fromStart));
-  const points = snapFirstPoint([...fromStart].reverse(), endSnap).reverse();
-  if (isBallArrowType(type)) return [getItem(points, 0), getLastItem(points)];
-  return simplifyArrow(type === 'SCREEN' ? stopClearOfPlayers(points, state) : points);
-}
-
-export function createArrowTool(type: ArrowType): Tool {
+export function createArrowTool(toolId: ArrowToolId): Tool {
   return {
     getPreview(context, start): DragPreview {
-      const snap = findStartSnap(context, getEndState(getScene(context)), type, start);
+      const actor = findActor(context, toolId, start);
       return {
-        kind: isBallArrowType(type) ? 'line' : 'curve',
-        snappedStart: snap ? convertToView(snap, context.view) : undefined,
+        kind: toolId !== 'AUTO' && isBallArrowType(toolId) ? 'line' : 'curve',
+        snappedStart: actor && convertToView(actor.point, context.view),
       };
     },
 
-    applyStroke(context, stroke): Play {
-      const points = buildArrowPoints(context, type, stroke).map(roundToCentimetre);
-      const length = Math.min(getPolylineLength(stroke), getPolylineLength(points));
-      if (length < MIN_ARROW_LENGTH) return context.play;
-      return addDrawing(context.play, context.sceneIndex, { type, ...context.style, points });
+    applyStroke(context, pointerPath): Play {
+      const { play, sceneIndex, view } = context;
+      const isTap = getPolylineLength(pointerPath) === 0;
+      if (isTap && toolId !== 'SCREEN' && toolId !== 'ARROW_DOTTED') return play;
+
+      const stroke = pointerPath.map((point) => fitToView(point, view));
+      const actor = findActor(context, toolId, getItem(pointerPath, 0));
+      const insertion =
+        findRepairInsertion(context, toolId, stroke) ??
+        (actor && { toolId, actor, stroke, index: getScene(context).drawings.length });
+      if (!insertion) return drawSketch(context, toolId === 'AUTO' ? 'ARROW_SOLID' : toolId, stroke);
+      return updateScene(play, sceneIndex, { drawings: insertAction(context, insertion) });
     },
   };
 }

@@ -1,108 +1,59 @@
+import { bendPoints } from '@/domain/actions/actionPath';
+import { isArrowType } from '@/domain/actions/drawingTypes';
 import { getItem, getLastItem } from '@/domain/arrays';
 import { convertToView } from '@/domain/court/courtView';
-import { getPlayableBounds } from '@/domain/court/dimensions';
-import { getViewOutline } from '@/domain/diagram/drawingShapes';
+import type { DrawingLayout } from '@/domain/diagram/drawingLayout';
+import { getTouchOutline } from '@/domain/diagram/selectionShapes';
 import { getBounds } from '@/domain/geometry/intersection';
-import {
-  type Bounds,
-  clampPoint,
-  roundToCentimetre,
-  translatePoint,
-} from '@/domain/geometry/points';
+import { type Bounds, clampPoint, roundToCentimetre, translatePoint } from '@/domain/geometry/points';
 import { getLengthFractions, getPolylineLength } from '@/domain/geometry/polylines';
-import { reattachArrows, stretchPolyline } from '@/domain/play/attachments';
-import { isArrowType, MIN_ARROW_LENGTH } from '@/domain/play/drawingTypes';
-import { replaceScene } from '@/domain/play/replaceScene';
-import { getEndState } from '@/domain/play/sceneState';
-import type { Drawing, Play, Point } from '@/domain/schemas/play';
+import type { DrawingSnapshot, Point } from '@/domain/schemas/play';
 
-import { findEndSnap, findStartSnap } from './snapping';
-import { type DragPreview, fitToView, getScene, type ToolContext } from './tool';
+import type { DrawingTarget } from './hitTest';
+import { type DragPreview, fitToView, MIN_ARROW_LENGTH, type ToolContext } from './tool';
 
-export type DrawingPart = 'body' | 'start' | 'end';
+// Dragging a drawing that moves nobody: a sketch, a shape, a freehand line or text.
+
+type Part = DrawingTarget['part'];
 
 /** A circle's start is its centre, so dragging that handle moves the whole circle. */
-function isTranslation(drawing: Drawing, part: DrawingPart): boolean {
-  return part === 'body' || (part === 'start' && drawing.type === 'CIRCLE');
+function isTranslation({ type }: DrawingSnapshot, part: Part): boolean {
+  return part === 'body' || (part === 'start' && type === 'CIRCLE');
 }
 
-/** Moves `points` by as much of `offset` as keeps them all inside `bounds`. */
+/** Moves `points` by as much of `offset` as takes none of them further outside `bounds`. */
 function translateWithinBounds(points: Point[], offset: Point, bounds: Bounds): Point[] {
   const extent = getBounds(points);
   const allowedOffset = clampPoint(offset, {
-    minX: bounds.minX - extent.minX,
-    maxX: bounds.maxX - extent.maxX,
-    minY: bounds.minY - extent.minY,
-    maxY: bounds.maxY - extent.maxY,
+    minX: Math.min(bounds.minX - extent.minX, 0),
+    maxX: Math.max(bounds.maxX - extent.maxX, 0),
+    minY: Math.min(bounds.minY - extent.minY, 0),
+    maxY: Math.max(bounds.maxY - extent.maxY, 0),
   });
   return points.map((point) => roundToCentimetre(translatePoint(point, allowedOffset)));
 }
 
-/** Returns where a dragged end lands. An arrow's end snaps as it does while it is drawn. */
-function getDroppedEnd(
-  context: ToolContext,
-  drawing: Drawing,
-  part: DrawingPart,
-  offset: Point,
-): Point {
-  const { type, points } = drawing;
-  const start = getItem(points, 0);
-  const point = fitToView(
-    translatePoint(part === 'start' ? start : getLastItem(points), offset),
-    context.view,
-  );
-  if (!isArrowType(type)) return point;
-  const scene = getScene(context);
-  const state = getEndState({
-    ...scene,
-    drawings: scene.drawings.slice(0, scene.drawings.indexOf(drawing)),
-  });
-  const snap =
-    part === 'start'
-      ? findStartSnap(context, state, type, point)
-      : findEndSnap(context, state, type, start, point);
-  return snap ?? point;
-}
-
+/** Returns the drawing's new points, which stay in view. */
 export function dragDrawing(
-  context: ToolContext,
-  drawing: Drawing,
-  part: DrawingPart,
+  { view }: ToolContext,
+  drawing: DrawingSnapshot,
+  part: Part,
   offset: Point,
-): Play {
-  const { play, sceneIndex } = context;
-  const scene = getScene(context);
-  const bounds = getPlayableBounds(play.format);
-  const setPoints = (points: Point[]): typeof scene => ({
-    ...scene,
-    drawings: scene.drawings.map((other) => (other === drawing ? { ...drawing, points } : other)),
-  });
-  if (isTranslation(drawing, part)) {
-    return replaceScene(
-      play,
-      sceneIndex,
-      setPoints(translateWithinBounds(drawing.points, offset, bounds)),
-    );
-  }
+): Point[] {
+  const { points } = drawing;
+  if (isTranslation(drawing, part)) return translateWithinBounds(points, offset, view.playableBounds);
 
-  const droppedEnd = getDroppedEnd(context, drawing, part, offset);
-  const start = part === 'start' ? droppedEnd : getItem(drawing.points, 0);
-  const end = part === 'end' ? droppedEnd : getLastItem(drawing.points);
-  const points = stretchPolyline(drawing.points, start, end, bounds);
-  if (getPolylineLength(points) < MIN_ARROW_LENGTH) return play;
-  return replaceScene(
-    play,
-    sceneIndex,
-    reattachArrows(scene, setPoints(points), bounds, drawing.id),
-  );
+  const moveEnd = (point: Point, endPart: Part): Point =>
+    part === endPart ? fitToView(translatePoint(point, offset), view) : point;
+  const start = moveEnd(getItem(points, 0), 'start');
+  const end = moveEnd(getLastItem(points), 'end');
+  const bentPoints = bendPoints(points, start, end, view.format).map(roundToCentimetre);
+  return getPolylineLength(bentPoints) < MIN_ARROW_LENGTH ? points : bentPoints;
 }
 
-export function getDrawingDragPreview(
-  { view }: ToolContext,
-  drawing: Drawing,
-  part: DrawingPart,
-): DragPreview {
-  const points = getViewOutline(drawing, view);
+export function getDrawingDragPreview({ view }: ToolContext, layout: DrawingLayout, part: Part): DragPreview {
+  const { drawing } = layout;
+  const points = getTouchOutline(layout, view).map((point) => convertToView(point, view));
   if (isTranslation(drawing, part)) {
     return { kind: 'outline', points, weights: points.map(() => 1) };
   }

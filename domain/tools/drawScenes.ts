@@ -1,5 +1,4 @@
 import { createCourtView } from '@/domain/court/courtView';
-import { DEFAULT_STEP_DURATION_MS } from '@/domain/limits';
 import { addScene, setSceneDetails } from '@/domain/play/sceneEdits';
 import type { Play, Point } from '@/domain/schemas/play';
 
@@ -14,7 +13,7 @@ export interface SceneScript {
   strokes: ScriptedStroke[];
 }
 
-/** Applies strokes to one scene, as a coach's finger would on a phone. */
+/** Applies strokes to one scene, as the Board does with a coach's gestures. */
 export function drawStrokes(
   initialPlay: Play,
   sceneIndex: number,
@@ -38,6 +37,6 @@ export function drawScenes(initialPlay: Play, scripts: SceneScript[]): Play {
   return scripts.reduce((play, { note = '', strokes }, sceneIndex) => {
     const playWithScene = sceneIndex === 0 ? play : addScene(play, sceneIndex - 1);
     const drawnPlay = drawStrokes(playWithScene, sceneIndex, strokes);
-    return setSceneDetails(drawnPlay, sceneIndex, { note, durationMs: DEFAULT_STEP_DURATION_MS });
+    return setSceneDetails(drawnPlay, sceneIndex, { note });
   }, initialPlay);
 }

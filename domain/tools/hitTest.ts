@@ -1,69 +1,78 @@
+import { isArrowType, isRunType } from '@/domain/actions/drawingTypes';
 import { findMinimumIndex, getItem, getLastItem } from '@/domain/arrays';
 import { convertToView, UNITS_PER_METRE } from '@/domain/court/courtView';
-import { getTokenRadius, isTokenVisible } from '@/domain/diagram/tokenLayout';
+import { type DrawingLayout, layOutDrawings } from '@/domain/diagram/drawingLayout';
+import { getHandlePoints, getTouchOutline } from '@/domain/diagram/selectionShapes';
+import { getDrawnPositions, getTokenRadius, isTokenVisible } from '@/domain/diagram/tokenLayout';
 import { findNearestIndex, getDistance } from '@/domain/geometry/points';
-import { getDistanceToPolyline } from '@/domain/geometry/polylines';
-import { getDrawingOutline } from '@/domain/play/drawingOutline';
-import type { Drawing, Point } from '@/domain/schemas/play';
+import { getNearestApproach } from '@/domain/geometry/polylines';
+import type { Point } from '@/domain/schemas/play';
 
-import type { DrawingPart } from './dragDrawing';
-import { getDrawnPositions } from './snapping';
-import { getScene, type ToolContext } from './tool';
+import { getResolvedToolScene, getScene, type ToolContext } from './tool';
 
-type TouchTarget =
-  { kind: 'token'; tokenIndex: number } | { kind: 'drawing'; drawing: Drawing; part: DrawingPart };
-
-/** Returns the ends that can be dragged while `drawing` is selected. */
-export function getHandlePoints({ type, points }: Drawing): Point[] {
-  return type === 'FREEHAND' ? [] : [getItem(points, 0), getLastItem(points)];
+export interface DrawingTarget {
+  kind: 'drawing';
+  drawingIndex: number;
+  part: 'body' | 'start' | 'end';
 }
 
-/** Returns the index of the nearest visible token whose touch target contains `touch`, or null. */
-export function findTokenAt(context: ToolContext, touch: Point): number | null {
+type TouchTarget = { kind: 'token'; tokenIndex: number } | DrawingTarget;
+
+/** In metres. A touch this near to the edge of a disc is on it, even where an arrow leaves it. */
+const DISC_MARGIN = 0.05;
+/** An arrow's head takes touches within this fraction of the touch radius. */
+const HEAD_RADIUS_RATIO = 0.75;
+
+/** Measured to each disc's edge, so that a ball at the shoulder leaves its holder easy to grab. */
+function listDiscDistances(context: ToolContext, touch: Point): number[] {
   const { view, touchRadius } = context;
-  const { tokens } = getScene(context);
-  return findMinimumIndex(getDrawnPositions(context), (position, index) => {
-    const { kind } = getItem(tokens, index);
+  const { start } = getResolvedToolScene(context);
+  return getDrawnPositions(start, view).map((position, index) => {
+    const { kind } = getItem(start.tokens, index);
     const discRadius = getTokenRadius(kind, view) / UNITS_PER_METRE;
     const distance = getDistance(position, touch);
     const isTouched =
       distance <= Math.max(touchRadius, discRadius) &&
       isTokenVisible(kind, convertToView(position, view), view);
-    // Measured to the disc's edge, so that a ball at the shoulder leaves its holder easy to grab.
     return isTouched ? distance - discRadius : Infinity;
   });
 }
 
-function findDrawingAt(context: ToolContext, touch: Point): Drawing | null {
-  const { drawings } = getScene(context);
-  const index = findMinimumIndex(drawings, (drawing) => {
-    const distance = getDistanceToPolyline(touch, getDrawingOutline(drawing));
-    return distance <= context.touchRadius ? distance : Infinity;
-  });
-  return index === null ? null : getItem(drawings, index);
+/** Returns the index of the nearest visible token whose touch target contains `touch`, or null. */
+export function findTokenAt(context: ToolContext, touch: Point): number | null {
+  return findMinimumIndex(listDiscDistances(context, touch), (distance) => distance);
 }
 
-/** A handle of the selected drawing wins over a token, and a token over a drawing. */
+/** A run's end is both its arrowhead and the point beyond it, where the end marker is. */
+function getHeadDistance({ drawing, action, outline }: DrawingLayout, touch: Point): number {
+  if (!isArrowType(drawing.type)) return Infinity;
+  const runEnd = getLastItem(action && isRunType(action.type) ? action.path : outline);
+  return Math.min(getDistance(getLastItem(outline), touch), getDistance(runEnd, touch));
+}
+
+/** A selected drawing's handle wins, then a token's disc, an arrow's head, a token nearby, a line. */
 export function findTouchTarget(context: ToolContext, touch: Point): TouchTarget | null {
-  const selectedDrawing = getScene(context).drawings.find(
-    ({ id }) => id === context.selectedDrawingId,
-  );
-  if (selectedDrawing) {
-    const handleIndex = findNearestIndex(
-      getHandlePoints(selectedDrawing),
-      touch,
-      context.touchRadius,
-    );
-    if (handleIndex !== null) {
-      return {
-        kind: 'drawing',
-        drawing: selectedDrawing,
-        part: handleIndex === 0 ? 'start' : 'end',
-      };
-    }
+  const { view, touchRadius, selectedDrawingId } = context;
+  const layouts = layOutDrawings(getResolvedToolScene(context), view);
+  const findDrawing = (getLayoutDistance: (layout: DrawingLayout) => number, radius: number): number | null =>
+    findMinimumIndex(layouts.map(getLayoutDistance), (distance) => (distance <= radius ? distance : Infinity));
+
+  const selectedIndex = getScene(context).drawings.findIndex(({ id }) => id === selectedDrawingId);
+  const selectedLayout = layouts[selectedIndex];
+  const handleIndex = selectedLayout ? findNearestIndex(getHandlePoints(selectedLayout), touch, touchRadius) : null;
+  if (handleIndex !== null) {
+    return { kind: 'drawing', drawingIndex: selectedIndex, part: handleIndex === 0 ? 'start' : 'end' };
   }
+
+  const isOnDisc = listDiscDistances(context, touch).some((distance) => distance <= DISC_MARGIN);
+  const headIndex = findDrawing((layout) => getHeadDistance(layout, touch), HEAD_RADIUS_RATIO * touchRadius);
+  if (!isOnDisc && headIndex !== null) return { kind: 'drawing', drawingIndex: headIndex, part: 'end' };
+
   const tokenIndex = findTokenAt(context, touch);
   if (tokenIndex !== null) return { kind: 'token', tokenIndex };
-  const drawing = findDrawingAt(context, touch);
-  return drawing && { kind: 'drawing', drawing, part: 'body' };
+  const drawingIndex = findDrawing(
+    (layout) => getNearestApproach(getTouchOutline(layout, view), touch).distance,
+    touchRadius,
+  );
+  return drawingIndex === null ? null : { kind: 'drawing', drawingIndex, part: 'body' };
 }

@@ -1,47 +1,52 @@
+import { listHeldBalls } from '@/domain/actions/sceneState';
 import { getItem } from '@/domain/arrays';
+import { type DrawingLayout, layOutDrawings } from '@/domain/diagram/drawingLayout';
+import { getDrawnPositions } from '@/domain/diagram/tokenLayout';
 import { translatePoint } from '@/domain/geometry/points';
-import { createSceneState, findPlayerAt } from '@/domain/play/sceneState';
+import { updateDrawing } from '@/domain/play/drawingEdits';
 import { moveToken } from '@/domain/play/tokenEdits';
-import type { Play, Point } from '@/domain/schemas/play';
 
+import { dragAction, getActionDragPreview } from './dragAction';
 import { dragDrawing, getDrawingDragPreview } from './dragDrawing';
 import { findTouchTarget } from './hitTest';
 import { getStrokeOffset } from './previewOutline';
-import { getDrawnPositions, SNAP_RADIUS } from './snapping';
-import { fitToView, getScene, type Tool, type ToolContext } from './tool';
+import { fitToView, getResolvedToolScene, getScene, type Tool, type ToolContext } from './tool';
 
-function dragToken(context: ToolContext, tokenIndex: number, offset: Point): Play {
-  const state = createSceneState(getScene(context).tokens);
-  const dropPoint = fitToView(
-    translatePoint(getItem(getDrawnPositions(context), tokenIndex), offset),
-    context.view,
-  );
-  const receiverIndex =
-    tokenIndex === state.ballIndex ? findPlayerAt(state, dropPoint, SNAP_RADIUS) : null;
-  const position = receiverIndex === null ? dropPoint : getItem(state.positions, receiverIndex);
-  return moveToken(context.play, context.sceneIndex, tokenIndex, position);
+function getLayout(context: ToolContext, drawingIndex: number): DrawingLayout {
+  return getItem(layOutDrawings(getResolvedToolScene(context), context.view), drawingIndex);
 }
 
 export const moveTool: Tool = {
-  getPreview(context, start) {
-    const target = findTouchTarget(context, start);
+  getPreview(context, touch) {
+    const target = findTouchTarget(context, touch);
     if (!target) return { kind: 'none' };
-    if (target.kind === 'drawing') {
-      return getDrawingDragPreview(context, target.drawing, target.part);
+    if (target.kind === 'token') {
+      const heldBalls = listHeldBalls(getResolvedToolScene(context).start, target.tokenIndex);
+      return { kind: 'tokens', tokenIndices: [target.tokenIndex, ...heldBalls] };
     }
-    const { tokenIndex } = target;
-    const { ballIndex, holderIndex } = createSceneState(getScene(context).tokens);
-    const carriesBall = tokenIndex === holderIndex && ballIndex !== null;
-    return { kind: 'tokens', tokenIndices: carriesBall ? [tokenIndex, ballIndex] : [tokenIndex] };
+    const layout = getLayout(context, target.drawingIndex);
+    return layout.action
+      ? getActionDragPreview(context, layout.action, target.part, touch)
+      : getDrawingDragPreview(context, layout, target.part);
   },
 
   applyStroke(context, stroke) {
-    const start = getItem(stroke, 0);
-    const target = findTouchTarget(context, start);
-    if (!target) return context.play;
+    const { play, sceneIndex, view } = context;
+    const target = findTouchTarget(context, getItem(stroke, 0));
+    if (!target) return play;
     const offset = getStrokeOffset(stroke);
-    return target.kind === 'token'
-      ? dragToken(context, target.tokenIndex, offset)
-      : dragDrawing(context, target.drawing, target.part, offset);
+    if (target.kind === 'token') {
+      const positions = getDrawnPositions(getResolvedToolScene(context).start, view);
+      const dropPoint = translatePoint(getItem(positions, target.tokenIndex), offset);
+      return moveToken(play, sceneIndex, target.tokenIndex, fitToView(dropPoint, view));
+    }
+
+    const { action } = getLayout(context, target.drawingIndex);
+    const { id } = getItem(getScene(context).drawings, target.drawingIndex);
+    return updateDrawing(play, sceneIndex, id, (drawing) =>
+      action
+        ? dragAction(context, drawing, action, target.part, stroke)
+        : { points: dragDrawing(context, drawing, target.part, offset) },
+    );
   },
 };

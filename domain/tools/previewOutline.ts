@@ -1,11 +1,11 @@
 import { getItem, getLastItem } from '@/domain/arrays';
 import { getOffset, translatePoint } from '@/domain/geometry/points';
-import { getCircleOutline, getRectangleOutline } from '@/domain/play/drawingOutline';
+import { getCircleOutline, getRectangleOutline } from '@/domain/actions/drawingOutline';
 import type { Point } from '@/domain/schemas/play';
 
 import type { DragPreview } from './tool';
 
-/** Returns the vector from where the finger went down to where it is now. */
+/** Returns the vector from where the pointer went down to where it is now. */
 export function getStrokeOffset(stroke: Point[]): Point {
   'worklet';
   return stroke.length === 0 ? [0, 0] : getOffset(getItem(stroke, 0), getLastItem(stroke));

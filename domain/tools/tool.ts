@@ -1,10 +1,15 @@
 import { colourSwatches } from '@/constants/theme';
+import { getResolvedScene } from '@/domain/actions/resolvePlay';
+import type { ResolvedScene } from '@/domain/actions/resolveScene';
 import { getItem, getLastItem } from '@/domain/arrays';
 import type { CourtView } from '@/domain/court/courtView';
 import { clampPoint, roundToCentimetre } from '@/domain/geometry/points';
 import type { Drawing, DrawingType, Play, Point, Scene } from '@/domain/schemas/play';
 
-export type ToolId = 'MOVE' | 'AUTO' | 'ERASER' | DrawingType;
+export type ToolId = 'MOVE' | 'AUTO' | 'ERASER' | Exclude<DrawingType, 'TEXT'>;
+
+/** In metres. A shorter sketch is dropped, and a shorter drag with Screen is a standing screen. */
+export const MIN_ARROW_LENGTH = 0.5;
 
 export type DrawingStyle = Pick<Drawing, 'colour' | 'width'>;
 
@@ -23,23 +28,27 @@ export interface ToolContext {
   touchRadius: number;
 }
 
-/** What follows the finger while a drag is in progress. Points are in view units. */
+/** What follows the pointer while a drag is in progress. Points are in view units. */
 export type DragPreview =
   | { kind: 'none' }
   | { kind: 'curve' | 'line' | 'rectangle' | 'circle'; snappedStart?: Point }
   | { kind: 'tokens'; tokenIndices: number[] }
-  /** Each point moves by its weight, from 0 to 1, times the finger's displacement. */
+  /** Each point moves by its weight, from 0 to 1, times the pointer's displacement. */
   | { kind: 'outline'; points: Point[]; weights: number[] };
 
 export interface Tool {
-  /** `start` is where the finger went down, in metres. */
+  /** `start` is where the pointer went down, in metres. */
   getPreview(context: ToolContext, start: Point): DragPreview;
-  /** `stroke` is the finger's path, in metres. Returns `context.play` if nothing changes. */
+  /** `stroke` is the pointer's path in metres: for a tap, one point twice. Returns `context.play` if nothing changes. */
   applyStroke(context: ToolContext, stroke: Point[]): Play;
 }
 
 export function getScene({ play, sceneIndex }: ToolContext): Scene {
   return getItem(play.scenes, sceneIndex);
+}
+
+export function getResolvedToolScene({ play, sceneIndex }: ToolContext): ResolvedScene {
+  return getResolvedScene(play, sceneIndex);
 }
 
 /** Returns the nearest point that can be stored: in view, and to the centimetre. */

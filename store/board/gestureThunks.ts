@@ -1,5 +1,5 @@
 import { getItem } from '@/domain/arrays';
-import { getEndState } from '@/domain/play/sceneState';
+import { getEndState } from '@/domain/actions/sceneState';
 import type { Point, Token } from '@/domain/schemas/play';
 import { findTokenAt, findTouchTarget } from '@/domain/tools/hitTest';
 import { type DragPreview, getScene, type ToolContext } from '@/domain/tools/tool';

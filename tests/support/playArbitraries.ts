@@ -4,7 +4,7 @@ import { COURT_LENGTHS } from '@/domain/court/dimensions';
 import { createPlay } from '@/domain/play/createPlay';
 import { DEFENCES, FORMATIONS } from '@/domain/play/formations';
 import { addScene, duplicateScene, moveScene, removeScene } from '@/domain/play/sceneEdits';
-import { getEndState } from '@/domain/play/sceneState';
+import { getEndState } from '@/domain/actions/sceneState';
 import { switchFormat } from '@/domain/play/switchFormat';
 import { addToken, removeToken } from '@/domain/play/tokenEdits';
 import { flipPlay } from '@/domain/play/transformPlay';

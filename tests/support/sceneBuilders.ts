@@ -1,4 +1,4 @@
-import { getTokenPosition } from '@/domain/play/sceneState';
+import { getTokenPosition } from '@/domain/actions/sceneState';
 import type { Play, Point } from '@/domain/schemas/play';
 
 import { buildPlay, buildToken } from './builders';

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Stepper } from '@/components/ui/Stepper';
 import { TextField } from '@/components/ui/TextField';
 import { getItem } from '@/domain/arrays';
-import { MAX_NOTE_LENGTH, MAX_STEP_DURATION_MS, MIN_STEP_DURATION_MS } from '@/domain/limits';
+import { MAX_NOTE_LENGTH, MAX_PACE_MS, MIN_PACE_MS } from '@/domain/limits';
 import { duplicateScene, removeScene, setSceneDetails } from '@/domain/play/sceneEdits';
 import type { Scene } from '@/domain/schemas/play';
 import { useAppDispatch } from '@/hooks/storeHooks';
@@ -86,8 +86,8 @@ export function SceneSheet({ scenes, sceneIndex, onClose }: SceneSheetProps): Re
       <Stepper
         label="Time per step"
         value={durationMs}
-        min={MIN_STEP_DURATION_MS}
-        max={MAX_STEP_DURATION_MS}
+        min={MIN_PACE_MS}
+        max={MAX_PACE_MS}
         step={DURATION_INCREMENT_MS}
         formatValue={formatSeconds}
         onChange={setDurationMs}

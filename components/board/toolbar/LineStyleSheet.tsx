@@ -7,7 +7,7 @@ import { ColourPicker } from '@/components/ui/ColourPicker';
 import { Field } from '@/components/ui/Field';
 import { ToggleGroup } from '@/components/ui/ToggleGroup';
 import { restyleDrawing } from '@/domain/play/drawingEdits';
-import { isArrowType } from '@/domain/play/drawingTypes';
+import { isArrowType } from '@/domain/actions/drawingTypes';
 import type { Drawing } from '@/domain/schemas/play';
 import { DEFAULT_DRAWING_STYLE } from '@/domain/tools/tool';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';

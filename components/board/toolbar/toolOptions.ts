@@ -1,4 +1,4 @@
-import { ARROW_LEGEND } from '@/domain/play/drawingTypes';
+import { ARROW_LEGEND } from '@/domain/actions/drawingTypes';
 import type { ToolId } from '@/domain/tools/tool';
 
 import type { ToolGlyph } from './ToolButton';

@@ -8,7 +8,7 @@ import {
   createUniqueName,
 } from '@/domain/play/createPlay';
 import { DEFENCES, FORMATIONS } from '@/domain/play/formations';
-import { createSceneState, getTokenPosition } from '@/domain/play/sceneState';
+import { createSceneState, getTokenPosition } from '@/domain/actions/sceneState';
 import { playSchema } from '@/domain/schemas/play';
 import { buildPlay } from '@/tests/support/builders';
 import { buildPublishedPlay } from '@/tests/support/sharingBuilders';

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { getDistance, getOffset } from '@/domain/geometry/points';
 import { addScene, duplicateScene } from '@/domain/play/sceneEdits';
-import { getTokenPosition } from '@/domain/play/sceneState';
+import { getTokenPosition } from '@/domain/actions/sceneState';
 import { switchFormat } from '@/domain/play/switchFormat';
 import type { CourtSide, Play, Point } from '@/domain/schemas/play';
 import { buildDrawing, buildPlay, buildScene, buildToken } from '@/tests/support/builders';

@@ -3,8 +3,8 @@ import { expect, it } from 'vitest';
 
 import { createCourtView } from '@/domain/court/courtView';
 import { getDistance } from '@/domain/geometry/points';
-import { isBallArrowType } from '@/domain/play/drawingTypes';
-import { ATTACH_RADIUS, createSceneState, getTokenPosition } from '@/domain/play/sceneState';
+import { isBallArrowType } from '@/domain/actions/drawingTypes';
+import { ATTACH_RADIUS, createSceneState, getTokenPosition } from '@/domain/actions/sceneState';
 import { buildTimeline } from '@/domain/playback/buildTimeline';
 import { sampleTimeline, sampleViewPositions } from '@/domain/playback/sampleTimeline';
 import type { Scene } from '@/domain/schemas/play';

@@ -1,0 +1,108 @@
+import { findPreviousSceneIndex, resolveStoredScene } from '@/domain/actions/resolvePlay';
+import type { ResolvedScene } from '@/domain/actions/resolveScene';
+import {
+  createSceneState,
+  findHolder,
+  getTokenPosition,
+  type SceneState,
+} from '@/domain/actions/sceneState';
+import { getItem, replaceItem } from '@/domain/arrays';
+import { getDefenderPositions } from '@/domain/defence/defenderPositions';
+import { roundToCentimetre } from '@/domain/geometry/points';
+import type { Play, Point, Scene, Token } from '@/domain/schemas/play';
+
+// Each function here returns its input when nothing changes. Undo, autosave and rendering compare
+// scenes and tokens by reference.
+
+export function setTokenPosition(token: Token, position: Point): Token {
+  const x = position[0];
+  const y = position[1];
+  return token.x === x && token.y === y ? token : { ...token, x, y };
+}
+
+function getAssignmentKey(assignment: Token['assignment']): string | number | null {
+  if (assignment === null) return null;
+  return 'attackerId' in assignment ? assignment.attackerId : assignment.slotIndex;
+}
+
+function inheritStart(token: Token, index: number, scene: Scene, previousEnd: SceneState): Token {
+  const assignment = scene.startsWithFade
+    ? token.assignment
+    : getItem(previousEnd.assignments, index);
+  const assignedToken =
+    getAssignmentKey(assignment) === getAssignmentKey(token.assignment)
+      ? token
+      : { ...token, assignment };
+  if (token.hasPositionOverride || assignment !== null) return assignedToken;
+  const position = getItem(previousEnd.positions, index);
+  if (token.kind !== 'BALL') return setTokenPosition(assignedToken, position);
+
+  const holderId = scene.tokens[findHolder(previousEnd, index) ?? -1]?.id ?? null;
+  const ball = holderId === token.holderId ? token : { ...token, holderId };
+  return holderId === null ? setTokenPosition(ball, position) : ball;
+}
+
+function moveBallsToHolders(tokens: Token[]): Token[] {
+  return tokens.map((token) => {
+    const holder = token.holderId && tokens.find(({ id }) => id === token.holderId);
+    return holder ? setTokenPosition(token, getTokenPosition(holder)) : token;
+  });
+}
+
+function positionDefenders(play: Play, tokens: Token[]): Token[] {
+  if (!play.defence) return tokens;
+  const positions = getDefenderPositions(createSceneState(play, tokens));
+  const positionedTokens = tokens.map((token, index) => {
+    const position = positions[index];
+    if (!position || token.hasPositionOverride) return token;
+    return setTokenPosition(token, roundToCentimetre(position));
+  });
+  // A defender can hold a ball too.
+  return moveBallsToHolders(positionedTokens);
+}
+
+/** What each scene's start was last derived from, so that an edit skips the scenes that it spares. */
+const sourcesByScene = new WeakMap<Scene, { previous?: ResolvedScene; defence: Play['defence'] }>();
+
+function deriveStart(play: Play, scene: Scene, order: number, previous?: ResolvedScene): Scene {
+  const sources = sourcesByScene.get(scene);
+  if (sources?.defence === play.defence && sources.previous === previous && scene.order === order) {
+    return scene;
+  }
+  const inheritedTokens = previous
+    ? scene.tokens.map((token, index) => inheritStart(token, index, scene, previous.end))
+    : scene.tokens;
+  const tokens = positionDefenders(play, moveBallsToHolders(inheritedTokens));
+  const hasSameTokens = tokens.every((token, index) => token === scene.tokens[index]);
+  if (hasSameTokens) return scene.order === order ? scene : { ...scene, order };
+  return { ...scene, order, tokens };
+}
+
+/**
+ * Returns `play` with `scenes`, numbered, and with each token's stored start equal to its derived
+ * one. Every edit ends here.
+ */
+export function setScenes(play: Play, scenes: Scene[]): Play {
+  const resolvedScenes: ResolvedScene[] = [];
+  const derivedScenes = scenes.map((scene, sceneIndex) => {
+    const previous = resolvedScenes[findPreviousSceneIndex({ scenes }, sceneIndex) ?? -1];
+    const derivedScene = deriveStart(play, scene, sceneIndex, previous);
+    sourcesByScene.set(derivedScene, { previous, defence: play.defence });
+    resolvedScenes.push(resolveStoredScene(play, derivedScene, previous));
+    return derivedScene;
+  });
+  return { ...play, scenes: derivedScenes };
+}
+
+export function updateScene(play: Play, sceneIndex: number, changes: Partial<Scene>): Play {
+  const scene = { ...getItem(play.scenes, sceneIndex), ...changes };
+  return setScenes(play, replaceItem(play.scenes, sceneIndex, scene));
+}
+
+/** Applies `mapTokens` to the tokens of every scene. */
+export function updateTokens(play: Play, mapTokens: (tokens: Token[]) => Token[]): Play {
+  return setScenes(
+    play,
+    play.scenes.map((scene) => ({ ...scene, tokens: mapTokens(scene.tokens) })),
+  );
+}

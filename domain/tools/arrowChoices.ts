@@ -1,0 +1,112 @@
+import { bendPoints } from '@/domain/actions/actionPath';
+import { ARROW_LEGEND, type ArrowType, isArrowType, isBallArrowType } from '@/domain/actions/drawingTypes';
+import { findAction, getStateBefore } from '@/domain/actions/resolveScene';
+import { canAct, isHolder } from '@/domain/actions/sceneState';
+import { getItem, getLastItem } from '@/domain/arrays';
+import { layOutDrawings } from '@/domain/diagram/drawingLayout';
+import { roundToCentimetre } from '@/domain/geometry/points';
+import { removeDrawings, updateDrawing } from '@/domain/play/drawingEdits';
+import { updateScene } from '@/domain/play/sceneStarts';
+import type { Play, Point } from '@/domain/schemas/play';
+
+import { createArrowTool, drawSketch } from './arrowTool';
+import { findActorInState } from './dragActor';
+import { type Drag, findReceiver, findStandingTeammate } from './dragEnd';
+import { insertAction } from './insertAction';
+import { simplifyArrow } from './simplifyStroke';
+import { getResolvedToolScene, getScene, type ToolContext } from './tool';
+import { listVacatedPoints } from './touchedPlayers';
+
+// What the action bar offers for an arrow, and what choosing does.
+
+export type ArrowChoice = ArrowType | 'SKETCH';
+
+/** Returns the drag that would draw an arrow as it now is, or undefined if it starts on nobody. */
+function findEquivalentDrag(context: ToolContext, drawingIndex: number): Drag | undefined {
+  const resolved = getResolvedToolScene(context);
+  const { points } = getItem(resolved.scene.drawings, drawingIndex);
+  const state = getStateBefore(resolved, drawingIndex);
+  const action = findAction(resolved, drawingIndex);
+  const actor = action
+    ? { tokenIndex: action.actorIndex, point: getItem(action.path, 0) }
+    : findActorInState(context, state, 'AUTO', getItem(points, 0), listVacatedPoints(state));
+  if (!actor) return undefined;
+  const stroke = bendPoints(points, actor.point, action?.aim ?? getLastItem(points), state.format);
+  return { state, view: context.view, actor, stroke };
+}
+
+function listActionTypes(drag: Drag): ArrowType[] {
+  const { state, actor } = drag;
+  const { tokenIndex } = actor;
+  if (!canAct(getItem(state.tokens, tokenIndex))) return ['ARROW_DASHED', 'ARROW_DOTTED'];
+  if (isHolder(state, tokenIndex)) {
+    const hasJustCaught = !state.tokens.some(({ holderId }) => holderId === state.tokens[tokenIndex]?.id);
+    if (findReceiver(drag)) return ['ARROW_DASHED', 'HANDOFF', 'DRIBBLE', 'ARROW_DOTTED'];
+    return hasJustCaught
+      ? ['DRIBBLE', 'ARROW_SOLID', 'ARROW_DASHED', 'ARROW_DOTTED']
+      : ['DRIBBLE', 'ARROW_DASHED', 'ARROW_DOTTED'];
+  }
+  const teammate = findStandingTeammate(drag);
+  return teammate && isHolder(state, teammate.tokenIndex)
+    ? ['SCREEN', 'HANDOFF', 'ARROW_SOLID']
+    : ['SCREEN', 'ARROW_SOLID'];
+}
+
+/**
+ * Returns what an arrow is, then what else its drag could be. A sketch that starts on nobody can
+ * only be drawn in another line style, so its choices are the arrow types.
+ */
+export function listArrowChoices(context: ToolContext, drawingIndex: number): ArrowChoice[] {
+  const { type, action } = getItem(getScene(context).drawings, drawingIndex);
+  if (!isArrowType(type)) return [];
+  const drag = findEquivalentDrag(context, drawingIndex);
+  const choices: ArrowChoice[] = drag
+    ? [action ? type : 'SKETCH', ...listActionTypes(drag), 'SKETCH']
+    : [type, ...ARROW_LEGEND.map((entry) => entry.type)];
+  return [...new Set(choices)];
+}
+
+/**
+ * Applies a choice to the arrow that has just been drawn. `context.play` is the play before the
+ * drag, and `drawnType` is the type that the drag was first given.
+ */
+export function redrawArrow(
+  context: ToolContext,
+  stroke: Point[],
+  drawnType: ArrowType,
+  choice: ArrowChoice,
+): Play {
+  return choice === 'SKETCH'
+    ? drawSketch(context, drawnType, stroke)
+    : createArrowTool(choice).applyStroke(context, stroke);
+}
+
+/** Applies a choice to an arrow that was drawn earlier. It keeps its id, colour and width. */
+export function convertArrow(context: ToolContext, drawingIndex: number, choice: ArrowChoice): Play {
+  const { play, sceneIndex, view } = context;
+  const { drawings } = getScene(context);
+  const drawing = getItem(drawings, drawingIndex);
+  if (choice === 'SKETCH') {
+    if (!drawing.action) return play;
+    const { outline } = getItem(layOutDrawings(getResolvedToolScene(context), view), drawingIndex);
+    const points = simplifyArrow(outline).map(roundToCentimetre);
+    return updateDrawing(play, sceneIndex, drawing.id, () => ({ action: null, points }));
+  }
+
+  const drag = findEquivalentDrag(context, drawingIndex);
+  if (!drag) {
+    const ends = [getItem(drawing.points, 0), getLastItem(drawing.points)];
+    const points = isBallArrowType(choice) ? ends : drawing.points;
+    return updateDrawing(play, sceneIndex, drawing.id, () => ({ type: choice, points }));
+  }
+
+  const playWithoutArrow = removeDrawings(play, sceneIndex, (other) => other === drawing);
+  const newDrawings = insertAction(
+    { ...context, play: playWithoutArrow, style: drawing },
+    { toolId: choice, actor: drag.actor, stroke: drag.stroke, index: drawingIndex },
+  );
+  const newArrow = newDrawings.findLast(({ id }) => !drawings.some((other) => other.id === id));
+  return updateScene(play, sceneIndex, {
+    drawings: newDrawings.map((other) => (other === newArrow ? { ...other, id: drawing.id } : other)),
+  });
+}
