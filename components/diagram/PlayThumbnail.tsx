@@ -1,17 +1,20 @@
 import { type ReactElement, useMemo } from 'react';
 
+import { resolveStoredScene } from '@/domain/actions/resolvePlay';
 import { getItem } from '@/domain/arrays';
-import { createCourtView } from '@/domain/court/courtView';
+import { createFittedView } from '@/domain/diagram/fittedView';
 import { buildSceneDiagram } from '@/domain/diagram/sceneDiagram';
-import type { PlaySnapshot } from '@/domain/schemas/play';
+import type { PlayContent } from '@/domain/schemas/play';
 
 import { DiagramView } from './DiagramView';
 
 interface PlayThumbnailProps {
-  play: Pick<PlaySnapshot, 'format' | 'courtSide' | 'scenes'>;
+  play: Pick<PlayContent, 'format' | 'defence' | 'scenes'>;
   sceneIndex?: number;
   width: number;
   height: number;
+  /** Leaves out the floor that the scene does not use. */
+  isCropped?: boolean;
 }
 
 export function PlayThumbnail({
@@ -19,16 +22,14 @@ export function PlayThumbnail({
   sceneIndex = 0,
   width,
   height,
+  isCropped,
 }: PlayThumbnailProps): ReactElement {
-  const { format, courtSide } = play;
-  const { tokens, drawings } = getItem(play.scenes, sceneIndex);
-  const diagram = useMemo(
-    () =>
-      buildSceneDiagram(
-        { tokens, drawings },
-        createCourtView({ format, courtSide }, { isThumbnail: true }),
-      ),
-    [tokens, drawings, format, courtSide],
-  );
+  const { format, defence } = play;
+  const scene = getItem(play.scenes, sceneIndex);
+  const diagram = useMemo(() => {
+    const resolved = resolveStoredScene({ format, defence }, scene);
+    const view = createFittedView({ format, defence }, [resolved], { isThumbnail: true, isCropped });
+    return buildSceneDiagram(resolved, view);
+  }, [defence, format, isCropped, scene]);
   return <DiagramView diagram={diagram} width={width} height={height} />;
 }
