@@ -1,5 +1,5 @@
 import { createCourtView } from '@/domain/court/courtView';
-import { buildSceneDiagram } from '@/domain/diagram/sceneDiagram';
+import { buildCourtShapes } from '@/domain/diagram/courtShapes';
 import { renderDiagram } from '@/domain/diagram/svgMarkup';
 
 import { fetchPlay } from './fetchPlay';
@@ -19,7 +19,7 @@ function showSection(visibleId: (typeof SECTION_IDS)[number]): void {
 
 function renderEmptyCourt(): string {
   const view = createCourtView({ format: 'FIVE', courtSide: 'RIGHT' }, { isThumbnail: true });
-  return renderDiagram(buildSceneDiagram({ tokens: [], drawings: [] }, view));
+  return renderDiagram({ ...view, shapes: buildCourtShapes(view) });
 }
 
 async function loadPlay(): Promise<void> {

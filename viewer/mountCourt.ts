@@ -1,3 +1,4 @@
+import { getResolvedScene } from '@/domain/actions/resolvePlay';
 import { getItem } from '@/domain/arrays';
 import { createCourtView, type CourtView } from '@/domain/court/courtView';
 import { buildCourtShapes } from '@/domain/diagram/courtShapes';
@@ -6,7 +7,7 @@ import { getPaintOrder } from '@/domain/diagram/sceneDiagram';
 import { renderShapes } from '@/domain/diagram/svgMarkup';
 import { isTokenVisible } from '@/domain/diagram/tokenLayout';
 import { buildTokenShapes } from '@/domain/diagram/tokenShapes';
-import { sampleViewPositions } from '@/domain/playback/sampleTimeline';
+import { sampleFrame } from '@/domain/playback/sampleTimeline';
 import type { PlaySnapshot } from '@/domain/schemas/play';
 
 import { getElement } from './getElement';
@@ -33,7 +34,7 @@ export function mountCourt(play: PlaySnapshot, playback: Playback): void {
     }
     courtLayer.innerHTML = renderShapes([
       ...buildCourtShapes(view),
-      ...buildDrawingShapes(scene, view),
+      ...buildDrawingShapes(getResolvedScene(play, playback.sceneIndex), view),
     ]);
     tokenLayer.innerHTML = getPaintOrder(scene.tokens)
       .map((tokenIndex) => renderShapes(buildTokenShapes(getItem(scene.tokens, tokenIndex), view)))
@@ -42,7 +43,7 @@ export function mountCourt(play: PlaySnapshot, playback: Playback): void {
 
   function positionTokens(): void {
     const { tokens } = getItem(play.scenes, playback.sceneIndex);
-    const positions = sampleViewPositions(playback.timeline, playback.timeMs, view);
+    const { positions } = sampleFrame(playback.timeline, playback.timeMs, view);
     const elements = Array.from(tokenLayer.children);
     getPaintOrder(tokens).forEach((tokenIndex, paintIndex) => {
       const position = getItem(positions, tokenIndex);

@@ -1,7 +1,7 @@
+import { ARROW_LEGEND, isArrowType } from '@/domain/actions/drawingTypes';
 import { buildArrowIcon } from '@/domain/diagram/arrowShapes';
 import { renderDiagram } from '@/domain/diagram/svgMarkup';
 import { FORMAT_LABELS } from '@/domain/format';
-import { ARROW_LEGEND, isArrowType } from '@/domain/actions/drawingTypes';
 import { buildTimeline } from '@/domain/playback/buildTimeline';
 import type { PlaySnapshot, SceneSnapshot } from '@/domain/schemas/play';
 
@@ -12,7 +12,7 @@ import { mountScrubber } from './mountScrubber';
 import { Playback } from './playback';
 
 export function mountPlay(play: PlaySnapshot): void {
-  const playback = new Playback(buildTimeline(play.scenes));
+  const playback = new Playback(buildTimeline(play));
   mountHeader(play);
   mountCourt(play, playback);
   mountCaption(play, playback);

@@ -1,5 +1,5 @@
 import { getLastItem } from '@/domain/arrays';
-import { getSceneIndexAt } from '@/domain/playback/sampleTimeline';
+import { getSceneTimelineAt } from '@/domain/playback/sampleTimeline';
 import type { Timeline } from '@/domain/playback/timeline';
 
 /** A hidden tab gets no frames. The limit makes playback resume where the tab was left. */
@@ -26,7 +26,7 @@ export class Playback {
   }
 
   get sceneIndex(): number {
-    return getSceneIndexAt(this.timeline, this.timeMs);
+    return getSceneTimelineAt(this.timeline, this.timeMs).sceneIndex;
   }
 
   get sceneLabel(): string {

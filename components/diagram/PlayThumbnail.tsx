@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { resolveStoredScene } from '@/domain/actions/resolvePlay';
+import { resolveSceneForPicture } from '@/domain/actions/resolvePlay';
 import { getItem } from '@/domain/arrays';
 import { createFittedView } from '@/domain/diagram/fittedView';
 import { buildSceneDiagram } from '@/domain/diagram/sceneDiagram';
@@ -27,8 +27,11 @@ export function PlayThumbnail({
   const { format, defence } = play;
   const scene = getItem(play.scenes, sceneIndex);
   const diagram = useMemo(() => {
-    const resolved = resolveStoredScene({ format, defence }, scene);
-    const view = createFittedView({ format, defence }, [resolved], { isThumbnail: true, isCropped });
+    const resolved = resolveSceneForPicture({ format, defence }, scene);
+    const view = createFittedView({ format, defence }, [resolved], {
+      isThumbnail: true,
+      isCropped,
+    });
     return buildSceneDiagram(resolved, view);
   }, [defence, format, isCropped, scene]);
   return <DiagramView diagram={diagram} width={width} height={height} />;

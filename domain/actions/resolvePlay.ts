@@ -1,9 +1,9 @@
 import { getItem } from '@/domain/arrays';
+import { isSamePoint } from '@/domain/geometry/points';
 import type { PlayContent, SceneSnapshot } from '@/domain/schemas/play';
 
 import { type ResolvedScene, resolveScene } from './resolveScene';
 import { createSceneState, getTokenPosition, type PendingScreen } from './sceneState';
-import { isSamePoint } from '@/domain/geometry/points';
 
 type Court = Pick<PlayContent, 'format' | 'defence'>;
 type SceneList = Pick<PlayContent, 'scenes'>;
@@ -48,10 +48,7 @@ function listCarriedScreens(previous: ResolvedScene, scene: SceneSnapshot): Pend
     .map((screen) => ({ ...screen, drawingIndex: null }));
 }
 
-/**
- * Resolves `scene` from its stored start. `previous` supplies the screens that are still set, which
- * affect timing, switching and captions but no path, so a still picture can omit it.
- */
+/** Resolves `scene` from its stored start. `previous` supplies the screens that are still set. */
 export function resolveStoredScene(
   court: Court,
   scene: SceneSnapshot,
@@ -69,6 +66,11 @@ export function resolveStoredScene(
   const result = resolveScene(scene, createSceneState(court, scene.tokens, pendingScreens));
   lastResultByScene.set(scene, result);
   return result;
+}
+
+/** Screens from the previous scene change no path, so a picture needs no other scene resolved. */
+export function resolveSceneForPicture(court: Court, scene: SceneSnapshot): ResolvedScene {
+  return resolveScene(scene, createSceneState(court, scene.tokens));
 }
 
 /** Returns one result for each of `play.scenes`. An unchanged scene keeps its result's identity. */

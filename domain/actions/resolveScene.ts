@@ -50,7 +50,8 @@ function getAim(
   state: SceneState,
 ): Point {
   if (!action?.isAnchored || targetIndex === null) return getLastItem(points);
-  const isTargetPresent = canAct(getItem(state.tokens, targetIndex)) || isLooseBall(state, targetIndex);
+  const isTargetPresent =
+    canAct(getItem(state.tokens, targetIndex)) || isLooseBall(state, targetIndex);
   if (!isTargetPresent) return getLastItem(points);
   const targetPosition = getItem(state.positions, targetIndex);
   if (!action.anchorOffset) return targetPosition;

@@ -2,12 +2,7 @@ import type { Bounds } from '@/domain/geometry/points';
 import type { Format } from '@/domain/schemas/common';
 import type { CourtSide, Point } from '@/domain/schemas/play';
 
-import {
-  CENTRE_Y,
-  COURT_WIDTH,
-  getCourtBounds,
-  getPlayableBounds,
-} from './dimensions';
+import { CENTRE_Y, COURT_WIDTH, getCourtBounds, getPlayableBounds } from './dimensions';
 
 /** A view unit is about one point on a phone. SVG text does not render at metre-sized fonts. */
 export const UNITS_PER_METRE = 20;

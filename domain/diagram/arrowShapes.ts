@@ -1,7 +1,7 @@
+import type { ArrowType } from '@/domain/actions/drawingTypes';
 import { getItem, getLastItem } from '@/domain/arrays';
 import { getDirection, getPerpendicular, translatePoint } from '@/domain/geometry/points';
 import { getPolylineLength, resamplePolyline, truncatePolyline } from '@/domain/geometry/polylines';
-import type { ArrowType } from '@/domain/actions/drawingTypes';
 import type { Point } from '@/domain/schemas/play';
 
 import { formatPolygon, formatPolyline } from './pathData';

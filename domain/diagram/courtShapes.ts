@@ -101,13 +101,27 @@ function buildEndShapes(half: CourtHalf, view: CourtView): PathShape[] {
   };
   const circleRadius = CIRCLE_RADIUS * UNITS_PER_METRE;
   const formatInnerSemicircle = (depth: number): string =>
-    formatArc(projectPoint(depth, CIRCLE_RADIUS), projectPoint(depth, -CIRCLE_RADIUS), circleRadius);
+    formatArc(
+      projectPoint(depth, CIRCLE_RADIUS),
+      projectPoint(depth, -CIRCLE_RADIUS),
+      circleRadius,
+    );
 
   const key = formatBox(projectPoint, [0, KEY_DEPTH], -KEY_HALF_WIDTH, KEY_HALF_WIDTH);
   const arcs = [
-    formatArch(projectPoint, 0, THREE_POINT_STRAIGHT_DEPTH, THREE_POINT_HALF_WIDTH, THREE_POINT_RADIUS),
+    formatArch(
+      projectPoint,
+      0,
+      THREE_POINT_STRAIGHT_DEPTH,
+      THREE_POINT_HALF_WIDTH,
+      THREE_POINT_RADIUS,
+    ),
     formatArch(projectPoint, BACKBOARD_DEPTH, BASKET_DEPTH, NO_CHARGE_RADIUS, NO_CHARGE_RADIUS),
-    formatArc(projectPoint(KEY_DEPTH, -CIRCLE_RADIUS), projectPoint(KEY_DEPTH, CIRCLE_RADIUS), circleRadius),
+    formatArc(
+      projectPoint(KEY_DEPTH, -CIRCLE_RADIUS),
+      projectPoint(KEY_DEPTH, CIRCLE_RADIUS),
+      circleRadius,
+    ),
     view.format === 'FIVE' ? formatInnerSemicircle(CENTRE_X) : '',
   ];
   const reboundMarks = REBOUND_MARK_DEPTHS.flatMap((depths) =>
@@ -183,9 +197,11 @@ export function buildCourtShapes(view: CourtView): Shape[] {
   const hasEndLabels = view.height > view.width && !view.isThumbnail;
   return [
     ...floorShapes,
-    ...mergePaths([...buildEndShapes('LEFT', view),
-    ...buildEndShapes('RIGHT', view),
-    buildFullCourtLines(view)]),
+    ...mergePaths([
+      ...buildEndShapes('LEFT', view),
+      ...buildEndShapes('RIGHT', view),
+      buildFullCourtLines(view),
+    ]),
     ...(hasEndLabels ? buildEndLabels(view) : []),
   ];
 }

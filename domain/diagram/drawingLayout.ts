@@ -85,7 +85,10 @@ function layOutAction(
   if (type === 'SCREEN' || (type === 'HANDOFF' && length < clearance)) {
     if (length >= 2 * clearance) return truncatePolyline(outline, length - clearance);
     const extension = type === 'SCREEN' ? clearance : clearance + TIP_GAP * 2 * view.symbolScale;
-    return [getItem(outline, 0), translatePoint(getLastItem(outline), getFacing(action), extension)];
+    return [
+      getItem(outline, 0),
+      translatePoint(getLastItem(outline), getFacing(action), extension),
+    ];
   }
   const minLength = getDiscRadiusMetres(view) + HEAD_LENGTH * view.symbolScale;
   if (length >= minLength) {
@@ -110,7 +113,9 @@ function buildLayouts(resolved: ResolvedScene, view: CourtView): DrawingLayout[]
   const discs = listDiscs(resolved, view);
   const layouts = resolved.scene.drawings.map((drawing, drawingIndex) => {
     const action = findAction(resolved, drawingIndex);
-    const outline = action ? moveToLane(action, resolved.actions, view) : getDrawingOutline(drawing);
+    const outline = action
+      ? moveToLane(action, resolved.actions, view)
+      : getDrawingOutline(drawing);
     return { drawing, action, outline, end: getLastItem(action?.path ?? outline) };
   });
   const arrows = layouts.filter(({ drawing }) => isArrowType(drawing.type));
@@ -123,7 +128,9 @@ function buildLayouts(resolved: ResolvedScene, view: CourtView): DrawingLayout[]
       isEndShared ? SHARED_END_GAP * view.symbolScale : 0,
       ...discs.map((disc) => disc.radius + TIP_GAP - getDistance(disc.centre, end)),
     );
-    if (action) return { drawing, action, outline: layOutAction(action, outline, coveredLength, view) };
+    if (action) {
+      return { drawing, action, outline: layOutAction(action, outline, coveredLength, view) };
+    }
     const length = getPolylineLength(outline);
     const visibleLength = Math.max(length - coveredLength, length / 2);
     return { drawing, action, outline: truncatePolyline(outline, visibleLength) };
@@ -131,7 +138,10 @@ function buildLayouts(resolved: ResolvedScene, view: CourtView): DrawingLayout[]
 }
 
 /** The arrows, the letters, the names and each touch all need a scene's layout. */
-const lastLayoutsByScene = new WeakMap<ResolvedScene, { symbolScale: number; layouts: DrawingLayout[] }>();
+const lastLayoutsByScene = new WeakMap<
+  ResolvedScene,
+  { symbolScale: number; layouts: DrawingLayout[] }
+>();
 
 /** Returns, in drawing order, where each drawing is painted so that no head or bar is hidden. */
 export function layOutDrawings(resolved: ResolvedScene, view: CourtView): DrawingLayout[] {

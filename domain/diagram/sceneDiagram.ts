@@ -11,7 +11,13 @@ import { type Diagram, mergePaths, type Shape } from './shapes';
 import { getViewPositions, isTokenVisible } from './tokenLayout';
 import { buildTokenBody, buildTokenShapes } from './tokenShapes';
 
-const PAINT_LAYERS: Record<TokenKind, number> = { CONE: 0, DEFENCE: 1, COACH: 2, OFFENCE: 3, BALL: 4 };
+const PAINT_LAYERS: Record<TokenKind, number> = {
+  CONE: 0,
+  DEFENCE: 1,
+  COACH: 2,
+  OFFENCE: 3,
+  BALL: 4,
+};
 
 /** Returns token indices from bottom to top. */
 export function getPaintOrder(tokens: readonly Token[]): number[] {
@@ -25,7 +31,11 @@ function buildSceneShapes(resolved: ResolvedScene, view: CourtView): Shape[] {
   const { tokens, drawings } = resolved.scene;
   const viewPositions = getViewPositions(resolved.start, view);
   const visibleTokens = getPaintOrder(tokens)
-    .map((index) => ({ index, token: getItem(tokens, index), origin: getItem(viewPositions, index) }))
+    .map((index) => ({
+      index,
+      token: getItem(tokens, index),
+      origin: getItem(viewPositions, index),
+    }))
     .filter(({ token, origin }) => isTokenVisible(token.kind, origin, view));
   if (view.isThumbnail) {
     const bodies = visibleTokens.map(({ token, origin }) => buildTokenBody(token, view, origin));
@@ -41,9 +51,11 @@ function buildSceneShapes(resolved: ResolvedScene, view: CourtView): Shape[] {
     ...layOutTexts(drawings, view).map((label) => buildLabelShape(label)),
     ...buildDrawingShapes(resolved, view),
     ...buildOrderLetterShapes(resolved, view),
-    ...visibleTokens.map(
-      ({ token, origin }): Shape => ({ kind: 'group', origin, shapes: buildTokenShapes(token, view) }),
-    ),
+    ...visibleTokens.map(({ token, origin }): Shape => ({
+      kind: 'group',
+      origin,
+      shapes: buildTokenShapes(token, view),
+    })),
   ];
 }
 

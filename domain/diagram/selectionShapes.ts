@@ -37,7 +37,9 @@ export function buildSelectionShapes(
   const layout = getItem(layOutDrawings(resolved, view), drawingIndex);
   const highlight: PathShape = {
     kind: 'path',
-    pathData: formatPolyline(getTouchOutline(layout, view).map((point) => convertToView(point, view))),
+    pathData: formatPolyline(
+      getTouchOutline(layout, view).map((point) => convertToView(point, view)),
+    ),
     stroke: colours.ball,
     strokeWidth: getStrokeWidth(HIGHLIGHT_WIDTH, view),
     opacity: 0.35,

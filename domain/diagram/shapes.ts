@@ -40,8 +40,20 @@ export interface Diagram {
 /** From the middle of a digit to its baseline, as a fraction of the font size. */
 const BASELINE_OFFSET = 0.35;
 
-export function buildTextShape(text: string, centre: Point, fontSize: number, fill: string): TextShape {
-  return { kind: 'text', text, x: centre[0], y: centre[1] + fontSize * BASELINE_OFFSET, fontSize, fill };
+export function buildTextShape(
+  text: string,
+  centre: Point,
+  fontSize: number,
+  fill: string,
+): TextShape {
+  return {
+    kind: 'text',
+    text,
+    x: centre[0],
+    y: centre[1] + fontSize * BASELINE_OFFSET,
+    fontSize,
+    fill,
+  };
 }
 
 /** Joins the paths of each style into the first of them. On Android each shape is costly to mount. */

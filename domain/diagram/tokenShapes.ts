@@ -32,11 +32,20 @@ export function getTokenSymbol({ kind, number }: Omit<TokenLook, 'colour'>): str
 }
 
 /** Returns a token's outline and fill, which is all that a thumbnail shows. */
-export function buildTokenBody({ kind, colour }: TokenLook, view: CourtView, centre: Point): PathShape {
+export function buildTokenBody(
+  { kind, colour }: TokenLook,
+  view: CourtView,
+  centre: Point,
+): PathShape {
   const radius = getTokenRadius(kind, view);
   const formatOutline = (outline: Point[]): string =>
     formatPolygon(outline.map((corner) => translatePoint(centre, corner, radius)));
-  const buildShape = (pathData: string, fill: string, stroke: string, width: number): PathShape => ({
+  const buildShape = (
+    pathData: string,
+    fill: string,
+    stroke: string,
+    width: number,
+  ): PathShape => ({
     kind: 'path',
     pathData,
     fill,

@@ -54,7 +54,9 @@ export function smoothPolyline(points: Point[]): Point[] {
   if (points.length < 3 || points.length > MAX_SAMPLE_COUNT) return points;
   const tangents = points.map((_, index) => getTangent(points, index));
   const maxSamplesPerSegment = Math.min(
- MAX_SAMPLES_PER_SEGMENT, Math.floor(MAX_SAMPLE_COUNT / points.length));
+    MAX_SAMPLES_PER_SEGMENT,
+    Math.floor(MAX_SAMPLE_COUNT / points.length),
+  );
   const samples = [getItem(points, 0)];
   for (let index = 1; index < points.length; index += 1) {
     const start = getItem(points, index - 1);
@@ -65,10 +67,7 @@ export function smoothPolyline(points: Point[]): Point[] {
     const endTangent = tangents[index] ?? mirrorTangent(startTangent, chord);
     const startControl = translatePoint(start, startTangent, length / 3);
     const endControl = translatePoint(end, endTangent, -length / 3);
-    const sampleCount = Math.min(
-      Math.ceil(length / SAMPLE_SPACING_METRES),
-      maxSamplesPerSegment,
-    );
+    const sampleCount = Math.min(Math.ceil(length / SAMPLE_SPACING_METRES), maxSamplesPerSegment);
     for (let sampleIndex = 1; sampleIndex < sampleCount; sampleIndex += 1) {
       samples.push(getBezierPoint(start, startControl, endControl, end, sampleIndex / sampleCount));
     }

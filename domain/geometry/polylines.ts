@@ -1,7 +1,15 @@
 import { getItem, getLastItem, listFractions } from '@/domain/arrays';
 import type { Point } from '@/domain/schemas/play';
 
-import { clampValue, getDirection, getDistance, getDotProduct, getOffset, interpolatePoint, translatePoint } from './points';
+import {
+  clampValue,
+  getDirection,
+  getDistance,
+  getDotProduct,
+  getOffset,
+  interpolatePoint,
+  translatePoint,
+} from './points';
 
 /** Returns the distance along the polyline to each of its points. */
 function getCumulativeLengths(points: Point[]): number[] {

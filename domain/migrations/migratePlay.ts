@@ -18,7 +18,10 @@ import type { Version1Play, Version1Scene, Version1Snapshot } from './version1Pl
 /** In metres. Version 1 stopped a screen about 1 m short of the teammate that it was dragged onto. */
 const SCREEN_TARGET_RADIUS = 1.5;
 
-function findScreenTarget({ tokenIndex, after: { tokens, positions } }: Version1Movement): number | null {
+function findScreenTarget({
+  tokenIndex,
+  after: { tokens, positions },
+}: Version1Movement): number | null {
   return findMinimumIndex(positions, (position, index) => {
     const distance = getDistance(position, getItem(positions, tokenIndex));
     const isTeammate =
@@ -30,7 +33,11 @@ function findScreenTarget({ tokenIndex, after: { tokens, positions } }: Version1
 function createAction(type: DrawingType, movement: Version1Movement, tokenIds: string[]): Action {
   const { tokenIndex, before, after } = movement;
   const { ballIndex } = before;
-  const buildAction = (actorIndex: number, targetIndex: number | null, isAnchored: boolean): Action => ({
+  const buildAction = (
+    actorIndex: number,
+    targetIndex: number | null,
+    isAnchored: boolean,
+  ): Action => ({
     actorId: getItem(tokenIds, actorIndex),
     targetId: tokenIds[targetIndex ?? -1] ?? null,
     isAnchored,
@@ -38,10 +45,17 @@ function createAction(type: DrawingType, movement: Version1Movement, tokenIds: s
   });
 
   if (isBallArrowType(type)) {
-    return buildAction(before.holderIndex ?? ballIndex, after.holderIndex, after.holderIndex !== null);
+    return buildAction(
+      before.holderIndex ?? ballIndex,
+      after.holderIndex,
+      after.holderIndex !== null,
+    );
   }
   if (before.holderIndex === null && after.holderIndex === tokenIndex) {
-    const endsOnBall = isSamePoint(getItem(after.positions, tokenIndex), getItem(after.positions, ballIndex));
+    const endsOnBall = isSamePoint(
+      getItem(after.positions, tokenIndex),
+      getItem(after.positions, ballIndex),
+    );
     return buildAction(tokenIndex, ballIndex, endsOnBall);
   }
   return buildAction(tokenIndex, type === 'SCREEN' ? findScreenTarget(movement) : null, false);
@@ -58,13 +72,21 @@ function migrateDrawing(
   return { type, colour, width, action, points: [start, ...points.slice(1)] };
 }
 
-function isStartInherited(index: number, start: Version1State, previousEnd: Version1State): boolean {
+function isStartInherited(
+  index: number,
+  start: Version1State,
+  previousEnd: Version1State,
+): boolean {
   const isBallHeld = start.holderIndex !== null || previousEnd.holderIndex !== null;
   if (index === start.ballIndex && isBallHeld) return start.holderIndex === previousEnd.holderIndex;
   return isSamePoint(getItem(start.positions, index), getItem(previousEnd.positions, index));
 }
 
-function migrateTokens(start: Version1State, previousEnd: Version1State, tokenIds: string[]): Token[] {
+function migrateTokens(
+  start: Version1State,
+  previousEnd: Version1State,
+  tokenIds: string[],
+): Token[] {
   return start.tokens.map(({ kind, colour, number, label, position }, index) => {
     const holderIndex = index === start.ballIndex ? start.holderIndex : null;
     const { x, y } = getItem(start.tokens, holderIndex ?? index);
@@ -104,7 +126,10 @@ export function migratePlay(play: Version1Play): Play {
     const { id, drawings } = getItem(play.scenes, sceneIndex);
     return {
       ...scene,
-      drawings: scene.drawings.map((drawing, index) => ({ ...drawing, id: getItem(drawings, index).id })),
+      drawings: scene.drawings.map((drawing, index) => ({
+        ...drawing,
+        id: getItem(drawings, index).id,
+      })),
       id,
     };
   });

@@ -52,7 +52,9 @@ function findRunner(state: Version1State, start: Point): number | null {
   const isUnmovedTeammate = (index: number): boolean =>
     getItem(tokens, index).kind === getItem(tokens, nearestIndex).kind &&
     isSamePoint(getTokenPosition(getItem(tokens, index)), getItem(positions, index));
-  return findNearestPlayer(state, getItem(positions, nearestIndex), isUnmovedTeammate) ?? nearestIndex;
+  return (
+    findNearestPlayer(state, getItem(positions, nearestIndex), isUnmovedTeammate) ?? nearestIndex
+  );
 }
 
 function findBall({ positions, ballIndex }: Version1State, start: Point): number | null {

@@ -25,8 +25,20 @@ const tokenSchema = z.object({
 });
 
 const drawingSchema = z.object({
-  type: z.enum(['ARROW_SOLID', 'ARROW_DOTTED', 'ARROW_DASHED', 'DRIBBLE', 'SCREEN', 'FREEHAND', 'RECT', 'CIRCLE']),
-  points: z.array(z.tuple([coordinateSchema, coordinateSchema])).min(2).max(500),
+  type: z.enum([
+    'ARROW_SOLID',
+    'ARROW_DOTTED',
+    'ARROW_DASHED',
+    'DRIBBLE',
+    'SCREEN',
+    'FREEHAND',
+    'RECT',
+    'CIRCLE',
+  ]),
+  points: z
+    .array(z.tuple([coordinateSchema, coordinateSchema]))
+    .min(2)
+    .max(500),
   colour: colourSchema,
   width: z.number().positive().max(20),
 });

@@ -7,7 +7,13 @@ import { samplePolyline } from '@/domain/geometry/polylines';
 import { getRunProgress, JOIN_SPEED } from './runProfile';
 import type { ScheduledAction } from './scheduleActions';
 import { getActionDurationMs, TRANSFER_MS } from './timingRules';
-import { appendKeyframe, appendStraightMove, createTrack, getTrackEndMs, type Track } from './track';
+import {
+  appendKeyframe,
+  appendStraightMove,
+  createTrack,
+  getTrackEndMs,
+  type Track,
+} from './track';
 
 /** At the default pace. */
 const KEYFRAME_INTERVAL_MS = 80;
@@ -31,8 +37,14 @@ function appendRun(tracks: Track[], run: ScheduledAction, schedule: ScheduledAct
     (other) => other.action.actorIndex === actorIndex && isRunType(other.action.type),
   );
   const profile = {
-    entrySpeed: getJoinSpeed(run, actorRuns.find((other) => other.endMs === startMs)),
-    exitSpeed: getJoinSpeed(run, actorRuns.find((other) => other.startMs === endMs)),
+    entrySpeed: getJoinSpeed(
+      run,
+      actorRuns.find((other) => other.endMs === startMs),
+    ),
+    exitSpeed: getJoinSpeed(
+      run,
+      actorRuns.find((other) => other.startMs === endMs),
+    ),
   };
   const unpacedMs = getActionDurationMs(action);
   const timeFractions = listFractions(
@@ -59,7 +71,10 @@ function appendRun(tracks: Track[], run: ScheduledAction, schedule: ScheduledAct
 
   if (ballIndex !== null && !heldBalls.includes(ballIndex)) {
     const track = getItem(tracks, ballIndex);
-    const transferStartMs = Math.max(endMs - transferFraction * (endMs - startMs), getTrackEndMs(track));
+    const transferStartMs = Math.max(
+      endMs - transferFraction * (endMs - startMs),
+      getTrackEndMs(track),
+    );
     appendStraightMove(track, getItem(after.positions, ballIndex), transferStartMs, endMs);
   }
 }

@@ -71,7 +71,9 @@ const waitForScreen: TimingRule = (earlier, later) => {
 };
 
 const holdScreenUntilUsed: TimingRule = (earlier, later, actions) => {
-  const screen = earlier.usedScreens.find(({ screenerIndex }) => screenerIndex === later.actorIndex);
+  const screen = earlier.usedScreens.find(
+    ({ screenerIndex }) => screenerIndex === later.actorIndex,
+  );
   if (!screen || !isRunType(later.type)) return null;
   // A run that joins another does not slow at its end, and so is slower before it.
   const canJoinNextRun = actions.some(

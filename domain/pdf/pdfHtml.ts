@@ -1,12 +1,13 @@
 import { colours } from '@/constants/theme';
+import { ARROW_LEGEND } from '@/domain/actions/drawingTypes';
+import { getResolvedScene, resolvePlay } from '@/domain/actions/resolvePlay';
 import { getItem } from '@/domain/arrays';
-import { convertToView, createCourtView, type CourtView } from '@/domain/court/courtView';
+import type { CourtView } from '@/domain/court/courtView';
 import { buildArrowIcon } from '@/domain/diagram/arrowShapes';
+import { createFittedView } from '@/domain/diagram/fittedView';
 import { buildSceneDiagram } from '@/domain/diagram/sceneDiagram';
 import { escapeMarkup, renderDiagram } from '@/domain/diagram/svgMarkup';
-import { isTokenVisible } from '@/domain/diagram/tokenLayout';
 import { FORMAT_LABELS } from '@/domain/format';
-import { ARROW_LEGEND } from '@/domain/actions/drawingTypes';
 import type { Play } from '@/domain/schemas/play';
 import { formatCount } from '@/domain/text';
 
@@ -60,7 +61,7 @@ ${entries.join('')}
 
 /** Every page repeats the header and the legend, so that it can be handed out alone. */
 function renderPlayPages(play: Play, playNumber: number | null, footer: string): string {
-  const view = createPrintView(play);
+  const view = createFittedView(play, resolvePlay(play));
   const header = `<header>
 <hgroup><h2>${escapeMarkup(play.name)}</h2>${renderPlayDetails(play)}</hgroup>
 <span class="play-number">${playNumber ?? ''}</span>
@@ -76,24 +77,16 @@ function renderPlayPages(play: Play, playNumber: number | null, footer: string):
   return pages.join('');
 }
 
-/** Returns the play's own view, or the full court if that view would leave out a token. */
-function createPrintView(play: Play): CourtView {
-  const view = createCourtView(play);
-  const areAllTokensVisible = play.scenes
-    .flatMap((scene) => scene.tokens)
-    .every(({ kind, x, y }) => isTokenVisible(kind, convertToView([x, y], view), view));
-  return areAllTokensVisible ? view : createCourtView({ ...play, courtSide: 'FULL' });
-}
-
 function renderPlayDetails({ format, scenes, tags }: Play): string {
   const details = [FORMAT_LABELS[format], formatCount(scenes.length, 'scene'), ...tags];
   return `<p class="details">${escapeMarkup(details.join(' · '))}</p>`;
 }
 
-function renderScene({ scenes }: Play, sceneIndex: number, view: CourtView): string {
+function renderScene(play: Play, sceneIndex: number, view: CourtView): string {
+  const { scenes } = play;
   const scene = getItem(scenes, sceneIndex);
   const heading = scenes.length > 1 ? `<b>Scene ${sceneIndex + 1}</b>` : '';
-  return `<figure>${renderDiagram(buildSceneDiagram(scene, view))}
+  return `<figure>${renderDiagram(buildSceneDiagram(getResolvedScene(play, sceneIndex), view))}
 <figcaption>${heading}<p dir="auto">${escapeMarkup(scene.note)}</p></figcaption>
 </figure>`;
 }

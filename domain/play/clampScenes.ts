@@ -65,7 +65,8 @@ function placePlayer(positions: PlayerPositions, playerId: string, point: Point)
 function clampTokens(tokens: Token[], positions: PlayerPositions): Token[] {
   const placedPlayers = tokens.filter(
     (token) =>
-      canAct(token) && (token.hasPositionOverride || !(token.assignment || positions.has(token.id))),
+      canAct(token) &&
+      (token.hasPositionOverride || !(token.assignment || positions.has(token.id))),
   );
   for (const player of placedPlayers) positions.set(player.id, getTokenPosition(player));
   return tokens.map((token) => {

@@ -96,7 +96,16 @@ function createOneScenePlay(
     tokens,
     drawings: [],
   };
-  return { ...createUnpublishedIdentity(), name, format, courtSide, defence: null, options: [], tags: [], scenes: [scene] };
+  return {
+    ...createUnpublishedIdentity(),
+    name,
+    format,
+    courtSide,
+    defence: null,
+    options: [],
+    tags: [],
+    scenes: [scene],
+  };
 }
 
 interface NewPlayOptions {
@@ -142,7 +151,8 @@ export function createLineupPlay({ name, format, colour, players }: LineupPlayOp
       return { ...token, colour, label: player.name, position: player.position };
     });
   const ball = tokens[0]
- ? createHeldBall(tokens[0]) : createToken('BALL', getSpotPosition(getItem(spots, 0), format), null);
+    ? createHeldBall(tokens[0])
+    : createToken('BALL', getSpotPosition(getItem(spots, 0), format), null);
   return createOneScenePlay(name, format, format === 'FIVE' ? 'FULL' : 'RIGHT', [...tokens, ball]);
 }
 

@@ -58,7 +58,8 @@ function removeTokenFromScene(scene: Scene, resolved: ResolvedScene, tokenId: st
     .map((token) => {
       const { holderId, assignment } = token;
       if (holderId === tokenId) return { ...token, holderId: null };
-      const isGuarding = assignment && 'attackerId' in assignment && assignment.attackerId === tokenId;
+      const isGuarding =
+        assignment && 'attackerId' in assignment && assignment.attackerId === tokenId;
       return isGuarding ? { ...token, assignment: null } : token;
     });
   const drawings = scene.drawings.flatMap((drawing, drawingIndex): Drawing[] => {

@@ -11,7 +11,9 @@ function transformDrawing(drawing: Drawing, mapPoint: PointMapper): Drawing {
   const points = drawing.points.map((point) => roundToCentimetre(mapPoint(point)));
   const { action } = drawing;
   if (!action?.anchorOffset) return { ...drawing, points };
-  const anchorOffset = roundToCentimetre(getOffset(mapPoint([0, 0]), mapPoint(action.anchorOffset)));
+  const anchorOffset = roundToCentimetre(
+    getOffset(mapPoint([0, 0]), mapPoint(action.anchorOffset)),
+  );
   return { ...drawing, points, action: { ...action, anchorOffset } };
 }
 
@@ -28,7 +30,10 @@ export function transformScenes(scenes: Scene[], mapPoint: PointMapper): Scene[]
 
 /** Mirrors the play in the line between the baskets: the right wing becomes the left wing. */
 export function flipPlay(play: Play): Play {
-  return setScenes(play, transformScenes(play.scenes, ([x, y]) => [x, COURT_WIDTH - y]));
+  return setScenes(
+    play,
+    transformScenes(play.scenes, ([x, y]) => [x, COURT_WIDTH - y]),
+  );
 }
 
 /** Moves the play to the other basket. A right wing stays a right wing. */

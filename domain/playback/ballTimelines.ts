@@ -1,8 +1,8 @@
+import { isRunType } from '@/domain/actions/drawingTypes';
 import { findHolder, type SceneState } from '@/domain/actions/sceneState';
 import { getBallOffset } from '@/domain/diagram/tokenLayout';
 import type { ScheduledAction } from '@/domain/motion/scheduleActions';
 import { appendStraightMove, createTrack, getTrackEndMs } from '@/domain/motion/track';
-import { isRunType } from '@/domain/actions/drawingTypes';
 
 import type { BallTimeline } from './timeline';
 

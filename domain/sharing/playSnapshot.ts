@@ -1,30 +1,22 @@
-import type { Play, PlaySnapshot } from '@/domain/schemas/play';
+import { type Play, type PlaySnapshot, SNAPSHOT_VERSION } from '@/domain/schemas/play';
 
 /** Lists each published field by name, so that a field added to `Play` stays on the device. */
 export function createPlaySnapshot(play: Play, showPlayerNames: boolean): PlaySnapshot {
   return {
+    version: SNAPSHOT_VERSION,
     name: play.name,
     format: play.format,
     courtSide: play.courtSide,
+    defence: play.defence,
+    options: play.options,
     scenes: play.scenes.map((scene) => ({
       order: scene.order,
       durationMs: scene.durationMs,
       note: scene.note,
-      tokens: scene.tokens.map(({ kind, x, y, colour, number, label, position }) => ({
-        kind,
-        x,
-        y,
-        colour,
-        number,
-        label: showPlayerNames ? label : '',
-        position,
-      })),
-      drawings: scene.drawings.map(({ type, points, colour, width }) => ({
-        type,
-        points,
-        colour,
-        width,
-      })),
+      optionId: scene.optionId,
+      startsWithFade: scene.startsWithFade,
+      tokens: scene.tokens.map((token) => (showPlayerNames ? token : { ...token, label: '' })),
+      drawings: scene.drawings.map(({ id, ...drawing }) => drawing),
     })),
   };
 }

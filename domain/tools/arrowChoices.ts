@@ -1,5 +1,10 @@
 import { bendPoints } from '@/domain/actions/actionPath';
-import { ARROW_LEGEND, type ArrowType, isArrowType, isBallArrowType } from '@/domain/actions/drawingTypes';
+import {
+  ARROW_LEGEND,
+  type ArrowType,
+  isArrowType,
+  isBallArrowType,
+} from '@/domain/actions/drawingTypes';
 import { findAction, getStateBefore } from '@/domain/actions/resolveScene';
 import { canAct, isHolder } from '@/domain/actions/sceneState';
 import { getItem, getLastItem } from '@/domain/arrays';
@@ -40,7 +45,9 @@ function listActionTypes(drag: Drag): ArrowType[] {
   const { tokenIndex } = actor;
   if (!canAct(getItem(state.tokens, tokenIndex))) return ['ARROW_DASHED', 'ARROW_DOTTED'];
   if (isHolder(state, tokenIndex)) {
-    const hasJustCaught = !state.tokens.some(({ holderId }) => holderId === state.tokens[tokenIndex]?.id);
+    const hasJustCaught = !state.tokens.some(
+      ({ holderId }) => holderId === state.tokens[tokenIndex]?.id,
+    );
     if (findReceiver(drag)) return ['ARROW_DASHED', 'HANDOFF', 'DRIBBLE', 'ARROW_DOTTED'];
     return hasJustCaught
       ? ['DRIBBLE', 'ARROW_SOLID', 'ARROW_DASHED', 'ARROW_DOTTED']
@@ -82,7 +89,11 @@ export function redrawArrow(
 }
 
 /** Applies a choice to an arrow that was drawn earlier. It keeps its id, colour and width. */
-export function convertArrow(context: ToolContext, drawingIndex: number, choice: ArrowChoice): Play {
+export function convertArrow(
+  context: ToolContext,
+  drawingIndex: number,
+  choice: ArrowChoice,
+): Play {
   const { play, sceneIndex, view } = context;
   const { drawings } = getScene(context);
   const drawing = getItem(drawings, drawingIndex);
@@ -107,6 +118,8 @@ export function convertArrow(context: ToolContext, drawingIndex: number, choice:
   );
   const newArrow = newDrawings.findLast(({ id }) => !drawings.some((other) => other.id === id));
   return updateScene(play, sceneIndex, {
-    drawings: newDrawings.map((other) => (other === newArrow ? { ...other, id: drawing.id } : other)),
+    drawings: newDrawings.map((other) =>
+      other === newArrow ? { ...other, id: drawing.id } : other,
+    ),
   });
 }

@@ -10,7 +10,14 @@ import { type ArrowToolId, findActor } from './dragActor';
 import { insertAction } from './insertAction';
 import { findRepairInsertion } from './repairInsertion';
 import { simplifyArrow } from './simplifyStroke';
-import { type DragPreview, fitToView, getScene, MIN_ARROW_LENGTH, type Tool, type ToolContext } from './tool';
+import {
+  type DragPreview,
+  fitToView,
+  getScene,
+  MIN_ARROW_LENGTH,
+  type Tool,
+  type ToolContext,
+} from './tool';
 
 /** Adds an arrow that moves nobody, wherever it starts. */
 export function drawSketch(context: ToolContext, type: ArrowType, stroke: Point[]): Play {
@@ -41,7 +48,9 @@ export function createArrowTool(toolId: ArrowToolId): Tool {
       const insertion =
         findRepairInsertion(context, toolId, stroke) ??
         (actor && { toolId, actor, stroke, index: getScene(context).drawings.length });
-      if (!insertion) return drawSketch(context, toolId === 'AUTO' ? 'ARROW_SOLID' : toolId, stroke);
+      if (!insertion) {
+        return drawSketch(context, toolId === 'AUTO' ? 'ARROW_SOLID' : toolId, stroke);
+      }
       return updateScene(play, sceneIndex, { drawings: insertAction(context, insertion) });
     },
   };

@@ -41,7 +41,9 @@ export function getActionDragPreview(
   part: Part,
   touch: Point,
 ): DragPreview {
-  const points = samplePolyline(action.path, SAMPLE_FRACTIONS).map((point) => convertToView(point, view));
+  const points = samplePolyline(action.path, SAMPLE_FRACTIONS).map((point) =>
+    convertToView(point, view),
+  );
   return { kind: 'outline', points, weights: getDragWeights(action, part, touch) };
 }
 

@@ -40,8 +40,12 @@ function preferHolder(
   if (toolId !== 'AUTO' && !isReleaseType(toolId)) return touched;
   const isVacated = getDistance(touched.point, getItem(state.positions, touched.tokenIndex)) > 0;
   if (isVacated || isHolder(state, touched.tokenIndex)) return touched;
-  const holderPoints = listPlayerPoints(state).filter(({ tokenIndex }) => isHolder(state, tokenIndex));
-  return findNearestTouchPoint(holderPoints, touched.point, getDiscRadiusMetres(view) / 2) ?? touched;
+  const holderPoints = listPlayerPoints(state).filter(({ tokenIndex }) =>
+    isHolder(state, tokenIndex),
+  );
+  return (
+    findNearestTouchPoint(holderPoints, touched.point, getDiscRadiusMetres(view) / 2) ?? touched
+  );
 }
 
 /** Returns the player or loose ball that is at `touch` in `state`, or on one of `extraPoints`. */
@@ -54,7 +58,11 @@ export function findActorInState(
 ): TouchPoint | undefined {
   const canMoveBall = toolId === 'AUTO' || toolId === 'ARROW_DASHED' || toolId === 'ARROW_DOTTED';
   const touched = findNearestTouchPoint(
-    [...listPlayerPoints(state), ...extraPoints, ...(canMoveBall ? listLooseBallPoints(state) : [])],
+    [
+      ...listPlayerPoints(state),
+      ...extraPoints,
+      ...(canMoveBall ? listLooseBallPoints(state) : []),
+    ],
     touch,
     Math.max(SNAP_RADIUS, context.touchRadius),
   );

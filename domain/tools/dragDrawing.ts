@@ -5,7 +5,12 @@ import { convertToView } from '@/domain/court/courtView';
 import type { DrawingLayout } from '@/domain/diagram/drawingLayout';
 import { getTouchOutline } from '@/domain/diagram/selectionShapes';
 import { getBounds } from '@/domain/geometry/intersection';
-import { type Bounds, clampPoint, roundToCentimetre, translatePoint } from '@/domain/geometry/points';
+import {
+  type Bounds,
+  clampPoint,
+  roundToCentimetre,
+  translatePoint,
+} from '@/domain/geometry/points';
 import { getLengthFractions, getPolylineLength } from '@/domain/geometry/polylines';
 import type { DrawingSnapshot, Point } from '@/domain/schemas/play';
 
@@ -41,7 +46,9 @@ export function dragDrawing(
   offset: Point,
 ): Point[] {
   const { points } = drawing;
-  if (isTranslation(drawing, part)) return translateWithinBounds(points, offset, view.playableBounds);
+  if (isTranslation(drawing, part)) {
+    return translateWithinBounds(points, offset, view.playableBounds);
+  }
 
   const moveEnd = (point: Point, endPart: Part): Point =>
     part === endPart ? fitToView(translatePoint(point, offset), view) : point;
@@ -51,7 +58,11 @@ export function dragDrawing(
   return getPolylineLength(bentPoints) < MIN_ARROW_LENGTH ? points : bentPoints;
 }
 
-export function getDrawingDragPreview({ view }: ToolContext, layout: DrawingLayout, part: Part): DragPreview {
+export function getDrawingDragPreview(
+  { view }: ToolContext,
+  layout: DrawingLayout,
+  part: Part,
+): DragPreview {
   const { drawing } = layout;
   const points = getTouchOutline(layout, view).map((point) => convertToView(point, view));
   if (isTranslation(drawing, part)) {

@@ -1,5 +1,11 @@
 import type { ArrowType } from '@/domain/actions/drawingTypes';
-import { areTeammates, canAct, findTokenIndex, isHolder, type SceneState } from '@/domain/actions/sceneState';
+import {
+  areTeammates,
+  canAct,
+  findTokenIndex,
+  isHolder,
+  type SceneState,
+} from '@/domain/actions/sceneState';
 import { getItem, getLastItem } from '@/domain/arrays';
 import type { CourtView } from '@/domain/court/courtView';
 import { getNearestBasket } from '@/domain/court/dimensions';
@@ -35,13 +41,21 @@ export interface Drag {
 function listTeammatePoints({ state, actor }: Drag, touchPoints: TouchPoint[]): TouchPoint[] {
   const actorToken = getItem(state.tokens, actor.tokenIndex);
   // A loose ball can go to anyone.
-  return filterByToken(touchPoints, state, (token) => !canAct(actorToken) || areTeammates(actorToken, token));
+  return filterByToken(
+    touchPoints,
+    state,
+    (token) => !canAct(actorToken) || areTeammates(actorToken, token),
+  );
 }
 
 /** Returns the teammate on whose token or end marker the drag ends. */
 export function findReceiver(drag: Drag, radius = SNAP_RADIUS): TouchPoint | undefined {
   const touchPoints = [...listPlayerPoints(drag.state), ...listVacatedPoints(drag.state)];
-  return findNearestTouchPoint(listTeammatePoints(drag, touchPoints), getLastItem(drag.stroke), radius);
+  return findNearestTouchPoint(
+    listTeammatePoints(drag, touchPoints),
+    getLastItem(drag.stroke),
+    radius,
+  );
 }
 
 /** Returns the teammate who now stands where the drag ends. */
@@ -93,6 +107,7 @@ export function inferArrowType(drag: Drag): ArrowType {
   }
   if (kind !== 'OFFENCE' || findCollectedBall(drag)) return 'ARROW_SOLID';
   const defender = findOpponent(drag);
-  const isScreen = findStandingTeammate(drag) || (defender && findGuardedTeammate(drag, defender) !== null);
+  const isScreen =
+    findStandingTeammate(drag) || (defender && findGuardedTeammate(drag, defender) !== null);
   return isScreen ? 'SCREEN' : 'ARROW_SOLID';
 }

@@ -17,11 +17,15 @@ export const eraserTool: Tool = {
   getPreview: () => ({ kind: 'curve' }),
 
   applyStroke(context, stroke) {
- const { play, sceneIndex, view, touchRadius } = context;
- const layouts = layOutDrawings(getResolvedToolScene(context), view);
+    const { play, sceneIndex, view, touchRadius } = context;
+    const layouts = layOutDrawings(getResolvedToolScene(context), view);
     const path = simplifyStroke(stroke, SIMPLIFY_TOLERANCE);
     return removeDrawings(play, sceneIndex, (_, index) =>
-      doPolylinesTouch(path, getTouchOutline(getItem(layouts, index), view), ERASER_SIZE_RATIO * touchRadius),
+      doPolylinesTouch(
+        path,
+        getTouchOutline(getItem(layouts, index), view),
+        ERASER_SIZE_RATIO * touchRadius,
+      ),
     );
   },
 };

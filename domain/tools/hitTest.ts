@@ -54,19 +54,35 @@ function getHeadDistance({ drawing, action, outline }: DrawingLayout, touch: Poi
 export function findTouchTarget(context: ToolContext, touch: Point): TouchTarget | null {
   const { view, touchRadius, selectedDrawingId } = context;
   const layouts = layOutDrawings(getResolvedToolScene(context), view);
-  const findDrawing = (getLayoutDistance: (layout: DrawingLayout) => number, radius: number): number | null =>
-    findMinimumIndex(layouts.map(getLayoutDistance), (distance) => (distance <= radius ? distance : Infinity));
+  const findDrawing = (
+    getLayoutDistance: (layout: DrawingLayout) => number,
+    radius: number,
+  ): number | null =>
+    findMinimumIndex(layouts.map(getLayoutDistance), (distance) =>
+      distance <= radius ? distance : Infinity,
+    );
 
   const selectedIndex = getScene(context).drawings.findIndex(({ id }) => id === selectedDrawingId);
   const selectedLayout = layouts[selectedIndex];
-  const handleIndex = selectedLayout ? findNearestIndex(getHandlePoints(selectedLayout), touch, touchRadius) : null;
+  const handleIndex = selectedLayout
+    ? findNearestIndex(getHandlePoints(selectedLayout), touch, touchRadius)
+    : null;
   if (handleIndex !== null) {
-    return { kind: 'drawing', drawingIndex: selectedIndex, part: handleIndex === 0 ? 'start' : 'end' };
+    return {
+      kind: 'drawing',
+      drawingIndex: selectedIndex,
+      part: handleIndex === 0 ? 'start' : 'end',
+    };
   }
 
   const isOnDisc = listDiscDistances(context, touch).some((distance) => distance <= DISC_MARGIN);
-  const headIndex = findDrawing((layout) => getHeadDistance(layout, touch), HEAD_RADIUS_RATIO * touchRadius);
-  if (!isOnDisc && headIndex !== null) return { kind: 'drawing', drawingIndex: headIndex, part: 'end' };
+  const headIndex = findDrawing(
+    (layout) => getHeadDistance(layout, touch),
+    HEAD_RADIUS_RATIO * touchRadius,
+  );
+  if (!isOnDisc && headIndex !== null) {
+    return { kind: 'drawing', drawingIndex: headIndex, part: 'end' };
+  }
 
   const tokenIndex = findTokenAt(context, touch);
   if (tokenIndex !== null) return { kind: 'token', tokenIndex };

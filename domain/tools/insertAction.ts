@@ -37,7 +37,10 @@ export function countBlockedActions({ actions }: ResolvedScene): number {
   return actions.filter(({ isBlocked }) => isBlocked).length;
 }
 
-export function createDraft(context: ToolContext, { toolId, actor, stroke, index }: Insertion): Draft {
+export function createDraft(
+  context: ToolContext,
+  { toolId, actor, stroke, index }: Insertion,
+): Draft {
   const scene = getScene(context);
   const resolved = getResolvedToolScene(context);
   const drag = { state: getStateBefore(resolved, index), view: context.view, actor, stroke };
@@ -82,16 +85,21 @@ export function insertAction(context: ToolContext, insertion: Insertion): Drawin
   if (!action) return draft.drawings;
 
   const listEarlier = (limit?: ResolvedAction): ResolvedAction[] =>
-    draft.resolved.actions.filter(({ drawingIndex }) => drawingIndex < (limit ?? action).drawingIndex);
+    draft.resolved.actions.filter(
+      ({ drawingIndex }) => drawingIndex < (limit ?? action).drawingIndex,
+    );
   const screenTarget = findScreenTarget(action, listEarlier());
   const pass = findPassToCutter(action, listEarlier());
   const successor = findBlockedActionAtStart(action, listEarlier()) ?? screenTarget?.run ?? pass;
-  const storyIndex = (findScreenerDeparture(action, listEarlier(successor)) ?? successor ?? action).drawingIndex;
+  const storyIndex = (findScreenerDeparture(action, listEarlier(successor)) ?? successor ?? action)
+    .drawingIndex;
 
   const { before } = action;
   const type = toolId === 'AUTO' ? action.type : toolId;
   const storyDraft =
-    storyIndex === index ? draft : createDraft(context, { ...insertion, toolId: type, index: storyIndex });
+    storyIndex === index
+      ? draft
+      : createDraft(context, { ...insertion, toolId: type, index: storyIndex });
   if (countBlockedActions(storyDraft.resolved) > countBlockedActions(draft.resolved)) {
     return bindUsedScreens(draft);
   }

@@ -1,6 +1,6 @@
+import { getCircleOutline, getRectangleOutline } from '@/domain/actions/drawingOutline';
 import { getItem, getLastItem } from '@/domain/arrays';
 import { getOffset, translatePoint } from '@/domain/geometry/points';
-import { getCircleOutline, getRectangleOutline } from '@/domain/actions/drawingOutline';
 import type { Point } from '@/domain/schemas/play';
 
 import type { DragPreview } from './tool';

@@ -39,7 +39,10 @@ function findScreenEnd(drag: Drag): ArrowEnd | undefined {
   const end = getLastItem(stroke);
   const teammate = findStandingTeammate(drag);
   const defender = findOpponent(drag);
-  if (!defender || (teammate && getDistance(teammate.point, end) <= getDistance(defender.point, end))) {
+  if (
+    !defender ||
+    (teammate && getDistance(teammate.point, end) <= getDistance(defender.point, end))
+  ) {
     return getAnchoredEnd(drag, teammate);
   }
   const targetIndex = findGuardedTeammate(drag, defender);
@@ -119,7 +122,10 @@ export function readDrag(drag: Drag, toolId: ArrowToolId, style: DrawingStyle): 
     const cut = buildAction(drag, 'ARROW_SOLID', style, getAnchoredEnd(drag, teammate));
     const cutEnd = getLastItem(stopShortOfEnd(cut.points, PLAYER_CLEARANCE));
     const handoffEnd = { point: cutEnd, targetIndex: actor.tokenIndex };
-    return [cut, buildAction(createStandingDrag(drag, teammate.tokenIndex), type, style, handoffEnd)];
+    return [
+      cut,
+      buildAction(createStandingDrag(drag, teammate.tokenIndex), type, style, handoffEnd),
+    ];
   }
   return [buildAction(drag, type, style, findArrowEnd(drag, type))];
 }

@@ -1,5 +1,9 @@
 import { resolvePlay } from '@/domain/actions/resolvePlay';
-import { getStateBefore, type ResolvedAction, type ResolvedScene } from '@/domain/actions/resolveScene';
+import {
+  getStateBefore,
+  type ResolvedAction,
+  type ResolvedScene,
+} from '@/domain/actions/resolveScene';
 import { isHolder } from '@/domain/actions/sceneState';
 import { findMinimumIndex, getItem, getLastItem } from '@/domain/arrays';
 import { getDistance } from '@/domain/geometry/points';
@@ -36,7 +40,8 @@ function getActionCost(action: ResolvedAction, drawnPoints: Point[]): number {
 
 function getSceneCost({ scene, actions }: ResolvedScene): number {
   return actions.reduce(
-    (cost, action) => cost + getActionCost(action, getItem(scene.drawings, action.drawingIndex).points),
+    (cost, action) =>
+      cost + getActionCost(action, getItem(scene.drawings, action.drawingIndex).points),
     0,
   );
 }
@@ -62,16 +67,27 @@ export function findRepairInsertion(
   const maxCost = getSceneCost(resolved) + laterScenesCost - MIN_COST_REDUCTION;
   if (maxCost < 0) return undefined;
 
-  const indices = [...resolved.actions.map(({ drawingIndex }) => drawingIndex), resolved.scene.drawings.length];
+  const indices = [
+    ...resolved.actions.map(({ drawingIndex }) => drawingIndex),
+    resolved.scene.drawings.length,
+  ];
   const insertions = indices.reverse().flatMap((index) => {
-    const actor = findActorInState(context, getStateBefore(resolved, index), toolId, getItem(stroke, 0));
+    const actor = findActorInState(
+      context,
+      getStateBefore(resolved, index),
+      toolId,
+      getItem(stroke, 0),
+    );
     return actor ? [{ toolId, actor, stroke, index }] : [];
   });
   const bestIndex = findMinimumIndex(insertions, (insertion) => {
     const draft = createDraft(context, insertion);
     let cost = getSceneCost(draft.resolved);
     if (laterScenesCost > 0) {
-      cost += getLaterScenesCost(updateScene(play, sceneIndex, { drawings: draft.drawings }), sceneIndex);
+      cost += getLaterScenesCost(
+        updateScene(play, sceneIndex, { drawings: draft.drawings }),
+        sceneIndex,
+      );
     }
     return cost <= maxCost ? cost : Infinity;
   });

@@ -19,7 +19,10 @@ export function simplifyStroke(points: Point[], tolerance: number): Point[] {
   ).map(({ x, y }) => [x, y]);
 }
 
-export function isStraightStroke(points: Point[], toleranceRatio = STRAIGHT_TOLERANCE_RATIO): boolean {
+export function isStraightStroke(
+  points: Point[],
+  toleranceRatio = STRAIGHT_TOLERANCE_RATIO,
+): boolean {
   const start = getItem(points, 0);
   const end = getLastItem(points);
   const tolerance = Math.max(MIN_STRAIGHT_TOLERANCE, toleranceRatio * getDistance(start, end));

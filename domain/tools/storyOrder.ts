@@ -9,7 +9,10 @@ import { getDistance, isSamePoint } from '@/domain/geometry/points';
 // and those before it, and returns the one that the new action belongs ahead of, if any.
 
 /** Returns the actions after the last one in which a player has a part. */
-function listActionsSinceLastPart(earlier: ResolvedAction[], playerIndex: number): ResolvedAction[] {
+function listActionsSinceLastPart(
+  earlier: ResolvedAction[],
+  playerIndex: number,
+): ResolvedAction[] {
   return earlier.slice(earlier.findLastIndex((action) => hasPart(action, playerIndex)) + 1);
 }
 
@@ -21,12 +24,17 @@ export function findBlockedActionAtStart(
   if (!isRunType(run.type)) return undefined;
   return earlier.find(
     ({ isBlocked, actorIndex, path }) =>
-      isBlocked && actorIndex === run.actorIndex && isSamePoint(getItem(path, 0), getItem(run.path, 0)),
+      isBlocked &&
+      actorIndex === run.actorIndex &&
+      isSamePoint(getItem(path, 0), getItem(run.path, 0)),
   );
 }
 
 /** Returns the pass or hand-off that meets a cutter: the last to them, or one into space. */
-export function findPassToCutter(cut: ResolvedAction, earlier: ResolvedAction[]): ResolvedAction | undefined {
+export function findPassToCutter(
+  cut: ResolvedAction,
+  earlier: ResolvedAction[],
+): ResolvedAction | undefined {
   if (cut.type !== 'ARROW_SOLID') return undefined;
   if (cut.ballIndex !== null) {
     const release = listActionsSinceLastPart(earlier, cut.actorIndex).findLast(
@@ -40,12 +48,17 @@ export function findPassToCutter(cut: ResolvedAction, earlier: ResolvedAction[])
 }
 
 /** Returns the run with which a screener left a screen, or a hand-off, that the new run uses. */
-export function findScreenerDeparture(run: ResolvedAction, earlier: ResolvedAction[]): ResolvedAction | undefined {
+export function findScreenerDeparture(
+  run: ResolvedAction,
+  earlier: ResolvedAction[],
+): ResolvedAction | undefined {
   if (!canUseScreen(run.type)) return undefined;
   return listActionsSinceLastPart(earlier, run.actorIndex).find(
     ({ type, actorIndex, before }) =>
       isRunType(type) &&
-      listUsedScreens(before, run.actorIndex, run).some(({ screenerIndex }) => screenerIndex === actorIndex),
+      listUsedScreens(before, run.actorIndex, run).some(
+        ({ screenerIndex }) => screenerIndex === actorIndex,
+      ),
   );
 }
 
@@ -63,7 +76,8 @@ function findScreenCandidate(
 ): ScreenTarget | null {
   const screenPoint = getLastItem(screen.path);
   const run = earlier.findLast(
-    ({ type, actorIndex, isBlocked }) => isRunType(type) && actorIndex === targetIndex && !isBlocked,
+    ({ type, actorIndex, isBlocked }) =>
+      isRunType(type) && actorIndex === targetIndex && !isBlocked,
   );
   if (run && canUseScreen(run.type)) {
     const isScreenerFree = listActionsSinceLastPart(earlier, screen.actorIndex).includes(run);
@@ -84,7 +98,10 @@ function findScreenCandidate(
  * Returns whom a screen on open floor is for: the nearest teammate whose last run passes it, or
  * whose own screen has been used.
  */
-export function findScreenTarget(screen: ResolvedAction, earlier: ResolvedAction[]): ScreenTarget | undefined {
+export function findScreenTarget(
+  screen: ResolvedAction,
+  earlier: ResolvedAction[],
+): ScreenTarget | undefined {
   if (screen.type !== 'SCREEN' || screen.targetIndex !== null) return undefined;
   const { tokens } = screen.before;
   const candidates = tokens.flatMap((token, index) =>

@@ -1,4 +1,9 @@
-import { canAct, getTokenPosition, isLooseBall, type SceneState } from '@/domain/actions/sceneState';
+import {
+  canAct,
+  getTokenPosition,
+  isLooseBall,
+  type SceneState,
+} from '@/domain/actions/sceneState';
 import { findMinimumIndex, getItem } from '@/domain/arrays';
 import { getDistance, isSamePoint } from '@/domain/geometry/points';
 import type { Point, Token } from '@/domain/schemas/play';
@@ -13,7 +18,10 @@ export interface TouchPoint {
 }
 
 export function hasMoved({ tokens, positions }: SceneState, tokenIndex: number): boolean {
-  return !isSamePoint(getTokenPosition(getItem(tokens, tokenIndex)), getItem(positions, tokenIndex));
+  return !isSamePoint(
+    getTokenPosition(getItem(tokens, tokenIndex)),
+    getItem(positions, tokenIndex),
+  );
 }
 
 function listCurrentPoints(state: SceneState): TouchPoint[] {
@@ -21,7 +29,9 @@ function listCurrentPoints(state: SceneState): TouchPoint[] {
 }
 
 export function listPlayerPoints(state: SceneState): TouchPoint[] {
-  return listCurrentPoints(state).filter(({ tokenIndex }) => canAct(getItem(state.tokens, tokenIndex)));
+  return listCurrentPoints(state).filter(({ tokenIndex }) =>
+    canAct(getItem(state.tokens, tokenIndex)),
+  );
 }
 
 export function listLooseBallPoints(state: SceneState): TouchPoint[] {
@@ -33,7 +43,10 @@ export function listVacatedPoints(state: SceneState): TouchPoint[] {
   const playerPoints = listPlayerPoints(state);
   return playerPoints
     .filter(({ tokenIndex }) => hasMoved(state, tokenIndex))
-    .map(({ tokenIndex }) => ({ tokenIndex, point: getTokenPosition(getItem(state.tokens, tokenIndex)) }))
+    .map(({ tokenIndex }) => ({
+      tokenIndex,
+      point: getTokenPosition(getItem(state.tokens, tokenIndex)),
+    }))
     .filter(({ tokenIndex, point }) =>
       playerPoints.every(
         (other) => other.tokenIndex === tokenIndex || getDistance(other.point, point) > SNAP_RADIUS,

@@ -4,10 +4,13 @@ import type { Play } from '@/domain/schemas/play';
 import type { UndoStep } from '@/store/undoHistory';
 
 /** The fields that the Board edits. Undo restores only these, so it never changes a link. */
-export type PlayContent = Pick<Play, 'name' | 'format' | 'courtSide' | 'scenes' | 'tags'>;
+export type EditableFields = Pick<
+  Play,
+  'name' | 'format' | 'courtSide' | 'defence' | 'options' | 'scenes' | 'tags'
+>;
 
 export interface PlayRevision {
-  content: PlayContent;
+  content: EditableFields;
   /** The scene that the Board shows with this content. */
   sceneIndex: number;
 }

@@ -4,7 +4,7 @@ import type { Play } from '@/domain/schemas/play';
 import type { AppThunk } from '@/store/store';
 
 import { selectOpenPlay } from './boardSelectors';
-import { editApplied, editRedone, editUndone, type PlayContent } from './editActions';
+import { editApplied, editRedone, editUndone, type EditableFields } from './editActions';
 
 interface EditOptions {
   /** The scene to show after the edit. By default the Board stays on the current one. */
@@ -12,8 +12,16 @@ interface EditOptions {
   mergeKey?: string;
 }
 
-function getContent({ name, format, courtSide, scenes, tags }: Play): PlayContent {
-  return { name, format, courtSide, scenes, tags };
+function getContent({
+  name,
+  format,
+  courtSide,
+  defence,
+  options,
+  scenes,
+  tags,
+}: Play): EditableFields {
+  return { name, format, courtSide, defence, options, scenes, tags };
 }
 
 /** Applies `applyEdit` to the open play as one undo step, unless the result exceeds a limit. */

@@ -1,5 +1,4 @@
 import { getItem } from '@/domain/arrays';
-import { getEndState } from '@/domain/actions/sceneState';
 import type { Point, Token } from '@/domain/schemas/play';
 import { findTokenAt, findTouchTarget } from '@/domain/tools/hitTest';
 import { type DragPreview, getScene, type ToolContext } from '@/domain/tools/tool';
@@ -43,10 +42,11 @@ export function finishStroke(viewport: Viewport, stroke: Point[]): AppThunk {
     const play = TOOLS[getState().board.toolId].applyStroke(context, stroke);
     dispatch(editPlay(() => play));
 
-    const { holderIndex } = getEndState(getScene({ ...context, play }));
-    const hasBallSnapped =
-      holderIndex !== null && holderIndex !== getEndState(getScene(context)).holderIndex;
-    if (hasBallSnapped) device.playLightHaptic();
+    const { drawings } = getScene(context);
+    const hasSnapped = getScene({ ...context, play }).drawings.some(
+      (drawing) => drawing.action?.isAnchored && !drawings.includes(drawing),
+    );
+    if (hasSnapped) device.playLightHaptic();
   };
 }
 
@@ -68,7 +68,13 @@ export function tapCourt(viewport: Viewport, point: Point): AppThunk<Token | nul
     if (toolId !== 'MOVE' || !context) return null;
 
     const target = findTouchTarget(context, point);
-    dispatch(drawingSelected(target?.kind === 'drawing' ? target.drawing.id : null));
+    dispatch(
+      drawingSelected(
+        target?.kind === 'drawing'
+          ? getItem(getScene(context).drawings, target.drawingIndex).id
+          : null,
+      ),
+    );
     return target?.kind === 'token' ? getItem(getScene(context).tokens, target.tokenIndex) : null;
   };
 }

@@ -14,7 +14,7 @@ export function togglePlayback(): AppThunk {
       dispatch(playbackPaused());
     } else if (playbackStatus === 'paused' || sceneIndex < play.scenes.length - 1) {
       dispatch(playbackStarted({ sceneIndex }));
-    } else if (play.scenes.length > 1 || buildTimeline(play.scenes).durationMs > 0) {
+    } else if (play.scenes.length > 1 || buildTimeline(play).durationMs > 0) {
       dispatch(playbackStarted({ sceneIndex: 0 }));
     } else {
       notifications.showNotice({

@@ -6,7 +6,7 @@ import { playSnapshotSchema } from '@/domain/schemas/play';
 import { buildPlay } from './builders';
 
 export function buildSnapshot(overrides: Parameters<typeof buildPlay>[0] = {}) {
-  return playSnapshotSchema.parse(buildPlay(overrides));
+  return playSnapshotSchema.parse({ version: 2, ...buildPlay(overrides) });
 }
 
 export function buildBackupDocument(overrides: Partial<BackupDocument> = {}): BackupDocument {

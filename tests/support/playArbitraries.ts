@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
+import { getResolvedScene } from '@/domain/actions/resolvePlay';
 import { COURT_LENGTHS } from '@/domain/court/dimensions';
 import { createPlay } from '@/domain/play/createPlay';
 import { DEFENCES, FORMATIONS } from '@/domain/play/formations';
 import { addScene, duplicateScene, moveScene, removeScene } from '@/domain/play/sceneEdits';
-import { getEndState } from '@/domain/actions/sceneState';
 import { switchFormat } from '@/domain/play/switchFormat';
 import { addToken, removeToken } from '@/domain/play/tokenEdits';
 import { flipPlay } from '@/domain/play/transformPlay';
@@ -20,7 +20,7 @@ const touchArbitrary = fc.noBias(
   fc.record({
     tokenSeed: fc.option(fc.nat(), { freq: 3 }),
     depthCm: fc.integer({ min: -80, max: 1100 }),
-    acrossCm: fc.integer({ min: -80, max: 1580 }),
+    yCm: fc.integer({ min: -80, max: 1580 }),
   }),
 );
 
@@ -35,10 +35,10 @@ const strokeEditArbitrary = fc
   })
   .map(({ toolId, touches, sceneSeed }) => (play: Play) => {
     const sceneIndex = sceneSeed % play.scenes.length;
-    const { positions } = getEndState(play.scenes[sceneIndex]);
-    const points = touches.map(({ tokenSeed, depthCm, acrossCm }): Point =>
+    const { positions } = getResolvedScene(play, sceneIndex).end;
+    const points = touches.map(({ tokenSeed, depthCm, yCm }): Point =>
       tokenSeed === null || positions.length === 0
-        ? [COURT_LENGTHS[play.format] - depthCm / 100, acrossCm / 100]
+        ? [COURT_LENGTHS[play.format] - depthCm / 100, yCm / 100]
         : positions[tokenSeed % positions.length],
     );
     return drawStrokes(play, sceneIndex, [[toolId, ...points]]);
@@ -51,8 +51,8 @@ const STRUCTURE_EDITS: ((play: Play, sceneIndex: number) => Play)[] = [
   removeScene,
   flipPlay,
   (play, sceneIndex) => moveScene(play, sceneIndex, 0),
-  (play, sceneIndex) => addToken(play, sceneIndex, 'DEFENCE'),
-  (play, sceneIndex) => addToken(play, sceneIndex, 'BALL'),
+  (play, sceneIndex) => addToken(play, sceneIndex, 'DEFENCE', [5, 5]),
+  (play, sceneIndex) => addToken(play, sceneIndex, 'BALL', [8, 9]),
   (play) => removeToken(play, play.scenes[0].tokens[0]?.id),
   (play) => switchFormat(play, play.format === 'FIVE' ? 'THREE' : 'FIVE').play,
 ];

@@ -20,10 +20,13 @@ export function buildSetPlay({
   defenders = [],
   ...overrides
 }: Parameters<typeof buildPlay>[0] & { defenders?: Point[] } = {}): Play {
+  const attackers = [TOP, WING, POST].map(([x, y], index) =>
+    buildToken({ x, y, number: index + 1 }),
+  );
   return buildPlay({
     tokens: [
-      ...[TOP, WING, POST].map(([x, y], index) => buildToken({ x, y, number: index + 1 })),
-      buildToken({ kind: 'BALL', x: TOP[0], y: TOP[1], number: null }),
+      ...attackers,
+      buildToken({ kind: 'BALL', x: TOP[0], y: TOP[1], number: null, holderId: attackers[0].id }),
       ...defenders.map(([x, y], index) => buildToken({ kind: 'DEFENCE', x, y, number: index + 1 })),
     ],
     ...overrides,

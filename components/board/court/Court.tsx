@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { DiagramView } from '@/components/diagram/DiagramView';
+import { getResolvedScene } from '@/domain/actions/resolvePlay';
 import { getItem } from '@/domain/arrays';
 import type { CourtView } from '@/domain/court/courtView';
 import { buildCourtShapes } from '@/domain/diagram/courtShapes';
@@ -12,8 +13,8 @@ import { getPaintOrder } from '@/domain/diagram/sceneDiagram';
 import { buildSelectionShapes } from '@/domain/diagram/selectionShapes';
 import type { Shape } from '@/domain/diagram/shapes';
 import { getViewPositions } from '@/domain/diagram/tokenLayout';
-import { buildPreviousPositionShapes } from '@/domain/diagram/tokenShapes';
-import type { Drawing, Scene } from '@/domain/schemas/play';
+import { buildEndMarkerShapes } from '@/domain/diagram/tokenShapes';
+import type { Drawing, Play } from '@/domain/schemas/play';
 import { useAppSelector } from '@/hooks/storeHooks';
 
 import { LiveStrokeLayer } from './LiveStrokeLayer';
@@ -45,7 +46,7 @@ const ShapeLayer = memo(function ShapeLayer({
 });
 
 interface CourtProps extends Omit<ShapeLayerProps, 'shapes'> {
-  scenes: Scene[];
+  play: Play;
   sceneIndex: number;
   selectedDrawing: Drawing | undefined;
   onEditToken: (tokenId: string) => void;
@@ -53,7 +54,7 @@ interface CourtProps extends Omit<ShapeLayerProps, 'shapes'> {
 
 /** Android redraws a whole `<Svg>` on any change, so each part that changes has its own layer. */
 export function Court({
-  scenes,
+  play,
   sceneIndex,
   selectedDrawing,
   view,
@@ -61,18 +62,18 @@ export function Court({
   onEditToken,
 }: CourtProps): ReactElement {
   const isEditing = useAppSelector((state) => state.board.playbackStatus === 'stopped');
-  const { tokens, drawings } = getItem(scenes, sceneIndex);
-  const previousTokens = isEditing ? scenes[sceneIndex - 1]?.tokens : undefined;
+  const { tokens, drawings } = getItem(play.scenes, sceneIndex);
+  const resolved = getResolvedScene(play, sceneIndex);
 
   const courtShapes = useMemo(() => buildCourtShapes(view), [view]);
   const drawingShapes = useMemo(
     () => [
-      ...buildPreviousPositionShapes(tokens, previousTokens ?? [], view),
-      ...buildDrawingShapes({ tokens, drawings }, view),
+      ...buildDrawingShapes(resolved, view),
+      ...(isEditing ? buildEndMarkerShapes(resolved, view) : []),
     ],
-    [drawings, previousTokens, tokens, view],
+    [isEditing, resolved, view],
   );
-  const storedPositions = useMemo(() => getViewPositions(tokens, view), [tokens, view]);
+  const storedPositions = useMemo(() => getViewPositions(resolved.start, view), [resolved, view]);
   const tokenPositions = useSharedValue(storedPositions);
   useEffect(() => {
     if (isEditing) tokenPositions.set(storedPositions);
@@ -109,14 +110,14 @@ export function Court({
         })}
         {selectedDrawing && (
           <ShapeLayer
-            shapes={buildSelectionShapes(selectedDrawing, view)}
+            shapes={buildSelectionShapes(resolved, drawings.indexOf(selectedDrawing), view)}
             view={view}
             scale={scale}
           />
         )}
         {!isEditing && (
           <PlaybackClock
-            scenes={scenes}
+            play={play}
             initialSceneIndex={sceneIndex}
             view={view}
             tokenPositions={tokenPositions}

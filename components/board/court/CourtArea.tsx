@@ -38,7 +38,7 @@ export function CourtArea({ play, sceneIndex, selectedDrawing }: CourtAreaProps)
       {scale > 0 && (
         <View className="absolute">
           <Court
-            scenes={scenes}
+            play={play}
             sceneIndex={sceneIndex}
             selectedDrawing={selectedDrawing}
             view={view}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { getResolvedScene } from '@/domain/actions/resolvePlay';
 import { getItem } from '@/domain/arrays';
 import type { CourtView } from '@/domain/court/courtView';
 import { getViewPositions, isTokenVisible } from '@/domain/diagram/tokenLayout';
@@ -24,7 +25,7 @@ export function OutOfViewChips({
 }: OutOfViewChipsProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const { tokens } = getItem(play.scenes, sceneIndex);
-  const hiddenTokenCount = getViewPositions(tokens, view).filter(
+  const hiddenTokenCount = getViewPositions(getResolvedScene(play, sceneIndex).start, view).filter(
     (position, index) => !isTokenVisible(getItem(tokens, index).kind, position, view),
   ).length;
   if (hiddenTokenCount === 0) return null;

@@ -10,8 +10,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { getItem } from '@/domain/arrays';
 import type { CourtView } from '@/domain/court/courtView';
 import { buildTimeline } from '@/domain/playback/buildTimeline';
-import { getSceneIndexAt, sampleViewPositions } from '@/domain/playback/sampleTimeline';
-import type { Point, Scene } from '@/domain/schemas/play';
+import { getSceneTimelineAt, sampleFrame } from '@/domain/playback/sampleTimeline';
+import type { Play, Point } from '@/domain/schemas/play';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { playbackSceneReached, playbackStopped } from '@/store/board/boardSlice';
 
@@ -21,7 +21,7 @@ const END_HOLD_MS = 1000;
 const MAX_FRAME_MS = 100;
 
 interface PlaybackClockProps {
-  scenes: Scene[];
+  play: Play;
   /** Read once, on mount. */
   initialSceneIndex: number;
   view: CourtView;
@@ -30,7 +30,7 @@ interface PlaybackClockProps {
 
 /** Mounted from Play until playback stops. Writes `tokenPositions` on the UI thread each frame. */
 export function PlaybackClock({
-  scenes,
+  play,
   initialSceneIndex,
   view,
   tokenPositions,
@@ -38,7 +38,7 @@ export function PlaybackClock({
   const dispatch = useAppDispatch();
   const isPlaying = useAppSelector((state) => state.board.playbackStatus === 'playing');
   const speed = useAppSelector((state) => state.board.playbackSpeed);
-  const timeline = useMemo(() => buildTimeline(scenes), [scenes]);
+  const timeline = useMemo(() => buildTimeline(play), [play]);
   const timeMs = useSharedValue(getItem(timeline.scenes, initialSceneIndex).startMs);
   // Deactivating a frame callback is asynchronous, so it can run once more after playback stops.
   const isRunning = useSharedValue(false);
@@ -56,10 +56,10 @@ export function PlaybackClock({
       const currentMs =
         previousMs + speed * Math.min(frame.timeSincePreviousFrame ?? 0, MAX_FRAME_MS);
       timeMs.set(currentMs);
-      tokenPositions.set(sampleViewPositions(timeline, currentMs, view));
+      tokenPositions.set(sampleFrame(timeline, currentMs, view).positions);
 
-      const sceneIndex = getSceneIndexAt(timeline, currentMs);
-      if (sceneIndex !== getSceneIndexAt(timeline, previousMs)) {
+      const sceneIndex = getSceneTimelineAt(timeline, currentMs).sceneIndex;
+      if (sceneIndex !== getSceneTimelineAt(timeline, previousMs).sceneIndex) {
         scheduleOnRN(reportScene, sceneIndex);
       }
       const stopMs = timeline.durationMs + END_HOLD_MS;
@@ -73,7 +73,7 @@ export function PlaybackClock({
     isRunning.set(isPlaying);
     frameCallback.setActive(isPlaying);
     // A paused frame is projected again when the phone rotates.
-    if (!isPlaying) tokenPositions.set(sampleViewPositions(timeline, timeMs.get(), view));
+    if (!isPlaying) tokenPositions.set(sampleFrame(timeline, timeMs.get(), view).positions);
     return (): void => isRunning.set(false);
   }, [frameCallback, isPlaying, isRunning, timeMs, timeline, tokenPositions, view]);
 

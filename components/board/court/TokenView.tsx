@@ -16,6 +16,8 @@ const KIND_LABELS: Record<TokenKind, string> = {
   OFFENCE: 'Attacker',
   DEFENCE: 'Defender',
   BALL: 'Ball',
+  COACH: 'Coach',
+  CONE: 'Cone',
 };
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate', label: 'Edit' }];
 
@@ -41,7 +43,8 @@ export const TokenView = memo(function TokenView({
   onEdit,
 }: TokenViewProps): ReactElement {
   const { kind } = token;
-  const origin = getTokenExtent(token, view);
+  const extent = getTokenExtent(token, view);
+  const origin: Point = [extent, extent];
   const [halfWidth, halfHeight] = origin;
   const diagram: Diagram = {
     width: 2 * halfWidth,

@@ -4,12 +4,13 @@ import type { ComposedGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import { MIN_TOUCH_TARGET } from '@/constants/layout';
+import { getResolvedScene } from '@/domain/actions/resolvePlay';
 import { convertToCourt, type CourtView, UNITS_PER_METRE } from '@/domain/court/courtView';
 import { getViewPositions } from '@/domain/diagram/tokenLayout';
 import type { Point } from '@/domain/schemas/play';
 import type { DragPreview } from '@/domain/tools/tool';
 import { useAppStore } from '@/hooks/storeHooks';
-import { selectCurrentScene } from '@/store/board/boardSelectors';
+import { selectOpenPlay } from '@/store/board/boardSelectors';
 import { beginStroke, findTouchedToken, finishStroke, tapCourt } from '@/store/board/gestureThunks';
 
 import { type CourtGestureHandlers, useCourtGesture } from './useCourtGesture';
@@ -57,8 +58,11 @@ export function useCourtInput({
           );
         }
         // Both values change together, so a dropped token never shows at its old position.
-        const scene = selectCurrentScene(store.getState());
-        if (scene) tokenPositions.set(getViewPositions(scene.tokens, view));
+        const play = selectOpenPlay(store.getState());
+        const { sceneIndex } = store.getState().board;
+        if (play) {
+          tokenPositions.set(getViewPositions(getResolvedScene(play, sceneIndex).start, view));
+        }
         preview.set({ kind: 'none' });
       },
       onTap: (point): void => {

@@ -3,7 +3,6 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { ShareButton } from '@/components/sharing/ShareButton';
-import { hasBall } from '@/domain/play/tokenEdits';
 import type { Play } from '@/domain/schemas/play';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
@@ -23,9 +22,7 @@ export function BoardHeader({ play, isLandscape }: BoardHeaderProps): ReactEleme
   const { width } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const isNarrow = width < MIN_SHARE_LABEL_WIDTHS[isLandscape ? 'landscape' : 'portrait'];
-  const courtControls = (
-    <CourtControls format={play.format} courtSide={play.courtSide} hasBall={hasBall(play)} />
-  );
+  const courtControls = <CourtControls format={play.format} courtSide={play.courtSide} />;
 
   return (
     <>

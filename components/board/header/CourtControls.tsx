@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { OptionsSheet } from '@/components/shared/OptionsSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { ToggleGroup } from '@/components/ui/ToggleGroup';
+import { createCourtView } from '@/domain/court/courtView';
 import { FORMAT_OPTIONS } from '@/domain/format';
 import { addToken } from '@/domain/play/tokenEdits';
 import type { CourtSide, Play, TokenKind } from '@/domain/schemas/play';
@@ -17,21 +18,22 @@ const SIDE_OPTIONS: { value: CourtSide; label: string }[] = [
   { value: 'RIGHT', label: 'Right' },
 ];
 
-interface CourtControlsProps extends Pick<Play, 'format' | 'courtSide'> {
-  hasBall: boolean;
-}
+type CourtControlsProps = Pick<Play, 'format' | 'courtSide'>;
 
 /** The format toggle, the side selector and Add. */
 export const CourtControls = memo(function CourtControls({
   format,
   courtSide,
-  hasBall,
 }: CourtControlsProps): ReactElement {
   const dispatch = useAppDispatch();
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
 
   function handleAdd(kind: TokenKind): void {
-    dispatch(editPlay((play, sceneIndex) => addToken(play, sceneIndex, kind)));
+    dispatch(
+      editPlay((play, sceneIndex) =>
+        addToken(play, sceneIndex, kind, createCourtView(play).centre),
+      ),
+    );
   }
 
   return (
@@ -70,8 +72,6 @@ export const CourtControls = memo(function CourtControls({
           {
             icon: 'basketball',
             label: 'Ball',
-            description: hasBall ? 'This play already has its ball' : undefined,
-            isDisabled: hasBall,
             onPress: () => handleAdd('BALL'),
           },
         ]}

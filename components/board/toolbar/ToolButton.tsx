@@ -7,8 +7,8 @@ import { getPressableClassName } from '@/components/ui/pressableClassName';
 import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
 import { type ColourName, colours, typeScale } from '@/constants/theme';
-import { buildArrowIcon } from '@/domain/diagram/arrowShapes';
 import type { ArrowType } from '@/domain/actions/drawingTypes';
+import { buildArrowIcon } from '@/domain/diagram/arrowShapes';
 
 const GLYPH_HEIGHT = 24;
 const ARROW_GLYPH_WIDTH = 28;

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { createSceneState, getTokenPosition } from '@/domain/actions/sceneState';
 import { getDistance } from '@/domain/geometry/points';
 import {
   createLineupPlay,
@@ -8,7 +9,6 @@ import {
   createUniqueName,
 } from '@/domain/play/createPlay';
 import { DEFENCES, FORMATIONS } from '@/domain/play/formations';
-import { createSceneState, getTokenPosition } from '@/domain/actions/sceneState';
 import { playSchema } from '@/domain/schemas/play';
 import { buildPlay } from '@/tests/support/builders';
 import { buildPublishedPlay } from '@/tests/support/sharingBuilders';

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { getTokenPosition } from '@/domain/actions/sceneState';
 import { getDistance, getOffset } from '@/domain/geometry/points';
 import { addScene, duplicateScene } from '@/domain/play/sceneEdits';
-import { getTokenPosition } from '@/domain/actions/sceneState';
 import { switchFormat } from '@/domain/play/switchFormat';
 import type { CourtSide, Play, Point } from '@/domain/schemas/play';
 import { buildDrawing, buildPlay, buildScene, buildToken } from '@/tests/support/builders';

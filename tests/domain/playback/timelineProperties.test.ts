@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { createCourtView } from '@/domain/court/courtView';
-import { getDistance } from '@/domain/geometry/points';
 import { isBallArrowType } from '@/domain/actions/drawingTypes';
 import { ATTACH_RADIUS, createSceneState, getTokenPosition } from '@/domain/actions/sceneState';
+import { createCourtView } from '@/domain/court/courtView';
+import { getDistance } from '@/domain/geometry/points';
 import { buildTimeline } from '@/domain/playback/buildTimeline';
 import { sampleTimeline, sampleViewPositions } from '@/domain/playback/sampleTimeline';
 import type { Scene } from '@/domain/schemas/play';

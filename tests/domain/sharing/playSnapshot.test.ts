@@ -15,7 +15,9 @@ describe('createPlaySnapshot', () => {
   });
 
   it('holds every field of the snapshot schema and no other', () => {
-    expect(createPlaySnapshot(play, true)).toStrictEqual(playSnapshotSchema.parse(play));
+    expect(createPlaySnapshot(play, true)).toStrictEqual(
+      playSnapshotSchema.parse({ version: 2, ...play }),
+    );
   });
 
   it('holds no name in any scene when names are hidden', () => {

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { getDistanceToPolyline } from '@/domain/geometry/polylines';
 import { getDrawingOutline } from '@/domain/actions/drawingOutline';
+import { getDistanceToPolyline } from '@/domain/geometry/polylines';
 import type { Point } from '@/domain/schemas/play';
 import { drawStrokes, type ScriptedStroke } from '@/domain/tools/drawScenes';
 import { BASKET, buildSetPlay, POST, TOP, WING } from '@/tests/support/sceneBuilders';
