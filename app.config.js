@@ -40,12 +40,15 @@ module.exports = {
   },
   plugins: [
     'expo-iap',
-    ['expo-secure-store', { faceIDPermission: false }],
+    // An app that is built with the iOS 27 SDK and has no scene manifest crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       { image: ICON_FOREGROUND_PATH, imageWidth: 240, backgroundColor: ICON_BACKGROUND_COLOUR },
     ],
     ['./config/withAsyncStorageSize', { sizeMb: 128 }],
+    './config/withDeviceTransfer',
     './config/withLeftToRightLayout',
   ],
   extra: { apiBaseUrl: parseApiBaseUrl(process.env.API_BASE_URL) },
