@@ -3,10 +3,11 @@ import type { ComponentProps, ReactElement } from 'react';
 import { ButtonRow } from '@/components/layout/ButtonRow';
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/ui/Button';
+import type { BillingFailure } from '@/services/billing/billing';
 
-import { usePaywall, type PurchaseStatus } from './usePaywall';
+import { usePaywall } from './usePaywall';
 
-const BANNERS: Partial<Record<PurchaseStatus, ComponentProps<typeof Banner>>> = {
+const BANNERS: Record<BillingFailure['kind'], ComponentProps<typeof Banner>> = {
   pending: {
     tone: 'info',
     title: 'Purchase pending',
@@ -28,41 +29,43 @@ const BANNERS: Partial<Record<PurchaseStatus, ComponentProps<typeof Banner>>> = 
     title: 'No purchase to restore',
     message: 'Sign in to the store account that bought Pro.',
   },
+  signInCancelled: {
+    tone: 'info',
+    message: 'Restore cancelled. Sign in to the store to restore Pro.',
+  },
 };
 
 /** The Buy and Restore buttons, below the outcome of the last store request. */
 export function PaywallActions(): ReactElement {
-  const { price, purchaseStatus, reloadPrice, startPurchase, startRestore } = usePaywall();
-  const hasPriceFailed = price.status === 'failed';
-  const banner = BANNERS[purchaseStatus] ?? (hasPriceFailed ? BANNERS.unreachable : undefined);
+  const { price, activeRequest, failure, reloadPrice, sendRequest } = usePaywall();
 
   return (
     <>
-      {banner && <Banner {...banner} />}
+      {failure && <Banner {...BANNERS[failure.kind]} />}
       <ButtonRow>
-        {hasPriceFailed ? (
+        {price?.ok === false ? (
           <Button
             label="Try again"
             icon="refresh"
-            isDisabled={purchaseStatus === 'restoring'}
+            isDisabled={activeRequest === 'restore'}
             onPress={reloadPrice}
             className="grow basis-64"
           />
         ) : (
           <Button
-            label={price.status === 'loaded' ? `Buy Pro · ${price.text}` : 'Loading price…'}
-            isLoading={price.status === 'loading' || purchaseStatus === 'buying'}
-            isDisabled={purchaseStatus === 'restoring'}
-            onPress={startPurchase}
+            label={price ? `Buy Pro · ${price.value}` : 'Loading price…'}
+            isLoading={price === null || activeRequest === 'buy'}
+            isDisabled={activeRequest === 'restore'}
+            onPress={() => void sendRequest('buy')}
             className="grow basis-64"
           />
         )}
         <Button
           label="Restore purchase"
           variant="text"
-          isLoading={purchaseStatus === 'restoring'}
-          isDisabled={purchaseStatus === 'buying'}
-          onPress={startRestore}
+          isLoading={activeRequest === 'restore'}
+          isDisabled={activeRequest === 'buy'}
+          onPress={() => void sendRequest('restore')}
           className="grow basis-64"
         />
       </ButtonRow>

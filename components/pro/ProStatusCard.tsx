@@ -5,11 +5,12 @@ import { ListItem } from '@/components/shared/ListItem';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { useAppSelector } from '@/hooks/storeHooks';
-import { selectIsPro } from '@/store/entitlement/entitlementSlice';
+import { selectIsPro, selectIsPurchasePending } from '@/store/entitlement/entitlementSlice';
 
 export function ProStatusCard(): ReactElement {
   const navigation = useNavigation();
   const isPro = useAppSelector(selectIsPro);
+  const isPurchasePending = useAppSelector(selectIsPurchasePending);
 
   return (
     <Card>
@@ -24,7 +25,11 @@ export function ProStatusCard(): ReactElement {
         <ListItem
           icon="star-outline"
           title="Get Pindown Pro"
-          subtitle="Unlock multi-scene plays and sharing"
+          subtitle={
+            isPurchasePending
+              ? 'Your purchase is waiting for approval'
+              : 'Unlock multi-scene plays and sharing'
+          }
           onPress={() => navigation.navigate('Paywall')}
         />
       )}

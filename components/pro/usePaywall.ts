@@ -1,53 +1,53 @@
 import { useEffect, useState } from 'react';
 
-import { useAppDispatch } from '@/hooks/storeHooks';
-import {
-  buyPro,
-  fetchProPrice,
-  restorePro,
-  type BuyOutcome,
-  type RestoreOutcome,
-} from '@/store/entitlement/entitlementThunks';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useServices } from '@/hooks/useServices';
+import type { BillingFailure, BillingResult } from '@/services/billing/billing';
+import { selectIsPurchasePending } from '@/store/entitlement/entitlementSlice';
+import { buyPro, restorePro } from '@/store/entitlement/entitlementThunks';
 
-type Price = { status: 'loading' } | { status: 'failed' } | { status: 'loaded'; text: string };
-
-/** The store request in flight, or the outcome of the last one. */
-export type PurchaseStatus = 'idle' | 'buying' | 'restoring' | BuyOutcome | RestoreOutcome;
+type StoreRequest = 'buy' | 'restore';
 
 interface Paywall {
-  price: Price;
-  purchaseStatus: PurchaseStatus;
+  /** Null while the price loads. */
+  price: BillingResult<string> | null;
+  activeRequest: StoreRequest | null;
+  /** Why Pro is still off, if a request has said. */
+  failure: BillingFailure | null;
   reloadPrice: () => void;
-  startPurchase: () => void;
-  startRestore: () => void;
+  sendRequest: (request: StoreRequest) => Promise<void>;
 }
 
 export function usePaywall(): Paywall {
   const dispatch = useAppDispatch();
-  const [price, setPrice] = useState<Price>({ status: 'loading' });
-  const [purchaseStatus, setPurchaseStatus] = useState<PurchaseStatus>('idle');
+  const { billing } = useServices();
+  const isPurchasePending = useAppSelector(selectIsPurchasePending);
+  const [price, setPrice] = useState<BillingResult<string> | null>(null);
+  const [activeRequest, setActiveRequest] = useState<StoreRequest | null>(null);
+  const [requestFailure, setRequestFailure] = useState<BillingFailure | null>(null);
 
   useEffect(() => {
-    if (price.status !== 'loading') return;
-    void dispatch(fetchProPrice()).then((text) =>
-      setPrice(text === null ? { status: 'failed' } : { status: 'loaded', text }),
-    );
-  }, [dispatch, price.status]);
+    if (price === null) void billing.getPrice().then(setPrice);
+  }, [billing, price]);
 
   function reloadPrice(): void {
-    setPurchaseStatus('idle');
-    setPrice({ status: 'loading' });
+    setRequestFailure(null);
+    setPrice(null);
   }
 
-  function startPurchase(): void {
-    setPurchaseStatus('buying');
-    void dispatch(buyPro()).then(setPurchaseStatus);
+  async function sendRequest(request: StoreRequest): Promise<void> {
+    setRequestFailure(null);
+    setActiveRequest(request);
+    const result = await dispatch(request === 'buy' ? buyPro() : restorePro());
+    setActiveRequest(null);
+    if (!result.ok) setRequestFailure(result.failure);
   }
 
-  function startRestore(): void {
-    setPurchaseStatus('restoring');
-    void dispatch(restorePro()).then(setPurchaseStatus);
+  function getFailure(): BillingFailure | null {
+    if (requestFailure) return requestFailure;
+    if (isPurchasePending) return { kind: 'pending' };
+    return price?.ok === false ? price.failure : null;
   }
 
-  return { price, purchaseStatus, reloadPrice, startPurchase, startRestore };
+  return { price, activeRequest, failure: getFailure(), reloadPrice, sendRequest };
 }

@@ -28,9 +28,9 @@ async function createBilling(parameters: URLSearchParams): Promise<Billing> {
   const billing = await createDevBilling();
   if (parameters.has('pro')) billing.ownsPro = true;
   const mode = parameters.get('billing');
-  if (mode === 'refuse') billing.purchaseOutcome = 'refused';
-  if (mode === 'cancel') billing.purchaseOutcome = 'cancelled';
-  if (mode === 'pending') billing.purchaseOutcome = 'pending';
+  if (mode === 'refuse') billing.purchaseFailureKind = 'refused';
+  if (mode === 'cancel') billing.purchaseFailureKind = 'cancelled';
+  if (mode === 'pending') billing.purchaseFailureKind = 'pending';
   if (mode === 'unreachable') billing.isReachable = false;
   return billing;
 }

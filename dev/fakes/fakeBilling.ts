@@ -1,11 +1,18 @@
-import type { Billing, PurchaseOutcome } from '@/services/billing/billing';
+import {
+  createBillingFailure,
+  type Billing,
+  type BillingFailure,
+  type BillingResult,
+} from '@/services/billing/billing';
+
+const UNREACHABLE = createBillingFailure('unreachable');
 
 /** An in-memory store account. By default `buy` grants Pro at once. */
 export class FakeBilling implements Billing {
   price = '£9.99';
-  /** What the next `buy` calls resolve to. */
-  purchaseOutcome: PurchaseOutcome = 'purchased';
-  /** While false, every store request rejects. */
+  /** While set, `buy` fails with it. */
+  purchaseFailureKind: BillingFailure['kind'] | null = null;
+  /** While false, every store request fails. */
   isReachable = true;
   ownsPro: boolean;
   hasUnfinishedPurchase = false;
@@ -16,29 +23,30 @@ export class FakeBilling implements Billing {
     this.ownsPro = ownsPro;
   }
 
-  async getPrice(): Promise<string> {
-    this.assertReachable();
-    return this.price;
+  async getPrice(): Promise<BillingResult<string>> {
+    return this.isReachable ? { ok: true, value: this.price } : UNREACHABLE;
   }
 
-  async buy(): Promise<PurchaseOutcome> {
-    this.assertReachable();
-    if (this.purchaseOutcome === 'purchased') this.completePurchase();
-    return this.purchaseOutcome;
+  async buy(): Promise<BillingResult<null>> {
+    if (!this.isReachable) return UNREACHABLE;
+    if (this.purchaseFailureKind) return createBillingFailure(this.purchaseFailureKind);
+    this.completePurchase();
+    return { ok: true, value: null };
   }
 
-  restore(): Promise<boolean> {
-    return this.isPro();
+  async restore(): Promise<BillingResult<null>> {
+    if (!this.isReachable) return UNREACHABLE;
+    return this.ownsPro ? { ok: true, value: null } : createBillingFailure('notOwned');
   }
 
-  async isPro(): Promise<boolean> {
-    this.assertReachable();
-    return this.ownsPro;
+  async isPro(): Promise<BillingResult<boolean>> {
+    return this.isReachable ? { ok: true, value: this.ownsPro } : UNREACHABLE;
   }
 
-  async finishPurchases(): Promise<void> {
-    this.assertReachable();
+  async finishPurchases(): Promise<BillingResult<null>> {
+    if (!this.isReachable) return UNREACHABLE;
     this.hasUnfinishedPurchase = false;
+    return { ok: true, value: null };
   }
 
   subscribeToPurchases(listener: () => void): () => void {
@@ -59,9 +67,5 @@ export class FakeBilling implements Billing {
     this.ownsPro = true;
     this.hasUnfinishedPurchase = true;
     this.listeners.forEach((listener) => listener());
-  }
-
-  private assertReachable(): void {
-    if (!this.isReachable) throw new Error('FakeBilling.isReachable is false');
   }
 }

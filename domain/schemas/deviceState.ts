@@ -9,6 +9,8 @@ export const entitlementSchema = z.object({
   source: z.literal('STORE'),
   /** The time of the store's last definite answer; null before the first one. */
   verifiedAt: timestampSchema.nullable(),
+  /** The time at which a purchase began to wait for approval; absent if none is waiting. */
+  pendingSince: timestampSchema.optional(),
 });
 
 export const backupStateSchema = z.object({

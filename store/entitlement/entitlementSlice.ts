@@ -12,6 +12,13 @@ export const entitlementSlice = createSlice({
     entitlementVerified(state, action: PayloadAction<{ pro: boolean; verifiedAt: string }>) {
       state.pro = action.payload.pro;
       state.verifiedAt = action.payload.verifiedAt;
+      if (state.pro) delete state.pendingSince;
+    },
+    purchaseDeferred(state, action: PayloadAction<{ deferredAt: string }>) {
+      state.pendingSince = action.payload.deferredAt;
+    },
+    pendingPurchaseExpired(state) {
+      delete state.pendingSince;
     },
   },
   extraReducers: (builder) => {
@@ -19,8 +26,10 @@ export const entitlementSlice = createSlice({
   },
   selectors: {
     selectIsPro: (state) => state.pro,
+    selectIsPurchasePending: (state) => state.pendingSince !== undefined,
   },
 });
 
-export const { entitlementVerified } = entitlementSlice.actions;
-export const { selectIsPro } = entitlementSlice.selectors;
+export const { entitlementVerified, purchaseDeferred, pendingPurchaseExpired } =
+  entitlementSlice.actions;
+export const { selectIsPro, selectIsPurchasePending } = entitlementSlice.selectors;

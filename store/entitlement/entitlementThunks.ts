@@ -1,46 +1,45 @@
-import type { PurchaseOutcome } from '@/services/billing/billing';
+import { addDays, isPast, parseISO } from 'date-fns';
+
+import type { BillingResult } from '@/services/billing/billing';
 import { flushAutosave } from '@/store/persistence/flushAutosave';
 import type { AppThunk } from '@/store/store';
 
-import { entitlementVerified } from './entitlementSlice';
+import {
+  entitlementVerified,
+  pendingPurchaseExpired,
+  purchaseDeferred,
+  selectIsPurchasePending,
+} from './entitlementSlice';
 
-export type BuyOutcome = PurchaseOutcome | 'unreachable';
-export type RestoreOutcome = 'restored' | 'notOwned' | 'unreachable';
+/** Neither store sends an event for a pending purchase that is declined or never paid. */
+const PENDING_PURCHASE_EXPIRY_DAYS = 3;
 
-/** Resolves to the price of Pro, or to null if the store is unreachable. */
-export function fetchProPrice(): AppThunk<Promise<string | null>> {
-  return (_dispatch, _getState, { billing }) => getAnswerOrNull(billing.getPrice());
+export function buyPro(): AppThunk<Promise<BillingResult<null>>> {
+  return async (dispatch, _getState, { billing }) => dispatch(recordPurchase(await billing.buy()));
 }
 
-export function buyPro(): AppThunk<Promise<BuyOutcome>> {
-  return async (dispatch, _getState, { billing }) => {
-    const outcome = await getAnswerOrNull(billing.buy());
-    if (outcome === 'purchased') await dispatch(grantPro());
-    return outcome ?? 'unreachable';
-  };
-}
-
-export function restorePro(): AppThunk<Promise<RestoreOutcome>> {
-  return async (dispatch, _getState, { billing }) => {
-    const ownsPro = await getAnswerOrNull(billing.restore());
-    if (ownsPro === null) return 'unreachable';
-    if (!ownsPro) return 'notOwned';
-    await dispatch(grantPro());
-    return 'restored';
-  };
+export function restorePro(): AppThunk<Promise<BillingResult<null>>> {
+  return async (dispatch, _getState, { billing }) =>
+    dispatch(recordPurchase(await billing.restore()));
 }
 
 /** Asks the store whether Pro is owned. Without a definite answer the cached entitlement stays. */
 export function refreshEntitlement(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { billing }) => {
+    const { pendingSince } = getState().entitlement;
+    if (pendingSince && isPast(addDays(parseISO(pendingSince), PENDING_PURCHASE_EXPIRY_DAYS))) {
+      dispatch(pendingPurchaseExpired());
+    }
+
     const entitlementBefore = getState().entitlement;
-    const ownsPro = await getAnswerOrNull(billing.isPro());
+    const ownership = await billing.isPro();
+    if (!ownership.ok) return;
     // Closing the payment sheet starts a refresh, whose "no" can arrive after the purchase.
     const isStale = getState().entitlement !== entitlementBefore;
 
-    if (ownsPro === true) {
+    if (ownership.value) {
       await dispatch(grantPro());
-    } else if (ownsPro === false && !isStale) {
+    } else if (!isStale) {
       dispatch(entitlementVerified({ pro: false, verifiedAt: new Date().toISOString() }));
     }
   };
@@ -52,16 +51,30 @@ export function watchPurchases(): AppThunk<() => void> {
     billing.subscribeToPurchases(() => void dispatch(grantPro()));
 }
 
-function grantPro(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { billing }) => {
-    dispatch(entitlementVerified({ pro: true, verifiedAt: new Date().toISOString() }));
-    // If either step fails, the purchase stays unfinished until the next `refreshEntitlement`.
-    const isSaved = await dispatch(flushAutosave());
-    if (isSaved) await getAnswerOrNull(billing.finishPurchases());
+/** Stores a completed or pending purchase, and passes `result` on. */
+function recordPurchase(result: BillingResult<null>): AppThunk<Promise<BillingResult<null>>> {
+  return async (dispatch) => {
+    if (result.ok) {
+      await dispatch(grantPro());
+    } else if (result.failure.kind === 'pending') {
+      dispatch(purchaseDeferred({ deferredAt: new Date().toISOString() }));
+    }
+    return result;
   };
 }
 
-/** A `Billing` request rejects when the store gives no answer, which is routine when offline. */
-function getAnswerOrNull<T>(request: Promise<T>): Promise<T | null> {
-  return request.catch(() => null);
+function grantPro(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { billing, notifications }) => {
+    if (selectIsPurchasePending(getState())) {
+      notifications.showNotice({
+        kind: 'success',
+        title: 'Purchase approved',
+        message: 'Pindown Pro is active.',
+      });
+    }
+    dispatch(entitlementVerified({ pro: true, verifiedAt: new Date().toISOString() }));
+    // If either step fails, the purchase stays unfinished until the next `refreshEntitlement`.
+    const isSaved = await dispatch(flushAutosave());
+    if (isSaved) await billing.finishPurchases();
+  };
 }

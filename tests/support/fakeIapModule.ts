@@ -34,7 +34,9 @@ export function createFakeIapModule() {
       return { remove: () => events.off(eventName, listener) };
     },
     initConnection: jest.fn().mockResolvedValue(true),
-    fetchProducts: jest.fn().mockResolvedValue([]),
+    fetchProducts: jest
+      .fn()
+      .mockResolvedValue([{ id: 'pindown_pro', platform: Platform.OS, displayPrice: '£9.99' }]),
     requestPurchase: jest.fn().mockResolvedValue([]),
     getAvailableItems: jest.fn().mockResolvedValue([]),
     getAllTransactionsIOS: jest.fn().mockResolvedValue([]),
@@ -45,4 +47,25 @@ export function createFakeIapModule() {
     finishTransaction: finishPurchase,
     acknowledgePurchaseAndroid: finishPurchase,
   };
+}
+
+type FakeIapModule = ReturnType<typeof createFakeIapModule>;
+
+export function buildStoreError(code: string) {
+  return Object.assign(new Error(code), { code });
+}
+
+export function mockPurchaseEvent(iap: FakeIapModule, purchase: object) {
+  iap.requestPurchase.mockImplementation(async () => {
+    iap.events.emit('purchase-updated', purchase);
+  });
+}
+
+/** Both platforms send the event. Only iOS is certain to reject the request as well. */
+export function mockPurchaseError(iap: FakeIapModule, code: string) {
+  iap.requestPurchase.mockImplementation(async () => {
+    iap.events.emit('purchase-error', { code, message: code });
+    if (isIos) throw buildStoreError(code);
+    return [];
+  });
 }

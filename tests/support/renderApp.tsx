@@ -36,7 +36,7 @@ export async function renderApp(options: SeedOptions = {}) {
     /** The number of React commits since the first launch. */
     getCommitCount: () => commitCount,
     /** Sends the app to the background, ends it, and launches it again on the same services. */
-    async relaunch() {
+    async relaunchApp() {
       await setAppState('background');
       await screen.unmountAsync();
       await launchApp();

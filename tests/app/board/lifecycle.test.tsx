@@ -38,7 +38,7 @@ describe('an edit', () => {
   it('survives closing the app inside the 500 ms', async () => {
     const app = await editPlayInLibrary();
 
-    await app.relaunch();
+    await app.relaunchApp();
 
     expect(getPosition(app.getPlay(), 0, FORWARD_INDEX)).toEqual([26, 14]);
   });

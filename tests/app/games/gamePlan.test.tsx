@@ -49,7 +49,7 @@ describe('Balance minutes', () => {
     const { app, getGame } = await renderGamePlan(squad, emptyGame);
     await pressButton('Balance minutes');
 
-    await app.relaunch();
+    await app.relaunchApp();
 
     expect(getGame().lineups.flat()).toHaveLength(20);
   });

@@ -56,7 +56,7 @@ describe('New play', () => {
     const app = await renderApp();
     await createPlay('Horns');
 
-    await app.relaunch();
+    await app.relaunchApp();
 
     expect(screen.getByRole('button', { name: 'Horns' })).toBeOnTheScreen();
   });

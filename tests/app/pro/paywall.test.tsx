@@ -73,9 +73,9 @@ describe('Buy', () => {
     ['refused', /The store refused the purchase/],
     ['cancelled', /Purchase cancelled/],
     ['pending', /Purchase pending/],
-  ] as const)('says so when the purchase is %s', async (outcome, expectedText) => {
+  ] as const)('says so when the purchase is %s', async (kind, expectedText) => {
     const { services } = await openPaywall();
-    services.billing.purchaseOutcome = outcome;
+    services.billing.purchaseFailureKind = kind;
 
     await pressButton(BUY_LABEL);
 
@@ -93,7 +93,7 @@ describe('Buy', () => {
 
   it('returns to Settings with Pro active when a pending purchase is approved', async () => {
     const { services } = await openPaywall();
-    services.billing.purchaseOutcome = 'pending';
+    services.billing.purchaseFailureKind = 'pending';
     await pressButton(BUY_LABEL);
 
     await act(async () => services.billing.approvePendingPurchase());
@@ -127,7 +127,7 @@ describe('the Pro status in Settings', () => {
     await pressButton(BUY_LABEL);
     app.services.billing.isReachable = false;
 
-    await app.relaunch();
+    await app.relaunchApp();
     await openTab('Settings');
 
     expect(screen.getByText('Active')).toBeOnTheScreen();
@@ -137,7 +137,7 @@ describe('the Pro status in Settings', () => {
     const app = await renderApp({ isPro: true });
     app.services.billing.refundPurchase();
 
-    await app.relaunch();
+    await app.relaunchApp();
     await openTab('Settings');
 
     expect(screen.getByRole('button', { name: 'Get Pindown Pro' })).toBeOnTheScreen();

@@ -35,7 +35,7 @@ describe('on a new phone', () => {
 
     await pressButton('Restore');
 
-    await app.relaunch();
+    await app.relaunchApp();
     expect(app.getState().plays).toEqual(backedUpPlays);
   });
 

@@ -25,7 +25,7 @@ describe('Squads list', () => {
     await pressControl('radio', 'Green');
     await pressButton('Create squad');
 
-    await app.relaunch();
+    await app.relaunchApp();
 
     expect(Object.values(app.getState().squads)).toMatchObject([
       { name: '東京 Comets', colour: '#22734f' },

@@ -1,6 +1,7 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { selectIsPro } from '@/store/entitlement/entitlementSlice';
+import { createBillingFailure } from '@/services/billing/billing';
+import { selectIsPro, selectIsPurchasePending } from '@/store/entitlement/entitlementSlice';
 import {
   buyPro,
   refreshEntitlement,
@@ -35,8 +36,8 @@ describe('buyPro', () => {
     const { store, services } = await createTestStore();
     let wasProSaved = false;
     vi.spyOn(services.billing, 'finishPurchases').mockImplementation(async () => {
-      const relaunched = await createTestStore({ services });
-      wasProSaved = selectIsPro(relaunched.store.getState());
+      const nextLaunch = await createTestStore({ services });
+      wasProSaved = selectIsPro(nextLaunch.store.getState());
     });
 
     await store.dispatch(buyPro());
@@ -57,16 +58,18 @@ describe('buyPro', () => {
 
   it('succeeds when only finishing the purchase fails', async () => {
     const { store, services } = await createTestStore();
-    vi.spyOn(services.billing, 'finishPurchases').mockRejectedValue(new Error('Network error'));
+    vi.spyOn(services.billing, 'finishPurchases').mockResolvedValue(
+      createBillingFailure('unreachable'),
+    );
 
-    expect(await store.dispatch(buyPro())).toBe('purchased');
+    expect(await store.dispatch(buyPro())).toMatchObject({ ok: true });
   });
 
   it.each(['pending', 'cancelled', 'refused'] as const)(
     'leaves Pro off when the purchase is %s',
-    async (outcome) => {
+    async (kind) => {
       const { store, services } = await createTestStore();
-      services.billing.purchaseOutcome = outcome;
+      services.billing.purchaseFailureKind = kind;
 
       await store.dispatch(buyPro());
 
@@ -78,7 +81,7 @@ describe('buyPro', () => {
     const { store, services } = await createTestStore();
     services.billing.isReachable = false;
 
-    expect(await store.dispatch(buyPro())).toBe('unreachable');
+    expect(await store.dispatch(buyPro())).toEqual(createBillingFailure('unreachable'));
   });
 });
 
@@ -95,14 +98,14 @@ describe('restorePro', () => {
   it('reports an account that does not own Pro', async () => {
     const { store } = await createTestStore();
 
-    expect(await store.dispatch(restorePro())).toBe('notOwned');
+    expect(await store.dispatch(restorePro())).toEqual(createBillingFailure('notOwned'));
   });
 
   it('reports an unreachable store', async () => {
     const { store, services } = await createTestStore();
     services.billing.isReachable = false;
 
-    expect(await store.dispatch(restorePro())).toBe('unreachable');
+    expect(await store.dispatch(restorePro())).toEqual(createBillingFailure('unreachable'));
   });
 });
 
@@ -144,11 +147,23 @@ describe('refreshEntitlement', () => {
     expect(services.billing.hasUnfinishedPurchase).toBe(false);
   });
 
+  it('forgets a purchase that has been pending for over three days', async () => {
+    const { store, services } = await createTestStore();
+    vi.useFakeTimers({ now: new Date('2027-02-01T09:00:00.000Z') });
+    services.billing.purchaseFailureKind = 'pending';
+    await store.dispatch(buyPro());
+    vi.setSystemTime(new Date('2027-02-04T09:01:00.000Z'));
+
+    await store.dispatch(refreshEntitlement());
+
+    expect(selectIsPurchasePending(store.getState())).toBe(false);
+  });
+
   it('ignores a negative answer that arrives after a purchase', async () => {
     const { store, services } = await createTestStore();
     vi.spyOn(services.billing, 'isPro').mockImplementation(async () => {
       await store.dispatch(buyPro());
-      return false;
+      return { ok: true, value: false };
     });
 
     await store.dispatch(refreshEntitlement());
