@@ -1,5 +1,5 @@
 import { isBallArrowType } from '@/domain/actions/drawingTypes';
-import { findMinimumIndex, getItem, getLastItem } from '@/domain/arrays';
+import { findMinimumIndex, getItem } from '@/domain/arrays';
 import { getDistance, isSamePoint } from '@/domain/geometry/points';
 import {
   type Action,
@@ -133,7 +133,7 @@ export function migratePlay(play: Version1Play): Play {
       id,
     };
   });
-  return { ...play, defence: null, options: [], scenes };
+  return { ...play, showPlayerNames: null, defence: null, options: [], scenes };
 }
 
 /** A version 1 snapshot has no ids. These are the same on every run, so one link has one content. */

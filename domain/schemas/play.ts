@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import {
-  DEFAULT_PACE_MS,
   MAX_DRAWING_COUNT,
   MAX_DRAWING_POINT_COUNT,
   MAX_NOTE_LENGTH,

@@ -41,7 +41,7 @@ export const SceneThumbnail = memo(function SceneThumbnail({
     >
       {isDrawn ? (
         <PlayThumbnail
-          play={{ format, courtSide, scenes: [scene] }}
+          play={{ format, defence: null, scenes: [scene] }}
           width={width}
           height={THUMBNAIL_HEIGHT}
         />
