@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { refreshEntitlement, watchPurchases } from '@/store/entitlement/entitlementThunks';
 import { flushAutosave } from '@/store/persistence/flushAutosave';
 import { loadStoredData } from '@/store/persistence/loadStoredData';
-import { retryPendingUnpublishes } from '@/store/sharing/unpublishThunks';
+import { retryPendingStops } from '@/store/sharing/stopLinks';
 
 /** Dispatches the work that belongs to launch, to the foreground and to the background. */
 export function useAppLifecycle(): void {
@@ -21,7 +21,7 @@ export function useAppLifecycle(): void {
 
     function syncRemoteState(): void {
       void dispatch(refreshEntitlement());
-      void dispatch(retryPendingUnpublishes());
+      void dispatch(retryPendingStops());
     }
 
     const stopWatchingPurchases = dispatch(watchPurchases());

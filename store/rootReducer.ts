@@ -2,25 +2,27 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { backupSlice } from './backup/backupSlice';
 import { boardSlice } from './board/boardSlice';
+import { collectionsSlice } from './collections/collectionsSlice';
 import { entitlementSlice } from './entitlement/entitlementSlice';
+import { formationsSlice } from './formations/formationsSlice';
 import { gameHistorySlice } from './games/gameHistorySlice';
 import { gamesSlice } from './games/gamesSlice';
 import { persistenceSlice } from './persistence/persistenceSlice';
 import { playsSlice } from './plays/playsSlice';
-import { editSecretsSlice } from './sharing/editSecretsSlice';
 import { linkRequestsSlice } from './sharing/linkRequestsSlice';
-import { pendingUnpublishesSlice } from './sharing/pendingUnpublishesSlice';
+import { linksSlice } from './sharing/linksSlice';
 import { squadsSlice } from './squads/squadsSlice';
 
 export const rootReducer = combineSlices(
   playsSlice,
+  collectionsSlice,
+  formationsSlice,
   boardSlice,
   squadsSlice,
   gamesSlice,
   gameHistorySlice,
-  editSecretsSlice,
+  linksSlice,
   linkRequestsSlice,
-  pendingUnpublishesSlice,
   entitlementSlice,
   backupSlice,
   persistenceSlice,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
 import type { Play } from '@/domain/schemas/play';
 import { useAppDispatch } from '@/hooks/storeHooks';
-import { deletePlay } from '@/store/sharing/unpublishThunks';
+import { deletePlays } from '@/store/plays/deleteThunks';
 
 interface DeletePlayDialogProps {
   /** The dialog is open while this is not null. */
@@ -30,7 +30,7 @@ export function DeletePlayDialog({
       isDestructive
       onCancel={onClose}
       onConfirm={() => {
-        void dispatch(deletePlay(play.id));
+        void dispatch(deletePlays([play.id]));
         onClose();
         onDeleted?.();
       }}

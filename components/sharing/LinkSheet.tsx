@@ -5,12 +5,12 @@ import { Banner } from '@/components/shared/Banner';
 import { BottomSheet } from '@/components/shared/BottomSheet';
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
 import { Button } from '@/components/ui/Button';
-import { isLinkUpToDate } from '@/domain/sharing/links';
+import { isLinkUpToDate, listSubjectLinks } from '@/domain/sharing/links';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useProGate } from '@/hooks/useProGate';
 import { useServices } from '@/hooks/useServices';
 import { publishPlay } from '@/store/sharing/publishPlay';
-import { unpublishPlay } from '@/store/sharing/unpublishThunks';
+import { stopLinks } from '@/store/sharing/stopLinks';
 
 import { LinkButtons } from './LinkButtons';
 import {
@@ -47,6 +47,7 @@ function OpenLinkSheet({
   // A sheet renders above every screen, so it must hide while the Paywall is open.
   const isScreenFocused = useIsFocused();
   const play = useAppSelector((state) => state.plays[playId]);
+  const links = useAppSelector((state) => state.links);
   const request = useAppSelector((state) => state.linkRequests[playId]);
 
   const [failure, setFailure] = useState<FailureText | null>(null);
@@ -68,7 +69,7 @@ function OpenLinkSheet({
   }
 
   async function stopSharing(): Promise<void> {
-    const result = await dispatch(unpublishPlay(playId));
+    const result = await dispatch(stopLinks(listSubjectLinks(links, { kind: 'play', id: playId })));
     if (result.ok) {
       onClose();
       notifications.showNotice({ kind: 'success', title: 'Sharing stopped' });
@@ -108,7 +109,7 @@ function OpenLinkSheet({
         )}
         <LinkButtons url={url} playName={play.name} onFailure={setFailure} />
         <PlayerNamesSwitch
-          value={requestedShowNames ?? play.showPlayerNames ?? false}
+          value={requestedShowNames ?? false}
           isUpdating={request !== undefined}
           onChange={updateLink}
         />

@@ -1,7 +1,7 @@
 import { MAX_BACKUP_BYTES, MAX_PLAY_BYTES } from '@/domain/limits';
 import { backupCodeSchema, type BackupDocument } from '@/domain/schemas/backup';
 import { describeSchemaError } from '@/domain/schemas/describeSchemaError';
-import { editSecretSchema } from '@/domain/schemas/library';
+import { editSecretSchema, type LinkKind } from '@/domain/schemas/link';
 import { playSnapshotSchema, type PlaySnapshot } from '@/domain/schemas/play';
 import type {
   ApiClient,
@@ -60,11 +60,12 @@ export class FakeApiClient implements ApiClient {
     });
   }
 
-  deletePlay(publicId: string, editSecret: string): Promise<ApiResult<null>> {
+  deleteLink(_kind: LinkKind, editSecret: string): Promise<ApiResult<null>> {
     return this.handleRequest(() => {
-      const access = this.checkPlayAccess(publicId, editSecret);
-      if (access.ok) this.plays.delete(publicId);
-      return access;
+      const entry = [...this.plays].find(([, play]) => play.editSecret === editSecret);
+      if (!entry) return createFailure('notFound');
+      this.plays.delete(entry[0]);
+      return { ok: true, value: null };
     });
   }
 

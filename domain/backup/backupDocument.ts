@@ -1,15 +1,17 @@
 import { z } from 'zod';
 
 import { indexById } from '@/domain/library/indexById';
+import { upgradedBackupSchema } from '@/domain/migrations/version1Library';
 import { BACKUP_VERSION, backupDocumentSchema, type BackupDocument } from '@/domain/schemas/backup';
 import type { GameRecord, LineupCell } from '@/domain/schemas/game';
 import type { Library } from '@/domain/schemas/library';
 import type { SquadRecord } from '@/domain/schemas/squad';
+import { indexByEditSecret } from '@/domain/sharing/links';
 
 type ParseResult =
   { ok: true; library: Library } | { ok: false; reason: 'damaged' | 'newerVersion' };
 
-const newerVersionSchema = z.object({ version: z.int().gt(BACKUP_VERSION) });
+const versionSchema = z.object({ version: z.int() });
 
 function listLineupCells(game: GameRecord): LineupCell[] {
   return game.lineups.flatMap((playerIds, columnIndex) =>
@@ -32,12 +34,15 @@ export function createBackupDocument(library: Library): BackupDocument {
     games: games.map(({ lineups: _lineups, ...game }) => game),
     lineupCells: games.flatMap(listLineupCells),
     plays: Object.values(library.plays),
-    editSecrets: library.editSecrets,
+    collections: Object.values(library.collections),
+    formations: Object.values(library.formations),
+    links: Object.values(library.links),
   };
 }
 
-function hasUniqueIds({ squads, players, games, plays }: BackupDocument): boolean {
-  return [squads, players, games, plays].every(
+function hasUniqueIds(document: BackupDocument): boolean {
+  const { squads, players, games, plays, collections, formations } = document;
+  return [squads, players, games, plays, collections, formations].every(
     (records) => new Set(records.map((record) => record.id)).size === records.length,
   );
 }
@@ -46,6 +51,7 @@ function hasValidReferences(document: BackupDocument): boolean {
   const squads = indexById(document.squads);
   const players = indexById(document.players);
   const games = indexById(document.games);
+  const plays = indexById(document.plays);
   const isInSquad = (playerId: string, squadId: string): boolean =>
     players[playerId]?.squadId === squadId;
 
@@ -54,6 +60,7 @@ function hasValidReferences(document: BackupDocument): boolean {
     document.games.every((game) =>
       [...game.availableIds, ...game.starterIds].every((id) => isInSquad(id, game.squadId)),
     ) &&
+    document.collections.every(({ playIds }) => playIds.every((id) => id in plays)) &&
     document.lineupCells.every((cell) => {
       const game = games[cell.gameId];
       if (!game) return false;
@@ -80,13 +87,22 @@ function buildLibrary(document: BackupDocument): Library {
     if (cell.onCourt) games[cell.gameId]?.lineups[cell.period - 1]?.push(cell.playerId);
   }
 
-  return { plays: indexById(document.plays), squads, games, editSecrets: document.editSecrets };
+  return {
+    plays: indexById(document.plays),
+    squads,
+    games,
+    collections: indexById(document.collections),
+    formations: indexById(document.formations),
+    links: indexByEditSecret(document.links),
+  };
 }
 
 /** Validates every field, id and reference of a downloaded `document`. */
 export function parseBackupDocument(document: unknown): ParseResult {
-  if (newerVersionSchema.safeParse(document).success) return { ok: false, reason: 'newerVersion' };
-  const { data } = z.compile(backupDocumentSchema).safeParse(document);
+  const version = versionSchema.safeParse(document).data?.version ?? BACKUP_VERSION;
+  if (version > BACKUP_VERSION) return { ok: false, reason: 'newerVersion' };
+  const schema = version === 1 ? upgradedBackupSchema : backupDocumentSchema;
+  const { data } = z.compile(schema).safeParse(document);
   if (!data || !hasUniqueIds(data) || !hasValidReferences(data)) {
     return { ok: false, reason: 'damaged' };
   }

@@ -1,7 +1,5 @@
 import { countRecords, hasRecords } from '@/domain/library/recordCounts';
 import type { Library } from '@/domain/schemas/library';
-import { findRemovedLinks } from '@/domain/sharing/links';
-import { formatCount } from '@/domain/text';
 
 import { formatBackupCode } from './backupCode';
 
@@ -16,8 +14,6 @@ export function describeRestoreEffects(
       "The backup replaces every play, squad and game on this phone. This can't be undone.",
     );
   }
-  const linkCount = findRemovedLinks(current.library, restored.library).length;
-  if (linkCount > 0) effects.push(`${formatCount(linkCount, 'shared link')} will stop working.`);
   if (current.backupCode !== null && current.backupCode !== restored.backupCode) {
     effects.push(
       `This phone switches to the code you entered. If you still need its own backup, note this code first: ${formatBackupCode(current.backupCode)}`,

@@ -7,7 +7,7 @@ interface RecordCounts {
   gameCount: number;
 }
 
-export function countRecords(library: Omit<Library, 'editSecrets'>): RecordCounts {
+export function countRecords(library: Pick<Library, 'plays' | 'squads' | 'games'>): RecordCounts {
   return {
     playCount: Object.keys(library.plays).length,
     squadCount: Object.keys(library.squads).length,

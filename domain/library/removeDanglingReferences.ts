@@ -14,7 +14,7 @@ function removeUnknownPlayers(game: GameRecord, squad: SquadRecord): GameRecord 
 }
 
 /**
- * Omits games without a squad, player ids without a player, and edit secrets without a play.
+ * Omits games without a squad, player ids without a player, and play ids without a play.
  * Storage holds them after an interrupted multi-record write, or when a record is unreadable.
  */
 export function removeDanglingReferences(library: Library): Library {
@@ -24,8 +24,10 @@ export function removeDanglingReferences(library: Library): Library {
     const squad = squads[game.squadId];
     if (squad) games[game.id] = removeUnknownPlayers(game, squad);
   }
-  const editSecrets = Object.fromEntries(
-    Object.entries(library.editSecrets).filter(([playId]) => playId in plays),
-  );
-  return { plays, squads, games, editSecrets };
+  const collections: Library['collections'] = {};
+  for (const collection of Object.values(library.collections)) {
+    const playIds = collection.playIds.filter((id) => id in plays);
+    collections[collection.id] = { ...collection, playIds };
+  }
+  return { ...library, games, collections };
 }

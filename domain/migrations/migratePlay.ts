@@ -133,7 +133,7 @@ export function migratePlay(play: Version1Play): Play {
       id,
     };
   });
-  return { ...play, showPlayerNames: null, defence: null, options: [], scenes };
+  return { ...play, defence: null, options: [], scenes };
 }
 
 /** A version 1 snapshot has no ids. These are the same on every run, so one link has one content. */

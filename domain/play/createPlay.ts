@@ -67,13 +67,9 @@ function createFormationTokens(
   ];
 }
 
-function createUnpublishedIdentity(): Pick<
-  Play,
-  'id' | 'showPlayerNames' | 'publicId' | 'publishedAt' | 'updatedAt'
-> {
+function createUnpublishedIdentity(): Pick<Play, 'id' | 'publicId' | 'publishedAt' | 'updatedAt'> {
   return {
     id: createId(),
-    showPlayerNames: null,
     publicId: null,
     publishedAt: null,
     updatedAt: new Date().toISOString(),

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-import { idSchema } from './common';
+import { collectionSchema } from './collection';
+import { savedFormationSchema } from './formation';
 import { gameSchema, lineupCellSchema } from './game';
-import { editSecretSchema } from './library';
+import { linkSchema } from './link';
 import { playSchema } from './play';
 import { playerSchema, squadSchema } from './squad';
 
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 
 export const backupCodeSchema = z
   .string()
@@ -19,7 +20,9 @@ export const backupDocumentSchema = z.object({
   games: z.array(gameSchema),
   lineupCells: z.array(lineupCellSchema),
   plays: z.array(playSchema),
-  editSecrets: z.record(idSchema, editSecretSchema),
+  collections: z.array(collectionSchema),
+  formations: z.array(savedFormationSchema),
+  links: z.array(linkSchema),
 });
 
 export type BackupDocument = z.infer<typeof backupDocumentSchema>;

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
 import { timestampSchema } from './common';
-import { editSecretSchema } from './library';
-import { publicIdSchema } from './play';
 
 export const entitlementSchema = z.object({
   pro: z.boolean(),
@@ -21,19 +19,11 @@ export const backupStateSchema = z.object({
   etag: z.string().nullable(),
 });
 
-/** The link of a deleted play that the server has not yet removed. */
-export const pendingUnpublishSchema = z.object({
-  publicId: publicIdSchema,
-  editSecret: editSecretSchema,
-});
-
 export type Entitlement = z.infer<typeof entitlementSchema>;
 export type BackupState = z.infer<typeof backupStateSchema>;
-export type PendingUnpublish = z.infer<typeof pendingUnpublishSchema>;
 
 /** Stored state that belongs to this phone. No backup holds it. */
 export interface DeviceState {
   entitlement: Entitlement;
   backup: BackupState;
-  pendingUnpublishes: PendingUnpublish[];
 }

@@ -1,20 +1,38 @@
 import { z } from 'zod';
 
-import type { GameRecord } from './game';
-import type { Play } from './play';
-import type { SquadRecord } from './squad';
+import { collectionSchema } from './collection';
+import { savedFormationSchema } from './formation';
+import { gameRecordSchema } from './game';
+import { linkSchema } from './link';
+import { playSchema } from './play';
+import { squadRecordSchema } from './squad';
 
-export const editSecretSchema = z
-  .string()
-  .regex(/^[\w-]{20,128}$/, 'Expected 20 to 128 URL-safe characters');
+/** Each kind of record, in write order: a record is stored before any that depends on it. */
+export const RECORD_SCHEMAS = {
+  links: linkSchema,
+  plays: playSchema,
+  collections: collectionSchema,
+  formations: savedFormationSchema,
+  squads: squadRecordSchema,
+  games: gameRecordSchema,
+};
 
-/** Everything that a coach has created, which is also what a backup holds. Keys are record ids. */
-export interface Library {
-  plays: Record<string, Play>;
-  squads: Record<string, SquadRecord>;
-  games: Record<string, GameRecord>;
-  /** Keyed by play id. */
-  editSecrets: Record<string, string>;
-}
+export type RecordKind = keyof typeof RECORD_SCHEMAS;
+export const RECORD_KINDS = z.object(RECORD_SCHEMAS).keyof().options;
 
-export const EMPTY_LIBRARY: Library = { plays: {}, squads: {}, games: {}, editSecrets: {} };
+/**
+ * Everything that a coach has created, which is also what a backup holds. Links are keyed by their
+ * edit secret, and the other records by their id.
+ */
+export type Library = {
+  [Kind in RecordKind]: Record<string, z.infer<(typeof RECORD_SCHEMAS)[Kind]>>;
+};
+
+export const EMPTY_LIBRARY: Library = {
+  links: {},
+  plays: {},
+  collections: {},
+  formations: {},
+  squads: {},
+  games: {},
+};

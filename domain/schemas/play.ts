@@ -34,6 +34,8 @@ export const publicIdSchema = z
   .string()
   .regex(/^[0-9A-Za-z]{10}$/, 'Expected 10 base62 characters');
 
+export const courtSideSchema = z.enum(['FULL', 'LEFT', 'RIGHT']);
+
 export const tokenSchema = z.object({
   id: idSchema,
   kind: z.enum(['OFFENCE', 'DEFENCE', 'BALL', 'COACH', 'CONE']),
@@ -136,7 +138,7 @@ export function createSceneListSchema<T extends z.ZodType<{ tokens: unknown[] }>
 const playContentSchema = z.object({
   name: z.string().min(1).max(MAX_PLAY_NAME_LENGTH),
   format: formatSchema,
-  courtSide: z.enum(['FULL', 'LEFT', 'RIGHT']),
+  courtSide: courtSideSchema,
   defence: defenceSchema.nullable(),
   options: z.array(optionSchema).max(MAX_OPTION_COUNT),
   /** The shared scenes, then the scenes of each option in the order of `options`. */
@@ -157,8 +159,6 @@ export const playSchema = playContentSchema.extend({
   id: idSchema,
   scenes: createSceneListSchema(sceneSchema),
   tags: z.array(z.string().min(1).max(MAX_TAG_LENGTH)).max(MAX_TAG_COUNT),
-  /** Whether the published link shows token labels; null until the coach has chosen. */
-  showPlayerNames: z.boolean().nullable(),
   publicId: publicIdSchema.nullable(),
   publishedAt: timestampSchema.nullable(),
   updatedAt: timestampSchema,

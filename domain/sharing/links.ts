@@ -1,50 +1,52 @@
-import type { PendingUnpublish } from '@/domain/schemas/deviceState';
 import type { Library } from '@/domain/schemas/library';
+import type { Link, LinkSubject } from '@/domain/schemas/link';
 import type { Play } from '@/domain/schemas/play';
-
-type LinkLibrary = Pick<Library, 'plays' | 'editSecrets'>;
 
 /** True if `play` has not been edited since the snapshot that its link shows was taken. */
 export function isLinkUpToDate(play: Play): boolean {
   return play.publishedAt !== null && Date.parse(play.updatedAt) <= Date.parse(play.publishedAt);
 }
 
-/** Returns what is needed to remove the link of play `playId`, or null if it has none. */
-export function findLink(library: LinkLibrary, playId: string): PendingUnpublish | null {
-  const publicId = library.plays[playId]?.publicId;
-  const editSecret = library.editSecrets[playId];
-  return publicId && editSecret ? { publicId, editSecret } : null;
+export function indexByEditSecret(links: Link[]): Library['links'] {
+  return Object.fromEntries(links.map((link) => [link.editSecret, link]));
 }
 
-export function getPublicIds(plays: Library['plays']): Set<string> {
-  return new Set(Object.values(plays).flatMap((play) => play.publicId ?? []));
+/** Lists the links of `subject` that are not being stopped. A restore can leave more than one. */
+export function listSubjectLinks(links: Library['links'], subject: LinkSubject): Link[] {
+  return Object.values(links).filter(
+    (link) => link.kind === subject.kind && link.subjectId === subject.id && !link.isStopPending,
+  );
 }
 
-/** Returns the links of `previous` that no play of `next` has. */
-export function findRemovedLinks(
-  previous: LinkLibrary,
-  next: Pick<Library, 'plays'>,
-): PendingUnpublish[] {
-  const keptPublicIds = getPublicIds(next.plays);
-  return Object.keys(previous.plays)
-    .flatMap((playId) => findLink(previous, playId) ?? [])
-    .filter((link) => !keptPublicIds.has(link.publicId));
+/** Returns the link that Share updates: the newest with a public id, or else the newest. */
+export function findCurrentLink(links: Library['links'], subject: LinkSubject): Link | undefined {
+  const newestFirst = listSubjectLinks(links, subject).sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+  return newestFirst.find((link) => link.publicId !== null) ?? newestFirst[0];
 }
 
 /**
- * A link that was republished after a backup no longer shows the backup's version of its play.
- * Returns `restoredPlays` with each such link marked as out of date.
+ * Adds `deviceLinks` to the links of `restored`, so that a restore loses no edit secret. A pending
+ * stop wins, and each play takes the public id of its current link.
  */
-export function markRepublishedLinks(
-  previousPlays: Library['plays'],
-  restoredPlays: Library['plays'],
-): Library['plays'] {
-  const plays = { ...restoredPlays };
-  for (const play of Object.values(restoredPlays)) {
-    const previous = previousPlays[play.id];
-    if (previous?.publicId === play.publicId && previous.publishedAt !== play.publishedAt) {
-      plays[play.id] = { ...play, publishedAt: null, showPlayerNames: previous.showPlayerNames };
-    }
+export function mergeDeviceLinks(restored: Library, deviceLinks: Library['links']): Library {
+  const links = { ...restored.links };
+  for (const link of Object.values(deviceLinks)) {
+    const restoredLink = restored.links[link.editSecret] ?? link;
+    links[link.editSecret] = {
+      ...link,
+      publicId: link.publicId ?? restoredLink.publicId,
+      isStopPending: link.isStopPending || restoredLink.isStopPending,
+    };
   }
-  return plays;
+
+  const plays = { ...restored.plays };
+  for (const { subjectId } of [...Object.values(restored.links), ...Object.values(deviceLinks)]) {
+    const play = subjectId === null ? undefined : plays[subjectId];
+    if (!play) continue;
+    const publicId = findCurrentLink(links, { kind: 'play', id: play.id })?.publicId ?? null;
+    if (publicId !== play.publicId) plays[play.id] = { ...play, publicId, publishedAt: null };
+  }
+  return { ...restored, links, plays };
 }

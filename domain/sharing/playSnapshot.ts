@@ -23,9 +23,5 @@ export function createPlaySnapshot(play: Play, showPlayerNames: boolean): PlaySn
 
 /** True if the coach must choose whether to show names before `play` is published. */
 export function needsNamesChoice(play: Play): boolean {
-  return play.showPlayerNames === null && hasPlayerNames(play);
-}
-
-function hasPlayerNames(play: Play): boolean {
   return play.scenes.some((scene) => scene.tokens.some((token) => token.label !== ''));
 }

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { editSecretSchema } from '@/domain/schemas/library';
+import { editSecretSchema } from '@/domain/schemas/link';
 import { publicIdSchema } from '@/domain/schemas/play';
 
 import type { Database } from '../database/database';
@@ -70,8 +70,9 @@ export function registerLinkRoutes(
 
   server.delete<LinkRoute>(`${path}/:publicId`, async (request, reply) => {
     const { publicId, editSecretHash } = parseLinkKey(request);
-    if (!(await table.deleteLink(editSecretHash, publicId)))
+    if (!(await table.deleteLink(editSecretHash, publicId))) {
       throw await createAccessError(publicId);
+    }
     return reply.code(204).send();
   });
 

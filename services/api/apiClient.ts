@@ -1,5 +1,6 @@
 import type { Result } from '@/domain/result';
 import type { BackupDocument } from '@/domain/schemas/backup';
+import type { LinkKind } from '@/domain/schemas/link';
 import type { PlaySnapshot } from '@/domain/schemas/play';
 
 export type ApiFailure =
@@ -31,7 +32,8 @@ export interface ApiClient {
     snapshot: PlaySnapshot,
     editSecret: string,
   ): Promise<ApiResult<null>>;
-  deletePlay(publicId: string, editSecret: string): Promise<ApiResult<null>>;
+  /** Needs no public id, so it also stops a link whose first response was lost. */
+  deleteLink(kind: LinkKind, editSecret: string): Promise<ApiResult<null>>;
   uploadBackup(
     backupCode: string,
     document: BackupDocument,

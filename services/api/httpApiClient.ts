@@ -52,8 +52,8 @@ export function createHttpApiClient(baseUrl: string): ApiClient {
       );
     },
 
-    deletePlay(publicId, editSecret): Promise<ApiResult<null>> {
-      const url = `${rootUrl}/plays/${publicId}`;
+    deleteLink(kind, editSecret): Promise<ApiResult<null>> {
+      const url = `${rootUrl}/${kind}s`;
       const headers = buildBearerHeader(editSecret);
       return sendRequest({ method: 'DELETE', url, headers }, deleteResponseSchema);
     },

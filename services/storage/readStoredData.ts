@@ -1,20 +1,24 @@
 import { z } from 'zod';
 
 import { removeDanglingReferences } from '@/domain/library/removeDanglingReferences';
+import { upgradedPlaySchema } from '@/domain/migrations/version1Library';
 import {
   backupStateSchema,
   entitlementSchema,
-  pendingUnpublishSchema,
   type DeviceState,
 } from '@/domain/schemas/deviceState';
-import { gameRecordSchema } from '@/domain/schemas/game';
-import { editSecretSchema, type Library } from '@/domain/schemas/library';
-import { playSchema } from '@/domain/schemas/play';
-import { squadRecordSchema } from '@/domain/schemas/squad';
+import {
+  EMPTY_LIBRARY,
+  RECORD_KINDS,
+  RECORD_SCHEMAS,
+  type Library,
+  type RecordKind,
+} from '@/domain/schemas/library';
 
 import { getKeyPrefix, readActiveGeneration } from './generation';
 import type { KeyValueStorage } from './keyValueStorage';
 import { decodeRecord, type UnreadableRecord } from './recordFormat';
+import { upgradeLinkRecords } from './upgradeLinkRecords';
 
 interface ReadResult {
   generation: number;
@@ -39,7 +43,7 @@ async function readTexts(
   }
 }
 
-/** Reads and validates every record, and writes nothing. Rejects if storage cannot be read. */
+/** Reads and validates every record. Rejects if storage cannot be read. */
 export async function readStoredData(storage: KeyValueStorage): Promise<ReadResult> {
   const generation = await readActiveGeneration(storage);
   const prefix = getKeyPrefix(generation);
@@ -51,35 +55,36 @@ export async function readStoredData(storage: KeyValueStorage): Promise<ReadResu
     kind: UnreadableRecord['kind'],
     schema: z.ZodType<T>,
     key = prefix + kind,
+    version1Schema = schema,
   ): T | undefined {
     if (!texts.has(key)) return undefined;
-    const result = decodeRecord(texts.get(key) ?? null, schema);
+    const result = decodeRecord(texts.get(key) ?? null, schema, version1Schema);
     if (result.ok) return result.value;
     unreadableRecords.push({ kind, reason: result.reason });
     return undefined;
   }
 
-  function parseCollection<T>(name: keyof Library, schema: z.ZodType<T>): Record<string, T> {
-    const collectionPrefix = `${prefix}${name}/`;
-    const collection: Record<string, T> = {};
-    for (const key of keys.filter((candidate) => candidate.startsWith(collectionPrefix))) {
-      const record = parseRecord(name, schema, key);
-      if (record !== undefined) collection[key.slice(collectionPrefix.length)] = record;
+  function parseRecords(kind: RecordKind): Record<string, object> {
+    const kindPrefix = `${prefix}${kind}/`;
+    // A compiled schema parses plays, which are most of the data, several times faster.
+    const schema = z.compile<z.ZodType<object>>(RECORD_SCHEMAS[kind]);
+    const version1Schema = kind === 'plays' ? z.compile(upgradedPlaySchema) : schema;
+    const records: Record<string, object> = {};
+    for (const key of keys.filter((candidate) => candidate.startsWith(kindPrefix))) {
+      const record = parseRecord(kind, schema, key, version1Schema);
+      if (record) records[key.slice(kindPrefix.length)] = record;
     }
-    return collection;
+    return records;
   }
 
   const library = removeDanglingReferences({
-    // Plays are most of the data, and a compiled schema parses them several times faster.
-    plays: parseCollection('plays', z.compile(playSchema)),
-    squads: parseCollection('squads', squadRecordSchema),
-    games: parseCollection('games', gameRecordSchema),
-    editSecrets: parseCollection('editSecrets', editSecretSchema),
+    ...EMPTY_LIBRARY,
+    ...Object.fromEntries(RECORD_KINDS.map((kind) => [kind, parseRecords(kind)])),
   });
+  library.links = await upgradeLinkRecords(storage, prefix, texts, library);
   const deviceState = {
     entitlement: parseRecord('entitlement', entitlementSchema),
     backup: parseRecord('backup', backupStateSchema),
-    pendingUnpublishes: parseRecord('pendingUnpublishes', z.array(pendingUnpublishSchema)),
   };
   return { generation, library, deviceState, unreadableRecords };
 }

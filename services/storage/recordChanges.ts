@@ -1,14 +1,11 @@
+import { RECORD_KINDS } from '@/domain/schemas/library';
+
 import { getKeyPrefix } from './generation';
 import type { KeyValueStorage } from './keyValueStorage';
-import {
-  COLLECTION_NAMES,
-  DEVICE_RECORD_NAMES,
-  encodeRecord,
-  type StoredData,
-} from './recordFormat';
+import { DEVICE_RECORD_NAMES, encodeRecord, type StoredData } from './recordFormat';
 
 /** Maps a key, without its generation prefix, to the new record, or to null for a removal. */
-export type RecordChanges = Map<string, object | string | null>;
+export type RecordChanges = Map<string, object | null>;
 
 /** Compares records by reference, which is exact for immutable state. */
 export function findRecordChanges(previous: StoredData, next: StoredData): RecordChanges {
@@ -16,7 +13,7 @@ export function findRecordChanges(previous: StoredData, next: StoredData): Recor
   for (const name of DEVICE_RECORD_NAMES) {
     if (next[name] !== previous[name]) changes.set(name, next[name] ?? null);
   }
-  for (const name of COLLECTION_NAMES) {
+  for (const name of RECORD_KINDS) {
     const previousRecords = previous[name];
     const nextRecords = next[name];
     if (nextRecords === previousRecords) continue;
@@ -28,7 +25,7 @@ export function findRecordChanges(previous: StoredData, next: StoredData): Recor
   return changes;
 }
 
-/** Removals go last, so a deleted play's pending unpublish is stored before its secret is gone. */
+/** Removals go last, so a deleted play's link has its pending stop stored before the play is gone. */
 export async function writeRecordChanges(
   storage: KeyValueStorage,
   generation: number,

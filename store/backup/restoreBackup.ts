@@ -1,11 +1,11 @@
 import type { DeviceState } from '@/domain/schemas/deviceState';
-import { findRemovedLinks, markRepublishedLinks } from '@/domain/sharing/links';
+import { mergeDeviceLinks } from '@/domain/sharing/links';
 import { writeBackupCode } from '@/services/storage/backupCodeStorage';
 import { replaceLibrary } from '@/services/storage/replaceLibrary';
 import { deviceStateLoaded, libraryLoaded } from '@/store/loadActions';
 import { loadSucceeded } from '@/store/persistence/persistenceSlice';
 import type { RootState } from '@/store/rootReducer';
-import { clearStoppedLinks, retryPendingUnpublishes } from '@/store/sharing/unpublishThunks';
+import { reconcileRestoredLinks } from '@/store/sharing/stopLinks';
 import type { AppThunk } from '@/store/store';
 
 import type { BackupFailure } from './backupFailure';
@@ -13,10 +13,7 @@ import type { DownloadedBackup } from './downloadBackup';
 
 type RestoreResult = { ok: true; isCodeStored: boolean } | { ok: false; failure: BackupFailure };
 
-function buildRestoredDeviceState(
-  state: RootState,
-  { etag, library }: DownloadedBackup,
-): DeviceState {
+function buildRestoredDeviceState(state: RootState, { etag }: DownloadedBackup): DeviceState {
   return {
     entitlement: state.entitlement,
     backup: {
@@ -24,17 +21,15 @@ function buildRestoredDeviceState(
       lastBackupAt: etag === state.backup.etag ? state.backup.lastBackupAt : null,
       lastRestoreAt: new Date().toISOString(),
     },
-    pendingUnpublishes: [...state.pendingUnpublishes, ...findRemovedLinks(state, library)],
   };
 }
 
-/** Atomically replaces the library with `backup`, and stops the links of the plays that it removes. */
+/** Atomically replaces the library with `backup`, and keeps the device's links. */
 export function restoreBackup(backup: DownloadedBackup): AppThunk<Promise<RestoreResult>> {
   return async (dispatch, getState, { storage, secureStorage, autosave }) => {
     try {
       await autosave.runExclusive(async () => {
-        const plays = markRepublishedLinks(getState().plays, backup.library.plays);
-        const library = { ...backup.library, plays };
+        const library = mergeDeviceLinks(backup.library, getState().links);
         const deviceState = buildRestoredDeviceState(getState(), backup);
         const generation = await replaceLibrary(storage, library, deviceState);
         dispatch(libraryLoaded(library));
@@ -49,8 +44,7 @@ export function restoreBackup(backup: DownloadedBackup): AppThunk<Promise<Restor
 
     const { ok: isCodeStored } = await writeBackupCode(secureStorage, backup.backupCode);
     // Not awaited, because each request can take 10 s.
-    void dispatch(retryPendingUnpublishes());
-    void dispatch(clearStoppedLinks());
+    void dispatch(reconcileRestoredLinks());
     return { ok: true, isCodeStored };
   };
 }

@@ -1,18 +1,15 @@
+import { RECORD_KINDS } from '@/domain/schemas/library';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 import {
   findRecordChanges,
   writeRecordChanges,
   type RecordChanges,
 } from '@/services/storage/recordChanges';
-import {
-  COLLECTION_NAMES,
-  DEVICE_RECORD_NAMES,
-  type StoredData,
-} from '@/services/storage/recordFormat';
+import { DEVICE_RECORD_NAMES, type StoredData } from '@/services/storage/recordFormat';
 
 const SAVE_DELAY_MS = 500;
 const RETRY_DELAY_MS = 5000;
-const STORED_SLICE_NAMES = [...COLLECTION_NAMES, ...DEVICE_RECORD_NAMES];
+const STORED_SLICE_NAMES = [...RECORD_KINDS, ...DEVICE_RECORD_NAMES];
 
 interface AutosaveOptions {
   storage: KeyValueStorage;

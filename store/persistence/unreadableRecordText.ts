@@ -5,10 +5,11 @@ const RECORD_NOUNS: Record<UnreadableRecord['kind'], string> = {
   plays: 'play',
   squads: 'squad',
   games: 'game',
-  editSecrets: 'shared link',
+  collections: 'collection',
+  formations: 'formation',
+  links: 'shared link',
   entitlement: 'setting',
   backup: 'setting',
-  pendingUnpublishes: 'setting',
 };
 
 /** Tells the coach what did not load, and what to do about it. */

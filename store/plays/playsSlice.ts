@@ -5,7 +5,7 @@ import type { Play } from '@/domain/schemas/play';
 import { editApplied, editRedone, editUndone } from '@/store/board/editActions';
 import { libraryLoaded } from '@/store/loadActions';
 
-type Publication = Pick<Play, 'publicId' | 'publishedAt' | 'showPlayerNames'>;
+type Publication = Pick<Play, 'publicId' | 'publishedAt'>;
 
 const initialState: Library['plays'] = {};
 
@@ -16,6 +16,7 @@ export const playsSlice = createSlice({
     playAdded(state, action: PayloadAction<Play>) {
       state[action.payload.id] = action.payload;
     },
+    /** Screens dispatch `deletePlays`, which also stops the play's link. */
     playRemoved(state, action: PayloadAction<string>) {
       delete state[action.payload];
     },

@@ -1,14 +1,14 @@
 import { createId } from '@/domain/ids';
 import type { Play, PlaySnapshot } from '@/domain/schemas/play';
+import { findCurrentLink } from '@/domain/sharing/links';
 import { createPlaySnapshot } from '@/domain/sharing/playSnapshot';
 import type { ApiClient, ApiFailure, ApiResult } from '@/services/api/apiClient';
 import { flushAutosave } from '@/store/persistence/flushAutosave';
 import { publicationChanged } from '@/store/plays/playsSlice';
 import type { AppThunk } from '@/store/store';
 
-import { editSecretCreated } from './editSecretsSlice';
 import { linkRequestFinished, linkRequestStarted } from './linkRequestsSlice';
-import { queueUnpublishes } from './unpublishThunks';
+import { linkAdded, linkChanged } from './linksSlice';
 
 export type PublishFailure = ApiFailure | { kind: 'editSecretNotSaved' };
 
@@ -27,16 +27,12 @@ export function publishPlay(
   showPlayerNames?: boolean,
 ): AppThunk<Promise<PublishResult>> {
   return async (dispatch, getState) => {
-    const { plays, linkRequests, editSecrets } = getState();
+    const { plays, linkRequests } = getState();
     const play = plays[playId];
     if (!play || linkRequests[playId]) return { status: 'cancelled' };
-    // The secret's record was unreadable at launch. A new secret would overwrite it in storage.
-    if (play.publicId !== null && !editSecrets[playId]) {
-      return { status: 'failed', failure: { kind: 'unauthorized' } };
-    }
 
     dispatch(linkRequestStarted({ playId, request: 'publish' }));
-    const result = await dispatch(publishSnapshot(play, showPlayerNames ?? play.showPlayerNames));
+    const result = await dispatch(publishSnapshot(play, showPlayerNames ?? null));
     dispatch(linkRequestFinished({ playId }));
     return result;
   };
@@ -50,7 +46,7 @@ function publishSnapshot(
     // Taken before the request, so that an edit during it counts as not yet published.
     const publishedAt = new Date().toISOString();
     const snapshot = createPlaySnapshot(play, showPlayerNames === true);
-    const editSecret = dispatch(getOrCreateEditSecret(play.id));
+    const editSecret = dispatch(getOrCreateEditSecret(play));
 
     // A link whose edit secret is lost can never be updated or removed.
     if (play.publicId === null) {
@@ -62,26 +58,34 @@ function publishSnapshot(
     if (!result.ok) return { status: 'failed', failure: result.failure };
     const { publicId } = result.value;
 
-    const wasRemovedDuringRequest = getState().editSecrets[play.id] !== editSecret;
-    if (wasRemovedDuringRequest) {
-      await dispatch(queueUnpublishes([{ publicId, editSecret }]));
-      return { status: 'cancelled' };
-    }
-
-    dispatch(publicationChanged({ playId: play.id, publicId, publishedAt, showPlayerNames }));
+    dispatch(linkChanged({ editSecret, publicId, title: play.name }));
+    dispatch(publicationChanged({ playId: play.id, publicId, publishedAt }));
     const isLinkReplaced = play.publicId !== null && play.publicId !== publicId;
     return { status: 'published', isLinkReplaced };
   };
 }
 
-function getOrCreateEditSecret(playId: string): AppThunk<string> {
+function getOrCreateEditSecret(play: Play): AppThunk<string> {
   return (dispatch, getState) => {
-    const existingSecret = getState().editSecrets[playId];
+    const existingSecret = findCurrentLink(getState().links, {
+      kind: 'play',
+      id: play.id,
+    })?.editSecret;
     if (existingSecret) return existingSecret;
 
     // A version 4 UUID holds 122 bits from the system's secure random source.
     const editSecret = createId();
-    dispatch(editSecretCreated({ playId, editSecret }));
+    dispatch(
+      linkAdded({
+        editSecret,
+        kind: 'play',
+        subjectId: play.id,
+        title: play.name,
+        publicId: null,
+        isStopPending: false,
+        createdAt: new Date().toISOString(),
+      }),
+    );
     return editSecret;
   };
 }

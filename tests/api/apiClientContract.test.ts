@@ -110,14 +110,13 @@ describe.each([
     it('removes a deleted play', async () => {
       const { publicId, editSecret } = await publishPlay();
 
-      getValue(await api.deletePlay(publicId, editSecret));
+      getValue(await api.deleteLink('play', editSecret));
 
       expect(await readName(publicId)).toBeUndefined();
     });
 
     describe.each([
       ['an update', (id: string, secret: string) => api.updatePlay(id, buildSnapshot(), secret)],
-      ['a delete', (id: string, secret: string) => api.deletePlay(id, secret)],
     ])('%s', (_operation, sendWrite) => {
       it('is unauthorized with another edit secret', async () => {
         const { publicId } = await publishPlay();

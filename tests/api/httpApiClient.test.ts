@@ -17,7 +17,7 @@ import { PUBLIC_ID } from '@/tests/support/sharingBuilders';
 const REQUESTS = {
   createPlay: (api: ApiClient) => api.createPlay(buildSnapshot(), buildEditSecret()),
   updatePlay: (api: ApiClient) => api.updatePlay(PUBLIC_ID, buildSnapshot(), buildEditSecret()),
-  deletePlay: (api: ApiClient) => api.deletePlay(PUBLIC_ID, buildEditSecret()),
+  deleteLink: (api: ApiClient) => api.deleteLink('play', buildEditSecret()),
   uploadBackup: (api: ApiClient) =>
     api.uploadBackup(buildBackupCode(), buildBackupDocument(), { kind: 'create' }),
   downloadBackup: (api: ApiClient) => api.downloadBackup(buildBackupCode()),
@@ -81,7 +81,7 @@ describe('createHttpApiClient', () => {
   ])("maps a proxy's %i page to %s", async (status, kind) => {
     const { api } = await startStubServer(respondWithHtml(status));
 
-    expect(await REQUESTS.deletePlay(api)).toEqual({ ok: false, failure: { kind } });
+    expect(await REQUESTS.deleteLink(api)).toEqual({ ok: false, failure: { kind } });
   });
 
   it('labels a backup by Content-Type, since Android removes Content-Encoding', async () => {

@@ -17,7 +17,9 @@ export function buildBackupDocument(overrides: Partial<BackupDocument> = {}): Ba
     games: [],
     lineupCells: [],
     plays: [buildPlay()],
-    editSecrets: {},
+    collections: [],
+    formations: [],
+    links: [],
     ...overrides,
   };
 }

@@ -27,6 +27,6 @@ export async function downloadAndRestoreBackup(store: AppStore, backupCode: stri
 }
 
 export function getLibrary(store: AppStore) {
-  const { plays, squads, games, editSecrets } = store.getState();
-  return { plays, squads, games, editSecrets };
+  const { plays, squads, games, collections, formations, links } = store.getState();
+  return { plays, squads, games, collections, formations, links };
 }

@@ -1,5 +1,6 @@
 import { v4 as createId } from 'uuid';
 
+import type { Collection } from '@/domain/schemas/collection';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { Drawing, Play, Scene, Token } from '@/domain/schemas/play';
 import type { Player, SquadRecord } from '@/domain/schemas/squad';
@@ -68,7 +69,6 @@ export function buildPlay({
     options: [],
     scenes: [buildScene({ tokens, drawings })],
     tags: [],
-    showPlayerNames: null,
     publicId: null,
     publishedAt: null,
     updatedAt: TIMESTAMP,
@@ -118,6 +118,16 @@ export function buildGame(squad: SquadRecord, overrides: Partial<GameRecord> = {
     availableIds: squad.players.map((player) => player.id),
     starterIds: [],
     lineups: Array.from({ length: periods * blockCount }, () => []),
+    ...overrides,
+  };
+}
+
+export function buildCollection(plays: Play[], overrides: Partial<Collection> = {}): Collection {
+  return {
+    id: createId(),
+    name: 'Zone offence',
+    playIds: plays.map((play) => play.id),
+    updatedAt: '2027-01-01T12:00:00.000Z',
     ...overrides,
   };
 }

@@ -5,6 +5,7 @@ import type { SquadRecord } from '@/domain/schemas/squad';
 
 import { buildGame, buildSquad } from './builders';
 import { playArbitrary } from './playArbitraries';
+import { buildLink } from './sharingBuilders';
 
 const nameArbitrary = fc.string({ unit: 'binary', minLength: 1, maxLength: 15 });
 
@@ -39,14 +40,25 @@ const seasonArbitrary = squadArbitrary.chain((squad) =>
   fc.array(createGameArbitrary(squad), { maxLength: 3 }).map((games) => ({ squad, games })),
 );
 
-/** A library, as the seed options of `createTestStore`. Every second play has an edit secret. */
+/** A library, as the seed options of `createTestStore`. */
 export const librarySeedArbitrary = fc
   .tuple(fc.array(playArbitrary, { maxLength: 4 }), fc.array(seasonArbitrary, { maxLength: 3 }))
   .map(([plays, seasons]) => ({
     plays,
     squads: seasons.map((season) => season.squad),
     games: seasons.flatMap((season) => season.games),
-    editSecrets: Object.fromEntries(
-      plays.filter((_, index) => index % 2 === 0).map((play) => [play.id, createId()]),
-    ),
+    collections: plays.map(({ id, name, updatedAt }) => ({
+      id: createId(),
+      name,
+      playIds: [id],
+      updatedAt,
+    })),
+    formations: plays.map(({ name, format, courtSide, scenes }) => ({
+      id: createId(),
+      name,
+      format,
+      courtSide,
+      tokens: scenes[0].tokens,
+    })),
+    links: plays.map(({ name }) => buildLink({ title: name, publicId: null })),
   }));

@@ -1,16 +1,21 @@
 import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
 import { indexById } from '@/domain/library/indexById';
+import type { Collection } from '@/domain/schemas/collection';
+import type { SavedFormation } from '@/domain/schemas/formation';
 import type { GameRecord } from '@/domain/schemas/game';
+import type { Link } from '@/domain/schemas/link';
 import type { Play } from '@/domain/schemas/play';
 import type { SquadRecord } from '@/domain/schemas/squad';
+import { indexByEditSecret } from '@/domain/sharing/links';
 import { replaceLibrary } from '@/services/storage/replaceLibrary';
 
 export interface SeedOptions {
   plays?: Play[];
   squads?: SquadRecord[];
   games?: GameRecord[];
-  /** Keyed by play id. */
-  editSecrets?: Record<string, string>;
+  collections?: Collection[];
+  formations?: SavedFormation[];
+  links?: Link[];
   /** The store account owns Pro, and the phone has cached that. */
   isPro?: boolean;
   /** Fakes that the test has prepared. Their storage is kept unless another option is given. */
@@ -28,7 +33,9 @@ export async function seedServices({ services = createFakeServices(), ...seed }:
       plays: indexById(seed.plays ?? []),
       squads: indexById(seed.squads ?? []),
       games: indexById(seed.games ?? []),
-      editSecrets: seed.editSecrets ?? {},
+      collections: indexById(seed.collections ?? []),
+      formations: indexById(seed.formations ?? []),
+      links: indexByEditSecret(seed.links ?? []),
     },
     seed.isPro
       ? { entitlement: { pro: true, source: 'STORE', verifiedAt: '2027-01-01T12:00:00.000Z' } }

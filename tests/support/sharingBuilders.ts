@@ -1,5 +1,7 @@
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
 import type { FakeApiClient } from '@/dev/fakes/fakeApiClient';
+import { createId } from '@/domain/ids';
+import type { Link } from '@/domain/schemas/link';
 import type { Play } from '@/domain/schemas/play';
 import { createPlaySnapshot } from '@/domain/sharing/playSnapshot';
 
@@ -7,6 +9,19 @@ import { buildPlay } from './builders';
 
 export const PUBLIC_ID = 'aB3dE5gH7k';
 export const EDIT_SECRET = 'edit-secret-0123456789';
+
+export function buildLink(overrides: Partial<Link> = {}): Link {
+  return {
+    editSecret: createId(),
+    kind: 'play',
+    subjectId: createId(),
+    title: 'Horns',
+    publicId: PUBLIC_ID,
+    isStopPending: false,
+    createdAt: '2025-03-01T19:00:00.000Z',
+    ...overrides,
+  };
+}
 
 /** Builds a play that has not been edited since it was published as `PUBLIC_ID`. */
 export function buildPublishedPlay(overrides: Parameters<typeof buildPlay>[0] = {}) {
@@ -21,9 +36,13 @@ export function buildPublishedPlay(overrides: Parameters<typeof buildPlay>[0] = 
 /** Builds the seed options of a phone that holds `play`, and of a server that holds its link. */
 export function buildPublishedSeed(play: Play) {
   const services = createFakeServices();
-  const snapshot = createPlaySnapshot(play, play.showPlayerNames === true);
+  const snapshot = createPlaySnapshot(play, true);
   services.api.plays.set(PUBLIC_ID, { snapshot, editSecret: EDIT_SECRET });
-  return { services, plays: [play], editSecrets: { [play.id]: EDIT_SECRET } };
+  return {
+    services,
+    plays: [play],
+    links: [buildLink({ subjectId: play.id, editSecret: EDIT_SECRET })],
+  };
 }
 
 /** Returns the label of the first token of each play that the server holds. */

@@ -72,7 +72,7 @@ describe('a shared link', () => {
     await page.goto(link);
     await getCourt(page).waitFor();
 
-    await api.deletePlay(publicId, editSecret);
+    await api.deleteLink('play', editSecret);
     await page.goto(link);
 
     expect(await readHeading(page)).toBe('Play not found');

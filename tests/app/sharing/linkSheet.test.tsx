@@ -11,7 +11,7 @@ import {
 } from '@/tests/support/sharingBuilders';
 
 const PLAY_URL = `https://pindown.example/p/${PUBLIC_ID}`;
-const play = buildPublishedPlay({ tokens: [buildToken({ label: 'Sam' })], showPlayerNames: true });
+const play = buildPublishedPlay({ tokens: [buildToken({ label: 'Sam' })] });
 
 async function openLinkSheet({ isPro }: { isPro: boolean }) {
   const app = await openBoard({ ...buildPublishedSeed(play), isPro });

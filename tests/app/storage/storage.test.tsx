@@ -82,7 +82,7 @@ describe('an unreadable record', () => {
 
   it.each([
     ['{', /Can't open 1 play.*damaged/],
-    ['{"version":2}', /Can't open 1 play.*newer version/],
+    ['{"version":3}', /Can't open 1 play.*newer version/],
   ])('with the text %s is reported with its cause', async (text, message) => {
     await renderAppWithRecord(text);
 

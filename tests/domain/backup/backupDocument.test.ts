@@ -13,7 +13,9 @@ const library = {
   plays: { [play.id]: play },
   squads: { [squad.id]: squad },
   games: { [game.id]: game },
-  editSecrets: {},
+  collections: {},
+  formations: {},
+  links: {},
 };
 const document = createBackupDocument(library);
 
@@ -33,7 +35,7 @@ describe('parseBackupDocument', () => {
   });
 
   it('reports a newer version, whatever its other fields are', () => {
-    expect(parseBackupDocument({ version: 2 })).toEqual({ ok: false, reason: 'newerVersion' });
+    expect(parseBackupDocument({ version: 3 })).toEqual({ ok: false, reason: 'newerVersion' });
   });
 
   it.each([

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { playSnapshotSchema } from '@/domain/schemas/play';
-import { createPlaySnapshot, needsNamesChoice } from '@/domain/sharing/playSnapshot';
+import { createPlaySnapshot } from '@/domain/sharing/playSnapshot';
 import { buildDrawing, buildPlay, buildScene, buildToken } from '@/tests/support/builders';
 
 describe('createPlaySnapshot', () => {
@@ -23,20 +23,4 @@ describe('createPlaySnapshot', () => {
   it('holds no name in any scene when names are hidden', () => {
     expect(JSON.stringify(createPlaySnapshot(play, false))).not.toContain('Sam');
   });
-});
-
-describe('needsNamesChoice', () => {
-  it.each([
-    { label: 'Sam', showPlayerNames: null, expected: true },
-    { label: '', showPlayerNames: null, expected: false },
-    { label: 'Sam', showPlayerNames: false, expected: false },
-    { label: 'Sam', showPlayerNames: true, expected: false },
-  ])(
-    'is $expected for label $label and showPlayerNames $showPlayerNames',
-    ({ label, showPlayerNames, expected }) => {
-      const play = buildPlay({ tokens: [buildToken({ label })], showPlayerNames });
-
-      expect(needsNamesChoice(play)).toBe(expected);
-    },
-  );
 });

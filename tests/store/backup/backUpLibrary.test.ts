@@ -17,13 +17,15 @@ describe('the first backup', () => {
     const { api, backupCode } = await createBackedUpPhone({ plays: [play], isPro: true });
 
     expect(api.backups.get(backupCode)?.document).toEqual({
-      version: 1,
+      version: 2,
       squads: [],
       players: [],
       games: [],
       lineupCells: [],
       plays: [play],
-      editSecrets: {},
+      collections: [],
+      formations: [],
+      links: [],
     });
   });
 

@@ -150,20 +150,17 @@ describe('autosave around a restore', () => {
 });
 
 describe('an interrupted restore', () => {
-  // A restore stores 4 library records, 3 device records and the pointer, then removes 4 records.
-  it.each([0, 1, 2, 3, 4, 5, 6, 7])(
-    'leaves the old library after %i writes',
-    async (writeCount) => {
-      const { store, services, backupCode, oldLibrary } = await prepareRestore();
-      services.storage.failWritesAfter(writeCount);
+  // A restore stores 4 library records, 2 device records and the pointer, then removes 4 records.
+  it.each([0, 1, 2, 3, 4, 5, 6])('leaves the old library after %i writes', async (writeCount) => {
+    const { store, services, backupCode, oldLibrary } = await prepareRestore();
+    services.storage.failWritesAfter(writeCount);
 
-      await downloadAndRestoreBackup(store, backupCode);
+    await downloadAndRestoreBackup(store, backupCode);
 
-      expect(await readLibraryAfterRelaunch(services)).toEqual(oldLibrary);
-    },
-  );
+    expect(await readLibraryAfterRelaunch(services)).toEqual(oldLibrary);
+  });
 
-  it.each([8, 9, 10, 11, 12])('leaves the new library after %i writes', async (writeCount) => {
+  it.each([7, 8, 9, 10, 11, 12])('leaves the new library after %i writes', async (writeCount) => {
     const { store, services, backupCode, newLibrary } = await prepareRestore();
     services.storage.failWritesAfter(writeCount);
 

@@ -1,8 +1,8 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { deletePlays } from '@/store/plays/deleteThunks';
 import { playAdded, playRemoved, publicationChanged } from '@/store/plays/playsSlice';
-import { deletePlay } from '@/store/sharing/unpublishThunks';
 import { buildPlay, buildSquad } from '@/tests/support/builders';
 import { createTestStore } from '@/tests/support/createTestStore';
 import {
@@ -53,7 +53,7 @@ describe('autosave', () => {
       squads: [buildSquad()],
     });
 
-    store.dispatch(publicationChanged({ playId: play.id, showPlayerNames: true }));
+    store.dispatch(publicationChanged({ playId: play.id, publicId: PUBLIC_ID }));
     await vi.advanceTimersByTimeAsync(500);
 
     expect(services.storage.writtenKeys).toEqual([`records/1/plays/${play.id}`]);
@@ -65,7 +65,7 @@ describe('autosave', () => {
     store.dispatch(playAdded(play));
     await vi.advanceTimersByTimeAsync(400);
 
-    store.dispatch(publicationChanged({ playId: play.id, showPlayerNames: true }));
+    store.dispatch(publicationChanged({ playId: play.id, publicId: PUBLIC_ID }));
     await vi.advanceTimersByTimeAsync(100);
 
     expect(services.storage.writtenKeys).toHaveLength(1);
@@ -179,12 +179,10 @@ describe('after a failed write', () => {
     services.api.failure = { kind: 'offline' };
     services.storage.failWritesAfter(1);
 
-    await store.dispatch(deletePlay(play.id));
+    await store.dispatch(deletePlays([play.id]));
     await store.dispatch(flushAutosave());
 
     const relaunched = await createTestStore({ services });
-    expect(relaunched.store.getState().pendingUnpublishes).toEqual([
-      { publicId: PUBLIC_ID, editSecret: EDIT_SECRET },
-    ]);
+    expect(relaunched.store.getState().links[EDIT_SECRET].isStopPending).toBe(true);
   });
 });

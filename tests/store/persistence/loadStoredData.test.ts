@@ -3,7 +3,7 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { flushAutosave } from '@/store/persistence/flushAutosave';
 import { loadStoredData } from '@/store/persistence/loadStoredData';
 import { playAdded } from '@/store/plays/playsSlice';
-import { buildGame, buildPlay, buildSquad } from '@/tests/support/builders';
+import { buildCollection, buildGame, buildPlay, buildSquad } from '@/tests/support/builders';
 import { createTestStore } from '@/tests/support/createTestStore';
 import { seedServices } from '@/tests/support/seedServices';
 
@@ -85,7 +85,7 @@ describe.each([
     text: JSON.stringify({ version: 1, data: buildPlay({ scenes: [] }) }),
     reason: 'damaged',
   },
-  { description: 'a newer version', text: '{"version":2,"frames":[]}', reason: 'newerVersion' },
+  { description: 'a newer version', text: '{"version":3,"frames":[]}', reason: 'newerVersion' },
 ])('a record with $description', ({ text, reason }) => {
   const key = `records/1/plays/${buildPlay().id}`;
   const validPlay = buildPlay();
@@ -156,10 +156,12 @@ describe('after an interrupted multi-record write', () => {
     });
   });
 
-  it('omits an edit secret whose play is gone', async () => {
-    const { store } = await createTestStore({ editSecrets: { [buildPlay().id]: 'a'.repeat(32) } });
+  it("omits a collection's play that is gone", async () => {
+    const collection = buildCollection([buildPlay()]);
 
-    expect(store.getState().editSecrets).toEqual({});
+    const { store } = await createTestStore({ collections: [collection] });
+
+    expect(store.getState().collections[collection.id].playIds).toEqual([]);
   });
 });
 
@@ -167,7 +169,7 @@ it('keeps the games of an unreadable squad in storage', async () => {
   const squad = buildSquad();
   const game = buildGame(squad);
   const services = await seedServices({ squads: [squad], games: [game] });
-  services.storage.values.set(`records/1/squads/${squad.id}`, '{"version":2}');
+  services.storage.values.set(`records/1/squads/${squad.id}`, '{"version":3}');
   const { store } = await createTestStore({ services });
 
   await store.dispatch(flushAutosave());

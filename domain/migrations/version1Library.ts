@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { indexById } from '@/domain/library/indexById';
+import { backupDocumentSchema, type BackupDocument } from '@/domain/schemas/backup';
+import { idSchema } from '@/domain/schemas/common';
+import type { Library } from '@/domain/schemas/library';
+import { editSecretSchema, type Link } from '@/domain/schemas/link';
+import { publicIdSchema } from '@/domain/schemas/play';
+
+import { migratePlay } from './migratePlay';
+import { version1PlaySchema } from './version1Play';
+
+/** Parses a version 1 play, from a device record or a backup, into a current one. */
+export const upgradedPlaySchema = version1PlaySchema.transform(migratePlay);
+
+/** The device record `pendingUnpublishes`: links of deleted plays that were still on the server. */
+export const pendingUnpublishesSchema = z.array(
+  z.object({ publicId: publicIdSchema, editSecret: editSecretSchema }),
+);
+
+const UNKNOWN_TITLE = 'Shared play';
+const UNKNOWN_TIMESTAMP = new Date(0).toISOString();
+
+/** Version 1 keyed `editSecrets` by play id, and kept each public id only on its play. */
+export function upgradeEditSecrets(
+  editSecrets: Record<string, string>,
+  plays: Library['plays'],
+): Link[] {
+  return Object.entries(editSecrets).map(([playId, editSecret]) => ({
+    editSecret,
+    kind: 'play',
+    subjectId: playId,
+    title: plays[playId]?.name ?? UNKNOWN_TITLE,
+    publicId: plays[playId]?.publicId ?? null,
+    isStopPending: false,
+    createdAt: plays[playId]?.publishedAt ?? UNKNOWN_TIMESTAMP,
+  }));
+}
+
+export function upgradePendingUnpublishes(
+  pendingUnpublishes: z.infer<typeof pendingUnpublishesSchema>,
+): Link[] {
+  return pendingUnpublishes.map(({ publicId, editSecret }) => ({
+    editSecret,
+    kind: 'play',
+    subjectId: null,
+    title: UNKNOWN_TITLE,
+    publicId,
+    isStopPending: true,
+    createdAt: UNKNOWN_TIMESTAMP,
+  }));
+}
+
+/** Parses a version 1 backup document into a current one. */
+export const upgradedBackupSchema = backupDocumentSchema
+  .pick({ squads: true, players: true, games: true, lineupCells: true })
+  .extend({
+    version: z.literal(1),
+    plays: z.array(upgradedPlaySchema),
+    editSecrets: z.record(idSchema, editSecretSchema),
+  })
+  .transform(({ editSecrets, ...document }): BackupDocument => ({
+    ...document,
+    version: 2,
+    links: upgradeEditSecrets(editSecrets, indexById(document.plays)),
+    collections: [],
+    formations: [],
+  }));

@@ -1,0 +1,24 @@
+import { listSubjectLinks } from '@/domain/sharing/links';
+import { collectionRemoved } from '@/store/collections/collectionsSlice';
+import { stopLinks } from '@/store/sharing/stopLinks';
+import type { AppThunk } from '@/store/store';
+
+import { playRemoved } from './playsSlice';
+
+/** Removes the plays at once, and stops their links as soon as the server is reachable. */
+export function deletePlays(playIds: readonly string[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const links = playIds.flatMap((id) => listSubjectLinks(getState().links, { kind: 'play', id }));
+    for (const playId of playIds) dispatch(playRemoved(playId));
+    await dispatch(stopLinks(links));
+  };
+}
+
+/** Removes the collection, but none of its plays, and stops its links as `deletePlays` does. */
+export function deleteCollection(collectionId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const links = listSubjectLinks(getState().links, { kind: 'collection', id: collectionId });
+    dispatch(collectionRemoved(collectionId));
+    await dispatch(stopLinks(links));
+  };
+}
