@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
 import { GameMenu } from '@/components/game/GameMenu';
@@ -22,6 +22,7 @@ export function GamePlanScreen({ route }: RootScreenProps<'GamePlan'>): ReactEle
   const [tab, setTab] = useState<PlanTab>(
     game && getPlanState(game).type === 'empty' ? 'players' : 'rotation',
   );
+  const showRotation = useCallback(() => setTab('rotation'), []);
 
   // A deleted game's screen stays mounted until its exit transition ends.
   if (!game || !squad) return null;
@@ -37,7 +38,11 @@ export function GamePlanScreen({ route }: RootScreenProps<'GamePlan'>): ReactEle
         <GameMenu game={game} squad={squad} />
       </DetailHeader>
       <PlanBody game={game} squad={squad} tab={tab} onChangeTab={setTab} />
-      <PlanFooter game={game} squad={squad} tab={tab} onPlanned={() => setTab('rotation')} />
+      <PlanFooter
+        gameId={gameId}
+        isBlocked={getPlanState(game).type === 'blocked'}
+        onPlanned={showRotation}
+      />
     </Screen>
   );
 }

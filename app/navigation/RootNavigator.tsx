@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { GamePlanScreen } from '@/app/games/GamePlanScreen';
+import { SeasonScreen } from '@/app/games/SeasonScreen';
 import { BoardScreen } from '@/app/playbook/BoardScreen';
 import { PaywallScreen } from '@/app/settings/PaywallScreen';
 import { PrivacyScreen } from '@/app/settings/PrivacyScreen';
@@ -31,6 +32,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="SquadEdit" component={SquadEditScreen} />
       <Stack.Screen name="RosterPaste" component={RosterPasteScreen} />
       <Stack.Screen name="GamePlan" component={GamePlanScreen} />
+      <Stack.Screen name="Season" component={SeasonScreen} />
       <Stack.Screen
         name="Paywall"
         component={PaywallScreen}

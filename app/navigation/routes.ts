@@ -14,6 +14,7 @@ export type RootStackParamList = {
   SquadEdit: { squadId: string };
   RosterPaste: { squadId: string };
   GamePlan: { gameId: string };
+  Season: { squadId: string };
   Paywall: undefined;
   Privacy: undefined;
 };

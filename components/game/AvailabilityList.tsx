@@ -6,11 +6,13 @@ import { JerseyNumber } from '@/components/squad/JerseyNumber';
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { getPressableClassName } from '@/components/ui/pressableClassName';
 import { Text } from '@/components/ui/Text';
 import { colours } from '@/constants/theme';
 import { LINEUP_SIZES } from '@/domain/format';
 import { canToggleStarter, toggleAvailability, toggleStarter } from '@/domain/game/planEdits';
+import { describeRange, getPlayerRange } from '@/domain/rotation/columns';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { Player, SquadRecord } from '@/domain/schemas/squad';
 import { sortPlayersByNumber } from '@/domain/squad/players';
@@ -20,9 +22,14 @@ import { editGame } from '@/store/games/gameThunks';
 interface AvailabilityListProps {
   game: GameRecord;
   squad: SquadRecord;
+  onSelectPlayer: (player: Player) => void;
 }
 
-export function AvailabilityList({ game, squad }: AvailabilityListProps): ReactElement {
+export function AvailabilityList({
+  game,
+  squad,
+  onSelectPlayer,
+}: AvailabilityListProps): ReactElement {
   return (
     <>
       <SectionTitle
@@ -31,9 +38,19 @@ export function AvailabilityList({ game, squad }: AvailabilityListProps): ReactE
       />
       <Card hasDividers>
         {sortPlayersByNumber(squad.players).map((player) => (
-          <AvailabilityItem key={player.id} game={game} squad={squad} player={player} />
+          <AvailabilityItem
+            key={player.id}
+            game={game}
+            squad={squad}
+            player={player}
+            onSelectPlayer={onSelectPlayer}
+          />
         ))}
       </Card>
+      <Text variant="footnote" colour="foreground-secondary">
+        Tap the clock for a player who arrives late, leaves early or fouls out. Unticking a player
+        clears all their minutes.
+      </Text>
     </>
   );
 }
@@ -42,10 +59,12 @@ function AvailabilityItem({
   game,
   squad,
   player,
+  onSelectPlayer,
 }: AvailabilityListProps & { player: Player }): ReactElement {
   const dispatch = useAppDispatch();
   const isAvailable = game.availableIds.includes(player.id);
   const isStarter = game.starterIds.includes(player.id);
+  const rangeText = describeRange(game, getPlayerRange(game, player.id));
   const isPinDisabled = !canToggleStarter(game, player.id);
 
   return (
@@ -73,9 +92,18 @@ function AvailabilityItem({
           <Text variant="footnote" colour="foreground-secondary">
             {isAvailable ? player.position : 'Not available'}
             {isStarter && ' · Starter'}
+            {rangeText !== '' && ` · ${rangeText}`}
           </Text>
         </View>
       </Checkbox>
+      <IconButton
+        icon="clock-outline"
+        iconSize={22}
+        label={`Set when ${player.name} is here`}
+        variant={rangeText === '' ? 'plain' : 'soft'}
+        colour={rangeText === '' ? 'foreground-secondary' : 'brand'}
+        onPress={() => onSelectPlayer(player)}
+      />
       <Pressable
         role="checkbox"
         aria-label={`Pin ${player.name} as a starter`}

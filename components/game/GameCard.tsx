@@ -7,30 +7,29 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { FORMAT_LABELS } from '@/domain/format';
 import { formatGameDate, isUpcomingGame } from '@/domain/game/gameDate';
-import { getColumnLabel } from '@/domain/rotation/columns';
-import { getPlanState } from '@/domain/rotation/planState';
+import { getAvailablePlayers } from '@/domain/game/planEdits';
+import { getPlanState, hasLineups } from '@/domain/rotation/planState';
+import { getPlanWarning } from '@/domain/rotation/planWarning';
 import type { GameRecord } from '@/domain/schemas/game';
+import type { SquadRecord } from '@/domain/schemas/squad';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
-function getPlanBadge(game: GameRecord, isUpcoming: boolean): ComponentProps<typeof Badge> {
-  const state = getPlanState(game);
-  const problemTone = isUpcoming ? 'warning' : 'neutral';
-  switch (state.type) {
-    case 'blocked':
-      return { label: 'Needs players', tone: problemTone };
-    case 'empty':
-      return { label: isUpcoming ? 'No plan yet' : 'No plan', tone: 'neutral' };
-    case 'invalid':
-      return {
-        label: `Check ${getColumnLabel(game, Math.min(...state.columnIndexes))}`,
-        tone: problemTone,
-      };
-    case 'complete':
-      return isUpcoming
-        ? { label: 'Ready', tone: 'success' }
-        : { label: 'Planned', tone: 'neutral' };
+function getPlanBadge(
+  game: GameRecord,
+  squad: SquadRecord,
+  today: string,
+): ComponentProps<typeof Badge> {
+  if (!isUpcomingGame(game, today)) {
+    return { label: hasLineups(game) ? 'Planned' : 'No plan', tone: 'neutral' };
   }
+  const planType = getPlanState(game).type;
+  if (planType === 'blocked') return { label: 'Needs players', tone: 'warning' };
+  if (planType === 'empty') return { label: 'No plan yet', tone: 'neutral' };
+  const warning = getPlanWarning(game, getAvailablePlayers(game, squad));
+  return warning
+    ? { label: `Check ${warning.subject}`, tone: 'warning' }
+    : { label: 'Ready', tone: 'success' };
 }
 
 interface GameCardProps {
@@ -38,13 +37,17 @@ interface GameCardProps {
   today: string;
 }
 
-export const GameCard = memo(function GameCard({ game, today }: GameCardProps): ReactElement {
+export const GameCard = memo(function GameCard({
+  game,
+  today,
+}: GameCardProps): ReactElement | null {
   const navigation = useNavigation();
-  const squadName = useAppSelector((state) => state.squads[game.squadId]?.name);
+  const squad = useAppSelector((state) => state.squads[game.squadId]);
   const isNarrow = useIsNarrowLayout();
-  const badge = getPlanBadge(game, isUpcomingGame(game, today));
+  if (!squad) return null;
 
-  const details = [squadName, FORMAT_LABELS[game.format]];
+  const badge = getPlanBadge(game, squad, today);
+  const details = [squad.name, FORMAT_LABELS[game.format]];
   const year = formatGameDate(game.date, 'yyyy');
   if (!today.startsWith(year)) details.push(year);
 

@@ -8,7 +8,13 @@ import { Button } from '@/components/ui/Button';
 import { PickerField } from '@/components/ui/PickerField';
 import { TextField } from '@/components/ui/TextField';
 import { FORMAT_LABELS, FORMAT_OPTIONS, LINEUP_SIZES } from '@/domain/format';
-import { DEFAULT_PERIOD_SETTINGS, type GameSettings } from '@/domain/game/gameSettings';
+import {
+  DEFAULT_PERIOD_SETTINGS,
+  describeLostLineups,
+  type GameSettings,
+} from '@/domain/game/gameSettings';
+import type { Format } from '@/domain/schemas/common';
+import type { GameRecord } from '@/domain/schemas/game';
 import type { SquadRecord } from '@/domain/schemas/squad';
 import { parseOpponentName } from '@/domain/squad/names';
 import { formatCount } from '@/domain/text';
@@ -19,7 +25,8 @@ import { GameDateField } from './GameDateField';
 import { PeriodFields } from './PeriodFields';
 
 interface GameFormSheetProps {
-  mode: 'create' | 'edit';
+  /** Absent for a new game. */
+  editedGame?: GameRecord;
   initialSquad: SquadRecord;
   initialSettings: GameSettings;
   onSubmit: (squad: SquadRecord, settings: GameSettings) => void;
@@ -27,7 +34,7 @@ interface GameFormSheetProps {
 }
 
 export function GameFormSheet({
-  mode,
+  editedGame,
   initialSquad,
   initialSettings,
   onSubmit,
@@ -37,17 +44,28 @@ export function GameFormSheet({
   const opponentInputRef = useRef<TextInput>(null);
   const [squadId, setSquadId] = useState(initialSquad.id);
   const [settings, setSettings] = useState(initialSettings);
+  // Choosing a format again restores the periods that it last had in this form.
+  const [periodsByFormat, setPeriodsByFormat] = useState(DEFAULT_PERIOD_SETTINGS);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
   const squad = squads.find(({ id }) => id === squadId) ?? initialSquad;
   const opponentResult = parseOpponentName(settings.opponent);
   const lineupSize = LINEUP_SIZES[settings.format];
   const isSquadChanged = squadId !== initialSquad.id;
-  const willClearLineups =
-    mode === 'edit' && (isSquadChanged || settings.format !== initialSettings.format);
+  const lossText = editedGame && describeLostLineups(editedGame, squad, settings);
 
   function updateSettings(changes: Partial<GameSettings>): void {
     setSettings((current) => ({ ...current, ...changes }));
+  }
+
+  function handleChangeFormat(format: Format): void {
+    if (format === settings.format) return;
+    const { periods, periodMinutes, blockCount } = settings;
+    setPeriodsByFormat({
+      ...periodsByFormat,
+      [settings.format]: { periods, periodMinutes, blockCount },
+    });
+    updateSettings({ format, ...periodsByFormat[format] });
   }
 
   function handleSubmit(): void {
@@ -63,10 +81,10 @@ export function GameFormSheet({
 
   return (
     <FormSheet
-      title={mode === 'create' ? 'New game' : 'Edit game'}
+      title={editedGame ? 'Edit game' : 'New game'}
       hasUnsavedInput={isSquadChanged || !shallowEqual(settings, initialSettings)}
       onClose={onClose}
-      footer={<Button label={mode === 'create' ? 'Create game' : 'Save'} onPress={handleSubmit} />}
+      footer={<Button label={editedGame ? 'Save' : 'Create game'} onPress={handleSubmit} />}
     >
       <TextField
         ref={opponentInputRef}
@@ -74,7 +92,7 @@ export function GameFormSheet({
         value={settings.opponent}
         error={hasSubmitted && !opponentResult.ok ? opponentResult.failure : null}
         onChangeText={(opponent) => updateSettings({ opponent })}
-        autoFocus={mode === 'create'}
+        autoFocus={!editedGame}
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
@@ -92,7 +110,7 @@ export function GameFormSheet({
           label="Format"
           options={FORMAT_OPTIONS}
           value={settings.format}
-          onChange={(format) => updateSettings({ format, ...DEFAULT_PERIOD_SETTINGS[format] })}
+          onChange={handleChangeFormat}
           className="min-w-24"
         />
       </View>
@@ -101,12 +119,7 @@ export function GameFormSheet({
           message={`This squad has ${formatCount(squad.players.length, 'player')}, and ${FORMAT_LABELS[settings.format]} needs ${lineupSize}.`}
         />
       )}
-      {willClearLineups && (
-        <Banner
-          tone="info"
-          message="Another squad or format clears the lineups. You can undo it."
-        />
-      )}
+      {lossText ? <Banner tone="info" message={`${lossText} You can undo it.`} /> : null}
       <PeriodFields settings={settings} onChange={updateSettings} />
     </FormSheet>
   );

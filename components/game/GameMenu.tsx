@@ -4,17 +4,17 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
 import { OptionsSheet } from '@/components/shared/OptionsSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { applyGameSettings, type GameSettings } from '@/domain/game/gameSettings';
+import { applyGameSettings, getGameSettings, type GameSettings } from '@/domain/game/gameSettings';
+import { formatRotationText } from '@/domain/game/rotationText';
 import { getPlanState } from '@/domain/rotation/planState';
-import { formatRotationText } from '@/domain/rotation/rotationText';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { SquadRecord } from '@/domain/schemas/squad';
 import { useAppDispatch } from '@/hooks/storeHooks';
-import { useServices } from '@/hooks/useServices';
 import { gameRemoved } from '@/store/games/gamesSlice';
 import { editGame } from '@/store/games/gameThunks';
 
 import { GameFormSheet } from './GameFormSheet';
+import { useCopyText } from './useCopyText';
 
 interface GameMenuProps {
   game: GameRecord;
@@ -25,31 +25,13 @@ interface GameMenuProps {
 export function GameMenu({ game, squad }: GameMenuProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { sharing, notifications } = useServices();
+  const copyText = useCopyText('Rotation');
   const [overlay, setOverlay] = useState<'options' | 'edit' | 'delete' | null>(null);
-  const { opponent, date, format, periods, periodMinutes, blockCount } = game;
+  const { opponent } = game;
   const planType = getPlanState(game).type;
 
   function closeOverlay(): void {
     setOverlay(null);
-  }
-
-  async function copyRotation(): Promise<void> {
-    const text = formatRotationText(game, squad);
-    try {
-      await sharing.copyText(text);
-      notifications.showNotice({
-        kind: 'success',
-        title: 'Rotation copied',
-        message: 'Paste it into your team chat.',
-      });
-    } catch {
-      notifications.showNotice({
-        kind: 'error',
-        title: "Can't copy the rotation",
-        message: 'Try again.',
-      });
-    }
   }
 
   function handleEdit(nextSquad: SquadRecord, settings: GameSettings): void {
@@ -78,7 +60,13 @@ export function GameMenu({ game, squad }: GameMenuProps): ReactElement {
             label: 'Copy rotation',
             description: 'As text for a team chat',
             isDisabled: planType === 'empty' || planType === 'blocked',
-            onPress: () => void copyRotation(),
+            onPress: () => void copyText(formatRotationText(game, squad)),
+          },
+          {
+            icon: 'chart-bar',
+            label: 'Season minutes',
+            description: 'Who is ahead, and who is behind',
+            onPress: () => navigation.navigate('Season', { squadId: squad.id }),
           },
           {
             icon: 'pencil-outline',
@@ -102,9 +90,9 @@ export function GameMenu({ game, squad }: GameMenuProps): ReactElement {
       />
       {overlay === 'edit' && (
         <GameFormSheet
-          mode="edit"
+          editedGame={game}
           initialSquad={squad}
-          initialSettings={{ opponent, date, format, periods, periodMinutes, blockCount }}
+          initialSettings={getGameSettings(game)}
           onSubmit={handleEdit}
           onClose={closeOverlay}
         />

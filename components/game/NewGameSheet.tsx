@@ -31,7 +31,6 @@ export function NewGameSheet({ initialSquad, onClose }: NewGameSheetProps): Reac
 
   return (
     <GameFormSheet
-      mode="create"
       initialSquad={initialSquad}
       initialSettings={{ opponent: '', date: today, format, ...DEFAULT_PERIOD_SETTINGS[format] }}
       onSubmit={handleSubmit}

@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { MessageCard } from '@/components/shared/MessageCard';
-import { MetricCard } from '@/components/shared/MetricCard';
+import { Text } from '@/components/ui/Text';
 import { FORMAT_LABELS, LINEUP_SIZES } from '@/domain/format';
 import { formatMinuteRange, formatMinutes, getFairShareMinutes } from '@/domain/rotation/minutes';
 import { BLOCKED_PLAN_MESSAGE, getPlanState } from '@/domain/rotation/planState';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { SquadRecord } from '@/domain/schemas/squad';
+import { useAppSelector } from '@/hooks/storeHooks';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { selectSeasonTable } from '@/store/games/gameSelectors';
 
 interface PlanSummaryProps {
   game: GameRecord;
@@ -19,6 +22,8 @@ interface PlanSummaryProps {
 /** The figures above the grid, or the reason that there is no grid. */
 export function PlanSummary({ game, squad, onShowPlayers }: PlanSummaryProps): ReactElement {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const season = useAppSelector((state) => selectSeasonTable(state, squad));
   const planType = getPlanState(game).type;
   const lineupSize = LINEUP_SIZES[game.format];
 
@@ -40,12 +45,7 @@ export function PlanSummary({ game, squad, onShowPlayers }: PlanSummaryProps): R
     );
   }
   return (
-    <View className="flex-row gap-2">
-      <MetricCard
-        label="Fair share"
-        value={`${formatMinutes(getFairShareMinutes(game))} min`}
-        caption="per available player"
-      />
+    <View className={`gap-2 ${isLargeText ? '' : 'flex-row'}`}>
       {planType === 'empty' ? (
         <MetricCard label="Planned" value="No plan yet" caption="balance, or tap cells" />
       ) : (
@@ -55,6 +55,66 @@ export function PlanSummary({ game, squad, onShowPlayers }: PlanSummaryProps): R
           caption="fewest to most"
         />
       )}
+      {season.gameCount > 1 ? (
+        <MetricCard
+          label="Season"
+          value={`${Math.round(season.spreadMinutes)} min apart`}
+          caption="See the table"
+          onPress={() => navigation.navigate('Season', { squadId: squad.id })}
+        />
+      ) : (
+        <MetricCard
+          label="Fair share"
+          value={`${formatMinutes(getFairShareMinutes(game))} min`}
+          caption="for a whole game"
+        />
+      )}
+    </View>
+  );
+}
+
+interface MetricCardProps {
+  label: string;
+  value: string;
+  caption: string;
+  onPress?: () => void;
+}
+
+/** Each text keeps to one line, so a new value never moves the grid below it. */
+function MetricCard({ label, value, caption, onPress }: MetricCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const className = `rounded-card border border-divider bg-card px-3 py-2.5 ${isLargeText ? '' : 'flex-1'}`;
+  const content = (
+    <>
+      <Text variant="footnote" weight="medium" colour="foreground-secondary">
+        {label}
+      </Text>
+      <Text variant="heading-md" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
+      <Text
+        variant="footnote"
+        weight={onPress ? 'semibold' : 'regular'}
+        colour={onPress ? 'brand' : 'foreground-secondary'}
+        numberOfLines={1}
+        className="mt-0.5"
+      >
+        {caption}
+      </Text>
+    </>
+  );
+  return onPress ? (
+    <Pressable
+      role="button"
+      aria-label={`${label}: ${value}. ${caption}`}
+      onPress={onPress}
+      className={`${className} active:opacity-60`}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View accessible className={className}>
+      {content}
     </View>
   );
 }

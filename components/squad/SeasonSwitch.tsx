@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { ListItem } from '@/components/shared/ListItem';
 import { Card } from '@/components/ui/Card';
@@ -9,13 +9,14 @@ import { squadChanged } from '@/store/squads/squadsSlice';
 
 const LABEL = 'Even out the season';
 
-export function SeasonSwitch({ squad }: { squad: Squad }): ReactElement {
+export const SeasonSwitch = memo(function SeasonSwitch({ squad }: { squad: Squad }): ReactElement {
   const dispatch = useAppDispatch();
   return (
     <Card>
       <ListItem
+        icon="scale-balance"
         title={LABEL}
-        subtitle="Balance minutes gives the spare time to players who are behind from earlier games."
+        subtitle="Spare minutes go to whoever is behind"
         trailing={
           <Switch
             label={LABEL}
@@ -28,4 +29,4 @@ export function SeasonSwitch({ squad }: { squad: Squad }): ReactElement {
       />
     </Card>
   );
-}
+});

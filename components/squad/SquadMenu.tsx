@@ -43,6 +43,11 @@ export function SquadMenu({ squad }: { squad: SquadRecord }): ReactElement {
         options={[
           { icon: 'calendar-plus', label: 'Plan a game', onPress: () => setOverlay('newGame') },
           {
+            icon: 'chart-bar',
+            label: 'Season minutes',
+            onPress: () => navigation.navigate('Season', { squadId: squad.id }),
+          },
+          {
             icon: 'trash-can-outline',
             label: 'Delete squad',
             isDestructive: true,

@@ -1,8 +1,7 @@
 import { colours } from '@/constants/theme';
 import { serializeGameDate } from '@/domain/game/gameDate';
 import { createGame, DEFAULT_PERIOD_SETTINGS, type GameSettings } from '@/domain/game/gameSettings';
-import { buildRotationInput } from '@/domain/game/planEdits';
-import { balanceMinutes } from '@/domain/rotation/lineups';
+import { balanceGame } from '@/domain/game/planLineups';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { SquadRecord } from '@/domain/schemas/squad';
 import { createSquadPlayer, createSquad } from '@/domain/squad/createSquad';
@@ -51,7 +50,7 @@ function createSampleGame(
 }
 
 function planGame(squad: SquadRecord, game: GameRecord): GameRecord {
-  return { ...game, lineups: balanceMinutes(buildRotationInput(game, squad, [])) };
+  return balanceGame(game, { squad, allGames: [] });
 }
 
 export function createSampleSquads(): { squads: SquadRecord[]; games: GameRecord[] } {

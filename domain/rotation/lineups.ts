@@ -1,13 +1,18 @@
+import type { Game } from '@/domain/schemas/game';
 import type { Player, PlayerId } from '@/domain/schemas/squad';
+import { isGuard } from '@/domain/squad/players';
 
-type RotationPlayer = Pick<Player, 'id' | 'number' | 'merit'>;
+import { isInRange } from './columns';
 
-export interface RotationInput {
+type RotationPlayer = Pick<Player, 'id' | 'number' | 'merit' | 'position'>;
+
+export interface RotationInput extends Pick<Game, 'starterIds' | 'playerRanges'> {
   /** The available players only. */
   players: RotationPlayer[];
-  starterIds: PlayerId[];
   columnCount: number;
   lineupSize: number;
+  /** The lineups of the first columns. They are returned unchanged, and their minutes count. */
+  keptLineups?: PlayerId[][];
   /** Present only when the squad evens out the season. A missing player's delta is 0. */
   seasonMinuteDeltas?: Record<PlayerId, number>;
 }
@@ -15,60 +20,96 @@ export interface RotationInput {
 interface Candidate extends RotationPlayer {
   /** All columns have the same duration, so this count orders players by minutes. */
   playedColumnCount: number;
-  isInPreviousLineup: boolean;
+  /** Whether the player was present, but not on court, in the previous column. */
+  wasBenched: boolean;
+  seasonMinuteDelta: number;
 }
 
-type CandidateComparator = (first: Candidate, second: Candidate) => number;
+/** Orders two candidates for the next slot of `lineup`. */
+type CandidateComparator = (first: Candidate, second: Candidate, lineup: Candidate[]) => number;
 
-/** Fills each column with the candidates that sort first. Starters sort first in column 0. */
+/** Fills each slot with the candidate that sorts first. Starters come first in column 0. */
+function fillLineup(
+  input: RotationInput,
+  presentCandidates: Candidate[],
+  columnIndex: number,
+  compareCandidates: CandidateComparator,
+): PlayerId[] {
+  const pinnedIds = columnIndex === 0 ? input.starterIds : [];
+  const lineup: Candidate[] = [];
+  let remaining = presentCandidates;
+  while (lineup.length < input.lineupSize && remaining.length > 0) {
+    const pinned = remaining.filter(({ id }) => pinnedIds.includes(id));
+    const selected = (pinned.length > 0 ? pinned : remaining).reduce((best, candidate) =>
+      compareCandidates(candidate, best, lineup) < 0 ? candidate : best,
+    );
+    lineup.push(selected);
+    remaining = remaining.filter((candidate) => candidate !== selected);
+  }
+  return lineup.map(({ id }) => id);
+}
+
 function fillColumns(input: RotationInput, compareCandidates: CandidateComparator): PlayerId[][] {
-  const candidates: Candidate[] = input.players.map(({ id, number, merit }) => ({
-    id,
-    number,
-    merit,
+  const candidates: Candidate[] = input.players.map((player) => ({
+    ...player,
     playedColumnCount: 0,
-    isInPreviousLineup: false,
+    wasBenched: false,
+    seasonMinuteDelta: input.seasonMinuteDeltas?.[player.id] ?? 0,
   }));
   const lineups: PlayerId[][] = [];
 
   for (let columnIndex = 0; columnIndex < input.columnCount; columnIndex += 1) {
-    const pinnedIds = columnIndex === 0 ? input.starterIds : [];
-    const sortedIds = candidates.sort(compareCandidates).map((candidate) => candidate.id);
-    const lineup = [
-      ...sortedIds.filter((id) => pinnedIds.includes(id)),
-      ...sortedIds.filter((id) => !pinnedIds.includes(id)),
-    ].slice(0, input.lineupSize);
+    const isPresent = ({ id }: Candidate): boolean =>
+      isInRange(input.playerRanges?.[id], columnIndex);
+    const lineup =
+      input.keptLineups?.[columnIndex] ??
+      fillLineup(input, candidates.filter(isPresent), columnIndex, compareCandidates);
 
     for (const candidate of candidates) {
-      candidate.isInPreviousLineup = lineup.includes(candidate.id);
-      if (candidate.isInPreviousLineup) candidate.playedColumnCount += 1;
+      const isOnCourt = lineup.includes(candidate.id);
+      if (isOnCourt) candidate.playedColumnCount += 1;
+      candidate.wasBenched = !isOnCourt && isPresent(candidate);
     }
     lineups.push(lineup);
   }
   return lineups;
 }
 
+function compareByBench(first: Candidate, second: Candidate): number {
+  return Number(second.wasBenched) - Number(first.wasBenched);
+}
+
+/** A guard sorts first if `lineup` has none, and last if it has one. */
+function compareByPosition(first: Candidate, second: Candidate, lineup: Candidate[]): number {
+  const guardFirstOrder = Number(isGuard(second)) - Number(isGuard(first));
+  return lineup.some(isGuard) ? -guardFirstOrder : guardFirstOrder;
+}
+
 /**
  * Returns one lineup per column, filled by fewest minutes so far, then lower number. With
- * `seasonMinuteDeltas`, a tie goes first to a player outside the previous lineup, then to the
+ * `seasonMinuteDeltas`, a tie goes first to a player who sat out the previous column, then to the
  * lowest delta.
  */
 export function balanceMinutes(input: RotationInput): PlayerId[][] {
-  const deltas = input.seasonMinuteDeltas;
-
-  function compareBySeason(first: Candidate, second: Candidate): number {
-    if (!deltas) return 0;
-    return (
-      Number(first.isInPreviousLineup) - Number(second.isInPreviousLineup) ||
-      (deltas[first.id] ?? 0) - (deltas[second.id] ?? 0)
-    );
-  }
-
   return fillColumns(
     input,
     (first, second) =>
       first.playedColumnCount - second.playedColumnCount ||
-      compareBySeason(first, second) ||
+      (input.seasonMinuteDeltas ? compareByBench(first, second) : 0) ||
+      first.seasonMinuteDelta - second.seasonMinuteDelta ||
+      first.number - second.number,
+  );
+}
+
+/** `balanceMinutes` with two earlier tie-breaks: who sat out the previous column, then position. */
+export function balanceBenchAndGuards(input: RotationInput): PlayerId[][] {
+  return fillColumns(
+    input,
+    (first, second, lineup) =>
+      first.playedColumnCount - second.playedColumnCount ||
+      compareByBench(first, second) ||
+      compareByPosition(first, second, lineup) ||
+      first.seasonMinuteDelta - second.seasonMinuteDelta ||
       first.number - second.number,
   );
 }

@@ -11,10 +11,15 @@ type PlanState =
   | { type: 'invalid'; columnIndexes: number[] }
   | { type: 'complete' };
 
+/** Whether any cell of the grid is set. */
+export function hasLineups(game: GameRecord): boolean {
+  return game.lineups.some((lineup) => lineup.length > 0);
+}
+
 export function getPlanState(game: GameRecord): PlanState {
   const lineupSize = LINEUP_SIZES[game.format];
   if (game.availableIds.length < lineupSize) return { type: 'blocked' };
-  if (game.lineups.every((lineup) => lineup.length === 0)) return { type: 'empty' };
+  if (!hasLineups(game)) return { type: 'empty' };
 
   const columnIndexes = game.lineups.flatMap((lineup, columnIndex) =>
     lineup.length === lineupSize ? [] : [columnIndex],

@@ -2,7 +2,7 @@ import { LINEUP_SIZES } from '@/domain/format';
 import { MAX_BLOCK_COUNT } from '@/domain/limits';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { Player } from '@/domain/schemas/squad';
-import { getShortName } from '@/domain/squad/players';
+import { getShortNames } from '@/domain/squad/players';
 import { formatCount } from '@/domain/text';
 
 import { getColumnLabel } from './columns';
@@ -11,6 +11,8 @@ import { getPlanState } from './planState';
 
 interface PlanWarning {
   message: string;
+  /** What to check, for a badge: "P2", "starters" or "minutes". */
+  subject: string;
   /** A block count at which Balance minutes gives every available player time on court. */
   suggestedBlockCount?: number;
 }
@@ -18,7 +20,7 @@ interface PlanWarning {
 const MAX_LISTED_ITEM_COUNT = 12;
 
 /** Formats "A", "A and B" or "A, B and C". A long list ends in a count: "… and 3 more". */
-function formatList(items: string[]): string {
+export function formatList(items: string[]): string {
   const parts = items.slice(0, MAX_LISTED_ITEM_COUNT);
   if (items.length > parts.length) parts.push(`${items.length - parts.length} more`);
   return parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('');
@@ -53,25 +55,33 @@ function describeInvalidColumns(game: GameRecord, columnIndexes: number[]): stri
 export function getPlanWarning(game: GameRecord, players: Player[]): PlanWarning | null {
   const state = getPlanState(game);
   if (state.type === 'invalid') {
-    return { message: describeInvalidColumns(game, state.columnIndexes) };
+    return {
+      message: describeInvalidColumns(game, state.columnIndexes),
+      subject: getColumnLabel(game, Math.min(...state.columnIndexes)),
+    };
   }
   if (state.type !== 'complete') return null;
 
   function formatNames(subset: Player[]): string {
-    return formatList(subset.map((player) => getShortName(player, players)));
+    const shortNames = getShortNames(players);
+    return formatList(subset.map(({ id, name }) => shortNames.get(id) ?? name));
   }
 
   const omittedStarters = players.filter(
     ({ id }) => game.starterIds.includes(id) && !game.lineups[0]?.includes(id),
   );
   if (omittedStarters.length > 0) {
-    return { message: `Pinned but not starting: ${formatNames(omittedStarters)}` };
+    return {
+      message: `Pinned but not starting: ${formatNames(omittedStarters)}`,
+      subject: 'starters',
+    };
   }
 
   const omittedPlayers = players.filter(({ id }) => getPlayerMinutes(game, id) === 0);
   if (omittedPlayers.length === 0) return null;
   return {
     message: `No minutes for ${formatNames(omittedPlayers)}`,
+    subject: 'minutes',
     suggestedBlockCount: suggestBlockCount(game),
   };
 }

@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { getSeasonMinuteDeltas } from '@/domain/rotation/season';
+import { buildSeasonTable, getSeasonMinuteDeltas } from '@/domain/rotation/season';
 import type { Format } from '@/domain/schemas/common';
 import type { GameRecord } from '@/domain/schemas/game';
+import type { SquadRecord } from '@/domain/schemas/squad';
 import type { RootState } from '@/store/rootReducer';
 import { selectSortedSquads } from '@/store/squads/squadSelectors';
 
@@ -33,6 +34,11 @@ export const selectSeasonMinuteDeltas = createSelector(
       state.squads[game.squadId]?.isSeasonBalanced ?? false,
   ],
   (games, game, isSeasonBalanced) => (isSeasonBalanced ? getSeasonMinuteDeltas(game, games) : null),
+);
+
+export const selectSeasonTable = createSelector(
+  [(_state: RootState, squad: SquadRecord): SquadRecord => squad, selectAllGames],
+  buildSeasonTable,
 );
 
 function findLatestGame(games: GameRecord[]): GameRecord | undefined {

@@ -1,25 +1,26 @@
-import { buildRotationInput, getAvailablePlayers } from '@/domain/game/planEdits';
+import { getAvailablePlayers } from '@/domain/game/planEdits';
+import { balanceGame, type PlanContext } from '@/domain/game/planLineups';
 import { createLineupPlay } from '@/domain/play/createPlay';
 import { getColumnLabel } from '@/domain/rotation/columns';
-import {
-  balanceMinutes,
-  selectLineupsByMerit,
-  type RotationInput,
-} from '@/domain/rotation/lineups';
 import type { GameRecord } from '@/domain/schemas/game';
-import type { PlayerId, SquadRecord } from '@/domain/schemas/squad';
 import { addPlayWithUniqueName } from '@/store/playbook/addPlayWithUniqueName';
+import { squadChanged } from '@/store/squads/squadsSlice';
 import type { AppThunk } from '@/store/store';
 
 import { selectAllGames } from './gameSelectors';
 import { gameEdited, gameEditUndone } from './gamesSlice';
 
 /** Applies `update` as one undo step. An update that changes nothing adds no step. */
-export function editGame(gameId: string, update: (game: GameRecord) => GameRecord): AppThunk {
+export function editGame(
+  gameId: string,
+  update: (game: GameRecord, context: PlanContext) => GameRecord,
+): AppThunk {
   return (dispatch, getState) => {
-    const before = getState().games[gameId];
-    if (!before) return;
-    const after = update(before);
+    const state = getState();
+    const before = state.games[gameId];
+    const squad = before && state.squads[before.squadId];
+    if (!before || !squad) return;
+    const after = update(before, { squad, allGames: selectAllGames(state) });
     if (JSON.stringify(after) !== JSON.stringify(before)) dispatch(gameEdited({ before, after }));
   };
 }
@@ -31,35 +32,25 @@ export function undoGameEdit(gameId: string): AppThunk {
   };
 }
 
-function replaceLineups(
-  game: GameRecord,
-  createLineups: (input: RotationInput) => PlayerId[][],
-): AppThunk {
-  return (dispatch, getState) => {
-    const squad = getState().squads[game.squadId];
-    if (!squad) return;
-    const lineups = createLineups(buildRotationInput(game, squad, selectAllGames(getState())));
-    dispatch(editGame(game.id, () => ({ ...game, lineups })));
+/** Turns on the squad's "Even out the season", and repeats the last Balance of `game` with it. */
+export function enableSeasonBalance({
+  id,
+  squadId,
+  firstBalancedColumnIndex,
+}: GameRecord): AppThunk {
+  return (dispatch) => {
+    dispatch(squadChanged({ squadId, isSeasonBalanced: true }));
+    if (firstBalancedColumnIndex === undefined) return;
+    dispatch(editGame(id, (game, context) => balanceGame(game, context, firstBalancedColumnIndex)));
   };
 }
 
-/** Saves `game` with balanced lineups, as one undo step. */
-export function balanceGame(game: GameRecord): AppThunk {
-  return replaceLineups(game, balanceMinutes);
-}
-
-/** Saves `game` with lineups by merit, as one undo step. */
-export function planGameByMerit(game: GameRecord): AppThunk {
-  return replaceLineups(game, selectLineupsByMerit);
-}
-
 /** Adds a play whose tokens are the players of one grid column, and returns its id. */
-export function addLineupPlay(
-  game: GameRecord,
-  squad: SquadRecord,
-  columnIndex: number,
-): AppThunk<string> {
-  return (dispatch) => {
+export function addLineupPlay(gameId: string, columnIndex: number): AppThunk<string | null> {
+  return (dispatch, getState) => {
+    const game = getState().games[gameId];
+    const squad = game && getState().squads[game.squadId];
+    if (!game || !squad) return null;
     const lineup = game.lineups[columnIndex] ?? [];
     const play = createLineupPlay({
       name: `${getColumnLabel(game, columnIndex)} vs ${game.opponent}`,

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { isUpcomingGame, serializeGameDate } from '@/domain/game/gameDate';
-import { removePlayerFromGame } from '@/domain/game/planEdits';
+import { addPlayersToGame, removePlayerFromGame } from '@/domain/game/planEdits';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { Library } from '@/domain/schemas/library';
 import { libraryLoaded } from '@/store/loadActions';
@@ -37,10 +37,11 @@ export const gamesSlice = createSlice({
       })
       .addCase(playersAdded, (state, action) => {
         const { squadId, players, updatedAt } = action.payload;
+        const playerIds = players.map((player) => player.id);
         const today = serializeGameDate(new Date(updatedAt));
         for (const game of Object.values(state)) {
           if (game.squadId === squadId && isUpcomingGame(game, today)) {
-            game.availableIds.push(...players.map((player) => player.id));
+            state[game.id] = addPlayersToGame(game, playerIds);
           }
         }
       })

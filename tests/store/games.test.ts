@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
 import { toggleLineupCell } from '@/domain/game/planEdits';
+import { balanceGame, planGameByMerit } from '@/domain/game/planLineups';
 import { selectCanUndoGameEdit } from '@/store/games/gameSelectors';
-import { balanceGame, editGame, planGameByMerit, undoGameEdit } from '@/store/games/gameThunks';
+import { editGame, undoGameEdit } from '@/store/games/gameThunks';
 import { playerRemoved, playersAdded, squadRemoved } from '@/store/squads/squadsSlice';
 import { MAX_UNDO_STEP_COUNT } from '@/store/undoHistory';
 import { buildGame, buildSquad } from '@/tests/support/builders';
@@ -25,7 +26,7 @@ describe('balanceGame', () => {
       games: [earlierGame, game],
     });
 
-    store.dispatch(balanceGame(game));
+    store.dispatch(editGame(game.id, balanceGame));
 
     expect(store.getState().games[game.id].lineups[0]).toEqual(getPlayerIds(squad, expected));
   });
@@ -33,9 +34,8 @@ describe('balanceGame', () => {
 
 describe('undo history', () => {
   it.each([
-    ['balancing', balanceGame(game)],
-    ['picking by merit', planGameByMerit(game)],
-    ['balancing with another block count', balanceGame({ ...game, blockCount: 2 })],
+    ['balancing', editGame(game.id, balanceGame)],
+    ['picking by merit', editGame(game.id, planGameByMerit)],
   ])('reverts %s in one step', async (_description, thunk) => {
     const { store } = await createTestStore(library);
     store.dispatch(thunk);
@@ -47,9 +47,9 @@ describe('undo history', () => {
 
   it('records no step for an edit that changes nothing', async () => {
     const { store } = await createTestStore(library);
-    store.dispatch(balanceGame(game));
+    store.dispatch(editGame(game.id, balanceGame));
 
-    store.dispatch(balanceGame(game));
+    store.dispatch(editGame(game.id, balanceGame));
 
     expect(store.getState().gameHistory[game.id].undoStack).toHaveLength(1);
   });
@@ -75,7 +75,7 @@ describe('undo history', () => {
     ['is deleted', squadRemoved(otherSquad.id)],
   ])('is kept when another squad %s', async (_description, action) => {
     const { store } = await createTestStore(library);
-    store.dispatch(balanceGame(game));
+    store.dispatch(editGame(game.id, balanceGame));
 
     store.dispatch(action);
 
@@ -84,7 +84,7 @@ describe('undo history', () => {
 
   it('is cleared when a player is deleted', async () => {
     const { store } = await createTestStore(library);
-    store.dispatch(balanceGame(game));
+    store.dispatch(editGame(game.id, balanceGame));
 
     store.dispatch(playerRemoved({ squadId: squad.id, playerId: squad.players[0].id }));
 

@@ -3,14 +3,21 @@ import { View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, type SharedValue } from 'react-native-reanimated';
 
 import { getAvailablePlayers } from '@/domain/game/planEdits';
-import { formatMinutes, getPlayerMinutes } from '@/domain/rotation/minutes';
+import { getPlayerMinutes } from '@/domain/rotation/minutes';
+import { describeSeasonDelta } from '@/domain/rotation/season';
 import type { GameRecord } from '@/domain/schemas/game';
-import type { SquadRecord } from '@/domain/schemas/squad';
+import type { Player, SquadRecord } from '@/domain/schemas/squad';
+import { getShortNames } from '@/domain/squad/players';
+import { useAppSelector } from '@/hooks/storeHooks';
+import { selectSeasonMinuteDeltas } from '@/store/games/gameSelectors';
 
 import type { GridLayout } from './gridLayout';
 import { GridText } from './GridText';
 import { LineupColumn } from './LineupColumn';
-import { NameColumn } from './NameColumn';
+import { MinutesCell, NameCell } from './PlayerCells';
+
+/** In viewport widths: the visible columns, and half as many again on each side. */
+const RENDERED_WINDOW_SIZE = 2;
 
 interface GridBodyProps {
   game: GameRecord;
@@ -18,11 +25,21 @@ interface GridBodyProps {
   layout: GridLayout;
   /** Receives the horizontal scroll offset of the lineup columns. */
   scrollX: SharedValue<number>;
+  onSelectPlayer: (player: Player) => void;
 }
 
 /** The lineup columns scroll sideways between the fixed names and minutes. */
-export function GridBody({ game, squad, layout, scrollX }: GridBodyProps): ReactElement {
+export function GridBody({
+  game,
+  squad,
+  layout,
+  scrollX,
+  onSelectPlayer,
+}: GridBodyProps): ReactElement {
+  const seasonDeltas = useAppSelector((state) => selectSeasonMinuteDeltas(state, game));
   const players = getAvailablePlayers(game, squad);
+  const shortNames = getShortNames(players);
+  const { columnWidth, rowHeight, viewportWidth, isScrollable } = layout;
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
 
   // A new scroll view starts at offset 0 without a scroll event.
@@ -30,43 +47,59 @@ export function GridBody({ game, squad, layout, scrollX }: GridBodyProps): React
 
   return (
     <View className="flex-row rounded-b-card border border-t-0 border-divider bg-card">
-      <NameColumn game={game} players={players} layout={layout} />
-      <View style={{ width: layout.viewportWidth }}>
-        <Animated.ScrollView horizontal scrollEnabled={layout.isScrollable} onScroll={handleScroll}>
-          {game.lineups.map((_lineup, columnIndex) => (
-            <LineupColumn
-              key={columnIndex}
-              game={game}
-              columnIndex={columnIndex}
-              squad={squad}
-              players={players}
-              layout={layout}
-            />
-          ))}
-        </Animated.ScrollView>
+      <View className={`flex-1 border-divider pt-1 ${isScrollable ? 'border-r' : ''}`}>
+        {players.map((player) => (
+          <NameCell
+            key={player.id}
+            player={player}
+            shortName={shortNames.get(player.id) ?? player.name}
+            isStarter={game.starterIds.includes(player.id)}
+            isPositionVisible={layout.isPositionVisible}
+            seasonText={seasonDeltas && describeSeasonDelta(seasonDeltas[player.id] ?? 0)}
+            height={rowHeight}
+            onPress={onSelectPlayer}
+          />
+        ))}
+        <View
+          aria-hidden
+          className="mt-1 justify-center border-t border-divider pl-2.5"
+          style={{ height: rowHeight }}
+        >
+          <GridText colour="foreground-secondary" numberOfLines={2}>
+            Send to board
+          </GridText>
+        </View>
+      </View>
+      <View style={{ width: viewportWidth }}>
+        <Animated.FlatList
+          horizontal
+          data={game.lineups}
+          renderItem={({ index }) => (
+            <LineupColumn game={game} columnIndex={index} players={players} layout={layout} />
+          )}
+          getItemLayout={(_lineups, index) => ({
+            index,
+            length: columnWidth,
+            offset: index * columnWidth,
+          })}
+          initialNumToRender={Math.ceil(viewportWidth / columnWidth)}
+          windowSize={RENDERED_WINDOW_SIZE}
+          scrollEnabled={isScrollable}
+          onScroll={handleScroll}
+        />
       </View>
       <View
-        className={`border-divider pt-1 ${layout.isScrollable ? 'border-l' : ''}`}
+        className={`border-divider pt-1 ${isScrollable ? 'border-l' : ''}`}
         style={{ width: layout.minutesWidth }}
       >
-        {players.map((player) => {
-          const minutes = getPlayerMinutes(game, player.id);
-          return (
-            <View
-              key={player.id}
-              className="items-end justify-center pr-2.5"
-              style={{ height: layout.rowHeight }}
-            >
-              <GridText
-                aria-label={`${player.name} plays ${formatMinutes(minutes)} minutes`}
-                variant="label"
-                colour={minutes === 0 ? 'warning' : 'foreground'}
-              >
-                {formatMinutes(minutes)}
-              </GridText>
-            </View>
-          );
-        })}
+        {players.map(({ id, name }) => (
+          <MinutesCell
+            key={id}
+            playerName={name}
+            minutes={getPlayerMinutes(game, id)}
+            height={rowHeight}
+          />
+        ))}
         <View className="mt-1 h-px bg-divider" />
       </View>
     </View>

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/Icon';
@@ -15,18 +15,21 @@ interface GridHeaderProps {
   layout: GridLayout;
   /** The horizontal scroll offset of the grid's body, which the column headings follow. */
   scrollX: SharedValue<number>;
+  onSelectColumn: (columnIndex: number) => void;
 }
 
-export function GridHeader({ game, layout, scrollX }: GridHeaderProps): ReactElement {
+export function GridHeader({
+  game,
+  layout,
+  scrollX,
+  onSelectColumn,
+}: GridHeaderProps): ReactElement {
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
   const columnsWidth = game.lineups.length * layout.columnWidth;
   return (
     // The opaque background hides the rows that pass behind the rounded corners.
     <View className="bg-background">
-      <View
-        className="flex-row items-center rounded-t-card border border-divider bg-card"
-        style={{ height: layout.rowHeight }}
-      >
+      <View className="flex-row items-center rounded-t-card border border-divider bg-card">
         <GridText
           variant="footnote"
           weight="semibold"
@@ -35,14 +38,21 @@ export function GridHeader({ game, layout, scrollX }: GridHeaderProps): ReactEle
         >
           Player
         </GridText>
-        <View className="overflow-hidden" style={{ width: layout.viewportWidth }}>
-          <Animated.View style={[{ flexDirection: 'row', width: columnsWidth }, scrollStyle]}>
+        <View
+          className="overflow-hidden"
+          style={{ width: layout.viewportWidth, height: layout.rowHeight }}
+        >
+          <Animated.View
+            style={[{ flex: 1, flexDirection: 'row', width: columnsWidth }, scrollStyle]}
+          >
             {game.lineups.map((lineup, columnIndex) => (
               <ColumnHeading
                 key={columnIndex}
+                columnIndex={columnIndex}
                 label={getColumnLabel(game, columnIndex)}
                 playerCount={lineup.length}
                 lineupSize={LINEUP_SIZES[game.format]}
+                onPress={onSelectColumn}
               />
             ))}
           </Animated.View>
@@ -62,34 +72,39 @@ export function GridHeader({ game, layout, scrollX }: GridHeaderProps): ReactEle
 }
 
 interface ColumnHeadingProps {
+  columnIndex: number;
   label: string;
   playerCount: number;
   lineupSize: number;
+  onPress: (columnIndex: number) => void;
 }
 
-function ColumnHeading({ label, playerCount, lineupSize }: ColumnHeadingProps): ReactElement {
+const ColumnHeading = memo(function ColumnHeading({
+  columnIndex,
+  label,
+  playerCount,
+  lineupSize,
+  onPress,
+}: ColumnHeadingProps): ReactElement {
   const isInvalid = playerCount !== lineupSize;
   return (
-    <View
-      accessible
+    <Pressable
+      role="button"
       aria-label={`${isInvalid ? 'Warning: ' : ''}${label} has ${playerCount} of ${lineupSize} players`}
-      className={`mx-[3px] flex-1 items-center justify-center rounded-control py-0.5 ${isInvalid ? 'bg-warning-soft' : ''}`}
+      accessibilityHint="Rebalance from here, or send to the board"
+      onPress={() => onPress(columnIndex)}
+      className={`flex-1 items-center justify-center rounded-control active:opacity-60 ${isInvalid ? 'bg-warning-soft' : 'flex-row'}`}
     >
-      <GridText
-        variant="footnote"
-        weight="semibold"
-        colour={isInvalid ? 'warning' : 'foreground-secondary'}
-      >
+      <GridText variant="footnote" weight="semibold" colour={isInvalid ? 'warning' : 'brand'}>
         {label}
       </GridText>
-      {isInvalid && (
-        <View className="flex-row items-center gap-px">
-          <Icon name="alert" size={10} colour="warning" />
-          <GridText variant="caption" colour="warning">
-            {playerCount}/{lineupSize}
-          </GridText>
-        </View>
+      {isInvalid ? (
+        <GridText variant="caption" colour="warning">
+          {playerCount}/{lineupSize}
+        </GridText>
+      ) : (
+        <Icon name="menu-down" size={14} colour="brand" />
       )}
-    </View>
+    </Pressable>
   );
-}
+});

@@ -1,46 +1,69 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, Text } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { toggleLineupCell } from '@/domain/game/planEdits';
-import { useAppDispatch } from '@/hooks/storeHooks';
-import { editGame } from '@/store/games/gameThunks';
+import { colours } from '@/constants/theme';
+
+export type CellState = 'onCourt' | 'benched' | 'absent';
 
 interface LineupCellProps {
-  gameId: string;
-  columnIndex: number;
   playerId: string;
   label: string;
-  isOnCourt: boolean;
+  state: CellState;
   height: number;
+  onToggle: (playerId: string) => void;
 }
 
-/** Every prop is a primitive, so a tap renders one cell again and not the whole grid. */
+const CELL_PADDING = 3;
+const GLYPHS: Record<CellState, string> = {
+  onCourt: String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap.check)),
+  benched: '',
+  absent: String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap.texture)),
+};
+
+/**
+ * A grid has hundreds of cells, so each is two views with plain styles: the touch target, and one
+ * text that is both the square and its icon. Only a cell whose state changed renders again.
+ */
 export const LineupCell = memo(function LineupCell({
-  gameId,
-  columnIndex,
   playerId,
   label,
-  isOnCourt,
+  state,
   height,
+  onToggle,
 }: LineupCellProps): ReactElement {
-  const dispatch = useAppDispatch();
   return (
     <Pressable
+      cssInterop={false}
       role="checkbox"
-      aria-label={label}
-      aria-checked={isOnCourt}
-      onPress={() =>
-        dispatch(editGame(gameId, (game) => toggleLineupCell(game, columnIndex, playerId)))
-      }
-      className="p-[3px] active:opacity-60"
-      style={{ height }}
+      aria-label={state === 'absent' ? `${label}, not here` : label}
+      aria-checked={state === 'onCourt'}
+      disabled={state === 'absent'}
+      onPress={() => onToggle(playerId)}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
-      <View
-        className={`flex-1 items-center justify-center rounded-control ${isOnCourt ? 'bg-brand' : 'bg-control'}`}
+      <Text
+        cssInterop={false}
+        allowFontScaling={false}
+        style={[styles.square, styles[state], { lineHeight: height - 2 * CELL_PADDING }]}
       >
-        {isOnCourt && <Icon name="check" size={20} colour="card" />}
-      </View>
+        {GLYPHS[state]}
+      </Text>
     </Pressable>
   );
+});
+
+const styles = StyleSheet.create({
+  target: { flex: 1, padding: CELL_PADDING },
+  pressed: { opacity: 0.6 },
+  square: {
+    borderRadius: 8,
+    flex: 1,
+    fontFamily: MaterialCommunityIcons.getFontFamily(),
+    overflow: 'hidden',
+    textAlign: 'center',
+  },
+  onCourt: { backgroundColor: colours.brand, color: colours.card, fontSize: 20 },
+  benched: { backgroundColor: colours.control },
+  absent: { color: colours.divider, fontSize: 38 },
 });

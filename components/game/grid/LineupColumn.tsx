@@ -1,22 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { canSendToBoard, useSendToBoard } from '@/components/game/useSendToBoard';
 import { IconButton } from '@/components/ui/IconButton';
-import { MAX_TOKEN_COUNT } from '@/domain/limits';
-import { getColumnLabel } from '@/domain/rotation/columns';
+import { toggleLineupCell } from '@/domain/game/planEdits';
+import { getColumnLabel, isInRange } from '@/domain/rotation/columns';
 import type { GameRecord } from '@/domain/schemas/game';
-import type { Player, SquadRecord } from '@/domain/schemas/squad';
+import type { Player } from '@/domain/schemas/squad';
 import { useAppDispatch } from '@/hooks/storeHooks';
-import { addLineupPlay } from '@/store/games/gameThunks';
+import { editGame } from '@/store/games/gameThunks';
 
 import type { GridLayout } from './gridLayout';
-import { LineupCell } from './LineupCell';
+import { LineupCell, type CellState } from './LineupCell';
 
 interface LineupColumnProps {
   game: GameRecord;
   columnIndex: number;
-  squad: SquadRecord;
   /** The players of the grid's rows. */
   players: Player[];
   layout: GridLayout;
@@ -25,45 +24,73 @@ interface LineupColumnProps {
 export function LineupColumn({
   game,
   columnIndex,
-  squad,
   players,
   layout,
 }: LineupColumnProps): ReactElement {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const lineup = game.lineups[columnIndex] ?? [];
   const columnLabel = getColumnLabel(game, columnIndex);
+  const toggleCell = useCallback(
+    (playerId: string) =>
+      dispatch(editGame(game.id, (current) => toggleLineupCell(current, columnIndex, playerId))),
+    [dispatch, game.id, columnIndex],
+  );
 
-  function handleSendToBoard(): void {
-    // A second tap during the transition would create a second play.
-    if (!navigation.isFocused()) return;
-    const playId = dispatch(addLineupPlay(game, squad, columnIndex));
-    navigation.navigate('Board', { playId });
+  function getCellState(playerId: string): CellState {
+    if (lineup.includes(playerId)) return 'onCourt';
+    return isInRange(game.playerRanges?.[playerId], columnIndex) ? 'benched' : 'absent';
   }
 
   return (
     <View className="pt-1" style={{ width: layout.columnWidth }}>
-      {players.map((player) => (
-        <LineupCell
-          key={player.id}
-          gameId={game.id}
-          columnIndex={columnIndex}
-          playerId={player.id}
-          label={`${player.name} in ${columnLabel}`}
-          isOnCourt={lineup.includes(player.id)}
-          height={layout.rowHeight}
-        />
-      ))}
-      <View className="mt-1 h-px bg-divider" />
-      <View className="items-center justify-center" style={{ height: layout.rowHeight }}>
-        <IconButton
-          icon="strategy"
-          label={`Send ${columnLabel} to board`}
-          colour="brand"
-          isDisabled={lineup.length === 0 || lineup.length >= MAX_TOKEN_COUNT}
-          onPress={handleSendToBoard}
-        />
+      <View style={{ height: players.length * layout.rowHeight }}>
+        {players.map((player) => (
+          <LineupCell
+            key={player.id}
+            playerId={player.id}
+            label={`${player.name} in ${columnLabel}`}
+            state={getCellState(player.id)}
+            height={layout.rowHeight}
+            onToggle={toggleCell}
+          />
+        ))}
       </View>
+      <SendToBoardCell
+        gameId={game.id}
+        columnIndex={columnIndex}
+        columnLabel={columnLabel}
+        isDisabled={!canSendToBoard(game, columnIndex)}
+        height={layout.rowHeight}
+      />
     </View>
   );
 }
+
+interface SendToBoardCellProps {
+  gameId: string;
+  columnIndex: number;
+  columnLabel: string;
+  isDisabled: boolean;
+  height: number;
+}
+
+const SendToBoardCell = memo(function SendToBoardCell({
+  gameId,
+  columnIndex,
+  columnLabel,
+  isDisabled,
+  height,
+}: SendToBoardCellProps): ReactElement {
+  const sendToBoard = useSendToBoard(gameId, columnIndex);
+  return (
+    <View className="mt-1 items-center justify-center border-t border-divider" style={{ height }}>
+      <IconButton
+        icon="strategy"
+        label={`Send ${columnLabel} to board`}
+        colour="brand"
+        isDisabled={isDisabled}
+        onPress={sendToBoard}
+      />
+    </View>
+  );
+});

@@ -10,6 +10,8 @@ export interface GridLayout {
   /** The visible width of the lineup columns. */
   viewportWidth: number;
   isScrollable: boolean;
+  /** Whether the name column has room for a position after the name. */
+  isPositionVisible: boolean;
 }
 
 interface GridLayoutInput {
@@ -21,6 +23,7 @@ interface GridLayoutInput {
 const BORDER_WIDTH = 1;
 const MAX_COLUMN_WIDTH = 72;
 const MIN_NAME_WIDTH = 96;
+const MIN_NAME_WITH_POSITION_WIDTH = 120;
 const PREFERRED_NAME_WIDTH = 136;
 const WHOLE_MINUTES_WIDTH = 44;
 const FRACTIONAL_MINUTES_WIDTH = 56;
@@ -45,12 +48,14 @@ export function getGridLayout({ game, screenWidth, fontScale }: GridLayoutInput)
   const visibleColumnCount = isScrollable
     ? wholeColumnCount + PARTIAL_COLUMN_FRACTION
     : columnCount;
+  const viewportWidth = Math.round(visibleColumnCount * columnWidth);
 
   return {
     columnWidth,
     rowHeight: Math.round(MIN_TOUCH_TARGET * scale),
     minutesWidth,
-    viewportWidth: Math.round(visibleColumnCount * columnWidth),
+    viewportWidth,
     isScrollable,
+    isPositionVisible: sharedWidth - viewportWidth >= MIN_NAME_WITH_POSITION_WIDTH * scale,
   };
 }

@@ -23,7 +23,18 @@ async function captureSampleGames(phone: Phone): Promise<void> {
   await phone.tap('Game options');
   await phone.saveScreenshot('game-options');
   await phone.tap('Close');
+  await phone.tap('Set when Hana Sato is here');
+  await phone.tap('Until the end of P2');
+  await phone.saveScreenshot('game-player-range');
+  await phone.tap('Rebalance from P3');
+  await phone.saveScreenshot('game-plan-rebalanced');
+  await phone.tap('P3 has 5 of 5 players');
+  await phone.saveScreenshot('game-column');
+  await phone.tap('Close');
+  await phone.tap(phone.findControl(/^Season/));
   await phone.tap('Even out the season');
+  await phone.saveScreenshot('season');
+  await phone.tap('Back');
   await phone.tap('Maya Okafor in P2');
   await phone.saveScreenshot('game-plan-season');
 
@@ -60,7 +71,8 @@ async function captureLargeGame(phone: Phone): Promise<void> {
   await phone.saveScreenshot('game-players-large');
   await phone.tap('Balance minutes');
   await phone.saveScreenshot('game-plan-large');
-  await phone.findControl('Send P8 to board').scrollIntoViewIfNeeded();
+  const cellPoint = await phone.resolvePoint(phone.findControl(/^Oluwaseun .* in P2$/));
+  await phone.drag(cellPoint, { x: 0, y: cellPoint.y });
   await phone.saveScreenshot('game-plan-large-scrolled');
   await phone.tap('Back');
   await phone.saveScreenshot('games-large');

@@ -18,7 +18,7 @@ function getDisplayedMinutes() {
 }
 
 describe('Balance minutes', () => {
-  describe('for 8 players in 4 × 10 min (acceptance check 4)', () => {
+  describe('for 8 players in 4 × 10 min', () => {
     it('puts 5 players in every period', async () => {
       await renderGamePlan(squad, emptyGame);
 
@@ -74,7 +74,7 @@ describe('Pick by merit', () => {
     players: squad.players.map((player) => ({ ...player, merit: player.number <= 6 ? 5 : 1 })),
   };
 
-  it('puts two pinned players in period 1 (acceptance check 5)', async () => {
+  it('puts two pinned players in period 1', async () => {
     await renderGamePlan(rankedSquad, emptyGame);
     await pressControl('checkbox', 'Pin Player 7 as a starter');
     await pressControl('checkbox', 'Pin Player 8 as a starter');
@@ -97,7 +97,7 @@ describe('Pick by merit', () => {
 describe('availability', () => {
   const blockedGame = buildGame(squad, { availableIds: getPlayerIds(squad, [1, 2, 3, 4]) });
 
-  it('says "Not enough available players" with 4 on 5v5 (acceptance check 6)', async () => {
+  it('says "Not enough available players" with 4 on 5v5', async () => {
     await renderGamePlan(squad, emptyGame);
 
     for (const number of [5, 6, 7, 8]) await pressControl('checkbox', `Player ${number} available`);
@@ -179,7 +179,7 @@ describe('Send to board', () => {
     await layOutCourt();
   }
 
-  describe('on period 2 (acceptance check 7)', () => {
+  describe('on period 2', () => {
     it('opens the Board on the full court', async () => {
       await sendPeriodToBoard(plannedGame, 2);
 

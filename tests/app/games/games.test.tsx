@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { fillField, openTab, pressButton, setAppState } from '@/tests/support/appActions';
 import { buildGame, buildSquad } from '@/tests/support/builders';
-import { buildPlannedGame } from '@/tests/support/gameBuilders';
+import { buildPlannedGame, getPlayerIds } from '@/tests/support/gameBuilders';
 import { renderApp } from '@/tests/support/renderApp';
 import { selectPickerOption } from '@/tests/support/selectPickerOption';
 import { renderGamePlan } from '@/tests/support/squadActions';
@@ -59,6 +59,29 @@ describe('Games list', () => {
     await renderGames({ games: [game] });
 
     expect(screen.getByText(label)).toBeOnTheScreen();
+  });
+
+  describe('with a player who is in no lineup', () => {
+    const largerSquad = buildSquad({ playerCount: 6 });
+
+    it.each([
+      ['Check minutes', {}],
+      ['Check starters', { starterIds: getPlayerIds(largerSquad, [6]) }],
+      ['Planned', { date: '2027-01-02' }],
+    ])('shows "%s"', async (label, overrides) => {
+      await renderGames({
+        squads: [largerSquad],
+        games: [buildPlannedGame(largerSquad, [FIRST_FIVE], overrides)],
+      });
+
+      expect(screen.getByText(label)).toBeOnTheScreen();
+    });
+  });
+
+  it('shows no warning on a past game with a short lineup', async () => {
+    await renderGames({ games: [buildPlannedGame(squad, [[1]], { date: '2027-01-02' })] });
+
+    expect(screen.getByText('Planned')).toBeOnTheScreen();
   });
 });
 
@@ -142,6 +165,19 @@ describe('Game options', () => {
     await removeLastPeriod();
 
     expect(getGame()).toEqual({ ...game, periods: 1, lineups: [game.lineups[0]] });
+  });
+
+  it('changes nothing when the format is switched and switched back', async () => {
+    const sixPeriodGame = buildPlannedGame(squad, Array(6).fill(FIRST_FIVE), { periodMinutes: 6 });
+    const { getGame } = await renderGamePlan(squad, sixPeriodGame);
+    await pressButton('Game options');
+    await pressButton('Edit game');
+    await selectPickerOption('Format', 'THREE');
+    await selectPickerOption('Format', 'FIVE');
+
+    await pressButton('Save');
+
+    expect(getGame()).toEqual(sixPeriodGame);
   });
 
   it('undoes a period change', async () => {

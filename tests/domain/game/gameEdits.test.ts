@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { applyGameSettings, createGame } from '@/domain/game/gameSettings';
+import { applyGameSettings, createGame, describeLostLineups } from '@/domain/game/gameSettings';
 import { toggleAvailability, toggleLineupCell, toggleStarter } from '@/domain/game/planEdits';
 import { gameRecordSchema } from '@/domain/schemas/game';
 import { buildGame, buildSquad } from '@/tests/support/builders';
@@ -48,6 +48,15 @@ describe('applyGameSettings', () => {
     const { lineups } = applyGameSettings(game, squad, { ...SETTINGS, ...change });
 
     expect(lineups).toEqual(expected.map((numbers) => getPlayerIds(squad, numbers)));
+  });
+
+  it.each([
+    [{ periods: 1 }, 'This removes the plan for P2a and P2b.'],
+    [{ blockCount: 1 }, 'This removes the plan for P1b and P2b.'],
+    [{ format: 'THREE' }, 'Another squad or format clears the lineups.'],
+    [{ periods: 3, blockCount: 4 }, null],
+  ])('describes what the change %o loses', (change, expected) => {
+    expect(describeLostLineups(game, squad, { ...SETTINGS, ...change })).toBe(expected);
   });
 
   it('keeps the first three pins on a change to 3x3', () => {

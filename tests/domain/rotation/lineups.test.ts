@@ -30,6 +30,12 @@ describe('balanceMinutes', () => {
     expect(formatLineups(lineups)[0]).toBe('12378');
   });
 
+  it('counts the minutes of the kept lineups', () => {
+    const input = buildInput({ columnCount: 2, keptLineups: [['2', '3', '4', '5', '8']] });
+
+    expect(formatLineups(balanceMinutes(input))).toEqual(['23458', '12367']);
+  });
+
   it('ignores merit', () => {
     const lineups = balanceMinutes(buildInput({ merits: [1, 1, 1, 1, 1, 5, 5, 5] }));
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { LINEUP_SIZES } from '@/domain/format';
-import { buildRotationInput } from '@/domain/game/planEdits';
+import { buildRotationInput } from '@/domain/game/planLineups';
 import { balanceMinutes, selectLineupsByMerit } from '@/domain/rotation/lineups';
 import { getFairShareMinutes, getPlayerMinutes } from '@/domain/rotation/minutes';
 import { buildGame, buildSquad } from '@/tests/support/builders';
@@ -46,7 +46,10 @@ const gameArbitrary = fc
     });
     const deltas = Object.fromEntries(players.map(({ id, seasonDelta }) => [id, seasonDelta]));
     const seasonMinuteDeltas = isSeasonBalanced ? deltas : undefined;
-    return { game, input: { ...buildRotationInput(game, squad, []), seasonMinuteDeltas } };
+    return {
+      game,
+      input: { ...buildRotationInput(game, { squad, allGames: [] }), seasonMinuteDeltas },
+    };
   })
   .filter(({ game }) => game.availableIds.length >= LINEUP_SIZES[game.format]);
 
@@ -112,7 +115,10 @@ describe('a season of ten 4 × 10 games with up to two pins', () => {
     for (const [index, pins] of pinsByGame.entries()) {
       const starterIds = pins.map((playerIndex) => squad.players[playerIndex].id);
       const game = buildGame(squad, { date: `2027-01-${10 + index}`, starterIds });
-      games.push({ ...game, lineups: balanceMinutes(buildRotationInput(game, squad, games)) });
+      games.push({
+        ...game,
+        lineups: balanceMinutes(buildRotationInput(game, { squad, allGames: games })),
+      });
     }
     return games;
   }

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { parseOpponentName } from '@/domain/squad/names';
 import { validatePlayerDraft } from '@/domain/squad/playerDraft';
-import { getLeastUsedPosition, getShortName } from '@/domain/squad/players';
+import { getLeastUsedPosition, getShortNames } from '@/domain/squad/players';
 
 const DRAFT = { numberText: '7', name: 'Sam Lee', position: 'PG', merit: 3 };
 
@@ -44,6 +44,9 @@ describe('validatePlayerDraft', () => {
 it.each([
   ['Sam Lee', 'Samira Khan', 'Sam'],
   ['Sam Lee', 'Sam Cole', 'Sam L'],
+  ['Sam Lee', 'Sam Lopez', 'Sam Lee'],
+  ['Sam Lee', 'sam cole', 'Sam L'],
+  ['Sam Ray Lee', 'Sam Jo Lee', 'Sam Ray Lee'],
   ['Sam Lee', 'Sam', 'Sam L'],
   ['Sam', 'Sam Cole', 'Sam'],
 ])('shortens "%s" beside "%s" to "%s"', (name, otherName, expected) => {
@@ -52,7 +55,7 @@ it.each([
     { id: 'b', name: otherName },
   ];
 
-  expect(getShortName(players[0], players)).toBe(expected);
+  expect(getShortNames(players).get('a')).toBe(expected);
 });
 
 it('finds the first position that the squad lacks', () => {
@@ -60,5 +63,5 @@ it('finds the first position that the squad lacks', () => {
 });
 
 it('drops a typed "vs" from the opponent', () => {
-  expect(parseOpponentName('vs. Dock Street')).toEqual({ ok: true, name: 'Dock Street' });
+  expect(parseOpponentName('vs. Dock Street')).toEqual({ ok: true, value: 'Dock Street' });
 });

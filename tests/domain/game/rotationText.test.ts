@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
+import { formatRotationText } from '@/domain/game/rotationText';
 import { formatMinutes } from '@/domain/rotation/minutes';
-import { formatRotationText } from '@/domain/rotation/rotationText';
 import { buildSquad } from '@/tests/support/builders';
-import { buildPlannedGame } from '@/tests/support/gameBuilders';
+import { buildPlannedGame, buildPlayerRanges } from '@/tests/support/gameBuilders';
 
 const squad = buildSquad({ playerNames: ['Sam Lee', 'Sam Cole', 'Zoë Laurent', '李明'] });
 
@@ -26,6 +26,27 @@ describe('formatRotationText', () => {
       '10 min: Sam L (1), Sam C (2)',
       '5 min: Zoë (3), 李明 (4)',
     ]);
+  });
+
+  it.each([
+    [[3, 4], 'P1: Zoë (3), 李明 (4) – 1 player short'],
+    [[1, 2, 3, 4], '李明 (4) – 1 player too many'],
+  ])('marks the wrong count of the lineup %j', (lineup, expected) => {
+    const game = buildPlannedGame(squad, [lineup], { format: 'THREE' });
+
+    expect(formatRotationText(game, squad)).toContain(expected);
+  });
+
+  it.each([
+    [[1, 3], 'from P2'],
+    [[0, 1], 'until P2'],
+    [[1, 2], 'from P2 until P3'],
+    [[2, 2], 'P3 only'],
+  ])('describes the range %j as "%s"', (range, expected) => {
+    const playerRanges = buildPlayerRanges(squad, { 3: range });
+    const game = buildPlannedGame(squad, Array(4).fill([1, 2, 4]), { playerRanges });
+
+    expect(formatRotationText(game, squad).split('\n').at(-1)).toBe(`Zoë (3): ${expected}`);
   });
 
   it('marks an empty period', () => {

@@ -1,0 +1,81 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Banner } from '@/components/shared/Banner';
+import { isUpcomingGame, serializeGameDate } from '@/domain/game/gameDate';
+import { applyGameSettings, getGameSettings } from '@/domain/game/gameSettings';
+import { getAvailablePlayers } from '@/domain/game/planEdits';
+import { balanceGame, findPlanFix, shouldOfferSeasonBalance } from '@/domain/game/planLineups';
+import { BLOCKED_PLAN_MESSAGE, getPlanState } from '@/domain/rotation/planState';
+import { getPlanWarning } from '@/domain/rotation/planWarning';
+import type { GameRecord } from '@/domain/schemas/game';
+import type { SquadRecord } from '@/domain/schemas/squad';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useToday } from '@/hooks/useToday';
+import { selectAllGames, selectSeasonTable } from '@/store/games/gameSelectors';
+import { editGame, enableSeasonBalance } from '@/store/games/gameThunks';
+import type { AppThunk } from '@/store/store';
+
+interface PlanNoticeProps {
+  game: GameRecord;
+  squad: SquadRecord;
+  /** Called after the notice's action has changed the plan. */
+  onPlanned: () => void;
+}
+
+/** The most important thing to know about a plan, with the action that mends it. */
+export function PlanNotice({ game, squad, onPlanned }: PlanNoticeProps): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const allGames = useAppSelector(selectAllGames);
+  const { spreadMinutes } = useAppSelector((state) => selectSeasonTable(state, squad));
+  const today = useToday();
+
+  function createAction(label: string, thunk: AppThunk): ComponentProps<typeof Banner>['action'] {
+    return {
+      label,
+      onPress(): void {
+        dispatch(thunk);
+        onPlanned();
+      },
+    };
+  }
+
+  if (getPlanState(game).type === 'blocked') return <Banner message={BLOCKED_PLAN_MESSAGE} />;
+
+  const warning = getPlanWarning(game, getAvailablePlayers(game, squad));
+  if (warning?.suggestedBlockCount) {
+    const settings = { ...getGameSettings(game), blockCount: warning.suggestedBlockCount };
+    const thunk = editGame(game.id, (current, context) =>
+      balanceGame(applyGameSettings(current, squad, settings), context),
+    );
+    return (
+      <Banner
+        message={warning.message}
+        action={createAction(`Use ${settings.blockCount} blocks`, thunk)}
+      />
+    );
+  }
+  if (warning) return <Banner message={warning.message} />;
+
+  const fix = findPlanFix(game, { squad, allGames });
+  if (fix) {
+    const thunk = editGame(game.id, () => fix.fixedGame);
+    return <Banner message={fix.message} action={createAction('Fix', thunk)} />;
+  }
+
+  if (
+    shouldOfferSeasonBalance(game, squad, spreadMinutes) &&
+    isUpcomingGame(game, serializeGameDate(today))
+  ) {
+    return (
+      <Banner
+        tone="info"
+        message={`${Math.round(spreadMinutes)} min apart this season`}
+        action={{
+          label: 'Even out the season',
+          onPress: () => dispatch(enableSeasonBalance(game)),
+        }}
+      />
+    );
+  }
+  return null;
+}
