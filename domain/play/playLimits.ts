@@ -1,16 +1,37 @@
 import {
   MAX_DRAWING_COUNT,
   MAX_DRAWING_POINT_COUNT,
+  MAX_OPTION_COUNT,
   MAX_PLAY_BYTES,
   MAX_SCENE_COUNT,
   MAX_TOKEN_COUNT,
 } from '@/domain/limits';
-import type { Play } from '@/domain/schemas/play';
+import type { Play, Scene } from '@/domain/schemas/play';
+
+/** Scenes are immutable, so an edit measures only those that it changed. */
+const byteCountByScene = new WeakMap<Scene, number>();
+
+function countJsonBytes(value: object): number {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
+}
+
+/** Returns the UTF-8 length of `play` as JSON. */
+function countPlayBytes(play: Play): number {
+  const separatorCount = play.scenes.length - 1;
+  let byteCount = countJsonBytes({ ...play, scenes: [] }) + separatorCount;
+  for (const scene of play.scenes) {
+    const sceneByteCount = byteCountByScene.get(scene) ?? countJsonBytes(scene);
+    byteCountByScene.set(scene, sceneByteCount);
+    byteCount += sceneByteCount;
+  }
+  return byteCount;
+}
 
 /** Returns a message for the coach that names the limit that `play` exceeds, or null. */
 export function findExceededLimit(play: Play): string | null {
-  const { scenes } = play;
+  const { scenes, options } = play;
   if (scenes.length > MAX_SCENE_COUNT) return `A play holds up to ${MAX_SCENE_COUNT} scenes.`;
+  if (options.length > MAX_OPTION_COUNT) return `A play holds up to ${MAX_OPTION_COUNT} options.`;
   if (scenes.some((scene) => scene.tokens.length > MAX_TOKEN_COUNT)) {
     return `A play holds up to ${MAX_TOKEN_COUNT} tokens.`;
   }
@@ -24,7 +45,7 @@ export function findExceededLimit(play: Play): string | null {
   ) {
     return `A drawing holds up to ${MAX_DRAWING_POINT_COUNT} points. Use shorter strokes.`;
   }
-  if (new TextEncoder().encode(JSON.stringify(play)).length > MAX_PLAY_BYTES) {
+  if (countPlayBytes(play) > MAX_PLAY_BYTES) {
     return `A play holds up to ${MAX_PLAY_BYTES / 1_000_000} MB. Erase some drawings first.`;
   }
   return null;
