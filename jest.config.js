@@ -24,7 +24,7 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/tests/support/jestSetup.ts'],
     fakeTimers: { enableGlobally: true },
     moduleNameMapper: {
-      '\\.css$': '<rootDir>/tests/support/emptyModule.ts',
+      '\\.css$': '<rootDir>/tests/support/loadStyles.ts',
       '^@/(.*)$': '<rootDir>/$1',
       // Metro bundles the gesture handler's source. Its compiled copy has no worklets.
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
@@ -42,6 +42,7 @@ function createProject(platform) {
 
 /** @type {import('jest').Config} */
 module.exports = {
+  globalSetup: '<rootDir>/tests/support/compileStyles.js',
   projects: [createProject('ios'), createProject('android')],
   // The first test of a file also transforms and loads the whole app.
   testTimeout: 180_000,
