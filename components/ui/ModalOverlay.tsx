@@ -12,7 +12,7 @@ interface ModalOverlayProps {
 }
 
 const FADE_IN = FadeIn.duration(150);
-const FADE_OUT = FadeOut.duration(120);
+const FADE_OUT = FadeOut.duration(200);
 
 /**
  * Shows `children` over a backdrop for as long as it is mounted. It is a portal and not a native

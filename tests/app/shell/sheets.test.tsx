@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
-import { pressAndroidBack, pressButton } from '@/tests/support/appActions';
+import { advanceTime, pressAndroidBack, pressButton } from '@/tests/support/appActions';
 import { fireGesture } from '@/tests/support/boardActions';
 import { renderApp } from '@/tests/support/renderApp';
 
@@ -23,6 +23,26 @@ describe('a sheet', () => {
     await closeSheet();
 
     expect(screen.queryByRole('button', { name: 'Open board' })).toBeNull();
+  });
+
+  it('covers the screen while it closes, so that a second tap reaches nothing', async () => {
+    await renderApp();
+    await pressButton('New play');
+
+    await pressButton('Close');
+    await advanceTime(250);
+
+    expect(screen.getByTestId('touch-blocker')).toHaveStyle(StyleSheet.absoluteFill);
+  });
+
+  it('uncovers the screen once it has closed', async () => {
+    await renderApp();
+    await pressButton('New play');
+
+    await pressButton('Close');
+    await advanceTime(400);
+
+    expect(screen.queryByTestId('touch-blocker')).toBeNull();
   });
 
   it('hides the screen under it from screen readers', async () => {
