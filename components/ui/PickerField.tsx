@@ -8,7 +8,6 @@ import { colours, fontFamilies } from '@/constants/theme';
 import { Button } from './Button';
 import { Field, type FieldProps } from './Field';
 import { FieldButton } from './FieldButton';
-import { useImmediateValue } from './useImmediateValue';
 
 /** Above zero, because TalkBack skips a fully transparent view. */
 const TRANSPARENT_PICKER_OPACITY = 0.01;
@@ -57,7 +56,14 @@ function Wheel<Value>({
   onChange,
   children,
 }: PickerControlProps<Value>): ReactElement {
-  const [selectedValue, handleChange] = useImmediateValue(value, onChange);
+  // The sheet's portal delivers `value` one commit late, and the wheel would spin back to it.
+  const [selectedValue, setSelectedValue] = useState(value);
+
+  function handleChange(nextValue: Value): void {
+    setSelectedValue(nextValue);
+    onChange(nextValue);
+  }
+
   return (
     <Picker
       accessibilityLabel={label}

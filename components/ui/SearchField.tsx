@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
-
-import { colours } from '@/constants/theme';
+import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { INPUT_TEXT_STYLE } from './inputTextStyle';
+import { TextInput } from './TextInput';
 
 interface SearchFieldProps {
   /** The placeholder, which a screen reader also announces. */
@@ -21,14 +19,12 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colours['foreground-secondary']}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         className="min-h-11 rounded-control border border-input-outline bg-card px-10 py-2 focus:border-brand"
-        style={INPUT_TEXT_STYLE}
       />
       <View className="pointer-events-none absolute left-3">
         <Icon name="magnify" colour="foreground-secondary" />

@@ -1,16 +1,12 @@
-import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
-
-import { colours } from '@/constants/theme';
+import { useState, type ReactElement } from 'react';
 
 import { Field, type FieldProps } from './Field';
-import { INPUT_TEXT_STYLE } from './inputTextStyle';
-import { useImmediateValue } from './useImmediateValue';
+import { TextInput, type TextInputProps } from './TextInput';
 
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'className'> {
   value: string;
+  /** Must pass `text` back unchanged as `value`. Normalize it when the form is saved. */
   onChangeText: (text: string) => void;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -21,10 +17,18 @@ export function TextField({
   value,
   onChangeText,
   multiline = false,
-  style,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const [text, handleChangeText] = useImmediateValue(value, onChangeText);
+  // A sheet's portal delivers `value` one commit late, and a native input that renders the old
+  // value drops the keystroke. So the field shows the typed text until `value` equals it.
+  const [pendingText, setPendingText] = useState<string | null>(null);
+  if (pendingText === value) setPendingText(null);
+
+  function handleChangeText(text: string): void {
+    setPendingText(text);
+    onChangeText(text);
+  }
+
   const heightClassName = multiline ? 'max-h-60 min-h-24' : 'min-h-11';
   const borderClassName = error
     ? 'border-danger focus:border-danger'
@@ -33,13 +37,11 @@ export function TextField({
     <Field label={label} error={error} hint={hint} className={className}>
       <TextInput
         aria-label={label}
-        value={text}
+        value={pendingText ?? value}
         onChangeText={handleChangeText}
         multiline={multiline}
         textAlignVertical={multiline ? 'top' : 'center'}
-        placeholderTextColor={colours['foreground-secondary']}
         className={`rounded-control border bg-card px-3 py-2.5 ${heightClassName} ${borderClassName}`}
-        style={[INPUT_TEXT_STYLE, style]}
         {...inputProps}
       />
     </Field>

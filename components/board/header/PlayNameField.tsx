@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { Pressable, TextInput } from 'react-native';
+import { Pressable } from 'react-native';
 
-import { INPUT_TEXT_STYLE } from '@/components/ui/inputTextStyle';
 import { Text } from '@/components/ui/Text';
+import { TextInput } from '@/components/ui/TextInput';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
 import { fontFamilies } from '@/constants/theme';
 import { MAX_PLAY_NAME_LENGTH } from '@/domain/limits';
@@ -38,7 +38,7 @@ function PlayNameInput({ name, onFinish }: { name: string; onFinish: () => void 
         onChangeText={handleChangeText}
         onBlur={isTooLong ? undefined : onFinish}
         className={`h-11 rounded-control border bg-card px-2 py-0 ${isTooLong ? 'border-danger' : 'border-brand'}`}
-        style={[INPUT_TEXT_STYLE, { fontFamily: fontFamilies.semibold }]}
+        style={{ fontFamily: fontFamilies.semibold }}
       />
       {isTooLong && (
         <Text
