@@ -5,7 +5,8 @@ import { PlayThumbnail } from '@/components/diagram/PlayThumbnail';
 import { Text } from '@/components/ui/Text';
 import { MAX_SHEET_WIDTH, SCREEN_PADDING } from '@/constants/layout';
 import { createPlay } from '@/domain/play/createPlay';
-import { FORMATIONS, type DefenceId, type Formation } from '@/domain/play/formations';
+import { type DefenceId } from '@/domain/play/defences';
+import { FORMATIONS, type Formation } from '@/domain/play/formations';
 import type { Format } from '@/domain/schemas/common';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 

@@ -7,7 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { ToggleGroup } from '@/components/ui/ToggleGroup';
 import { FORMAT_LABELS } from '@/domain/format';
 import { createPlay } from '@/domain/play/createPlay';
-import { DEFENCES, FORMATIONS, type DefenceId } from '@/domain/play/formations';
+import { DEFENCES, type DefenceId } from '@/domain/play/defences';
+import { FORMATIONS } from '@/domain/play/formations';
 import type { Format } from '@/domain/schemas/common';
 import type { Play } from '@/domain/schemas/play';
 import { useAppDispatch } from '@/hooks/storeHooks';
@@ -44,7 +45,7 @@ export function NewPlaySheet({
   }
 
   function handleCreate(): void {
-    const name = formation.spots.length > 0 ? formation.label : 'Untitled play';
+    const name = formation.points.length > 0 ? formation.label : 'Untitled play';
     const play = createPlay({ name, format, formationId: formation.id, defenceId });
     onCreated(dispatch(addPlayWithUniqueName(play)));
   }

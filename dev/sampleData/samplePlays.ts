@@ -1,5 +1,5 @@
 import { createPlay } from '@/domain/play/createPlay';
-import type { DefenceId } from '@/domain/play/formations';
+import type { DefenceId } from '@/domain/play/defences';
 import { createIllustrationPlay } from '@/domain/play/illustrationPlay';
 import type { Format } from '@/domain/schemas/common';
 import type { Play } from '@/domain/schemas/play';

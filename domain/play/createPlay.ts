@@ -1,6 +1,5 @@
 import { getItem } from '@/domain/arrays';
-import { BASKET_DEPTH, CENTRE_Y, COURT_LENGTHS } from '@/domain/court/dimensions';
-import { getDirection, translatePoint } from '@/domain/geometry/points';
+import { COURT_LENGTHS } from '@/domain/court/dimensions';
 import { createId } from '@/domain/ids';
 import { DEFAULT_PACE_MS, MAX_PLAY_NAME_LENGTH } from '@/domain/limits';
 import type { Format, Position } from '@/domain/schemas/common';
@@ -8,18 +7,12 @@ import type { CourtSide, Play, Point, Token } from '@/domain/schemas/play';
 import type { Player } from '@/domain/schemas/squad';
 
 import { createHeldBall, createToken } from './createToken';
-import {
-  type DefenceId,
-  type Formation,
-  FORMATIONS,
-  type FormationSpot,
-  ZONE_SPOTS,
-} from './formations';
+import { setDefence } from './defenceEdits';
+import type { DefenceId } from './defences';
+import { type Formation, type FormationPoint, FORMATIONS } from './formations';
 
-/** How far a man-to-man defender stands from their attacker, towards the basket, in metres. */
-const MARKING_DISTANCE = 1.5;
 const POSITION_ORDER: Position[] = ['PG', 'SG', 'SF', 'PF', 'C'];
-/** Formations whose spots run from the point guard's to the centre's. */
+/** Formations whose points run from the point guard's to the centre's. */
 const LINEUP_FORMATION_IDS: Record<Format, string> = { FIVE: '4-out-1-in', THREE: 'low-post' };
 
 function getFormation(format: Format, formationId: string): Formation {
@@ -30,41 +23,17 @@ function getFormation(format: Format, formationId: string): Formation {
   return formation;
 }
 
-export function getSpotPosition([depth, across]: FormationSpot, format: Format): Point {
-  return [COURT_LENGTHS[format] - depth, across];
+function getCourtPoint([depth, sidelineDistance]: FormationPoint, format: Format): Point {
+  return [COURT_LENGTHS[format] - depth, sidelineDistance];
 }
 
-function getDefenderPositions(format: Format, formation: Formation, defenceId: DefenceId): Point[] {
-  if (defenceId === 'none') return [];
-  if (defenceId !== 'man') {
-    return ZONE_SPOTS[defenceId].map((spot) => getSpotPosition(spot, format));
-  }
-  const basket = getSpotPosition([BASKET_DEPTH, CENTRE_Y], format);
-  // On an empty court, the defenders line up against the default formation.
-  const markedSpots = formation.spots.length > 0 ? formation.spots : FORMATIONS[format][0].spots;
-  return markedSpots.map((spot) => {
-    const attacker = getSpotPosition(spot, format);
-    return translatePoint(attacker, getDirection(attacker, basket), MARKING_DISTANCE);
-  });
-}
-
-/** Returns the attackers, then the defenders, then the ball. */
-function createFormationTokens(
-  format: Format,
-  formation: Formation,
-  defenceId: DefenceId,
-): Token[] {
-  const attackers = formation.spots.map((spot, index) =>
-    createToken('OFFENCE', getSpotPosition(spot, format), index + 1),
+/** Returns the attackers, then the ball. */
+function createFormationTokens(format: Format, formation: Formation): Token[] {
+  const attackers = formation.points.map((point, index) =>
+    createToken('OFFENCE', getCourtPoint(point, format), index + 1),
   );
   const holder = attackers[formation.holderIndex];
-  return [
-    ...attackers,
-    ...getDefenderPositions(format, formation, defenceId).map((position, index) =>
-      createToken('DEFENCE', position, index + 1),
-    ),
-    ...(holder ? [createHeldBall(holder)] : []),
-  ];
+  return holder ? [...attackers, createHeldBall(holder)] : attackers;
 }
 
 function createUnpublishedIdentity(): Pick<Play, 'id' | 'publicId' | 'publishedAt' | 'updatedAt'> {
@@ -113,12 +82,8 @@ interface NewPlayOptions {
 
 export function createPlay({ name, format, formationId, defenceId }: NewPlayOptions): Play {
   const formation = getFormation(format, formationId);
-  return createOneScenePlay(
-    name,
-    format,
-    formation.courtSide,
-    createFormationTokens(format, formation, defenceId),
-  );
+  const tokens = createFormationTokens(format, formation);
+  return setDefence(createOneScenePlay(name, format, formation.courtSide, tokens), defenceId);
 }
 
 interface LineupPlayOptions {
@@ -128,27 +93,27 @@ interface LineupPlayOptions {
   players: Pick<Player, 'number' | 'name' | 'position'>[];
 }
 
-/** Returns the spot of a player beyond the lineup size, in rows behind the formation. */
-function getReserveSpot(reserveIndex: number): FormationSpot {
+/** Returns the point of a player beyond the lineup size, in rows behind the formation. */
+function getReservePoint(reserveIndex: number): FormationPoint {
   return [10.5 - 2.5 * Math.floor(reserveIndex / 6), 1.25 + 2.5 * (reserveIndex % 6)];
 }
 
 /** Places `players` by position. The point guard has the ball, or else the first player. */
 export function createLineupPlay({ name, format, colour, players }: LineupPlayOptions): Play {
-  const { spots } = getFormation(format, LINEUP_FORMATION_IDS[format]);
+  const { points } = getFormation(format, LINEUP_FORMATION_IDS[format]);
   const tokens = [...players]
     .sort(
       (first, second) =>
         POSITION_ORDER.indexOf(first.position) - POSITION_ORDER.indexOf(second.position),
     )
     .map((player, index): Token => {
-      const spot = spots[index] ?? getReserveSpot(index - spots.length);
-      const token = createToken('OFFENCE', getSpotPosition(spot, format), player.number);
+      const point = points[index] ?? getReservePoint(index - points.length);
+      const token = createToken('OFFENCE', getCourtPoint(point, format), player.number);
       return { ...token, colour, label: player.name, position: player.position };
     });
   const ball = tokens[0]
     ? createHeldBall(tokens[0])
-    : createToken('BALL', getSpotPosition(getItem(spots, 0), format), null);
+    : createToken('BALL', getCourtPoint(getItem(points, 0), format), null);
   return createOneScenePlay(name, format, format === 'FIVE' ? 'FULL' : 'RIGHT', [...tokens, ball]);
 }
 

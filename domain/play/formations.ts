@@ -2,32 +2,25 @@ import type { Format } from '@/domain/schemas/common';
 import type { CourtSide } from '@/domain/schemas/play';
 
 /** Metres from the attacked end line, and from the left sideline with that basket at the top. */
-export type FormationSpot = readonly [depth: number, across: number];
+export type FormationPoint = readonly [depth: number, sidelineDistance: number];
 
 export interface Formation {
   id: string;
   label: string;
   courtSide: CourtSide;
-  /** The spots of attackers 1, 2, 3 and so on. */
-  spots: FormationSpot[];
-  /** The index in `spots` of the attacker who has the ball. */
+  /** The positions of attackers 1, 2, 3 and so on. */
+  points: FormationPoint[];
+  /** The index in `points` of the attacker who has the ball. */
   holderIndex: number;
-}
-
-export type DefenceId = 'none' | 'man' | '2-3' | '3-2' | '1-3-1';
-
-interface Defence {
-  id: DefenceId;
-  label: string;
 }
 
 function defineFormation(
   id: string,
   label: string,
-  spots: FormationSpot[],
+  points: FormationPoint[],
   options: Partial<Pick<Formation, 'courtSide' | 'holderIndex'>> = {},
 ): Formation {
-  return { id, label, spots, courtSide: 'RIGHT', holderIndex: 0, ...options };
+  return { id, label, points, courtSide: 'RIGHT', holderIndex: 0, ...options };
 }
 
 const EMPTY_FORMATION = defineFormation('empty', 'Empty court', []);
@@ -58,26 +51,4 @@ export const FORMATIONS: Record<Format, [Formation, ...Formation[]]> = {
     defineFormation('low-post', 'Low post', [[9.2, 7.5], [6.6, 13], [3, 4.4]]),
     EMPTY_FORMATION,
   ],
-};
-
-const BASIC_DEFENCES: Defence[] = [
-  { id: 'none', label: 'None' },
-  { id: 'man', label: 'Man' },
-];
-
-export const DEFENCES: Record<Format, Defence[]> = {
-  FIVE: [
-    ...BASIC_DEFENCES,
-    { id: '2-3', label: '2-3' },
-    { id: '3-2', label: '3-2' },
-    { id: '1-3-1', label: '1-3-1' },
-  ],
-  THREE: BASIC_DEFENCES,
-};
-
-// prettier-ignore
-export const ZONE_SPOTS: Record<Exclude<DefenceId, 'none' | 'man'>, FormationSpot[]> = {
-  '2-3': [[7.3, 5.6], [7.3, 9.4], [2.6, 3.2], [2.6, 11.8], [3, 7.5]],
-  '3-2': [[7.7, 7.5], [5.6, 11.6], [5.6, 3.4], [2.4, 6.1], [2.4, 8.9]],
-  '1-3-1': [[7.8, 7.5], [5, 12], [5, 3], [2.4, 7.5], [5, 7.5]],
 };

@@ -4,12 +4,15 @@ import {
   createSceneState,
   findHolder,
   getTokenPosition,
+  isHolder,
   type SceneState,
 } from '@/domain/actions/sceneState';
 import { getItem, replaceItem } from '@/domain/arrays';
 import { getDefenderPositions } from '@/domain/defence/defenderPositions';
 import { roundToCentimetre } from '@/domain/geometry/points';
 import type { Play, Point, Scene, Token } from '@/domain/schemas/play';
+
+import { getAssignmentKey } from './defences';
 
 // Each function here returns its input when nothing changes. Undo, autosave and rendering compare
 // scenes and tokens by reference.
@@ -20,11 +23,6 @@ export function setTokenPosition(token: Token, position: Point): Token {
   return token.x === x && token.y === y ? token : { ...token, x, y };
 }
 
-function getAssignmentKey(assignment: Token['assignment']): string | number | null {
-  if (assignment === null) return null;
-  return 'attackerId' in assignment ? assignment.attackerId : assignment.slotIndex;
-}
-
 function inheritStart(token: Token, index: number, scene: Scene, previousEnd: SceneState): Token {
   const assignment = scene.startsWithFade
     ? token.assignment
@@ -33,7 +31,8 @@ function inheritStart(token: Token, index: number, scene: Scene, previousEnd: Sc
     getAssignmentKey(assignment) === getAssignmentKey(token.assignment)
       ? token
       : { ...token, assignment };
-  if (token.hasPositionOverride || assignment !== null) return assignedToken;
+  const isReacting = assignment !== null && !isHolder(previousEnd, index);
+  if (token.hasPositionOverride || isReacting) return assignedToken;
   const position = getItem(previousEnd.positions, index);
   if (token.kind !== 'BALL') return setTokenPosition(assignedToken, position);
 
@@ -54,8 +53,7 @@ function positionDefenders(play: Play, tokens: Token[]): Token[] {
   const positions = getDefenderPositions(createSceneState(play, tokens));
   const positionedTokens = tokens.map((token, index) => {
     const position = positions[index];
-    if (!position || token.hasPositionOverride) return token;
-    return setTokenPosition(token, roundToCentimetre(position));
+    return position ? setTokenPosition(token, roundToCentimetre(position)) : token;
   });
   // A defender can hold a ball too.
   return moveBallsToHolders(positionedTokens);

@@ -5,6 +5,7 @@ import type { Format } from '@/domain/schemas/common';
 import type { Play } from '@/domain/schemas/play';
 
 import { type ClampCounts, clampScenes, countClampedItems } from './clampScenes';
+import { setDefence } from './defenceEdits';
 import { getActiveHalf } from './occupiedHalf';
 import { setScenes } from './sceneStarts';
 import { transformScenes } from './transformPlay';
@@ -31,7 +32,13 @@ export function switchFormat(play: Play, format: Format): { play: Play } & Clamp
   const scenes = transformScenes(play.scenes, ([x, y]) =>
     isLeftHalf ? rotateToOtherEnd([x, y], 'THREE') : [x - HALF_COURT_OFFSET, y],
   );
-  return { play: setScenes(switchedPlay, clampScenes(scenes)), ...countClampedItems(scenes) };
+  const clampedPlay = setScenes(switchedPlay, clampScenes(scenes));
+  // 3x3 has no zones or presses.
+  const isZone = play.defence !== null && play.defence.defenceId !== 'man';
+  return {
+    play: isZone ? setDefence(clampedPlay, 'man') : clampedPlay,
+    ...countClampedItems(scenes),
+  };
 }
 
 /** Returns true if either side has more tokens than the play's format puts on court. */

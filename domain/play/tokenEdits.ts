@@ -6,7 +6,8 @@ import { findMinimumIndex, getItem, replaceItem } from '@/domain/arrays';
 import { getDistance } from '@/domain/geometry/points';
 import type { Drawing, Play, Point, Scene, Token, TokenKind } from '@/domain/schemas/play';
 
-import { createToken } from './createToken';
+import { createNextPlayer, createToken } from './createToken';
+import { repairMatchUps } from './defenceEdits';
 import { detachFromTarget } from './drawingEdits';
 import { setScenes, setTokenPosition, updateScene, updateTokens } from './sceneStarts';
 
@@ -26,42 +27,23 @@ function findCatcherId(tokens: Token[], position: Point): string | null {
   return index === null ? null : getItem(tokens, index).id;
 }
 
-/** Returns the colour that most of `teammates` wear, if more than half of two or more do. */
-function findTeamColour(teammates: Token[]): string | undefined {
-  return teammates.find(({ colour }) => {
-    const wearerCount = teammates.filter((teammate) => teammate.colour === colour).length;
-    return wearerCount > Math.max(teammates.length / 2, 1);
-  })?.colour;
-}
-
 function createNextToken(tokens: Token[], kind: TokenKind, position: Point): Token {
-  if (kind !== 'OFFENCE' && kind !== 'DEFENCE') {
-    const holderId = kind === 'BALL' ? findCatcherId(tokens, position) : null;
-    return { ...createToken(kind, position, null), holderId };
-  }
-  const teammates = tokens.filter((token) => token.kind === kind);
-  let number = 1;
-  while (teammates.some((teammate) => teammate.number === number)) number += 1;
-  const token = createToken(kind, position, number);
-  return { ...token, colour: findTeamColour(teammates) ?? token.colour };
+  if (kind === 'OFFENCE' || kind === 'DEFENCE') return createNextPlayer(tokens, kind, position);
+  const holderId = kind === 'BALL' ? findCatcherId(tokens, position) : null;
+  return { ...createToken(kind, position, null), holderId };
 }
 
 /** Appends a token to every scene. A ball on a player of scene `sceneIndex` is theirs. */
 export function addToken(play: Play, sceneIndex: number, kind: TokenKind, position: Point): Play {
   const token = createNextToken(getItem(play.scenes, sceneIndex).tokens, kind, position);
-  return updateTokens(play, (tokens) => [...tokens, token]);
+  const extendedPlay = updateTokens(play, (tokens) => [...tokens, token]);
+  return repairMatchUps(extendedPlay, token.id);
 }
 
 function removeTokenFromScene(scene: Scene, resolved: ResolvedScene, tokenId: string): Scene {
   const tokens = scene.tokens
     .filter(({ id }) => id !== tokenId)
-    .map((token) => {
-      const { holderId, assignment } = token;
-      if (holderId === tokenId) return { ...token, holderId: null };
-      const isGuarding =
-        assignment && 'attackerId' in assignment && assignment.attackerId === tokenId;
-      return isGuarding ? { ...token, assignment: null } : token;
-    });
+    .map((token) => (token.holderId === tokenId ? { ...token, holderId: null } : token));
   const drawings = scene.drawings.flatMap((drawing, drawingIndex): Drawing[] => {
     if (drawing.action?.actorId === tokenId) return [];
     const action = findAction(resolved, drawingIndex);
@@ -75,12 +57,10 @@ function removeTokenFromScene(scene: Scene, resolved: ResolvedScene, tokenId: st
 /** Removes a token from every scene, with its actions and the passes and hand-offs to it. */
 export function removeToken(play: Play, tokenId: string): Play {
   const resolvedScenes = resolvePlay(play);
-  return setScenes(
-    play,
-    play.scenes.map((scene, index) =>
-      removeTokenFromScene(scene, getItem(resolvedScenes, index), tokenId),
-    ),
+  const scenes = play.scenes.map((scene, index) =>
+    removeTokenFromScene(scene, getItem(resolvedScenes, index), tokenId),
   );
+  return repairMatchUps(setScenes(play, scenes));
 }
 
 function hasDetails(token: Token, { colour, number, label, position }: TokenDetails): boolean {

@@ -3,6 +3,7 @@ import { COURT_WIDTH, rotateToOtherEnd } from '@/domain/court/dimensions';
 import { getOffset, roundToCentimetre } from '@/domain/geometry/points';
 import type { Drawing, Play, Point, Scene } from '@/domain/schemas/play';
 
+import { mirrorSlots } from './defenceEdits';
 import { setScenes, setTokenPosition } from './sceneStarts';
 
 type PointMapper = (point: Point) => Point;
@@ -32,7 +33,7 @@ export function transformScenes(scenes: Scene[], mapPoint: PointMapper): Scene[]
 export function flipPlay(play: Play): Play {
   return setScenes(
     play,
-    transformScenes(play.scenes, ([x, y]) => [x, COURT_WIDTH - y]),
+    transformScenes(mirrorSlots(play), ([x, y]) => [x, COURT_WIDTH - y]),
   );
 }
 

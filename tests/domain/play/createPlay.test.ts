@@ -8,7 +8,8 @@ import {
   duplicatePlay,
   createUniqueName,
 } from '@/domain/play/createPlay';
-import { DEFENCES, FORMATIONS } from '@/domain/play/formations';
+import { DEFENCES } from '@/domain/play/defences';
+import { FORMATIONS } from '@/domain/play/formations';
 import { playSchema } from '@/domain/schemas/play';
 import { buildPlay } from '@/tests/support/builders';
 import { buildPublishedPlay } from '@/tests/support/sharingBuilders';
