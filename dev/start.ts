@@ -51,7 +51,7 @@ function allowCrossOriginRequests(server: FastifyInstance): void {
       'access-control-allow-origin': '*',
       'access-control-allow-methods': 'GET, POST, PUT, DELETE',
       'access-control-allow-headers': 'Authorization, Content-Type, If-Match, If-None-Match',
-      'access-control-expose-headers': 'ETag',
+      'access-control-expose-headers': 'ETag, Last-Modified, Retry-After',
     });
     done();
   });

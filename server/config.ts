@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
 import { describeSchemaError } from '@/domain/schemas/describeSchemaError';
@@ -20,6 +21,7 @@ const environmentSchema = z.object({
     .default([]),
   WRITE_RATE_LIMIT: z.coerce.number().int().positive().default(60),
   READ_RATE_LIMIT: z.coerce.number().int().positive().default(1200),
+  DAILY_BYTE_LIMIT: z.coerce.number().int().positive().default(200_000_000),
   LOG_LEVEL: z.enum(['info', 'error', 'silent']).default('info'),
 });
 
@@ -33,6 +35,8 @@ export interface ServerConfig {
   writeRateLimit: number;
   /** All other reads, per address per minute. */
   readRateLimit: number;
+  /** Compressed bytes stored, per address per UTC day. */
+  dailyByteLimit: number;
   logLevel: string;
 }
 
@@ -48,9 +52,19 @@ export function parseConfig(environment: Record<string, string | undefined>): Se
     databaseUrl: parsed.data.DATABASE_URL,
     host: parsed.data.HOST,
     port: parsed.data.PORT,
-    trustedProxies: parsed.data.TRUST_PROXY,
+    // Only a proxy on the same machine can pass other machines' requests to a loopback address.
+    trustedProxies: isLoopbackHost(parsed.data.HOST)
+      ? [...new Set(['loopback', ...parsed.data.TRUST_PROXY])]
+      : parsed.data.TRUST_PROXY,
     writeRateLimit: parsed.data.WRITE_RATE_LIMIT,
     readRateLimit: parsed.data.READ_RATE_LIMIT,
+    dailyByteLimit: parsed.data.DAILY_BYTE_LIMIT,
     logLevel: parsed.data.LOG_LEVEL,
   };
+}
+
+function isLoopbackHost(host: string): boolean {
+  return (
+    host === 'localhost' || (ipaddr.isValid(host) && ipaddr.process(host).range() === 'loopback')
+  );
 }

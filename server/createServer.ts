@@ -1,56 +1,70 @@
 import rateLimit from '@fastify/rate-limit';
 import { fastify, type FastifyInstance } from 'fastify';
 
-import { MAX_PLAY_BYTES } from '@/domain/limits';
-
 import type { ServerConfig } from './config';
 import { Database } from './database/database';
+import type { LinkContent } from './database/linkTable';
 import { handleError, handleUnknownRoute } from './http/errorHandlers';
 import { createLogOptions, type LogStream } from './http/logging';
-import { createRateLimitOptions } from './http/rateLimits';
 import { addSecurityHeaders } from './http/securityHeaders';
+import { DailyByteLimit } from './limits/dailyByteLimit';
+import { createRateLimitOptions } from './limits/rateLimits';
+import {
+  createHttpOptions,
+  createTimeoutHook,
+  DEFAULT_TIMEOUTS,
+  type Timeouts,
+} from './limits/timeouts';
+import { LinkStore } from './links/linkStore';
 import { registerBackupRoutes } from './routes/backupRoutes';
 import { registerLinkRoutes } from './routes/linkRoutes';
 import { registerViewerRoutes } from './routes/viewerRoutes';
-import { UPLOAD_CONTENT_TYPES } from './uploads/encodeUpload';
-
-/** The time allowed for receiving one request, and for a silent connection. */
-const REQUEST_TIMEOUT_MS = 30_000;
+import type { LinkUpload } from './uploads/encodeLink';
+import { deferBodyReading } from './uploads/requestBody';
+import { WorkerPool } from './uploads/workerPool';
 
 /** Creates the server without listening. It logs to standard output unless given `logStream`. */
 export async function createServer(
   config: ServerConfig,
-  logStream?: LogStream,
+  { logStream, timeouts = DEFAULT_TIMEOUTS }: { logStream?: LogStream; timeouts?: Timeouts } = {},
 ): Promise<FastifyInstance> {
   const server = fastify({
     ...createLogOptions(config.logLevel, logStream),
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
-    bodyLimit: MAX_PLAY_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
-    connectionTimeout: REQUEST_TIMEOUT_MS,
+    http: createHttpOptions(timeouts),
+    connectionTimeout: timeouts.requestMs,
+    requestTimeout: timeouts.headersMs + timeouts.backupMs,
     routerOptions: { ignoreTrailingSlash: true },
+    frameworkErrors: (error, request, reply) => void handleError(error, request, reply),
   });
-  const database = new Database(config.databaseUrl, server.log);
-  server.addHook('onClose', () => database.close());
 
-  server.setErrorHandler(handleError);
-  server.setNotFoundHandler(handleUnknownRoute);
   server.addHook('onRequest', addSecurityHeaders);
+  server.addHook('onRequest', createTimeoutHook(timeouts));
   await server.register(rateLimit, createRateLimitOptions(config));
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler({ preHandler: server.rateLimit() }, handleUnknownRoute);
+  deferBodyReading(server);
 
-  // Routes receive the raw bytes, which `UploadEncoder` parses off the main thread.
-  server.removeAllContentTypeParsers();
-  server.addContentTypeParser(UPLOAD_CONTENT_TYPES, { parseAs: 'buffer' }, (_request, body, done) =>
-    done(null, body),
-  );
+  await registerRoutes(server, config);
+  return server;
+}
+
+async function registerRoutes(server: FastifyInstance, config: ServerConfig): Promise<void> {
+  const database = new Database(config.databaseUrl, server.log);
+  const encoder = new WorkerPool<LinkUpload, LinkContent>('encodeLink.ts');
+  server.addHook('onClose', () => Promise.all([database.close(), encoder.close()]));
+
+  const dailyByteLimit = new DailyByteLimit(config.dailyByteLimit);
+  const stores = [
+    new LinkStore('play', { database, encoder, dailyByteLimit }),
+    new LinkStore('collection', { database, encoder, dailyByteLimit }),
+  ];
 
   server.get('/health', async () => {
     await database.query('SELECT 1', []);
     return { status: 'ok' };
   });
-  await server.register(registerLinkRoutes, { database, kind: 'play' });
-  await server.register(registerLinkRoutes, { database, kind: 'collection' });
-  await server.register(registerBackupRoutes, { database });
-  await server.register(registerViewerRoutes);
-  return server;
+  for (const store of stores) await server.register(registerLinkRoutes, { store });
+  await server.register(registerBackupRoutes, { database, dailyByteLimit });
+  await server.register(registerViewerRoutes, { stores });
 }

@@ -6,8 +6,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="robots" content="noindex" />
     <meta name="color-scheme" content="only light" />
-    <meta name="description" content="Watch this basketball play in your browser. No app needed." />
-    <title>A play on Pindown</title>
+    {{preview}}
     <link rel="icon" href="{{iconUrl}}" />
     {{style}}
   </head>

@@ -1,4 +1,7 @@
 import type { Database } from './database';
+import { HttpError } from '../http/httpError';
+
+export const BACKUP_CHUNK_BYTES = 250_000;
 
 interface BackupRecord {
   codeHash: Buffer;
@@ -6,22 +9,39 @@ interface BackupRecord {
   document: Uint8Array;
 }
 
+interface BackupSummary {
+  etag: string;
+  updatedAt: Date;
+  byteCount: number;
+}
+
 export async function findBackup(
   database: Database,
   codeHash: Buffer,
-): Promise<{ etag: string; document: Buffer } | undefined> {
-  const { rows } = await database.query<{ etag: string; document: Buffer }>(
-    'SELECT etag, document FROM backups WHERE code_hash = $1',
+): Promise<BackupSummary | undefined> {
+  const { rows } = await database.query<BackupSummary>(
+    `SELECT etag, updated_at AS "updatedAt", octet_length(document) AS "byteCount"
+     FROM backups WHERE code_hash = $1`,
     [codeHash],
   );
   return rows[0];
 }
 
-export async function hasBackup(database: Database, codeHash: Buffer): Promise<boolean> {
-  const { rowCount } = await database.query('SELECT 1 FROM backups WHERE code_hash = $1', [
-    codeHash,
-  ]);
-  return rowCount === 1;
+/** Yields the gzipped document with one query a chunk, so a slow client holds no connection. */
+export async function* readBackupChunks(
+  database: Database,
+  codeHash: Buffer,
+  { etag, byteCount }: BackupSummary,
+): AsyncGenerator<Buffer> {
+  for (let offset = 0; offset < byteCount; offset += BACKUP_CHUNK_BYTES) {
+    const { rows } = await database.query<{ chunk: Buffer }>(
+      'SELECT substr(document, $3, $4) AS chunk FROM backups WHERE code_hash = $1 AND etag = $2',
+      [codeHash, etag, offset + 1, BACKUP_CHUNK_BYTES],
+    );
+    if (!rows[0])
+      throw new HttpError(503, 'The backup was replaced or deleted during its download');
+    yield rows[0].chunk;
+  }
 }
 
 /** Returns false if the code already has a backup. */
@@ -53,8 +73,15 @@ export async function updateBackup(
   return rowCount === 1;
 }
 
-/** Returns false if the code has no backup. */
-export async function deleteBackup(database: Database, codeHash: Buffer): Promise<boolean> {
-  const { rowCount } = await database.query('DELETE FROM backups WHERE code_hash = $1', [codeHash]);
+/** Returns false if the code has no backup, or if its ETag is not `expectedEtag` (null matches any). */
+export async function deleteBackup(
+  database: Database,
+  codeHash: Buffer,
+  expectedEtag: string | null,
+): Promise<boolean> {
+  const { rowCount } = await database.query(
+    'DELETE FROM backups WHERE code_hash = $1 AND ($2::text IS NULL OR etag = $2)',
+    [codeHash, expectedEtag],
+  );
   return rowCount === 1;
 }

@@ -6,7 +6,9 @@ import { HttpError } from '../http/httpError';
 
 // Together these stay under the app's 10 s request timeout, so that it receives the 503.
 const CONNECTION_TIMEOUT_MS = 3000;
-const QUERY_TIMEOUT_MS = 5000;
+const STATEMENT_TIMEOUT_MS = 5000;
+/** For a database that no longer answers. One that does cancels the statement first. */
+const QUERY_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 1000;
 
 /** A connection pool. It replaces failed connections, so the server recovers from an outage. */
 export class Database {
@@ -18,6 +20,7 @@ export class Database {
     this.pool = new Pool({
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      statement_timeout: STATEMENT_TIMEOUT_MS,
       query_timeout: QUERY_TIMEOUT_MS,
     });
     // Without a listener, the loss of an idle connection would end the process.

@@ -1,5 +1,14 @@
 import type { Database } from './database';
 
+/** The format of the documents that this release writes. */
+const DOCUMENT_VERSION = 2;
+
+export interface LinkContent {
+  name: string;
+  /** The gzipped snapshot. */
+  document: Uint8Array;
+}
+
 export interface LinkKey {
   publicId: string;
   editSecretHash: Buffer;
@@ -15,7 +24,25 @@ export class LinkTable {
     this.tableName = tableName;
   }
 
+  /** Ignores a row of an earlier version. */
   async findDocument(publicId: string): Promise<Buffer | undefined> {
+    const { rows } = await this.database.query<{ document: Buffer }>(
+      `SELECT document FROM ${this.tableName} WHERE public_id = $1 AND version >= ${DOCUMENT_VERSION}`,
+      [publicId],
+    );
+    return rows[0]?.document;
+  }
+
+  /** Ignores a row of an earlier version. */
+  async findName(publicId: string): Promise<string | undefined> {
+    const { rows } = await this.database.query<{ name: Buffer }>(
+      `SELECT name FROM ${this.tableName} WHERE public_id = $1 AND version >= ${DOCUMENT_VERSION}`,
+      [publicId],
+    );
+    return rows[0]?.name.toString();
+  }
+
+  async findDocumentOfAnyVersion(publicId: string): Promise<Buffer | undefined> {
     const { rows } = await this.database.query<{ document: Buffer }>(
       `SELECT document FROM ${this.tableName} WHERE public_id = $1`,
       [publicId],
@@ -40,23 +67,38 @@ export class LinkTable {
   }
 
   /** Returns false if another link has the public id or the edit secret. */
-  async insertLink({ publicId, editSecretHash }: LinkKey, document: Uint8Array): Promise<boolean> {
+  async insertLink(
+    { publicId, editSecretHash }: LinkKey,
+    { name, document }: LinkContent,
+  ): Promise<boolean> {
     const { rowCount } = await this.database.query(
-      `INSERT INTO ${this.tableName} (public_id, edit_secret_hash, document) VALUES ($1, $2, $3)
-       ON CONFLICT DO NOTHING`,
-      [publicId, editSecretHash, document],
+      `INSERT INTO ${this.tableName} (public_id, edit_secret_hash, document, name, version)
+       VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING`,
+      [publicId, editSecretHash, document, Buffer.from(name), DOCUMENT_VERSION],
     );
     return rowCount === 1;
   }
 
   /** Returns false if no link has both the public id and the edit secret. */
-  async updateLink({ publicId, editSecretHash }: LinkKey, document: Uint8Array): Promise<boolean> {
+  async updateLink(
+    { publicId, editSecretHash }: LinkKey,
+    { name, document }: LinkContent,
+  ): Promise<boolean> {
     const { rowCount } = await this.database.query(
-      `UPDATE ${this.tableName} SET document = $3, updated_at = now()
+      `UPDATE ${this.tableName} SET document = $3, name = $4, version = $5, updated_at = now()
        WHERE public_id = $1 AND edit_secret_hash = $2`,
-      [publicId, editSecretHash, document],
+      [publicId, editSecretHash, document, Buffer.from(name), DOCUMENT_VERSION],
     );
     return rowCount === 1;
+  }
+
+  /** Leaves a row that has been republished since it was read. */
+  async upgradeLink(publicId: string, { name, document }: LinkContent): Promise<void> {
+    await this.database.query(
+      `UPDATE ${this.tableName} SET document = $2, name = $3, version = $4
+       WHERE public_id = $1 AND version < $4`,
+      [publicId, document, Buffer.from(name), DOCUMENT_VERSION],
+    );
   }
 
   /** Returns false if no link has both the edit secret and `publicId` (null matches any). */

@@ -1,34 +1,42 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { HttpError } from './httpError';
-import { describeSizeLimit, UPLOAD_CONTENT_TYPES } from '../uploads/encodeUpload';
+import { sendViewerPage } from './viewerPage';
+import { UPLOAD_CONTENT_TYPES } from '../uploads/requestBody';
 
-/** Sends every error as `{ message }`. An unexpected error is logged and its message is withheld. */
-export function handleError(
-  error: FastifyError,
+const ERROR_PREVIEW = {
+  title: "Can't open this page",
+  description: 'Check the link, then try again.',
+};
+
+/** Sends an error as `{ message }`, or as a page to a browser that is opening an address. */
+export async function handleError(
+  cause: FastifyError | HttpError,
   request: FastifyRequest,
   reply: FastifyReply,
-): FastifyReply {
+): Promise<FastifyReply> {
+  const { statusCode, message, details } = convertToHttpError(cause, request);
+  // A response whose stream failed before its first byte already has these headers.
+  reply.code(statusCode).removeHeader('content-encoding').removeHeader('content-length');
+  if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
+
+  const isPageRequest = request.method === 'GET' && request.headers.accept?.includes('text/html');
+  if (isPageRequest && statusCode < 500) return sendViewerPage(reply, ERROR_PREVIEW);
+  return reply.send({ message, code: details.code });
+}
+
+export function handleUnknownRoute(): never {
+  throw new HttpError(404, 'No route matches the method and path');
+}
+
+/** An unexpected error is logged, and its message is withheld. */
+function convertToHttpError(error: FastifyError | HttpError, request: FastifyRequest): HttpError {
+  if (error instanceof HttpError) return error;
+  if (error.code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') {
+    return new HttpError(415, `Content-Type: Expected ${UPLOAD_CONTENT_TYPES.join(' or ')}`);
+  }
   const statusCode = error.statusCode ?? 500;
-  if (statusCode < 500 || error instanceof HttpError) {
-    return reply.code(statusCode).send({ message: getClientMessage(error, request) });
-  }
+  if (statusCode < 500) return new HttpError(statusCode, error.message);
   request.log.error({ err: error }, 'Unexpected error');
-  return reply.code(500).send({ message: 'Internal server error' });
-}
-
-export function handleUnknownRoute(_request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  return reply.code(404).send({ message: 'No route matches the method and path' });
-}
-
-/** Fastify's messages for these two errors name neither the limit nor the accepted types. */
-function getClientMessage(error: FastifyError, request: FastifyRequest): string {
-  switch (error.code) {
-    case 'FST_ERR_CTP_BODY_TOO_LARGE':
-      return describeSizeLimit(request.routeOptions.bodyLimit);
-    case 'FST_ERR_CTP_INVALID_MEDIA_TYPE':
-      return `Content-Type: Expected ${UPLOAD_CONTENT_TYPES.join(' or ')}`;
-    default:
-      return error.message;
-  }
+  return new HttpError(500, 'Internal server error');
 }

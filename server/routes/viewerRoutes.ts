@@ -5,12 +5,19 @@ import type { FastifyInstance } from 'fastify';
 
 import { publicIdSchema } from '@/domain/schemas/play';
 
-import { LINK_TYPES } from '../linkTypes';
+import { sendViewerPage, VIEWER_DIRECTORY } from '../http/viewerPage';
+import type { LinkStore } from '../links/linkStore';
+import { LINK_TYPES } from '../links/linkTypes';
 
-/** The output directory of `npm run build:viewer`. */
-const VIEWER_DIRECTORY = path.resolve(__dirname, '../../dist/viewer');
+const HOME_PREVIEW = {
+  title: 'Basketball plays',
+  description: 'Coaches draw plays in the Pindown app, and their teams watch them here.',
+};
 
-export async function registerViewerRoutes(server: FastifyInstance): Promise<void> {
+export async function registerViewerRoutes(
+  server: FastifyInstance,
+  { stores }: { stores: LinkStore[] },
+): Promise<void> {
   // Each asset has a content hash in its file name.
   await server.register(fastifyStatic, {
     root: path.join(VIEWER_DIRECTORY, 'assets'),
@@ -20,18 +27,24 @@ export async function registerViewerRoutes(server: FastifyInstance): Promise<voi
     maxAge: '1y',
   });
 
-  for (const { viewerPath, resourceName } of Object.values(LINK_TYPES)) {
-    server.get<{ Params: { publicId?: string } }>(`${viewerPath}/:publicId?`, (request, reply) => {
+  server.get('/', (_request, reply) => sendViewerPage(reply, HOME_PREVIEW));
+  for (const store of stores) registerLinkPage(server, store);
+}
+
+function registerLinkPage(server: FastifyInstance, store: LinkStore): void {
+  const { viewerPath, resourceName, preview } = LINK_TYPES[store.kind];
+
+  server.get<{ Params: { publicId?: string } }>(
+    `${viewerPath}/:publicId?`,
+    async (request, reply) => {
       const publicId = publicIdSchema.safeParse(request.params.publicId).data;
-      if (publicId) {
-        // The browser requests the play while it is still downloading the page.
-        reply.header('link', `</${resourceName}/${publicId}>; rel=preload; as=fetch; crossorigin`);
-      }
-      // The page holds the rest of its policy, with the hashes of its inline script and style.
-      return reply
-        .header('content-security-policy', "frame-ancestors 'none'")
-        .header('cache-control', 'no-cache')
-        .sendFile('index.html', VIEWER_DIRECTORY, { cacheControl: false });
-    });
-  }
+      if (!publicId) return sendViewerPage(reply, preview);
+
+      // The browser requests the snapshot while it is still downloading the page.
+      reply.header('link', `</${resourceName}/${publicId}>; rel=preload; as=fetch; crossorigin`);
+      // `Database` has logged a failure. The page is still sent, and offers a retry.
+      const name = await store.findName(publicId).catch(() => undefined);
+      return sendViewerPage(reply, { ...preview, title: name ?? preview.title });
+    },
+  );
 }

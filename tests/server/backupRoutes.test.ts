@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 
 import { describe, expect, it } from 'vitest';
@@ -7,6 +7,15 @@ import { MAX_BACKUP_BYTES } from '@/domain/limits';
 import { buildBackupCode, buildBackupDocument } from '@/tests/support/apiBuilders';
 import { selectRows } from '@/tests/support/testDatabase';
 import { setUpTestServer } from '@/tests/support/testServer';
+
+const EMPTY_ENVELOPE = {
+  version: 1,
+  squads: [],
+  players: [],
+  games: [],
+  lineupCells: [],
+  plays: [],
+};
 
 const server = setUpTestServer();
 
@@ -32,6 +41,14 @@ function buildGzipOfSize(uncompressedBytes: number) {
   return gzipSync(JSON.stringify(buildBackupDocument()).padEnd(uncompressedBytes));
 }
 
+function buildGzipWithPlays(playsJson: string) {
+  return gzipSync(`${JSON.stringify(EMPTY_ENVELOPE).slice(0, -'[]}'.length)}${playsJson}}`);
+}
+
+function buildGzipFollowedBy(suffix: Buffer) {
+  return Buffer.concat([buildGzipWithPlays('[]'), suffix]);
+}
+
 describe('PUT /backup', () => {
   it.each([
     ['plain JSON', (json: string) => json, {}],
@@ -53,7 +70,21 @@ describe('PUT /backup', () => {
     expect(await readBackup(token)).toEqual(document);
   });
 
-  it('stores only the hash of the code', async () => {
+  it('accepts a document without editSecrets', async () => {
+    const { response } = await createBackup({ ...EMPTY_ENVELOPE, version: 2, links: [] });
+
+    expect(response.status).toBe(201);
+  });
+
+  it('does not store the code', async () => {
+    const { token } = await createBackup();
+
+    const rows = await selectRows(server.databaseUrl, 'SELECT * FROM backups');
+
+    expect(rows.flatMap(Object.values).join()).not.toContain(token);
+  });
+
+  it('stores the backup under the hash of the code', async () => {
     const { token } = await createBackup();
 
     const rows = await selectRows(
@@ -63,7 +94,6 @@ describe('PUT /backup', () => {
     );
 
     expect(rows).toHaveLength(1);
-    expect(Object.values(rows[0]).join()).not.toContain(token);
   });
 
   describe('of concurrent uploads with the same If-Match', () => {
@@ -116,27 +146,82 @@ describe('PUT /backup', () => {
     expect(response.status).toBe(201);
   });
 
-  it('answers 413 and names the limit for one byte over 32 MB', async () => {
-    const { response } = await createBackup(buildGzipOfSize(MAX_BACKUP_BYTES + 1));
+  describe.each([
+    ['one byte over 32 MB', buildGzipOfSize(MAX_BACKUP_BYTES + 1), 413, '32 MB'],
+    [
+      'deeply nested arrays',
+      buildGzipWithPlays('['.repeat(50_000) + ']'.repeat(50_000)),
+      413,
+      'nesting',
+    ],
+    [
+      'millions of empty objects',
+      buildGzipWithPlays(`[${'{},'.repeat(3_000_000)}{}]`),
+      413,
+      'arrays and objects',
+    ],
+    ['millions of escapes', buildGzipWithPlays(`["${'\\n'.repeat(2_000_000)}"]`), 413, 'escapes'],
+    ['text after the gzip', buildGzipFollowedBy(Buffer.from('other data')), 400, 'body: '],
+    ['zeros after the gzip', buildGzipFollowedBy(Buffer.alloc(10)), 400, 'nothing besides'],
+    [
+      'empty gzip members',
+      buildGzipFollowedBy(Buffer.concat(Array(1000).fill(gzipSync('')))),
+      400,
+      'nothing besides',
+    ],
+    ['a truncated gzip', buildGzipOfSize(1000).subarray(0, -10), 400, 'body: '],
+    ['invalid UTF-8', Buffer.from([0x22, 0xff, 0x22]), 400, 'body: '],
+    ['a syntax error in a record', buildGzipWithPlays('[{"name":1,}]'), 400, 'body: '],
+    ['a version that is text', { ...EMPTY_ENVELOPE, version: '1' }, 400, 'version: '],
+    [
+      'plays only inside a record',
+      { ...EMPTY_ENVELOPE, plays: undefined, squads: [{ plays: [] }] },
+      400,
+      'plays: ',
+    ],
+  ])('with %s', (_title, body, expectedStatus, expectedCause) => {
+    it(`answers ${expectedStatus}`, async () => {
+      const { response } = await createBackup(body);
 
-    expect(response.status).toBe(413);
-    expect((await response.json()).message).toMatch('32 MB');
-  });
+      expect(response.status).toBe(expectedStatus);
+    });
 
-  it.each([
-    ['version', { ...buildBackupDocument(), version: '1' }],
-    ['plays', { ...buildBackupDocument(), plays: undefined }],
-    ['body', buildGzipOfSize(1000).subarray(0, -10)],
-    ['body', Buffer.from([0x22, 0xff, 0x22])],
-  ])('answers 400 and names %s in invalid body %#', async (field, body) => {
-    const { response } = await createBackup(body);
+    it('names the cause', async () => {
+      const { response } = await createBackup(body);
 
-    expect(response.status).toBe(400);
-    expect((await response.json()).message).toMatch(`${field}: `);
+      expect((await response.json()).message).toMatch(expectedCause);
+    });
   });
 });
 
 describe('GET /backup', () => {
+  it.each(['gzip', 'identity'])(
+    'returns a document of many chunks whole as %s',
+    async (encoding) => {
+      const document = { ...EMPTY_ENVELOPE, plays: [randomBytes(1_000_000).toString('base64')] };
+      const { token } = await createBackup(document);
+
+      const response = await server.sendRequest('GET', '/backup', {
+        token,
+        headers: { 'accept-encoding': encoding },
+      });
+
+      expect(await response.json()).toEqual(document);
+    },
+  );
+
+  it('gives the time of the upload as Last-Modified', async () => {
+    const { token, etag } = await createBackup();
+    await selectRows(server.databaseUrl, 'UPDATE backups SET updated_at = $1 WHERE etag = $2', [
+      '2027-01-02T03:04:05Z',
+      etag,
+    ]);
+
+    const response = await server.sendRequest('GET', '/backup', { token });
+
+    expect(response.headers.get('last-modified')).toBe('Sat, 02 Jan 2027 03:04:05 GMT');
+  });
+
   it('forbids caching', async () => {
     const { token } = await createBackup();
 
@@ -147,6 +232,29 @@ describe('GET /backup', () => {
 });
 
 describe('DELETE /backup', () => {
+  it('deletes a backup that matches If-Match', async () => {
+    const { token, etag } = await createBackup();
+
+    const response = await server.sendRequest('DELETE', '/backup', {
+      token,
+      headers: { 'if-match': etag },
+    });
+
+    expect(response.status).toBe(204);
+  });
+
+  it('answers 412 for a backup that has changed since If-Match', async () => {
+    const { token, etag } = await createBackup();
+    await updateBackup(token, etag);
+
+    const response = await server.sendRequest('DELETE', '/backup', {
+      token,
+      headers: { 'if-match': etag },
+    });
+
+    expect(response.status).toBe(412);
+  });
+
   it('leaves the backup of another code', async () => {
     const document = buildBackupDocument();
     const otherBackup = await createBackup(document);

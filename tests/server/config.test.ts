@@ -10,9 +10,10 @@ describe('parseConfig', () => {
       databaseUrl: DATABASE_URL,
       host: '127.0.0.1',
       port: 3000,
-      trustedProxies: [],
+      trustedProxies: ['loopback'],
       writeRateLimit: 60,
       readRateLimit: 1200,
+      dailyByteLimit: 200_000_000,
       logLevel: 'info',
     });
   });
@@ -28,12 +29,24 @@ describe('parseConfig', () => {
   });
 
   it.each([
+    ['localhost', ['loopback']],
+    ['127.0.0.2', ['loopback']],
+    ['::1', ['loopback']],
+    ['0.0.0.0', []],
+    ['::', []],
+    ['api.example', []],
+  ])('trusts a loopback proxy only if HOST is loopback: %s', (HOST, expectedProxies) => {
+    expect(parseConfig({ DATABASE_URL, HOST }).trustedProxies).toEqual(expectedProxies);
+  });
+
+  it.each([
     ['DATABASE_URL', undefined],
     ['DATABASE_URL', 'mysql://localhost/pindown'],
     ['PORT', 'http'],
     ['PORT', '70000'],
     ['TRUST_PROXY', 'true'],
     ['WRITE_RATE_LIMIT', '0'],
+    ['DAILY_BYTE_LIMIT', '200MB'],
     ['LOG_LEVEL', 'verbose'],
   ])('names %s when it is %j', (name, value) => {
     expect(() => parseConfig({ DATABASE_URL, [name]: value })).toThrow(name);

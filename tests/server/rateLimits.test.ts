@@ -50,7 +50,7 @@ describe('rate limits', () => {
   });
 
   it('counts each client behind a trusted proxy separately', async () => {
-    const server = await startTestServer({ READ_RATE_LIMIT: '1', TRUST_PROXY: 'loopback' });
+    const server = await startTestServer({ READ_RATE_LIMIT: '1' });
     await sendForwardedRead(server, '203.0.113.1');
 
     const response = await sendForwardedRead(server, '203.0.113.2');
@@ -59,7 +59,7 @@ describe('rate limits', () => {
   });
 
   it('uses only the address that the trusted proxy appended', async () => {
-    const server = await startTestServer({ READ_RATE_LIMIT: '1', TRUST_PROXY: 'loopback' });
+    const server = await startTestServer({ READ_RATE_LIMIT: '1' });
     await sendForwardedRead(server, '203.0.113.1');
 
     const response = await sendForwardedRead(server, '198.51.100.7, 203.0.113.1');
@@ -67,8 +67,34 @@ describe('rate limits', () => {
     expect(response.status).toBe(429);
   });
 
-  it('ignores X-Forwarded-For by default', async () => {
+  it.each([
+    ['one IPv6 /64', '2001:db8:1:2::1', '2001:0db8:0001:0002:ffff::9', 429],
+    ['two IPv6 /64s', '2001:db8:1:2::1', '2001:db8:1:3::1', 404],
+    ['two notations of one IPv4 address', '203.0.113.1', '::ffff:203.0.113.1', 429],
+    ['two IPv4-mapped addresses', '::ffff:203.0.113.1', '::ffff:203.0.113.2', 404],
+  ])(
+    'counts clients in %s correctly',
+    async (_title, firstAddress, secondAddress, expectedStatus) => {
+      const server = await startTestServer({ READ_RATE_LIMIT: '1' });
+      await sendForwardedRead(server, firstAddress);
+
+      const response = await sendForwardedRead(server, secondAddress);
+
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
+
+  it('counts requests for unknown addresses', async () => {
     const server = await startTestServer({ READ_RATE_LIMIT: '1' });
+    await server.sendRequest('GET', '/unknown');
+
+    const response = await server.sendRequest('GET', '/unknown');
+
+    expect(response.status).toBe(429);
+  });
+
+  it('ignores X-Forwarded-For when HOST is not loopback', async () => {
+    const server = await startTestServer({ READ_RATE_LIMIT: '1', HOST: '0.0.0.0' });
     await sendForwardedRead(server, '203.0.113.1');
 
     const response = await sendForwardedRead(server, '203.0.113.2');

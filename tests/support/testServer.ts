@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import type { IncomingMessage } from 'node:http';
+import { request as createRequest, type IncomingMessage } from 'node:http';
 
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 
@@ -7,6 +7,7 @@ import { createTemporaryDatabase, dropTemporaryDatabase } from '@/dev/temporaryD
 import { parseConfig } from '@/server/config';
 import { createServer } from '@/server/createServer';
 import { migrateDatabase } from '@/server/database/migrateDatabase';
+import { DEFAULT_TIMEOUTS, type Timeouts } from '@/server/limits/timeouts';
 
 interface RequestOptions {
   /** The bearer token. */
@@ -23,8 +24,8 @@ export class TestServer {
   readonly logLines: string[] = [];
   private fastify?: Awaited<ReturnType<typeof createServer>>;
 
-  async start(environment: Record<string, string> = {}) {
-    this.databaseUrl = await createTemporaryDatabase();
+  async start(environment: Record<string, string> = {}, timeouts: Partial<Timeouts> = {}) {
+    this.databaseUrl = environment.DATABASE_URL ?? (await createTemporaryDatabase());
     await migrateDatabase(this.databaseUrl);
     const config = parseConfig({
       DATABASE_URL: this.databaseUrl,
@@ -32,7 +33,10 @@ export class TestServer {
       ...environment,
     });
     const logStream = { write: (line: string) => this.logLines.push(line) };
-    this.fastify = await createServer(config, logStream);
+    this.fastify = await createServer(config, {
+      logStream,
+      timeouts: { ...DEFAULT_TIMEOUTS, ...timeouts },
+    });
     this.url = await this.fastify.listen({ host: '127.0.0.1', port: 0 });
   }
 
@@ -45,6 +49,27 @@ export class TestServer {
   async waitForRequest(): Promise<IncomingMessage> {
     const [request] = await once(this.fastify.server, 'request');
     return request;
+  }
+
+  /** Sends only the headers. The caller writes the body to `request`. */
+  beginRequest(method: string, path: string, { token, headers }: RequestOptions = {}) {
+    const request = createRequest(this.url + path, {
+      method,
+      headers: {
+        ...(token !== undefined && { authorization: `Bearer ${token}` }),
+        'content-type': 'application/json',
+        ...headers,
+      },
+    });
+    // The server can close the connection during the body, which `closeEvent` reports.
+    request.on('error', () => {});
+    request.flushHeaders();
+    onTestFinished(() => void request.destroy());
+    return {
+      request,
+      response: new Promise<IncomingMessage>((resolve) => request.on('response', resolve)),
+      closeEvent: new Promise((resolve) => request.on('close', resolve)),
+    };
   }
 
   sendRequest(method: string, path: string, { token, body, headers }: RequestOptions = {}) {
@@ -74,9 +99,9 @@ export function setUpTestServer() {
 }
 
 /** Starts a server that stops when the calling test ends. */
-export async function startTestServer(environment: Record<string, string> = {}) {
+export async function startTestServer(...options: Parameters<TestServer['start']>) {
   const server = new TestServer();
   onTestFinished(() => server.stop());
-  await server.start(environment);
+  await server.start(...options);
   return server;
 }

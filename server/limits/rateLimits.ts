@@ -1,14 +1,16 @@
 import type { RateLimitPluginOptions } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 
+import { getClientAddress } from './clientAddress';
 import type { ServerConfig } from '../config';
-import { HttpError } from './httpError';
+import { HttpError } from '../http/httpError';
 
 /** Each address has two counters: one for writes and backup reads, and one for other reads. */
 export function createRateLimitOptions(config: ServerConfig): RateLimitPluginOptions {
   return {
     timeWindow: '1 minute',
-    keyGenerator: (request) => `${isCountedAsWrite(request) ? 'write' : 'read'} ${request.ip}`,
+    keyGenerator: (request) =>
+      `${isCountedAsWrite(request) ? 'write' : 'read'} ${getClientAddress(request)}`,
     max: (request) => (isCountedAsWrite(request) ? config.writeRateLimit : config.readRateLimit),
     // No client reads these headers, and they cost every link read time and bytes.
     addHeadersOnExceeding: {
