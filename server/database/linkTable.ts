@@ -1,7 +1,6 @@
-import type { Database } from './database';
+import { SNAPSHOT_VERSION } from '@/domain/schemas/play';
 
-/** The format of the documents that this release writes. */
-const DOCUMENT_VERSION = 2;
+import type { Database } from './database';
 
 export interface LinkContent {
   name: string;
@@ -27,7 +26,7 @@ export class LinkTable {
   /** Ignores a row of an earlier version. */
   async findDocument(publicId: string): Promise<Buffer | undefined> {
     const { rows } = await this.database.query<{ document: Buffer }>(
-      `SELECT document FROM ${this.tableName} WHERE public_id = $1 AND version >= ${DOCUMENT_VERSION}`,
+      `SELECT document FROM ${this.tableName} WHERE public_id = $1 AND version >= ${SNAPSHOT_VERSION}`,
       [publicId],
     );
     return rows[0]?.document;
@@ -36,7 +35,7 @@ export class LinkTable {
   /** Ignores a row of an earlier version. */
   async findName(publicId: string): Promise<string | undefined> {
     const { rows } = await this.database.query<{ name: Buffer }>(
-      `SELECT name FROM ${this.tableName} WHERE public_id = $1 AND version >= ${DOCUMENT_VERSION}`,
+      `SELECT name FROM ${this.tableName} WHERE public_id = $1 AND version >= ${SNAPSHOT_VERSION}`,
       [publicId],
     );
     return rows[0]?.name.toString();
@@ -74,7 +73,7 @@ export class LinkTable {
     const { rowCount } = await this.database.query(
       `INSERT INTO ${this.tableName} (public_id, edit_secret_hash, document, name, version)
        VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING`,
-      [publicId, editSecretHash, document, Buffer.from(name), DOCUMENT_VERSION],
+      [publicId, editSecretHash, document, Buffer.from(name), SNAPSHOT_VERSION],
     );
     return rowCount === 1;
   }
@@ -87,7 +86,7 @@ export class LinkTable {
     const { rowCount } = await this.database.query(
       `UPDATE ${this.tableName} SET document = $3, name = $4, version = $5, updated_at = now()
        WHERE public_id = $1 AND edit_secret_hash = $2`,
-      [publicId, editSecretHash, document, Buffer.from(name), DOCUMENT_VERSION],
+      [publicId, editSecretHash, document, Buffer.from(name), SNAPSHOT_VERSION],
     );
     return rowCount === 1;
   }
@@ -97,7 +96,7 @@ export class LinkTable {
     await this.database.query(
       `UPDATE ${this.tableName} SET document = $2, name = $3, version = $4
        WHERE public_id = $1 AND version < $4`,
-      [publicId, document, Buffer.from(name), DOCUMENT_VERSION],
+      [publicId, document, Buffer.from(name), SNAPSHOT_VERSION],
     );
   }
 

@@ -1,8 +1,8 @@
 import { gzipSync } from 'node:zlib';
 
+import { parseSnapshot } from '@/domain/migrations/parseSnapshot';
 import { collectionSnapshotSchema } from '@/domain/schemas/collectionSnapshot';
 import { describeSchemaError } from '@/domain/schemas/describeSchemaError';
-import { playSnapshotSchema } from '@/domain/schemas/play';
 
 import { createInvalidJsonError, decodeText, decompressBody } from './decodeBody';
 import { createTaskHandler } from './workerPool';
@@ -21,8 +21,7 @@ export interface LinkUpload {
 /** Keeps only the schema's fields, so that a link cannot serve anything else. */
 async function encodeLink({ kind, publicId, body, maxBytes }: LinkUpload): Promise<LinkContent> {
   const value = parseJson(decodeText(await decompressBody(body, maxBytes)));
-  const schema = kind === 'play' ? playSnapshotSchema : collectionSnapshotSchema;
-  const { data: snapshot, error } = schema.safeParse(value);
+  const { data: snapshot, error } = kind === 'play' ? parseSnapshot(value) : collectionSnapshotSchema.safeParse(value);
   if (error) throw new HttpError(400, describeSchemaError(error));
   return { name: snapshot.name, document: gzipSync(JSON.stringify({ publicId, ...snapshot })) };
 }
