@@ -38,8 +38,9 @@ export async function* readBackupChunks(
       'SELECT substr(document, $3, $4) AS chunk FROM backups WHERE code_hash = $1 AND etag = $2',
       [codeHash, etag, offset + 1, BACKUP_CHUNK_BYTES],
     );
-    if (!rows[0])
+    if (!rows[0]) {
       throw new HttpError(503, 'The backup was replaced or deleted during its download');
+    }
     yield rows[0].chunk;
   }
 }

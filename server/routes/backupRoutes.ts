@@ -63,11 +63,12 @@ export function registerBackupRoutes(
       );
     });
 
-    if (isSaved)
+    if (isSaved) {
       return reply
         .code(isNew ? 201 : 204)
         .header('etag', etag)
         .send();
+    }
     throw isNew
       ? new HttpError(412, 'If-None-Match: This code already has a backup')
       : await createMismatchError(codeHash);

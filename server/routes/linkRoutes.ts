@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { editSecretSchema } from '@/domain/schemas/library';
+import { editSecretSchema } from '@/domain/schemas/link';
 import { publicIdSchema } from '@/domain/schemas/play';
 
 import { hashBearerToken } from '../http/bearerToken';

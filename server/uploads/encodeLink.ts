@@ -1,14 +1,18 @@
 import { gzipSync } from 'node:zlib';
 
-import { parseSnapshot } from '@/domain/migrations/parseSnapshot';
+import { z } from 'zod';
+
+import { getSnapshotSchema } from '@/domain/migrations/parseSnapshot';
 import { collectionSnapshotSchema } from '@/domain/schemas/collectionSnapshot';
-import { describeSchemaError } from '@/domain/schemas/describeSchemaError';
+import { SNAPSHOT_VERSION } from '@/domain/schemas/play';
 
 import { createInvalidJsonError, decodeText, decompressBody } from './decodeBody';
+import { parseWithSchema } from './parseWithSchema';
 import { createTaskHandler } from './workerPool';
 import type { LinkContent } from '../database/linkTable';
-import { HttpError } from '../http/httpError';
 import type { LinkKind } from '../links/linkTypes';
+
+const versionSchema = z.object({ version: z.literal([1, SNAPSHOT_VERSION]).optional() });
 
 export interface LinkUpload {
   kind: LinkKind;
@@ -21,8 +25,10 @@ export interface LinkUpload {
 /** Keeps only the schema's fields, so that a link cannot serve anything else. */
 async function encodeLink({ kind, publicId, body, maxBytes }: LinkUpload): Promise<LinkContent> {
   const value = parseJson(decodeText(await decompressBody(body, maxBytes)));
-  const { data: snapshot, error } = kind === 'play' ? parseSnapshot(value) : collectionSnapshotSchema.safeParse(value);
-  if (error) throw new HttpError(400, describeSchemaError(error));
+  // The fields of an unknown version mean nothing, so the version is checked before them.
+  parseWithSchema(versionSchema, value);
+  const schema = kind === 'play' ? getSnapshotSchema(value) : collectionSnapshotSchema;
+  const snapshot = parseWithSchema<{ name: string }>(schema, value);
   return { name: snapshot.name, document: gzipSync(JSON.stringify({ publicId, ...snapshot })) };
 }
 

@@ -44,7 +44,11 @@ describe.each([
     });
 
     it('publishes no field outside the snapshot', async () => {
-      const { publicId, path } = await publishLink({ ...snapshot, publicId: 'aB3dE5gH7k', tags: ['private'] });
+      const { publicId, path } = await publishLink({
+        ...snapshot,
+        publicId: 'aB3dE5gH7k',
+        tags: ['private'],
+      });
 
       expect(await readLink(path)).toEqual({ publicId, ...snapshot });
     });
@@ -60,7 +64,9 @@ describe.each([
     it('makes one link from concurrent retries of a first publish', async () => {
       const token = buildEditSecret();
 
-      const links = await Promise.all(Array.from({ length: 8 }, () => publishLink(snapshot, token)));
+      const links = await Promise.all(
+        Array.from({ length: 8 }, () => publishLink(snapshot, token)),
+      );
 
       expect([...new Set(links.map(({ publicId }) => publicId))]).toEqual([expect.any(String)]);
     });
@@ -68,7 +74,11 @@ describe.each([
     it('stores the link under the hash of the edit secret', async () => {
       const { publicId, token } = await publishLink();
 
-      const rows = await selectRows(server.databaseUrl, `SELECT public_id FROM ${resourceName} WHERE edit_secret_hash = $1`, [createHash('sha256').update(token).digest()]);
+      const rows = await selectRows(
+        server.databaseUrl,
+        `SELECT public_id FROM ${resourceName} WHERE edit_secret_hash = $1`,
+        [createHash('sha256').update(token).digest()],
+      );
 
       expect(rows).toEqual([{ public_id: publicId }]);
     });
@@ -104,7 +114,13 @@ describe.each([
       ['an unknown version', { ...snapshot, version: 3 }, {}, 400, 'version: '],
       ['no edit secret', snapshot, { authorization: '' }, 401, 'Authorization: '],
       ['a body over the size limit', ' '.repeat(maxBytes + 1), {}, 413, `${maxBytes / 1e6} MB`],
-      ['a gzip of too much JSON', gzipSync(' '.repeat(maxBytes + 1)), {}, 413, `${maxBytes / 1e6} MB`],
+      [
+        'a gzip of too much JSON',
+        gzipSync(' '.repeat(maxBytes + 1)),
+        {},
+        413,
+        `${maxBytes / 1e6} MB`,
+      ],
       ['another content type', snapshot, { 'content-type': 'text/plain' }, 415, 'application/json'],
     ])('with %s', (_title, body, headers, expectedStatus, expectedCause) => {
       it(`answers ${expectedStatus}`, async () => {

@@ -56,7 +56,10 @@ describe.each([
   });
 
   it('is named in a collection', async () => {
-    const { message } = await sendPublish('/collections', buildCollection([buildSnapshot(), snapshot]));
+    const { message } = await sendPublish(
+      '/collections',
+      buildCollection([buildSnapshot(), snapshot]),
+    );
 
     expect(message).toMatch(`plays.1.${field}: `);
   });

@@ -26,9 +26,23 @@ function hashToken(token: string) {
 async function startServerOnVersion1Database() {
   const databaseUrl = await createTemporaryDatabase();
   await runWithClient(databaseUrl, async (dbClient) => {
-    await runner({ dbClient, dir: 'server/migrations', direction: 'up', count: 1, migrationsTable: 'migrations', log: () => {} });
-    await dbClient.query('INSERT INTO plays (public_id, edit_secret_hash, document) VALUES ($1, $2, $3)', [publicId, hashToken(EDIT_SECRET), gzipSync(JSON.stringify(version1Snapshot))]);
-    await dbClient.query('INSERT INTO backups (code_hash, etag, document) VALUES ($1, $2, $3)', [hashToken(BACKUP_CODE), '"1"', gzipSync(JSON.stringify(version1Backup))]);
+    await runner({
+      dbClient,
+      dir: 'server/migrations',
+      direction: 'up',
+      count: 1,
+      migrationsTable: 'migrations',
+      log: () => {},
+    });
+    await dbClient.query(
+      'INSERT INTO plays (public_id, edit_secret_hash, document) VALUES ($1, $2, $3)',
+      [publicId, hashToken(EDIT_SECRET), gzipSync(JSON.stringify(version1Snapshot))],
+    );
+    await dbClient.query('INSERT INTO backups (code_hash, etag, document) VALUES ($1, $2, $3)', [
+      hashToken(BACKUP_CODE),
+      '"1"',
+      gzipSync(JSON.stringify(version1Backup)),
+    ]);
   });
   return startTestServer({ DATABASE_URL: databaseUrl });
 }
@@ -49,7 +63,9 @@ describe('a link that release 1.0 stored', () => {
 
     await server.sendRequest('GET', PLAY_PATH);
 
-    expect(await selectRows(server.databaseUrl, 'SELECT version FROM plays')).toEqual([{ version: 2 }]);
+    expect(await selectRows(server.databaseUrl, 'SELECT version FROM plays')).toEqual([
+      { version: 2 },
+    ]);
   });
 
   it('is the same on its second read', async () => {
@@ -72,9 +88,14 @@ describe('a link that release 1.0 stored', () => {
   it('is updated with its edit secret', async () => {
     const server = await startServerOnVersion1Database();
 
-    await server.sendRequest('PUT', PLAY_PATH, { token: EDIT_SECRET, body: buildSnapshot({ name: 'Changed' }) });
+    await server.sendRequest('PUT', PLAY_PATH, {
+      token: EDIT_SECRET,
+      body: buildSnapshot({ name: 'Changed' }),
+    });
 
-    expect(await (await server.sendRequest('GET', PLAY_PATH)).json()).toMatchObject({ name: 'Changed' });
+    expect(await (await server.sendRequest('GET', PLAY_PATH)).json()).toMatchObject({
+      name: 'Changed',
+    });
   });
 });
 
