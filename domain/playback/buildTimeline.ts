@@ -2,6 +2,7 @@ import { listSceneIndices, resolvePlay } from '@/domain/actions/resolvePlay';
 import { hasPart, type ResolvedScene } from '@/domain/actions/resolveScene';
 import { isHolder, type SceneState } from '@/domain/actions/sceneState';
 import { getItem } from '@/domain/arrays';
+import { isReactingDefender, simulateDefenders } from '@/domain/defence/simulateDefenders';
 import { DEFAULT_PACE_MS } from '@/domain/limits';
 import { buildActionTracks } from '@/domain/motion/actionTracks';
 import { scheduleActions } from '@/domain/motion/scheduleActions';
@@ -21,11 +22,13 @@ import { FADE_MS, type SceneTimeline, type Timeline } from './timeline';
 /** A token with no part in the scene leaves at once, and any other when the actions have ended. */
 function moveToNextStart(
   tracks: Track[],
-  { scene, actions, end }: ResolvedScene,
+  resolved: ResolvedScene,
   nextStart: SceneState,
   actionsEndMs: number,
 ): void {
+  const { scene, actions, end } = resolved;
   tracks.forEach((track, index) => {
+    if (isReactingDefender(resolved, index)) return;
     const isInvolved =
       getItem(scene.tokens, index).kind === 'BALL' ||
       isHolder(end, index) ||
@@ -56,9 +59,9 @@ function buildSceneTimeline(
   const schedule = scheduleActions(resolved);
   const actionsEndMs = Math.max(0, ...schedule.map(({ endMs }) => endMs));
   const tokenTracks = buildActionTracks(resolved.start, schedule);
-  if (next && !next.scene.startsWithFade) {
-    moveToNextStart(tokenTracks, resolved, next.start, actionsEndMs);
-  }
+  const nextStart = next?.scene.startsWithFade ? undefined : next?.start;
+  if (nextStart) moveToNextStart(tokenTracks, resolved, nextStart, actionsEndMs);
+  simulateDefenders(tokenTracks, resolved, schedule, nextStart);
 
   let durationMs = Math.max(
     next ? getMinimumDurationMs(resolved, actionsEndMs) : 0,
