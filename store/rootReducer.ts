@@ -5,6 +5,7 @@ import { boardSlice } from './board/boardSlice';
 import { collectionsSlice } from './collections/collectionsSlice';
 import { entitlementSlice } from './entitlement/entitlementSlice';
 import { formationsSlice } from './formations/formationsSlice';
+import { lastFormationSlice } from './formations/lastFormationSlice';
 import { gameHistorySlice } from './games/gameHistorySlice';
 import { gamesSlice } from './games/gamesSlice';
 import { persistenceSlice } from './persistence/persistenceSlice';
@@ -17,6 +18,7 @@ export const rootReducer = combineSlices(
   playsSlice,
   collectionsSlice,
   formationsSlice,
+  lastFormationSlice,
   boardSlice,
   squadsSlice,
   gamesSlice,

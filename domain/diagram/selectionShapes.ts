@@ -28,11 +28,12 @@ export function getHandlePoints({ drawing: { type, points }, action }: DrawingLa
   return hasHandles ? [getItem(points, 0), getLastItem(points)] : [];
 }
 
-/** Returns a highlight along the selected drawing, and its handles. */
+/** Returns a highlight along the selected drawing, and its handles if they can be dragged. */
 export function buildSelectionShapes(
   resolved: ResolvedScene,
   drawingIndex: number,
   view: CourtView,
+  hasHandles = true,
 ): PathShape[] {
   const layout = getItem(layOutDrawings(resolved, view), drawingIndex);
   const highlight: PathShape = {
@@ -44,6 +45,7 @@ export function buildSelectionShapes(
     strokeWidth: getStrokeWidth(HIGHLIGHT_WIDTH, view),
     opacity: 0.35,
   };
+  if (!hasHandles) return [highlight];
   const handles = getHandlePoints(layout).map((point): PathShape => ({
     kind: 'path',
     pathData: formatCircle(convertToView(point, view), HANDLE_RADIUS * view.symbolScale),

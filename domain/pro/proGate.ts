@@ -5,6 +5,7 @@
 export type GatedAction =
   | { type: 'addScene' }
   | { type: 'duplicateScene' }
+  | { type: 'addOption' }
   | { type: 'duplicatePlay'; sceneCount: number }
   | { type: 'publishPlay' }
   | { type: 'exportPdf' };

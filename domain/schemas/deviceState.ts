@@ -19,6 +19,10 @@ export const backupStateSchema = z.object({
   etag: z.string().nullable(),
 });
 
+/** The built-in or saved formation that Quick board opens. */
+export const lastFormationSchema = z.object({ formationId: z.string().nullable() });
+
+export type LastFormation = z.infer<typeof lastFormationSchema>;
 export type Entitlement = z.infer<typeof entitlementSchema>;
 export type BackupState = z.infer<typeof backupStateSchema>;
 
@@ -26,4 +30,5 @@ export type BackupState = z.infer<typeof backupStateSchema>;
 export interface DeviceState {
   entitlement: Entitlement;
   backup: BackupState;
+  lastFormation: LastFormation;
 }

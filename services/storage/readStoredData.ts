@@ -5,6 +5,7 @@ import { upgradedPlaySchema } from '@/domain/migrations/version1Library';
 import {
   backupStateSchema,
   entitlementSchema,
+  lastFormationSchema,
   type DeviceState,
 } from '@/domain/schemas/deviceState';
 import {
@@ -85,6 +86,7 @@ export async function readStoredData(storage: KeyValueStorage): Promise<ReadResu
   const deviceState = {
     entitlement: parseRecord('entitlement', entitlementSchema),
     backup: parseRecord('backup', backupStateSchema),
+    lastFormation: parseRecord('lastFormation', lastFormationSchema),
   };
   return { generation, library, deviceState, unreadableRecords };
 }

@@ -5,7 +5,7 @@ import type { Library } from '@/domain/schemas/library';
 
 const RECORD_VERSION = 2;
 
-export const DEVICE_RECORD_NAMES = ['entitlement', 'backup'] as const;
+export const DEVICE_RECORD_NAMES = ['entitlement', 'backup', 'lastFormation'] as const;
 
 /** A device record is absent until its state first changes. */
 export type StoredData = Library & Partial<DeviceState>;

@@ -16,6 +16,7 @@ type RestoreResult = { ok: true; isCodeStored: boolean } | { ok: false; failure:
 function buildRestoredDeviceState(state: RootState, { etag }: DownloadedBackup): DeviceState {
   return {
     entitlement: state.entitlement,
+    lastFormation: state.lastFormation,
     backup: {
       etag,
       lastBackupAt: etag === state.backup.etag ? state.backup.lastBackupAt : null,

@@ -10,6 +10,7 @@ const RECORD_NOUNS: Record<UnreadableRecord['kind'], string> = {
   links: 'shared link',
   entitlement: 'setting',
   backup: 'setting',
+  lastFormation: 'setting',
 };
 
 /** Tells the coach what did not load, and what to do about it. */

@@ -26,6 +26,11 @@ export const playsSlice = createSlice({
       const play = state[playId];
       if (play) Object.assign(play, publication);
     },
+    /** Nor is choosing which part of the court the Board shows. */
+    viewChanged(state, action: PayloadAction<{ playId: string } & Pick<Play, 'courtSide'>>) {
+      const play = state[action.payload.playId];
+      if (play) play.courtSide = action.payload.courtSide;
+    },
   },
   extraReducers: (builder) => {
     builder
@@ -39,4 +44,4 @@ export const playsSlice = createSlice({
   },
 });
 
-export const { playAdded, playRemoved, publicationChanged } = playsSlice.actions;
+export const { playAdded, playRemoved, publicationChanged, viewChanged } = playsSlice.actions;
