@@ -120,7 +120,7 @@ export function PlanBody({ game, squad, tab, onChangeTab }: PlanBodyProps): Reac
         onLayout={(event) =>
           setMaxNoticeHeight(Math.max(maxNoticeHeight, event.nativeEvent.layout.height))
         }
-        className="absolute inset-x-4 bottom-0 py-2"
+        className="absolute inset-x-0 bottom-0"
       >
         {(isListVisible || isGridVisible) && (
           <PlanNotice game={game} squad={squad} onPlanned={showRotation} />

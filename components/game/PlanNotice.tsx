@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/shared/Banner';
 import { isUpcomingGame, serializeGameDate } from '@/domain/game/gameDate';
@@ -39,7 +40,7 @@ export function PlanNotice({ game, squad, onPlanned }: PlanNoticeProps): ReactEl
     };
   }
 
-  if (getPlanState(game).type === 'blocked') return <Banner message={BLOCKED_PLAN_MESSAGE} />;
+  if (getPlanState(game).type === 'blocked') return <Notice message={BLOCKED_PLAN_MESSAGE} />;
 
   const warning = getPlanWarning(game, getAvailablePlayers(game, squad));
   if (warning?.suggestedBlockCount) {
@@ -48,18 +49,18 @@ export function PlanNotice({ game, squad, onPlanned }: PlanNoticeProps): ReactEl
       balanceGame(applyGameSettings(current, squad, settings), context),
     );
     return (
-      <Banner
+      <Notice
         message={warning.message}
         action={createAction(`Use ${settings.blockCount} blocks`, thunk)}
       />
     );
   }
-  if (warning) return <Banner message={warning.message} />;
+  if (warning) return <Notice message={warning.message} />;
 
   const fix = findPlanFix(game, { squad, allGames });
   if (fix) {
     const thunk = editGame(game.id, () => fix.fixedGame);
-    return <Banner message={fix.message} action={createAction('Fix', thunk)} />;
+    return <Notice message={fix.message} action={createAction('Fix', thunk)} />;
   }
 
   if (
@@ -67,9 +68,9 @@ export function PlanNotice({ game, squad, onPlanned }: PlanNoticeProps): ReactEl
     isUpcomingGame(game, serializeGameDate(today))
   ) {
     return (
-      <Banner
+      <Notice
         tone="info"
-        message={`${Math.round(spreadMinutes)} min apart this season`}
+        message={`${Math.round(spreadMinutes)} min apart`}
         action={{
           label: 'Even out the season',
           onPress: () => dispatch(enableSeasonBalance(game)),
@@ -78,4 +79,13 @@ export function PlanNotice({ game, squad, onPlanned }: PlanNoticeProps): ReactEl
     );
   }
   return null;
+}
+
+/** The opaque background hides the rows that scroll behind the banner. */
+function Notice(props: ComponentProps<typeof Banner>): ReactElement {
+  return (
+    <View className="bg-background px-4 py-1.5">
+      <Banner isCompact {...props} />
+    </View>
+  );
 }

@@ -18,15 +18,23 @@ interface BannerProps {
   title?: string;
   tone?: keyof typeof TONES;
   action?: { label: string; onPress: () => void };
+  /** For a message of a few words: the action is an outlined button that stays beside it. */
+  isCompact?: boolean;
 }
 
 /** An inline message that stays for as long as its cause does. */
-export function Banner({ message, title, tone = 'warning', action }: BannerProps): ReactElement {
+export function Banner({
+  message,
+  title,
+  tone = 'warning',
+  action,
+  isCompact = false,
+}: BannerProps): ReactElement {
   const { className, colour, icon } = TONES[tone];
   useAnnouncement(title ?? message);
   return (
     <View className={`flex-row flex-wrap items-center justify-end rounded-card px-3 ${className}`}>
-      <View className="shrink grow basis-48 flex-row gap-2 py-3">
+      <View className={`shrink grow flex-row gap-2 py-3 ${isCompact ? 'basis-24' : 'basis-48'}`}>
         <Icon name={icon} size={20} colour={colour} />
         <View accessible role="alert" className="flex-1">
           {title ? (
@@ -39,7 +47,13 @@ export function Banner({ message, title, tone = 'warning', action }: BannerProps
           </Text>
         </View>
       </View>
-      {action && <Button {...action} variant="text" />}
+      {action && (
+        <Button
+          {...action}
+          variant={isCompact ? 'secondary' : 'text'}
+          className={isCompact ? '-mr-2 my-1 ml-1' : ''}
+        />
+      )}
     </View>
   );
 }

@@ -47,7 +47,7 @@ export const NameCell = memo(function NameCell({
             variant="caption"
             weight="regular"
             colour="foreground-secondary"
-            className="pl-px"
+            className="shrink-0 pl-px"
           >
             {player.position}
           </GridText>

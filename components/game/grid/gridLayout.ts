@@ -56,6 +56,7 @@ export function getGridLayout({ game, screenWidth, fontScale }: GridLayoutInput)
     minutesWidth,
     viewportWidth,
     isScrollable,
-    isPositionVisible: sharedWidth - viewportWidth >= MIN_NAME_WITH_POSITION_WIDTH * scale,
+    isPositionVisible:
+      !isScrollable && sharedWidth - viewportWidth >= MIN_NAME_WITH_POSITION_WIDTH * scale,
   };
 }
