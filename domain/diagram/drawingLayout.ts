@@ -11,7 +11,11 @@ import {
   isSamePoint,
   translatePoint,
 } from '@/domain/geometry/points';
-import { getPolylineLength, truncatePolyline } from '@/domain/geometry/polylines';
+import {
+  getDistanceToSegment,
+  getPolylineLength,
+  truncatePolyline,
+} from '@/domain/geometry/polylines';
 import type { DrawingSnapshot, Point } from '@/domain/schemas/play';
 
 import { getDiscRadiusMetres, getEndMarkerRadius, listMovedPlayers } from './tokenLayout';
@@ -24,6 +28,8 @@ const LANE_WIDTH = 0.5;
 const HEAD_LENGTH = 0.45;
 /** In metres. Two arrow ends this close together are on one point. */
 const SAME_END_RADIUS = 0.4;
+/** In metres. A shorter arrow can lie near another without being parallel to it. */
+const MIN_LANE_LENGTH = 1.5;
 
 export interface DrawingLayout {
   drawing: DrawingSnapshot;
@@ -41,20 +47,24 @@ function isSameEnd(first: Point, second: Point): boolean {
   return getDistance(first, second) <= SAME_END_RADIUS;
 }
 
-/** Moves straight actions between the same two points, such as a pass and its return, side by side. */
+/** Returns true if both actions are straight, and `inner` lies along `outer`. */
+function isAlong(inner: ResolvedAction, outer: ResolvedAction): boolean {
+  return (
+    inner.path.length === 2 &&
+    outer.path.length === 2 &&
+    inner.length > MIN_LANE_LENGTH &&
+    inner.path.every(
+      (point) => getDistanceToSegment(point, getItem(outer.path, 0), outer.aim) <= SAME_END_RADIUS,
+    )
+  );
+}
+
+/** Moves straight actions along one line, such as a pass and its return, side by side. */
 function moveToLane(action: ResolvedAction, actions: ResolvedAction[], view: CourtView): Point[] {
-  const { path, aim } = action;
-  if (path.length > 2) return path;
-  const start = getItem(path, 0);
-  const parallelActions = actions.filter((other) => {
-    const otherStart = getItem(other.path, 0);
-    return (
-      other.path.length === 2 &&
-      other.length > 0 &&
-      ((isSameEnd(otherStart, start) && isSameEnd(other.aim, aim)) ||
-        (isSameEnd(otherStart, aim) && isSameEnd(other.aim, start)))
-    );
-  });
+  const { path } = action;
+  const parallelActions = actions.filter(
+    (other) => isAlong(action, other) || isAlong(other, action),
+  );
   const laneIndex = parallelActions.indexOf(action);
   if (laneIndex === -1 || parallelActions.length === 1) return path;
 

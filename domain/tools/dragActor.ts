@@ -57,15 +57,20 @@ export function findActorInState(
   extraPoints: TouchPoint[] = [],
 ): TouchPoint | undefined {
   const canMoveBall = toolId === 'AUTO' || toolId === 'ARROW_DASHED' || toolId === 'ARROW_DOTTED';
-  const touched = findNearestTouchPoint(
-    [
-      ...listPlayerPoints(state),
-      ...extraPoints,
-      ...(canMoveBall ? listLooseBallPoints(state) : []),
-    ],
-    touch,
-    Math.max(SNAP_RADIUS, context.touchRadius),
+  const touchPoints = [
+    ...listPlayerPoints(state),
+    ...extraPoints,
+    ...(canMoveBall ? listLooseBallPoints(state) : []),
+  ];
+  // Defenders stand close to attackers and are seldom drawn, so a near miss goes to the attacker.
+  const likelyPoints = touchPoints.filter(
+    ({ tokenIndex, point }) =>
+      getItem(state.tokens, tokenIndex).kind !== 'DEFENCE' ||
+      getDistance(point, touch) <= getDiscRadiusMetres(context.view),
   );
+  const touched =
+    findNearestTouchPoint(likelyPoints, touch) ??
+    findNearestTouchPoint(touchPoints, touch, Math.max(SNAP_RADIUS, context.touchRadius));
   return touched && preferHolder(touched, state, toolId, context);
 }
 

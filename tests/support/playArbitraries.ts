@@ -5,6 +5,8 @@ import { COURT_LENGTHS } from '@/domain/court/dimensions';
 import { createPlay } from '@/domain/play/createPlay';
 import { DEFENCES } from '@/domain/play/defences';
 import { FORMATIONS } from '@/domain/play/formations';
+import { moveAction } from '@/domain/play/drawingEdits';
+import { addOption, canAddOption, removeOption } from '@/domain/play/optionEdits';
 import { addScene, duplicateScene, moveScene, removeScene } from '@/domain/play/sceneEdits';
 import { switchFormat } from '@/domain/play/switchFormat';
 import { addToken, removeToken } from '@/domain/play/tokenEdits';
@@ -51,9 +53,26 @@ const STRUCTURE_EDITS: ((play: Play, sceneIndex: number) => Play)[] = [
   duplicateScene,
   removeScene,
   flipPlay,
+  (play, sceneIndex) => (canAddOption(play, sceneIndex) ? addOption(play, sceneIndex) : play),
+  (play) => removeOption(play, play.options[0]?.id),
+  (play, sceneIndex) =>
+    moveAction(
+      play,
+      sceneIndex,
+      0,
+      Math.max(getResolvedScene(play, sceneIndex).actions.length - 1, 0),
+    ),
+  (play, sceneIndex) => addToken(play, sceneIndex, 'COACH', [6, 12]),
+  (play, sceneIndex) => addToken(play, sceneIndex, 'CONE', [7, 3]),
   (play, sceneIndex) => moveScene(play, sceneIndex, 0),
   (play, sceneIndex) => addToken(play, sceneIndex, 'DEFENCE', [5, 5]),
-  (play, sceneIndex) => addToken(play, sceneIndex, 'BALL', [8, 9]),
+  (play, sceneIndex) =>
+    addToken(
+      play,
+      sceneIndex,
+      'BALL',
+      getResolvedScene(play, sceneIndex).start.positions[1] ?? [8, 9],
+    ),
   (play) => removeToken(play, play.scenes[0].tokens[0]?.id),
   (play) => switchFormat(play, play.format === 'FIVE' ? 'THREE' : 'FIVE').play,
 ];

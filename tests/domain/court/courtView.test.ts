@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { createSceneState } from '@/domain/actions/sceneState';
 import { convertToCourt, convertToView, createCourtView } from '@/domain/court/courtView';
 import { getTokenRadius, getViewPositions } from '@/domain/diagram/tokenLayout';
 import { getDistance, getOffset } from '@/domain/geometry/points';
@@ -41,9 +42,13 @@ describe.each(VIEWS)('%s %s %s', (format, courtSide, orientation) => {
     ['maxX', 'maxY'],
   ] as const)('shows all of an inbounder and the ball at %s, %s', (xKey, yKey) => {
     const position = { x: view.playableBounds[xKey], y: view.playableBounds[yKey] };
-    const tokens = [buildToken(position), buildToken({ ...position, kind: 'BALL' })];
+    const holder = buildToken(position);
+    const tokens = [holder, buildToken({ ...position, kind: 'BALL', holderId: holder.id })];
 
-    const edgeGaps = getViewPositions(tokens, view).map(
+    const edgeGaps = getViewPositions(
+      createSceneState({ format, defence: null }, tokens),
+      view,
+    ).map(
       ([x, y], index) =>
         Math.min(x, y, view.width - x, view.height - y) - getTokenRadius(tokens[index].kind, view),
     );

@@ -6,6 +6,8 @@ import { getDistance, getOffset } from '@/domain/geometry/points';
 import { addScene, duplicateScene } from '@/domain/play/sceneEdits';
 import { switchFormat } from '@/domain/play/switchFormat';
 import type { CourtSide, Play, Point } from '@/domain/schemas/play';
+import { drawStrokes } from '@/domain/tools/drawScenes';
+import { getEndPosition, listActionSummaries } from '@/tests/support/actionQueries';
 import { buildDrawing, buildPlay, buildScene, buildToken } from '@/tests/support/builders';
 import { buildSetPlay, getPosition } from '@/tests/support/sceneBuilders';
 
@@ -70,7 +72,9 @@ it.each<[string, CourtSide, Point[], Point]>([
 
 it('counts the players of every scene to find the occupied half', () => {
   const token = buildToken({ y: 4 });
-  const scenes = [25, 3, 3].map((x, order) => buildScene({ order, tokens: [{ ...token, x }] }));
+  const scenes = [25, 3, 3].map((x, order) =>
+    buildScene({ order, tokens: [{ ...token, x, hasPositionOverride: true }] }),
+  );
 
   const { play } = switchFormat(buildPlay({ courtSide: 'FULL', scenes }), 'THREE');
 
@@ -104,20 +108,13 @@ it('counts a token that is clamped in two scenes once', () => {
 });
 
 describe('a ball holder who is clamped onto another player', () => {
+  const holder = buildToken({ x: 14.5 });
   const tokens = [
     buildToken({ x: 16 }),
-    buildToken({ x: 14.5 }),
-    buildToken({ x: 14.5, kind: 'BALL' }),
+    holder,
+    buildToken({ x: 14.5, kind: 'BALL', holderId: holder.id }),
   ];
-  const drawings = [
-    buildDrawing({
-      points: [
-        [14.5, 7.5],
-        [22, 3],
-      ],
-    }),
-  ];
-  const { play } = switchFormat(buildPlay({ tokens, drawings }), 'THREE');
+  const { play } = switchFormat(buildPlay({ tokens }), 'THREE');
 
   it('shifts 1 m along the border', () => {
     expect(getPosition(play, 0, 1)).toEqual([0, 8.5]);
@@ -126,42 +123,55 @@ describe('a ball holder who is clamped onto another player', () => {
   it('keeps the ball', () => {
     expect(getPosition(play, 0, 2)).toEqual(getPosition(play, 0, 1));
   });
+});
 
-  it('keeps their arrow', () => {
-    expect(play.scenes[0].drawings[0].points[0]).toEqual(getPosition(play, 0, 1));
+describe('a press break', () => {
+  const inbounder = buildToken({ x: -0.5, y: 10, number: 4 });
+  const tokens = [
+    inbounder,
+    buildToken({ x: 5, y: 5 }),
+    buildToken({ kind: 'BALL', x: -0.5, y: 10, holderId: inbounder.id }),
+    buildToken({ x: 20, number: 5 }),
+  ];
+  const drawn = drawStrokes(buildPlay({ tokens, courtSide: 'FULL' }), 0, [
+    ['AUTO', [5, 5], [4, 13]],
+    ['AUTO', [-0.5, 10], [4, 13]],
+    ['AUTO', [4, 13], [12, 13]],
+  ]);
+  const result = switchFormat({ ...drawn, courtSide: 'RIGHT' }, 'THREE');
+
+  it('keeps every action', () => {
+    expect(listActionSummaries(result.play)).toEqual(['1 cut', '4 pass 1', '1 dribble']);
+  });
+
+  it('counts the players and the drawings that move', () => {
+    expect(result).toMatchObject({ clampedPlayerCount: 2, clampedDrawingCount: 3 });
   });
 });
 
-describe('drawings beyond the 3x3 court', () => {
-  it('ends a cut where its shifted player starts the next scene', () => {
-    const tokens = [buildToken({ x: 15, y: 7.5 }), buildToken({ x: 22, y: 3 })];
-    const drawings = [
-      buildDrawing({
-        points: [
-          [22, 3],
-          [16.5, 7.5],
-        ],
-      }),
-    ];
+it('ends a clamped cut clear of a clamped player', () => {
+  const original = drawStrokes(buildPlayAt('RIGHT', [15, 7.5], [22, 3]), 0, [
+    ['AUTO', [22, 3], [16.5, 7.5]],
+  ]);
 
-    const { play } = switchFormat(addScene(buildPlay({ tokens, drawings }), 0), 'THREE');
+  const { play } = switchFormat(addScene(original, 0), 'THREE');
 
-    expect(play.scenes[0].drawings[0].points.at(-1)).toEqual(getPosition(play, 1, 1));
+  expect(getDistance(getEndPosition(play, 1), getPosition(play, 1, 0))).toBeGreaterThanOrEqual(1);
+});
+
+it('moves a circle that is wholly beyond the 3x3 court onto it', () => {
+  const circle = buildDrawing({
+    type: 'CIRCLE',
+    points: [
+      [10, 7],
+      [12, 7],
+    ],
   });
 
-  it('drops a circle that clamping flattens into a point', () => {
-    const drawings = [
-      buildDrawing({
-        type: 'CIRCLE',
-        points: [
-          [10, 7],
-          [12, 7],
-        ],
-      }),
-    ];
+  const { play } = switchFormat(buildPlay({ drawings: [circle] }), 'THREE');
 
-    const { play } = switchFormat(buildPlay({ drawings }), 'THREE');
-
-    expect(play.scenes[0].drawings).toEqual([]);
-  });
+  expect(play.scenes[0].drawings[0].points).toEqual([
+    [0, 7],
+    [2, 7],
+  ]);
 });

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { getDrawingOutline } from '@/domain/actions/drawingOutline';
-import { getDistanceToPolyline } from '@/domain/geometry/polylines';
+import { getNearestApproach } from '@/domain/geometry/polylines';
 import type { Point } from '@/domain/schemas/play';
 import { drawStrokes, type ScriptedStroke } from '@/domain/tools/drawScenes';
 import { BASKET, buildSetPlay, POST, TOP, WING } from '@/tests/support/sceneBuilders';
@@ -49,7 +49,7 @@ it("snaps a cut's end to a loose ball", () => {
   ).toEqual(BASKET);
 });
 
-it('drops an arrow shorter than 0.5 m', () => {
+it('drops a sketch shorter than 0.5 m', () => {
   expect(drawLastArrow(['ARROW_SOLID', [16, 2], [16.4, 2]])).toBeUndefined();
 });
 
@@ -74,7 +74,7 @@ it('follows a curved drag to within 0.1 m', () => {
   const outline = getDrawingOutline(drawLastArrow(['ARROW_SOLID', ...SEMICIRCLE]));
 
   expect(
-    Math.max(...SEMICIRCLE.map((point) => getDistanceToPolyline(point, outline))),
+    Math.max(...SEMICIRCLE.map((point) => getNearestApproach(outline, point).distance)),
   ).toBeLessThan(0.1);
 });
 
@@ -83,9 +83,9 @@ it('keeps the legs of a V-cut straight', () => {
 
   const outline = getDrawingOutline(drawLastArrow(['ARROW_SOLID', ...vCut]));
 
-  expect(Math.max(...outline.map((point) => getDistanceToPolyline(point, vCut)))).toBeLessThan(
-    0.001,
-  );
+  expect(
+    Math.max(...outline.map((point) => getNearestApproach(vCut, point).distance)),
+  ).toBeLessThan(0.001);
 });
 
 it('ends a drag that leaves the court 0.5 m outside the line', () => {
