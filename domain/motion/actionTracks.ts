@@ -61,8 +61,8 @@ function appendRun(tracks: Track[], run: ScheduledAction, schedule: ScheduledAct
     const track = getItem(tracks, tokenIndex);
     timeFractions.forEach((timeFraction, index) => {
       let point = getItem(points, index);
-      if (tokenIndex === ballIndex) {
-        const remainingTransfer = Math.min((1 - timeFraction) / transferFraction, 1);
+      const remainingTransfer = (1 - timeFraction) / transferFraction;
+      if (tokenIndex === ballIndex && remainingTransfer < 1) {
         point = interpolatePoint(getItem(after.positions, ballIndex), point, remainingTransfer);
       }
       appendKeyframe(track, startMs + timeFraction * (endMs - startMs), point);
