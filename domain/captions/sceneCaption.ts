@@ -1,0 +1,102 @@
+import { canAct } from '@/domain/actions/sceneState';
+import { getLastItem } from '@/domain/arrays';
+import { scheduleActions } from '@/domain/motion/scheduleActions';
+import type { PlayContent } from '@/domain/schemas/play';
+
+import { getActionPhrase, getRepositionPhrase } from './actionPhrases';
+import { buildSegments, type Caption, conjugatePhrase, joinPlayers, type Phrase, type PhrasePart } from './caption';
+import { type CaptionContext, createCaptionContext } from './captionContext';
+
+/** An action that starts within this time of the previous one is not told as following it. */
+const SIMULTANEOUS_MS = 300;
+
+// These continue a sentence. The first two leave out the subject.
+const SAME_ACTOR = ' and';
+const RELATIVE = ', who';
+const OTHER_ACTOR = ', and ';
+const CONJUNCTIONS = [SAME_ACTOR, RELATIVE, OTHER_ACTOR];
+const MAX_CLAUSES_PER_SENTENCE = 3;
+
+interface Clause {
+  actorIndices: number[];
+  phrase: Phrase;
+  drawingIndices: number[];
+  startMs: number;
+}
+
+/** Players who do the same thing together share a clause: "4 and 5 screen for 2". */
+function listClauses(context: CaptionContext): Clause[] {
+  const clauses: Clause[] = [];
+  let previousEndMs = 0;
+  for (const { action, startMs, endMs } of scheduleActions(context.resolved)) {
+    const { actorIndex, drawingIndex } = action;
+    const phrase = getActionPhrase(action, context);
+    const previous = clauses.at(-1);
+    if (
+      previous?.phrase.join() === phrase.join() &&
+      !previous.actorIndices.includes(actorIndex) &&
+      startMs < previousEndMs
+    ) {
+      previous.actorIndices.push(actorIndex);
+      previous.drawingIndices.push(drawingIndex);
+    } else {
+      clauses.push({ actorIndices: [actorIndex], phrase, drawingIndices: [drawingIndex], startMs });
+    }
+    previousEndMs = endMs;
+  }
+  context.resolved.scene.tokens.forEach((token, tokenIndex) => {
+    const phrase = canAct(token) && !token.assignment && getRepositionPhrase(tokenIndex, context);
+    if (phrase) {
+      clauses.push({ actorIndices: [tokenIndex], phrase, drawingIndices: [], startMs: previousEndMs });
+    }
+  });
+  return clauses;
+}
+
+/** `sentence` holds the connector before each clause of the sentence that `previous` is in. */
+function getConnector(clause: Clause, previous: Clause, sentence: string[]): string {
+  const actors = clause.actorIndices.join();
+  const lastPart = getLastItem(previous.phrase);
+  const isSameActor = actors === previous.actorIndices.join();
+  const isSimultaneous = !isSameActor && clause.startMs < previous.startMs + SIMULTANEOUS_MS;
+  if (sentence.length < MAX_CLAUSES_PER_SENTENCE) {
+    if (isSameActor && !sentence.includes(SAME_ACTOR)) return SAME_ACTOR;
+    if (actors === String(lastPart) && !sentence.includes(RELATIVE)) return RELATIVE;
+    if (isSimultaneous && sentence.length === 1) return OTHER_ACTOR;
+  }
+  const opener = isSimultaneous ? 'Meanwhile ' : 'Then ';
+  if (opener !== sentence[0]) return opener;
+  // Two numbers never meet across a full stop.
+  const endsWithNumber = /(\d|two|three)$/.test(String(lastPart));
+  if (!endsWithNumber) return '';
+  return isSimultaneous ? 'And ' : 'Next ';
+}
+
+function getClauseParts({ actorIndices, phrase }: Clause, connector: string): PhrasePart[] {
+  const predicate = [' ', ...(actorIndices.length > 1 ? phrase : conjugatePhrase(phrase))];
+  const hasSubject = connector !== SAME_ACTOR && connector !== RELATIVE;
+  return [connector, ...(hasSubject ? joinPlayers(actorIndices) : []), ...predicate];
+}
+
+/** Tells a scene's unblocked actions as sentences. Empty if nobody moves. */
+export function describeScene(
+  play: PlayContent,
+  sceneIndex: number,
+  optionId?: string | null,
+): Caption {
+  const context = createCaptionContext(play, sceneIndex, optionId);
+  const clauses = listClauses(context);
+  let sentence = [''];
+  return clauses.flatMap((clause, index) => {
+    const parts = getClauseParts(clause, getLastItem(sentence));
+    const next = clauses[index + 1];
+    const nextConnector = next ? getConnector(next, clause, sentence) : '';
+    if (CONJUNCTIONS.includes(nextConnector)) {
+      sentence.push(nextConnector);
+    } else {
+      parts.push(next ? '. ' : '.');
+      sentence = [nextConnector];
+    }
+    return buildSegments(parts, context.resolved.scene.tokens, clause.drawingIndices);
+  });
+}
