@@ -18,6 +18,10 @@ export const colours = {
   ball: '#ee7b2b',
   cone: '#f2b705',
   ink: '#1b1f24',
+  'dark-background': '#0c1a30',
+  'dark-control': '#1d3150',
+  'dark-divider': '#34496b',
+  'dark-foreground-secondary': '#9fb0c8',
 } as const;
 
 export type ColourName = keyof typeof colours;

@@ -16,7 +16,9 @@ export function describeAction(
   const action = findAction(context.resolved, drawingIndex);
   if (!action) return '';
   const phrase = conjugatePhrase(getActionPhrase(action, context));
-  return formatCaption(buildSegments([action.actorIndex, ' ', ...phrase], action.before.tokens, []));
+  return formatCaption(
+    buildSegments([action.actorIndex, ' ', ...phrase], action.before.tokens, []),
+  );
 }
 
 /** Says why a blocked action cannot happen. */

@@ -80,14 +80,14 @@ function getCutPhrase(cut: ResolvedAction, context: CaptionContext): Phrase {
 
   if (followsScreen && isTowardsBasket(movement)) return ['roll', destination];
   if (usedScreens.length > 0) return ['cut', destination];
+  const isPop = end.ringDistance >= PERIMETER_RADIUS && approach < 0 && length <= MAX_POP_LENGTH;
+  if (followsScreen && isPop) return ['pop', destination];
   if (start.area === end.area && length <= MAX_STEP_LENGTH) {
     return ['step', approach > 0 ? ' in' : ' out', describePosition(end)];
   }
   if (end.isOutOfBounds || [start, end].some(({ area }) => area.endsWith('court'))) {
     return ['run', destination];
   }
-  const isPop = end.ringDistance >= PERIMETER_RADIUS && approach < 0 && length <= MAX_POP_LENGTH;
-  if (followsScreen && isPop) return ['pop', destination];
   const followsStepOut =
     previous?.type === 'ARROW_SOLID' &&
     previous.length <= MAX_STEP_LENGTH &&

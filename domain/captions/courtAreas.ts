@@ -1,9 +1,4 @@
-import {
-  BASKET_DEPTH,
-  CENTRE_Y,
-  COURT_LENGTHS,
-  type CourtHalf,
-} from '@/domain/court/dimensions';
+import { BASKET_DEPTH, CENTRE_Y, COURT_LENGTHS, type CourtHalf } from '@/domain/court/dimensions';
 import { roundToCentimetre } from '@/domain/geometry/points';
 import type { Format } from '@/domain/schemas/common';
 import type { Point } from '@/domain/schemas/play';

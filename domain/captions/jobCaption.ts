@@ -4,14 +4,23 @@ import { getItem } from '@/domain/arrays';
 import type { PlayContent, Token } from '@/domain/schemas/play';
 
 import { getActionPhrase, getRepositionPhrase } from './actionPhrases';
-import { buildSegments, type Caption, type Instruction, joinPlayers, type Phrase, type PhrasePart } from './caption';
+import {
+  buildSegments,
+  type Caption,
+  type Instruction,
+  joinPlayers,
+  type Phrase,
+  type PhrasePart,
+} from './caption';
 import { type CaptionContext, createCaptionContext } from './captionContext';
 import { describePosition, locatePoint } from './courtAreas';
 import { listDefenderInstructions } from './defenderInstructions';
 
 function describeScreens(screens: { screenerIndex: number }[]): PhrasePart[] {
   const screeners = joinPlayers(screens.map(({ screenerIndex }) => screenerIndex));
-  return screens.length > 1 ? [' the screens from ', ...screeners] : [' ', ...screeners, "'s screen"];
+  return screens.length > 1
+    ? [' the screens from ', ...screeners]
+    : [' ', ...screeners, "'s screen"];
 }
 
 function getStayInstruction(tokenIndex: number, context: CaptionContext): Instruction {
@@ -42,7 +51,11 @@ function listActionInstructions(tokenIndex: number, context: CaptionContext): In
         instructions.push({ phrase: ['use', ...describeScreens(screens)], drawingIndices });
       }
       const joinsPrevious = followsCatch || screens.length > 0;
-      instructions.push({ phrase: getActionPhrase(action, context), drawingIndices, joinsPrevious });
+      instructions.push({
+        phrase: getActionPhrase(action, context),
+        drawingIndices,
+        joinsPrevious,
+      });
       followsCatch = false;
     } else if (action.receiverIndex === tokenIndex) {
       if (instructions.length === 0) {
@@ -69,7 +82,9 @@ function listInstructions(tokenIndex: number, context: CaptionContext): Instruct
       targetIndex === tokenIndex &&
       !isHandoff &&
       drawingIndex !== null &&
-      !instructions.some(({ drawingIndices }) => drawingIndices.some((index) => index > drawingIndex)),
+      !instructions.some(({ drawingIndices }) =>
+        drawingIndices.some((index) => index > drawingIndex),
+      ),
   );
   if (unusedScreens.length > 0) {
     instructions.push({

@@ -1,10 +1,18 @@
+import { isRunType } from '@/domain/actions/drawingTypes';
 import { canAct } from '@/domain/actions/sceneState';
 import { getLastItem } from '@/domain/arrays';
 import { scheduleActions } from '@/domain/motion/scheduleActions';
 import type { PlayContent } from '@/domain/schemas/play';
 
 import { getActionPhrase, getRepositionPhrase } from './actionPhrases';
-import { buildSegments, type Caption, conjugatePhrase, joinPlayers, type Phrase, type PhrasePart } from './caption';
+import {
+  buildSegments,
+  type Caption,
+  conjugatePhrase,
+  joinPlayers,
+  type Phrase,
+  type PhrasePart,
+} from './caption';
 import { type CaptionContext, createCaptionContext } from './captionContext';
 
 /** An action that starts within this time of the previous one is not told as following it. */
@@ -21,7 +29,7 @@ interface Clause {
   actorIndices: number[];
   phrase: Phrase;
   drawingIndices: number[];
-  startMs: number;
+  timeMs: number;
 }
 
 /** Players who do the same thing together share a clause: "4 and 5 screen for 2". */
@@ -40,14 +48,21 @@ function listClauses(context: CaptionContext): Clause[] {
       previous.actorIndices.push(actorIndex);
       previous.drawingIndices.push(drawingIndex);
     } else {
-      clauses.push({ actorIndices: [actorIndex], phrase, drawingIndices: [drawingIndex], startMs });
+      // A hand-off or a rebound happens at the end of its run.
+      const timeMs = isRunType(action.type) && action.ballIndex !== null ? endMs : startMs;
+      clauses.push({ actorIndices: [actorIndex], phrase, drawingIndices: [drawingIndex], timeMs });
     }
     previousEndMs = endMs;
   }
   context.resolved.scene.tokens.forEach((token, tokenIndex) => {
     const phrase = canAct(token) && !token.assignment && getRepositionPhrase(tokenIndex, context);
     if (phrase) {
-      clauses.push({ actorIndices: [tokenIndex], phrase, drawingIndices: [], startMs: previousEndMs });
+      clauses.push({
+        actorIndices: [tokenIndex],
+        phrase,
+        drawingIndices: [],
+        timeMs: previousEndMs,
+      });
     }
   });
   return clauses;
@@ -58,7 +73,7 @@ function getConnector(clause: Clause, previous: Clause, sentence: string[]): str
   const actors = clause.actorIndices.join();
   const lastPart = getLastItem(previous.phrase);
   const isSameActor = actors === previous.actorIndices.join();
-  const isSimultaneous = !isSameActor && clause.startMs < previous.startMs + SIMULTANEOUS_MS;
+  const isSimultaneous = !isSameActor && clause.timeMs < previous.timeMs + SIMULTANEOUS_MS;
   if (sentence.length < MAX_CLAUSES_PER_SENTENCE) {
     if (isSameActor && !sentence.includes(SAME_ACTOR)) return SAME_ACTOR;
     if (actors === String(lastPart) && !sentence.includes(RELATIVE)) return RELATIVE;
