@@ -7,7 +7,7 @@ import type { FastifyReply } from 'fastify';
 
 import { escapeMarkup } from '@/domain/diagram/svgMarkup';
 
-import { sendGzipped } from './sendGzipped';
+import { negotiateBody } from './negotiateBody';
 
 /** The output directory of `npm run build:viewer`. */
 export const VIEWER_DIRECTORY = path.resolve(__dirname, '../../dist/viewer');
@@ -29,7 +29,7 @@ export async function sendViewerPage(reply: FastifyReply, preview: Preview): Pro
   // The page holds the rest of its policy, with the hashes of its inline script and style.
   reply.header('content-security-policy', "frame-ancestors 'none'");
   reply.header('cache-control', 'no-cache');
-  return sendGzipped(reply, 'text/html', await gzipAsync(page));
+  return reply.send(negotiateBody(reply, 'text/html', await gzipAsync(page)));
 }
 
 function renderPreview(preview: Preview): string {

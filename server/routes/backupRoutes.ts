@@ -17,7 +17,7 @@ import {
 import type { Database } from '../database/database';
 import { hashBearerToken } from '../http/bearerToken';
 import { HttpError } from '../http/httpError';
-import { sendGzipped } from '../http/sendGzipped';
+import { negotiateBody } from '../http/negotiateBody';
 import { BufferLimit } from '../limits/bufferLimit';
 import { getClientAddress } from '../limits/clientAddress';
 import type { DailyByteLimit } from '../limits/dailyByteLimit';
@@ -86,7 +86,7 @@ export function registerBackupRoutes(
       'content-length': backup.byteCount,
     });
     const chunks = readBackupChunks(database, codeHash, backup);
-    return sendGzipped(reply, 'application/json', Readable.from(chunks, { objectMode: false }));
+    return negotiateBody(reply, 'application/json', Readable.from(chunks, { objectMode: false }));
   });
 
   server.delete('/backup', async (request, reply) => {

@@ -4,7 +4,7 @@ import { editSecretSchema } from '@/domain/schemas/link';
 import { publicIdSchema } from '@/domain/schemas/play';
 
 import { hashBearerToken } from '../http/bearerToken';
-import { sendGzipped } from '../http/sendGzipped';
+import { negotiateBody } from '../http/negotiateBody';
 import { BufferLimit } from '../limits/bufferLimit';
 import { getClientAddress } from '../limits/clientAddress';
 import { createNotFoundError, type LinkStore } from '../links/linkStore';
@@ -62,7 +62,7 @@ export function registerLinkRoutes(server: FastifyInstance, { store }: { store: 
     if (document.length > SOCKET_BUFFER_BYTES) {
       downloadLimit.reserveResponseBytes(reply, document.length);
     }
-    return sendGzipped(reply, 'application/json', document);
+    return negotiateBody(reply, 'application/json', document);
   });
 }
 
