@@ -18,6 +18,7 @@ export const colours = {
   ball: '#ee7b2b',
   cone: '#f2b705',
   ink: '#1b1f24',
+  marker: '#0b63e5',
   'dark-background': '#0c1a30',
   'dark-control': '#1d3150',
   'dark-divider': '#34496b',

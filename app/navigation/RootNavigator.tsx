@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { GamePlanScreen } from '@/app/games/GamePlanScreen';
 import { SeasonScreen } from '@/app/games/SeasonScreen';
 import { BoardScreen } from '@/app/playbook/BoardScreen';
+import { HuddleScreen } from '@/app/playbook/HuddleScreen';
 import { PaywallScreen } from '@/app/settings/PaywallScreen';
 import { PrivacyScreen } from '@/app/settings/PrivacyScreen';
 import { RosterPasteScreen } from '@/app/squads/RosterPasteScreen';
@@ -29,6 +30,11 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {/* iOS 26 goes back on a swipe anywhere on the screen, which would interrupt drawing. */}
       <Stack.Screen name="Board" component={BoardScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen
+        name="Huddle"
+        component={HuddleScreen}
+        options={{ gestureEnabled: false, animation: 'fade' }}
+      />
       <Stack.Screen name="SquadEdit" component={SquadEditScreen} />
       <Stack.Screen name="RosterPaste" component={RosterPasteScreen} />
       <Stack.Screen name="GamePlan" component={GamePlanScreen} />

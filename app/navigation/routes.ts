@@ -11,6 +11,10 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Board: { playId: string };
+  Huddle:
+    | { playId: string; optionId?: string | null; sceneIndex?: number }
+    | { starterPlayId: string }
+    | { collectionId: string };
   SquadEdit: { squadId: string };
   RosterPaste: { squadId: string };
   GamePlan: { gameId: string };

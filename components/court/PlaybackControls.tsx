@@ -18,7 +18,7 @@ interface RoundButtonProps extends PressableProps {
   size?: number;
 }
 
-function RoundButton({
+export function RoundButton({
   colour,
   size = MIN_TOUCH_TARGET,
   ...pressableProps

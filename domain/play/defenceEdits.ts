@@ -1,7 +1,6 @@
 import { canAct, getTokenPosition } from '@/domain/actions/sceneState';
 import { getItem } from '@/domain/arrays';
 import { getBasket, getCourtBounds } from '@/domain/court/dimensions';
-import { ZONE_TABLES } from '@/domain/defence/zoneTables';
 import { LINEUP_SIZES } from '@/domain/format';
 import { isInsideBounds } from '@/domain/geometry/points';
 import type { Defence, Play, Scene, Token } from '@/domain/schemas/play';
@@ -167,17 +166,4 @@ export function repairMatchUps(play: Play, newTokenId?: string): Play {
     .filter(({ id, assignment }) => matchUps.get(id) !== assignment)
     .map(({ id }) => [id, matchUps.get(id) ?? null] as const);
   return changes.length === 0 ? play : applyMatchUps(play, new Map(changes));
-}
-
-/** Returns the scenes with each zone defender in the opposite slot, for a play that is flipped. */
-export function mirrorSlots(play: Play): Scene[] {
-  if (!play.defence) return play.scenes;
-  const { mirroredSlots } = ZONE_TABLES[play.defence.defenceId];
-  return mapSceneTokens(play, ({ tokens }) =>
-    tokens.map((token) => {
-      const { assignment } = token;
-      if (!assignment || !('slotIndex' in assignment)) return token;
-      return { ...token, assignment: { slotIndex: getItem(mirroredSlots, assignment.slotIndex) } };
-    }),
-  ).scenes;
 }

@@ -8,7 +8,7 @@ import { type ClampCounts, clampScenes, countClampedItems } from './clampScenes'
 import { setDefence } from './defenceEdits';
 import { getActiveHalf } from './occupiedHalf';
 import { setScenes } from './sceneStarts';
-import { transformScenes } from './transformPlay';
+import { transformScenes } from './transformScenes';
 
 /** In metres. */
 const HALF_COURT_OFFSET = COURT_LENGTHS.FIVE - COURT_LENGTHS.THREE;

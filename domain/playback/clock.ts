@@ -1,4 +1,5 @@
 import { getItem } from '@/domain/arrays';
+import type { PlayContent } from '@/domain/schemas/play';
 
 import { PLAYBACK_SPEEDS, type Timeline } from './timeline';
 import { listStepTimes } from './timePoints';
@@ -60,6 +61,18 @@ export function stepBackward(clock: Clock, timeline: Timeline): Clock {
   const timeMs = Math.min(clock.timeMs, timeline.durationMs);
   const earlierTimesMs = listStepTimes(timeline).filter((stepMs) => stepMs < timeMs);
   return seekClock(clock, earlierTimesMs.at(-1) ?? 0);
+}
+
+/**
+ * Returns the clock after a change of option. In a shared scene it is unchanged; after them it
+ * plays the new option from its start. `timeline` is that of either option.
+ */
+export function switchOption(clock: Clock, play: PlayContent, { scenes }: Timeline): Clock {
+  const branch = scenes.find(
+    ({ sceneIndex }) => getItem(play.scenes, sceneIndex).optionId !== null,
+  );
+  if (!branch || clock.timeMs < branch.startMs) return clock;
+  return { ...clock, timeMs: branch.startMs, isPlaying: true, stepEndMs: null };
 }
 
 export function toggleLooping(clock: Clock): Clock {

@@ -46,6 +46,16 @@ export function describeMoment(
   }));
 }
 
+/** Starts the result of `describeMoment` at the sentence that is happening now. */
+export function dropFinishedSentences(caption: Caption): Caption {
+  let startIndex = 0;
+  for (const [index, { text, isDimmed }] of caption.entries()) {
+    if (!isDimmed) break;
+    if (text === '. ') startIndex = index + 1;
+  }
+  return caption.slice(startIndex);
+}
+
 /** Returns "Scene 2 of 3", counting the shared scenes and those of the timeline's option. */
 export function describeSceneProgress(timeline: Timeline, timeMs: number): string {
   const { scenes } = timeline;

@@ -1,6 +1,8 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
+import { createId } from '@/domain/ids';
+
 import type { Device } from './device';
 
 /** No task depends on a haptic or on the screen staying on, so a failure is only logged. */
@@ -13,9 +15,11 @@ export const nativeDevice: Device = {
     impactAsync(ImpactFeedbackStyle.Light).catch(logFailure);
   },
   keepScreenAwake() {
-    activateKeepAwakeAsync().catch(logFailure);
+    // With the default tag, closing Huddle would also release the Board beneath it.
+    const tag = createId();
+    activateKeepAwakeAsync(tag).catch(logFailure);
     return () => {
-      deactivateKeepAwake().catch(logFailure);
+      deactivateKeepAwake(tag).catch(logFailure);
     };
   },
 };

@@ -1,0 +1,95 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useMemo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PlaybackControls } from '@/components/court/PlaybackControls';
+import { Scrubber } from '@/components/court/Scrubber';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
+import { resolvePlay } from '@/domain/actions/resolvePlay';
+import { getItem } from '@/domain/arrays';
+import { createFittedView } from '@/domain/diagram/fittedView';
+import type { Play } from '@/domain/schemas/play';
+
+import { HuddleCaption } from './HuddleCaption';
+import { countChoiceRows, HuddleChoices } from './HuddleChoices';
+import { EMPTY_INK, HuddleCourt } from './HuddleCourt';
+import { HuddleHeader } from './HuddleHeader';
+import { layOutHuddle } from './huddleLayout';
+import { type HuddleStart, useHuddle } from './useHuddle';
+
+/** In points. */
+const MIN_BOTTOM_PADDING = 8;
+const PLAY_BUTTON_SIZES = { regular: 60, side: 52, compact: 48 };
+
+interface HuddleProps {
+  /** One play, or a collection's. */
+  plays: Play[];
+  start: HuddleStart;
+  onClose: () => void;
+}
+
+export function Huddle({ plays, start, onClose }: HuddleProps): ReactElement {
+  const huddle = useHuddle(getItem(plays, 0), start);
+  const { play, playback } = huddle;
+  const ink = useSharedValue(EMPTY_INK);
+
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, MIN_BOTTOM_PADDING);
+  const area = {
+    width: window.width - insets.left - insets.right,
+    height: window.height - insets.top - paddingBottom,
+    fontScale: Math.min(window.fontScale, MAX_COMPACT_FONT_SCALE),
+  };
+  const orientation = area.width > area.height ? 'landscape' : 'portrait';
+  const view = useMemo(
+    () => createFittedView(play, resolvePlay(play), { orientation, isCropped: true }),
+    [orientation, play],
+  );
+  const layout = layOutHuddle(area, view, countChoiceRows(plays, play));
+  const hasSidePanel = layout.kind === 'side';
+
+  const header = (
+    <HuddleHeader
+      huddle={huddle}
+      isInSidePanel={hasSidePanel}
+      onClearInk={() => ink.set(EMPTY_INK)}
+      onClose={onClose}
+    />
+  );
+  return (
+    <View
+      className={`flex-1 bg-dark-background ${hasSidePanel ? 'flex-row' : ''}`}
+      style={{
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        paddingBottom,
+      }}
+    >
+      <StatusBar style="light" />
+      {!hasSidePanel && header}
+      <View className="items-center justify-center">
+        <HuddleCourt huddle={huddle} ink={ink} view={view} scale={layout.scale} />
+      </View>
+      <View className="flex-1">
+        {hasSidePanel && header}
+        <HuddleCaption huddle={huddle} layout={layout} />
+        <HuddleChoices plays={plays} huddle={huddle} layout={layout} />
+        <View className={hasSidePanel && !layout.isTablet ? 'pl-2' : 'px-4'}>
+          <View className={layout.kind === 'regular' ? '' : '-my-2'}>
+            <Scrubber play={play} playback={playback} tone="dark" />
+          </View>
+          <PlaybackControls
+            play={play}
+            playback={playback}
+            playButtonSize={PLAY_BUTTON_SIZES[layout.kind]}
+            tone="dark"
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
