@@ -11,7 +11,7 @@ import { type Focus, getTokenOpacity, NO_FOCUS } from '@/domain/playback/emphasi
 import { getLabelProps, NameLabel, TextLabel } from './CourtLabel';
 import { ShapeLayer } from './ShapeLayer';
 import { type TokenAction, TokenHalo, TokenView } from './TokenView';
-import type { TokenMotion } from './useCourtFrame';
+import type { TokenMotion } from './useTokenMotionStyle';
 
 export interface CourtProps extends Pick<TokenMotion, 'frame' | 'view' | 'scale'> {
   resolved: ResolvedScene;

@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import { fontFamilies } from '@/constants/theme';
 import type { Label } from '@/domain/diagram/labels';
 
-import { type TokenMotion, useTokenMotionStyle } from './useCourtFrame';
+import { type TokenMotion, useTokenMotionStyle } from './useTokenMotionStyle';
 
 /** Android draws SVG text one character at a time, which breaks Arabic, so this is native text. */
 export function CourtText({

@@ -1,14 +1,14 @@
 import { type ReactElement, useMemo } from 'react';
+import { useDerivedValue } from 'react-native-reanimated';
 
 import { resolvePlay } from '@/domain/actions/resolvePlay';
 import { getItem } from '@/domain/arrays';
 import { buildPlaybackShapes } from '@/domain/playback/emphasis';
-import { getSceneTimelineAt } from '@/domain/playback/sampleTimeline';
+import { getSceneTimelineAt, sampleFrame } from '@/domain/playback/sampleTimeline';
 import type { PlayContent } from '@/domain/schemas/play';
 
 import { Court, type CourtProps } from './Court';
 import { ShapeLayer } from './ShapeLayer';
-import { useCourtFrame } from './useCourtFrame';
 import type { Playback } from './usePlayback';
 
 interface PlaybackCourtProps extends Omit<CourtProps, 'resolved' | 'frame' | 'children'> {
@@ -19,11 +19,11 @@ interface PlaybackCourtProps extends Omit<CourtProps, 'resolved' | 'frame' | 'ch
 /** A read-only court that shows `play` at the playback's time. */
 export function PlaybackCourt({ play, playback, ...courtProps }: PlaybackCourtProps): ReactElement {
   const { view, scale, focus } = courtProps;
-  const { timeline } = playback;
+  const { timeline, liveClock } = playback;
   const { timeMs } = playback.clock;
   const resolvedScenes = useMemo(() => resolvePlay(play), [play]);
   const resolved = getItem(resolvedScenes, getSceneTimelineAt(timeline, timeMs).sceneIndex);
-  const frame = useCourtFrame(resolved, view, playback);
+  const frame = useDerivedValue(() => sampleFrame(timeline, liveClock.get().timeMs, view));
   const shapes = useMemo(
     () => buildPlaybackShapes(resolved, view, timeline, timeMs, focus),
     [focus, resolved, timeMs, timeline, view],

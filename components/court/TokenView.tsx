@@ -9,7 +9,7 @@ import type { Token, TokenKind } from '@/domain/schemas/play';
 
 import { CourtText } from './CourtLabel';
 import { CentredShapes } from './ShapeLayer';
-import { type TokenMotion, useTokenMotionStyle } from './useCourtFrame';
+import { type TokenMotion, useTokenMotionStyle } from './useTokenMotionStyle';
 
 const KIND_LABELS: Record<TokenKind, string> = {
   OFFENCE: 'Attacker',

@@ -11,8 +11,8 @@ import { advanceClock, type Clock, createClock } from '@/domain/playback/clock';
 import type { Timeline } from '@/domain/playback/timeline';
 import { findBoundaryIndex, listBoundaries } from '@/domain/playback/timePoints';
 
-export interface Playback<LoadedTimeline extends Timeline | null = Timeline> {
-  timeline: LoadedTimeline;
+export interface Playback {
+  timeline: Timeline;
   /** The clock at the last command or boundary. React renders this one. */
   clock: Clock;
   /** The clock at the current frame. */
@@ -25,16 +25,13 @@ export interface Playback<LoadedTimeline extends Timeline | null = Timeline> {
 
 /**
  * Runs the clock on the UI thread, and renders only when it crosses a boundary, starts or stops.
- * The Board passes a null `timeline` while it is editing. `initialSettings` is read once.
+ * `initialSettings` is read once.
  */
-export function usePlayback<LoadedTimeline extends Timeline | null>(
-  timeline: LoadedTimeline,
-  initialSettings?: Partial<Clock>,
-): Playback<LoadedTimeline> {
+export function usePlayback(timeline: Timeline, initialSettings?: Partial<Clock>): Playback {
   const [clock, setClock] = useState(() => createClock(initialSettings));
   const liveClock = useSharedValue(clock);
-  const boundariesMs = useMemo(() => (timeline ? listBoundaries(timeline) : []), [timeline]);
-  const durationMs = timeline?.durationMs ?? 0;
+  const boundariesMs = useMemo(() => listBoundaries(timeline), [timeline]);
+  const { durationMs } = timeline;
 
   // A report that left the UI thread before a command arrived there must not undo that command.
   const commandCount = useRef(0);
@@ -78,8 +75,7 @@ export function usePlayback<LoadedTimeline extends Timeline | null>(
     [durationMs, liveClock, setLiveClock],
   );
   const frameCallback = useFrameCallback(advanceFrame, false);
-  const isRunning = clock.isPlaying && timeline !== null;
-  useEffect(() => frameCallback.setActive(isRunning), [frameCallback, isRunning]);
+  useEffect(() => frameCallback.setActive(clock.isPlaying), [frameCallback, clock.isPlaying]);
 
   return useMemo(
     () => ({ timeline, clock, liveClock, updateClock, setLiveClock }),

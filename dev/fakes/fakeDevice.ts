@@ -2,16 +2,20 @@ import type { Device } from '@/services/device/device';
 
 export class FakeDevice implements Device {
   hapticCount = 0;
-  isScreenKeptAwake = false;
+  private keepAwakeCount = 0;
+
+  get isScreenKeptAwake(): boolean {
+    return this.keepAwakeCount > 0;
+  }
 
   readonly playLightHaptic = (): void => {
     this.hapticCount += 1;
   };
 
   readonly keepScreenAwake = (): (() => void) => {
-    this.isScreenKeptAwake = true;
+    this.keepAwakeCount += 1;
     return () => {
-      this.isScreenKeptAwake = false;
+      this.keepAwakeCount -= 1;
     };
   };
 }

@@ -51,7 +51,7 @@ export function locatePoint(point: Point, { format, attackedHalf }: AttackedEnd)
   const courtLength = COURT_LENGTHS[format];
   // Rounding gives a point on an area's edge the same name after a flip or on the other half.
   const [depth, lateralOffset] = roundToCentimetre(
-    attackedHalf === 'RIGHT'
+    attackedHalf === 'RIGHT' || format === 'THREE'
       ? [courtLength - point[0], point[1] - CENTRE_Y]
       : [point[0], CENTRE_Y - point[1]],
   );

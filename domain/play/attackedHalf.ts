@@ -1,7 +1,7 @@
 import { resolvePlay } from '@/domain/actions/resolvePlay';
 import { getItem, getLastItem } from '@/domain/arrays';
 import { CENTRE_X, type CourtHalf } from '@/domain/court/dimensions';
-import type { Play } from '@/domain/schemas/play';
+import type { PlayContent } from '@/domain/schemas/play';
 
 import { getActiveHalf } from './occupiedHalf';
 
@@ -10,7 +10,7 @@ function getHalf(x: number): CourtHalf {
 }
 
 /** Returns the half whose basket the play attacks, which a play does not store. */
-export function inferAttackedHalf(play: Play, isAgainstPress: boolean): CourtHalf {
+export function inferAttackedHalf(play: PlayContent, isAgainstPress: boolean): CourtHalf {
   if (play.format === 'THREE') return 'RIGHT';
   const resolvedScenes = resolvePlay(play);
   const shot = resolvedScenes
