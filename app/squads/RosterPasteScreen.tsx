@@ -4,12 +4,11 @@ import { useEffect, useState, type ReactElement } from 'react';
 import type { RootScreenProps } from '@/app/navigation/routes';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
+import { RosterInput } from '@/components/roster/RosterInput';
+import { RosterPreview } from '@/components/roster/RosterPreview';
 import { DiscardChangesDialog } from '@/components/shared/DiscardChangesDialog';
-import { RosterInput } from '@/components/squad/RosterInput';
-import { RosterPreview } from '@/components/squad/RosterPreview';
-import { readPastedRoster, type PastedRoster } from '@/domain/roster/pastedRoster';
-import type { RosterRow } from '@/domain/roster/rosterRow';
-import type { Player } from '@/domain/schemas/squad';
+import { readPastedRoster } from '@/domain/roster/parseRoster';
+import type { RosterDraft } from '@/domain/roster/rosterPreview';
 import { createSquadPlayer } from '@/domain/squad/createSquad';
 import type { PlayerFields } from '@/domain/squad/playerDraft';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
@@ -24,7 +23,7 @@ export function RosterPasteScreen({
   const squad = useAppSelector((state) => state.squads[squadId]);
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
-  const [preview, setPreview] = useState<(PastedRoster & { isEdited: boolean }) | null>(null);
+  const [preview, setPreview] = useState<{ draft: RosterDraft; isEdited: boolean } | null>(null);
   const [pendingDiscard, setPendingDiscard] = useState<{ onConfirm: () => void } | null>(null);
   const [isSaved, setIsSaved] = useState(false);
 
@@ -42,14 +41,10 @@ export function RosterPasteScreen({
     setError(null);
   }
 
-  function showPreview(squadPlayers: Player[]): void {
-    const result = readPastedRoster(text, squadPlayers);
-    if (result.ok) setPreview({ ...result.roster, isEdited: false });
-    else setError(result.message);
-  }
-
-  function handleChangeRows(rows: RosterRow[]): void {
-    setPreview(preview && rows.length > 0 ? { ...preview, rows, isEdited: true } : null);
+  function showPreview(): void {
+    const result = readPastedRoster(text);
+    if (result.ok) setPreview({ draft: result.value, isEdited: false });
+    else setError(result.failure);
   }
 
   function handleEditText(): void {
@@ -71,21 +66,21 @@ export function RosterPasteScreen({
   if (!squad) return null;
   return (
     <Screen>
-      <DetailHeader title="Paste a list" />
+      <DetailHeader title={preview ? 'Check the list' : 'Paste a list'} />
       {!preview && (
         <RosterInput
           text={text}
           error={error}
           onChangeText={handleChangeText}
-          onSubmit={() => showPreview(squad.players)}
+          onSubmit={showPreview}
         />
       )}
       {/* Once saved, every row would show as a duplicate during the exit transition. */}
       {preview && !isSaved && (
         <RosterPreview
           squad={squad}
-          roster={preview}
-          onChangeRows={handleChangeRows}
+          draft={preview.draft}
+          onChangeDraft={(draft) => setPreview({ draft, isEdited: true })}
           onEditText={handleEditText}
           onSave={handleSave}
         />

@@ -10,7 +10,13 @@ export type CellType = 'blank' | 'number' | 'position' | 'text' | 'other';
 /** In priority order: commas also occur inside the cells of tab- and semicolon-delimited text. */
 const DELIMITERS = ['\t', ';', '|', ','];
 
-export const LINE_BREAK_PATTERN = /\r\n?|[\n\v\u2028\u2029]/g;
+/** Emoji, ticks and asterisks, with the modifiers and joiners that follow them. */
+const SYMBOL_PATTERN = /(?:(?![№°])[\p{So}*†][\p{Sk}\u200d\ufe0f]*)+/gu;
+
+/** Whether `cell` is empty, or holds what people write in an empty one. */
+export function isPlaceholder(cell: string): boolean {
+  return /^(?:[-–—?]*|#?n\/a|tb[acd]|null|none)$/i.test(cell);
+}
 
 export function hasLetter(text: string): boolean {
   return /\p{L}/u.test(text);
@@ -48,16 +54,17 @@ function detectDelimiter(text: string): string | undefined {
 
 /** Splits `text` into rows of normalized cells, without the rows that have no letter or digit. */
 export function splitIntoCells(text: string): string[][] {
-  const input = text.replace(LINE_BREAK_PATTERN, '\n').replace(/(?![\t\n])\p{Cc}/gu, '');
-  const delimiter = detectDelimiter(input);
-  const result = Papa.parse<string[]>(input, { delimiter });
+  const delimiter = detectDelimiter(text);
+  const result = Papa.parse<string[]>(text, { delimiter });
   // A quote that is not CSV quoting, as in `"Mo" Diallo`, would merge all the following lines.
   const { data } =
-    result.errors.length === 0
-      ? result
-      : Papa.parse<string[]>(input, { delimiter, fastMode: true });
+    result.errors.length === 0 ? result : Papa.parse<string[]>(text, { delimiter, fastMode: true });
 
   return data
     .filter((cells) => hasContent(cells.join('')))
-    .map((cells) => cells.map((cell) => normalizeLine(cell).replace(/^"([^"]*)"$/, '$1')));
+    .map((cells) =>
+      cells.map((cell) =>
+        normalizeLine(cell.replace(SYMBOL_PATTERN, ' ')).replace(/^"([^"]*)"$/, '$1'),
+      ),
+    );
 }

@@ -1,46 +1,54 @@
-import { getCellType, getFilledCells, joinCells, splitIntoCells } from './cells';
-import { inferColumnLayout, parseHeaderRow, type ColumnLayout } from './columnLayout';
-import { markDuplicateNumbers } from './rosterPreview';
-import { createRosterRow, type RosterRow } from './rosterRow';
-import { matchesLayout, readTableRow } from './tableRow';
-import { removeTitleRows } from './titleRows';
-import { detectListStyle, parseTypedLine } from './typedLine';
+import { MAX_ROSTER_ROW_COUNT } from '@/domain/limits';
+import type { Result } from '@/domain/result';
 
-/** A header is searched for among this many leading rows. The rows before it are titles. */
-const MAX_HEADER_ROW_COUNT = 8;
+import { hasContent } from './cells';
+import { LINE_BREAK_PATTERN } from './listText';
+import { splitRosterList } from './rosterList';
+import { buildRosterPreview, type RosterDraft } from './rosterPreview';
+import type { RosterRow } from './rosterRow';
 
-/** Turns a single line of names, "Sam, Ana, Maya", into one row per name. */
-function splitInlineList(rows: string[][]): string[][] {
-  const cells = getFilledCells(rows[0] ?? []);
-  const isInlineList =
-    rows.length === 1 && cells.length > 2 && cells.every((cell) => getCellType(cell) === 'text');
-  return isInlineList ? cells.map((cell) => [cell]) : rows;
+// Larger text is refused unparsed. Both bounds leave room for extra columns and multi-line cells.
+const MAX_TEXT_LENGTH = MAX_ROSTER_ROW_COUNT * 500;
+const MAX_FILLED_LINE_COUNT = MAX_ROSTER_ROW_COUNT * 4;
+
+function isTextTooLarge(text: string): boolean {
+  return (
+    text.length > MAX_TEXT_LENGTH ||
+    text.split(LINE_BREAK_PATTERN).filter(hasContent).length > MAX_FILLED_LINE_COUNT
+  );
 }
 
-function parseRows(rows: string[][], headerLayout: ColumnLayout | null): RosterRow[] {
-  const layout = headerLayout ?? inferColumnLayout(rows);
-  const style = detectListStyle(rows.map(joinCells));
-
-  return rows.map((cells) => {
-    const isTableRow = cells.length > 1 && (headerLayout !== null || matchesLayout(cells, layout));
-    return isTableRow
-      ? createRosterRow(readTableRow(cells, layout))
-      : parseTypedLine(joinCells(cells), style);
-  });
+function createRosterDraft(text: string): RosterDraft {
+  const list = splitRosterList(text);
+  return { list, layout: list.defaultLayout, edits: {} };
 }
 
-function parsePlayerRows(rows: string[][]): RosterRow[] {
-  for (const [index, cells] of rows.slice(0, MAX_HEADER_ROW_COUNT).entries()) {
-    const headerLayout = parseHeaderRow(cells);
-    if (!headerLayout) continue;
-    // Tables that were joined, or printed on several pages, repeat the header.
-    const bodyRows = rows.slice(index).filter((other) => joinCells(other) !== joinCells(cells));
-    return parseRows(bodyRows, headerLayout);
-  }
-  return parseRows(splitInlineList(removeTitleRows(rows)), null);
+function listRows(draft: RosterDraft): RosterRow[] {
+  return buildRosterPreview(draft, []).playerLines.map(({ row }) => row);
 }
 
-/** Reads one player per line from typed text or spreadsheet cells. */
+/** Reads the players of typed text or spreadsheet cells, under the default column roles. */
 export function parseRoster(text: string): RosterRow[] {
-  return markDuplicateNumbers(parsePlayerRows(splitIntoCells(text)), []);
+  return listRows(createRosterDraft(text));
+}
+
+/** Returns the draft to preview, or the message that says why `text` has none. */
+export function readPastedRoster(text: string): Result<RosterDraft, string> {
+  const limitText = `Paste up to ${MAX_ROSTER_ROW_COUNT} rows`;
+  if (isTextTooLarge(text)) {
+    return {
+      ok: false,
+      failure: `This text is too long. ${limitText} of number, name and position.`,
+    };
+  }
+
+  const draft = createRosterDraft(text);
+  if (draft.list.lines.length === 0) {
+    return { ok: false, failure: 'Paste or type one player a line' };
+  }
+  const rowCount = listRows(draft).length;
+  if (rowCount > MAX_ROSTER_ROW_COUNT) {
+    return { ok: false, failure: `This list has ${rowCount} rows. ${limitText}.` };
+  }
+  return { ok: true, value: draft };
 }

@@ -1,55 +1,32 @@
-import type { Position } from '@/domain/schemas/common';
+import { positionSchema, type Position } from '@/domain/schemas/common';
 
-const POSITIONS_BY_KEY = new Map<string, Position>([
-  ['pg', 'PG'],
-  ['pointguard', 'PG'],
-  ['point', 'PG'],
-  ['sg', 'SG'],
-  ['shootingguard', 'SG'],
-  ['g', 'SG'],
-  ['guard', 'SG'],
-  ['sf', 'SF'],
-  ['smallforward', 'SF'],
-  ['f', 'SF'],
-  ['forward', 'SF'],
-  ['wing', 'SF'],
-  ['gf', 'SF'],
-  ['fg', 'SF'],
-  ['guardforward', 'SF'],
-  ['forwardguard', 'SF'],
-  ['pf', 'PF'],
-  ['powerforward', 'PF'],
-  ['fc', 'PF'],
-  ['cf', 'PF'],
-  ['forwardcentre', 'PF'],
-  ['centreforward', 'PF'],
-  ['c', 'C'],
-  ['centre', 'C'],
-  ['post', 'C'],
-]);
+import { getWordKey, POSITION_LIKE_NAMES, POSITIONS } from './vocabulary';
 
 const MAX_POSITION_WORD_COUNT = 2;
 
 function lookUpPosition(text: string): Position | null {
-  const key = text
-    .toLowerCase()
-    .replace(/[\s./_–-]/g, '')
-    .replace('center', 'centre');
-  return POSITIONS_BY_KEY.get(key) ?? null;
+  return POSITIONS.get(getWordKey(text)) ?? null;
 }
 
 /** Reads an abbreviated or spelled-out position. A list such as "PG/SG" gives its first item. */
 export function parsePosition(text: string): Position | null {
   const position = lookUpPosition(text);
-  if (position) return position;
+  const items = text.split(/[/,-]| or /);
+  if (position || items.length === 1) return position;
 
-  const positions = text.split(/[/,-]/).map(lookUpPosition);
+  const positions = items.map(lookUpPosition);
   return positions.includes(null) ? null : (positions[0] ?? null);
 }
 
-/** Whether position `text` could also be an initial or a surname. */
+/** In a column of positions, coaches also number them, from 1 for PG to 5 for C: "2", "4/5". */
+export function parsePositionCell(text: string): Position | null {
+  const digit = /^([1-5])(?:[.,]0+|(?: ?[/,-] ?[1-5])*)$/.exec(text)?.[1];
+  return digit ? (positionSchema.options[Number(digit) - 1] ?? null) : parsePosition(text);
+}
+
+/** Whether position `text` could also be an initial or a name. */
 export function isAmbiguousPosition(text: string): boolean {
-  return /^(?:[cfg]{1,2}|(?:[a-z]\.)+|point|post|wing)$/i.test(text);
+  return /^(?:[cfg]{1,2}|(?:[a-z]\.)+)$/i.test(text) || POSITION_LIKE_NAMES.has(getWordKey(text));
 }
 
 /** Returns the position that `text` ends in after at least one other word, or ''. */
@@ -62,4 +39,11 @@ export function findTrailingPosition(text: string): string {
       // In "Sam F C" the F is an initial, not half of F-C.
       .find((suffix) => !/^\S\.? /.test(suffix) && parsePosition(suffix)) ?? ''
   );
+}
+
+/** Returns the position that `text` starts with before a name of two words or more, or ''. */
+export function findLeadingPosition(text: string): string {
+  const words = text.split(' ').slice(0, -2);
+  const prefixes = [words.slice(0, MAX_POSITION_WORD_COUNT), words.slice(0, 1)];
+  return prefixes.map((prefix) => prefix.join(' ')).find(parsePosition) ?? '';
 }

@@ -1,8 +1,10 @@
-import { positionSchema, type Position } from '@/domain/schemas/common';
+import type { Position } from '@/domain/schemas/common';
 import { parseJerseyNumber } from '@/domain/squad/jerseyNumber';
 import { parsePlayerName } from '@/domain/squad/names';
 
-import { parsePosition } from './position';
+import { isPlaceholder } from './cells';
+import { parsePositionCell } from './position';
+import { hasNonNameWord, REMARKS, splitIntoWords } from './vocabulary';
 
 type RosterField = 'number' | 'name' | 'position';
 
@@ -11,7 +13,8 @@ export type RosterFieldTexts = Record<RosterField, string>;
 
 export interface RosterError {
   field: RosterField;
-  type: 'missing' | 'invalid' | 'duplicate';
+  /** An unconfirmed value may be right, but the coach must look at it. */
+  kind: 'missing' | 'invalid' | 'duplicate' | 'unconfirmed';
   message: string;
 }
 
@@ -22,12 +25,19 @@ export interface RosterRow {
   errors: RosterError[];
 }
 
-/** An empty cell, or what people write in one. */
-const PLACEHOLDER_PATTERN = /^(?:[-–—?]*|#?n\/a|tb[acd]|null)$/i;
+/** Letters, and the punctuation and joiners that names have. */
+const NAME_PATTERN = /^[\p{L}\p{M} .'’‘"“”·・\u200c\u200d-]+$/u;
+const MAX_NAME_WORD_COUNT = 4;
 
-/** Coaches also number the positions, from 1 for PG to 5 for C. */
-function parsePositionCell(text: string): Position | null {
-  return parsePosition(text) ?? positionSchema.options[Number(text) - 1] ?? null;
+/** Whether `name` may hold more than one player's name: a digit, a colon, a bracket, a sentence. */
+export function isDoubtfulName(name: string): boolean {
+  return (
+    !NAME_PATTERN.test(name) ||
+    name.split(' ').length > MAX_NAME_WORD_COUNT ||
+    / (?:-|and) /.test(name) ||
+    hasNonNameWord(name) ||
+    splitIntoWords(name).some((word) => REMARKS.has(word))
+  );
 }
 
 export function createRosterRow(texts: RosterFieldTexts): RosterRow {
@@ -35,9 +45,9 @@ export function createRosterRow(texts: RosterFieldTexts): RosterRow {
 
   function addError(field: RosterField, invalidMessage: string): void {
     errors.push(
-      PLACEHOLDER_PATTERN.test(texts[field])
-        ? { field, type: 'missing', message: `No ${field}` }
-        : { field, type: 'invalid', message: invalidMessage },
+      isPlaceholder(texts[field])
+        ? { field, kind: 'missing', message: `No ${field}` }
+        : { field, kind: 'invalid', message: invalidMessage },
     );
   }
 
@@ -57,6 +67,10 @@ export function createRosterRow(texts: RosterFieldTexts): RosterRow {
     position,
     errors,
   };
+}
+
+export function isFieldMissing(row: RosterRow, field: RosterField): boolean {
+  return row.errors.some((error) => error.field === field && error.kind === 'missing');
 }
 
 export function formatRowErrors(row: RosterRow): string {

@@ -53,14 +53,55 @@ describe('Paste a list', () => {
     expect(getAddedPlayers()).toMatchObject([{ number: 0, name: 'Ana', position: 'PG' }]);
   });
 
-  it('opens the next invalid row after one is removed', async () => {
-    await previewList('Coach Kim\nAna');
+  it('opens the next invalid row after one is saved', async () => {
+    await previewList('Sam\nAna');
     await pressButton('Fix 2 rows');
-    await fillField('Name', 'Kim');
+    await fillField('Number', '7');
+
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ana');
+  });
+
+  it('leaves no Remove row for a second tap after a row is removed', async () => {
+    await previewList('Sam\nAna');
+    await pressButton('Fix 2 rows');
 
     await pressButton('Remove row');
 
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ana');
+    expect(screen.queryByRole('button', { name: 'Remove row' })).not.toBeOnTheScreen();
+  });
+
+  it('adds a line that was left out', async () => {
+    const { getAddedPlayers } = await previewList('7 Sam PG\nSunday Okoro');
+    await pressButton('Add as a player: Sunday Okoro');
+    await fillField('Number', '9');
+    await pressButton('Save');
+
+    await pressButton('Add 2 players');
+
+    expect(getAddedPlayers()[1]).toMatchObject({ number: 9, name: 'Sunday Okoro' });
+  });
+
+  it('takes the numbers from the column that the coach chooses', async () => {
+    const { getAddedPlayers } = await previewList(
+      'Name,Home #,Away #,Pos\nSam,4,5,PG\nAna,10,11,C',
+    );
+    await pressButton('Choose numbers');
+    await pressButton('Away #');
+
+    await pressButton('Add 2 players');
+
+    expect(getAddedPlayers()).toMatchObject([{ number: 5 }, { number: 11 }]);
+  });
+
+  it('reads a table again when the role of a column changes', async () => {
+    await previewList('7\tLee\tSam\tPG\n9\tSilva\tAna\tC');
+    await pressButton('Column 2: First name');
+
+    await pressButton('Last name');
+
+    expect(screen.getByText('Sam Lee')).toBeOnTheScreen();
   });
 
   it('fills in the numbers and positions of a list of names', async () => {

@@ -33,6 +33,14 @@ describe('a typed list', () => {
     '#7 Sam Lee, PG\n#23 Zoë O’Neil-Park, C',
     '7 Sam Lee PG,\n23 Zoë O’Neil-Park C,',
     'Sam Lee PG, 7\nZoë O’Neil-Park C, 23',
+    '1) Sam Lee, 7, PG\n2) Zoë O’Neil-Park, 23, C',
+    '* Sam Lee, PG, 7\n* Zoë O’Neil-Park, C, 23',
+    'Sam Lee, PG #7\nZoë O’Neil-Park, 23 (C)',
+    'Morning all, 2 so far:\n7 Sam Lee⭐ PG\n23 Zoë O’Neil-Park 👍🏽 C\nSee you at 6\nCheers!',
+    'Starters\n7 Sam Lee PG - captain\nBench\n23 Zoë O’Neil-Park C\nCoach: Kim Park',
+    'Team: Sam Lee 7 PG and Zoë O’Neil-Park 23 C.',
+    '7 Sam Lee (5-8, So., PG)\n23 Zoë O’Neil-Park C 185 cm, age 13',
+    'PG Sam Lee 7\nC Zoë O’Neil-Park 23',
     'Saturday:\n\n  07  Sam\u00a0Lee  PG \r\n\r\n23 Zoe\u0308 O’Neil-Park C\r\n',
     'Riverside U14\nNumber Name Position\n7 Sam Lee PG\n23 Zoë O’Neil-Park C',
   ])('reads %j', (text) => {
@@ -68,6 +76,16 @@ describe('a typed list', () => {
     expect(parseRoster('Sam, Ana, Bo').map((row) => row.name)).toEqual(['Sam', 'Ana', 'Bo']);
   });
 
+  it('reads "Lee, Sam" as a last name and a first name', () => {
+    expect(parseRoster('Lee, Sam\nSilva, Ana')[0].name).toBe('Sam Lee');
+  });
+
+  it('asks for a look at a line that may hold two players', () => {
+    const [row] = parseRoster('Sam Lee, Ana Silva\nBo Li, Cy Fox');
+
+    expect(row.errors.at(-1).message).toBe('Check against “Sam Lee, Ana Silva”');
+  });
+
   it('does not take list numbering for jersey numbers', () => {
     expect(parseRoster('1. Sam\n2. Ana').map((row) => row.number)).toEqual([null, null]);
   });
@@ -91,7 +109,18 @@ describe('spreadsheet cells', () => {
     '7\tSam Lee\tPG\n23\tZoë O’Neil-Park\tC',
     '\t7\tSam\tLee\tPG\t13\tsam@example.com\n\t23\tZoë\tO’Neil-Park\tC\t13\tzoe@example.com',
     '7,Sam Lee,F,PG\n23,Zoë O’Neil-Park,F,C',
-    '1\tSam Lee\t7\tPG\n2\tZoë O’Neil-Park\t23\tC',
+    'Hawks,Sam Lee,7,PG\nHawks,Zoë O’Neil-Park,23,C',
+    'No\tAthlete\tSquad number\tPos\n1\tSam Lee\t7\t1/2\n2\tZoë O’Neil-Park\t23\t5',
+    'Name;Kit;#;Role\nSam Lee;S;7;PG\nZoë O’Neil-Park*;XL;23;C',
+    'Surname,Child,No,Pos\nLee,Sam,7,PG\nO’Neil-Park,Zoë,23,C',
+    'Full name,First name,No,Pos\nSam Lee,Sam,7,PG\nZoë O’Neil-Park,Zoë,23,C',
+    'Who,Jersey,Plays\nSam Lee,7,PG\nZoë O’Neil-Park,23,C',
+    'Numer,Zawodnik,Pozycja\n7,Sam Lee,PG\n23,Zoë O’Neil-Park,C',
+    'No,Name,Pos,PTS\n7,Sam Lee,PG,12\nBench,,,\n23,Zoë O’Neil-Park,C,9\n,Kim Park,Coach,\n,Total,,21',
+    'Apellidos;Nombre;Dorsal;Posición\nLee;Sam;7;Base\nO’Neil-Park;Zoë;23;Pívot',
+    'N°;Nom;Prénom;Poste\n7;Lee;Sam;Meneur\n23;O’Neil-Park;Zoë;Pivot',
+    'Vorname;Name;Alter;Trikot;Position\nSam;Lee;13;7;Aufbau\nZoë;O’Neil-Park;12;23;Center',
+    'Maglia;Cognome;Nome;Ruolo\n7;Lee;Sam;Playmaker\n23;O’Neil-Park;Zoë;Centro',
     '# Exported: 2027-01-04\n# Source: club\n7\tSam Lee\tPG\n23\tZoë O’Neil-Park\tC',
     'Riverside Hawks,,\n7,Sam Lee,PG\n,,\n23,Zoë O’Neil-Park,C',
     '\ufeffsep=;\r\nPOS;NAME;NO.\r\nPG;Sam Lee;7,0\r\nC;Zoë O’Neil-Park;23,0\r\n',
@@ -135,6 +164,21 @@ describe('spreadsheet cells', () => {
   it('does not take an age for a missing number', () => {
     expect(parseFields('7\tSam\tPG\t13\n\tAna\tC\t12')[1]).toEqual([null, 'Ana', 'C']);
   });
+
+  it('does not take genders for positions', () => {
+    expect(parseFields('7,Sam,F\n8,Bo,M')[0]).toEqual([7, 'Sam', null]);
+  });
+
+  it.each([
+    ['ages before the numbers', 'Sam\t13\t7\tPG\nAna\t12\t23\tC'],
+    ['home and away numbers', 'Name,Home #,Away #,Pos\nSam,7,8,PG\nAna,22,23,C'],
+    ['a count beside other numbers', '1,Sam,13,PG\n2,Ana,12,C'],
+    ['numbers that count the rows', '1,Sam,PG\n2,Ana,C\n3,Bo,SF'],
+    ['numbers under an unknown heading', 'Name,PTS,Pos\nSam,14,PG\nAna,6,C'],
+    ['numbers that repeat', 'Sam,13,PG\nAna,12,C\nBo,13,SF\nCy,12,PF'],
+  ])('asks for the number column of a table with %s', (_description, text) => {
+    expect(parseRoster(text)[0].errors).toMatchObject([{ message: 'Choose the number column' }]);
+  });
 });
 
 describe('row errors', () => {
@@ -144,7 +188,14 @@ describe('row errors', () => {
     ['00,Sam,PG', 'number', "“00”: 00 can't be saved. Use any free number from 0 to 99"],
     ['123,Sam,PG', 'number', '“123”: Use a number from 0 to 99'],
     ['4,Sam,PG', 'number', 'Number 4 is already used by Maya'],
-    ['7 Sam 13 PG', 'number', 'More than one number: 7, 13'],
+    ['7 Sam 13 PG', 'name', 'Check against “7 Sam 13 PG”'],
+    ['7 Sam PG - sore ankle', 'name', 'Check against “7 Sam PG - sore ankle”'],
+    ['7,Sam 2,PG', 'name', 'Check the name'],
+    ['7,Late: Sam,PG', 'name', 'Check the name'],
+    ['7,Sam (C),PG', 'name', 'Check the name'],
+    ['7,Sam injured,PG', 'name', 'Check the name'],
+    ['7,Sam & Bo,PG', 'name', 'Check the name'],
+    ['7,maya,PG', 'name', 'This name is in the list twice'],
     ['7,,PG', 'name', 'No name'],
     [`7,${'a'.repeat(31)},PG`, 'name', 'Shorten the name to 30 characters'],
     ['7,Sam,', 'position', 'No position'],

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { JerseyNumber } from '@/components/squad/JerseyNumber';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { colours } from '@/constants/theme';
 import { formatRowErrors, type RosterRow } from '@/domain/roster/rosterRow';
-
-import { JerseyNumber } from './JerseyNumber';
 
 interface RosterListItemProps {
   row: RosterRow;
