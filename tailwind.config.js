@@ -1,3 +1,4 @@
+const { MAX_CONTENT_WIDTH } = require('./constants/layout');
 const { colours, fontFamilies, typeScale } = require('./constants/theme');
 
 const fontSize = Object.fromEntries(
@@ -21,7 +22,7 @@ module.exports = {
       fontFamily: fontFamilies,
       fontSize,
       borderRadius: { control: '8px', card: '12px', sheet: '16px' },
-      maxWidth: { dialog: '400px', content: '720px' },
+      maxWidth: { dialog: '400px', content: `${MAX_CONTENT_WIDTH}px` },
     },
   },
 };

@@ -1,3 +1,5 @@
+import type { Result } from './result';
+
 /** Formats a count with a regular English noun: "1 scene", "3 scenes". */
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
@@ -10,6 +12,20 @@ export function normalizeLine(text: string): string {
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+/** Returns the cleaned name, or the message for its field. */
+export function parseName(
+  text: string,
+  maxLength: number,
+  emptyMessage: string,
+): Result<string, string> {
+  const name = normalizeLine(text);
+  if (name === '') return { ok: false, failure: emptyMessage };
+  if (name.length > maxLength) {
+    return { ok: false, failure: `Shorten the name to ${maxLength} characters` };
+  }
+  return { ok: true, value: name };
 }
 
 export function getFirstName(name: string): string {

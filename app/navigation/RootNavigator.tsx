@@ -4,7 +4,10 @@ import type { ReactElement } from 'react';
 import { GamePlanScreen } from '@/app/games/GamePlanScreen';
 import { SeasonScreen } from '@/app/games/SeasonScreen';
 import { BoardScreen } from '@/app/playbook/BoardScreen';
+import { CollectionPlaysScreen } from '@/app/playbook/CollectionPlaysScreen';
+import { CollectionScreen } from '@/app/playbook/CollectionScreen';
 import { HuddleScreen } from '@/app/playbook/HuddleScreen';
+import { StarterPlayScreen } from '@/app/playbook/StarterPlayScreen';
 import { PaywallScreen } from '@/app/settings/PaywallScreen';
 import { PrivacyScreen } from '@/app/settings/PrivacyScreen';
 import { RosterPasteScreen } from '@/app/squads/RosterPasteScreen';
@@ -35,6 +38,9 @@ export function RootNavigator(): ReactElement {
         component={HuddleScreen}
         options={{ gestureEnabled: false, animation: 'fade' }}
       />
+      <Stack.Screen name="StarterPlay" component={StarterPlayScreen} />
+      <Stack.Screen name="Collection" component={CollectionScreen} />
+      <Stack.Screen name="CollectionPlays" component={CollectionPlaysScreen} />
       <Stack.Screen name="SquadEdit" component={SquadEditScreen} />
       <Stack.Screen name="RosterPaste" component={RosterPasteScreen} />
       <Stack.Screen name="GamePlan" component={GamePlanScreen} />

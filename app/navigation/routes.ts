@@ -15,6 +15,9 @@ export type RootStackParamList = {
     | { playId: string; optionId?: string | null; sceneIndex?: number }
     | { starterPlayId: string }
     | { collectionId: string };
+  StarterPlay: { starterPlayId: string };
+  Collection: { collectionId: string };
+  CollectionPlays: { collectionId: string };
   SquadEdit: { squadId: string };
   RosterPaste: { squadId: string };
   GamePlan: { gameId: string };

@@ -2,25 +2,34 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
+import { CollectionList } from '@/components/collection/CollectionList';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { EmptyPlaybook } from '@/components/playbook/EmptyPlaybook';
+import { MyPlays } from '@/components/playbook/MyPlays';
 import { NewPlaySheet } from '@/components/playbook/NewPlaySheet';
-import { PlayFilterBar } from '@/components/playbook/PlayFilterBar';
-import { PlayList } from '@/components/playbook/PlayList';
+import {
+  PlaybookHeader,
+  PlaybookTabs,
+  type PlaybookSection,
+} from '@/components/playbook/PlaybookHeader';
+import { SelectionHeader } from '@/components/playbook/selection/SelectionHeader';
+import { usePlaySelection } from '@/components/playbook/selection/usePlaySelection';
 import { usePlayList } from '@/components/playbook/usePlayList';
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { EMPTY_FILTER, getListTitle } from '@/domain/playbook/playFilter';
+import { StarterPlayGrid } from '@/components/starterPlays/StarterPlayGrid';
+import { EMPTY_STARTER_FILTER } from '@/domain/playbook/starterPlayFilter';
 import type { Play } from '@/domain/schemas/play';
-import { usePdfExport } from '@/hooks/usePdfExport';
 
 export function PlaybookScreen(): ReactElement {
   const navigation = useNavigation();
-  const { allPlays, matchingPlays, tags, filter, setFilter } = usePlayList();
-  const { exportPdf, isExporting } = usePdfExport();
+  const list = usePlayList();
+  const selection = usePlaySelection();
+  const { selectedIds, setSelectedIds } = selection;
+  const [section, setSection] = useState<PlaybookSection>('myPlays');
+  const [starterFilter, setStarterFilter] = useState(EMPTY_STARTER_FILTER);
   const [isNewPlayOpen, setIsNewPlayOpen] = useState(false);
+  const isEmptyStateShown = section === 'myPlays' && list.allPlays.length === 0;
 
+  const openNewPlay = useCallback(() => setIsNewPlayOpen(true), []);
   const openPlay = useCallback(
     (play: Play) => {
       Keyboard.dismiss();
@@ -28,45 +37,55 @@ export function PlaybookScreen(): ReactElement {
     },
     [navigation],
   );
+  const showSection = useCallback(
+    (nextSection: PlaybookSection) => {
+      setSelectedIds(null);
+      setSection(nextSection);
+    },
+    [setSelectedIds],
+  );
+
+  function showStarterPlays(query = ''): void {
+    setStarterFilter({ ...EMPTY_STARTER_FILTER, query });
+    showSection('starterPlays');
+  }
 
   function handleCreated(play: Play): void {
     setIsNewPlayOpen(false);
-    // A search or filter must not hide the new play when the coach comes back.
-    setFilter(EMPTY_FILTER);
+    showSection('myPlays');
     openPlay(play);
   }
 
   return (
     <Screen>
-      {allPlays.length === 0 ? (
-        <>
-          <ScreenHeader title="Playbook" />
-          <EmptyPlaybook onCreatePlay={() => setIsNewPlayOpen(true)} />
-        </>
+      {selectedIds ? (
+        <SelectionHeader
+          selectedIds={selectedIds}
+          listedPlays={list.matchingPlays}
+          onChange={setSelectedIds}
+        />
       ) : (
-        <>
-          <ScreenHeader title="Playbook">
-            <IconButton
-              icon="file-pdf-box"
-              label="Export PDF"
-              variant="soft"
-              isDisabled={matchingPlays.length === 0}
-              isLoading={isExporting}
-              onPress={() => exportPdf(matchingPlays, getListTitle(filter))}
-            />
-            <Button label="New play" icon="plus" onPress={() => setIsNewPlayOpen(true)} />
-          </ScreenHeader>
-          <PlayList
-            plays={matchingPlays}
-            filterBar={<PlayFilterBar filter={filter} tags={tags} onChange={setFilter} />}
-            onOpenPlay={openPlay}
-            onClearFilter={() => setFilter(EMPTY_FILTER)}
-          />
-        </>
+        <PlaybookHeader onCreatePlay={isEmptyStateShown ? undefined : openNewPlay} />
+      )}
+      <PlaybookTabs section={section} onChange={showSection} />
+      {isEmptyStateShown && (
+        <EmptyPlaybook onCreatePlay={openNewPlay} onShowStarterPlays={showStarterPlays} />
+      )}
+      {section === 'myPlays' && !isEmptyStateShown && (
+        <MyPlays
+          list={list}
+          selection={selection}
+          onOpenPlay={openPlay}
+          onShowStarterPlays={showStarterPlays}
+        />
+      )}
+      {section === 'collections' && <CollectionList />}
+      {section === 'starterPlays' && (
+        <StarterPlayGrid filter={starterFilter} onChangeFilter={setStarterFilter} />
       )}
       {isNewPlayOpen && (
         <NewPlaySheet
-          initialFormat={filter.format ?? allPlays[0]?.format ?? 'FIVE'}
+          initialFormat={list.filter.format ?? list.allPlays[0]?.format ?? 'FIVE'}
           onClose={() => setIsNewPlayOpen(false)}
           onCreated={handleCreated}
         />

@@ -1,26 +1,59 @@
-import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { PlayThumbnail } from '@/components/diagram/PlayThumbnail';
-import { EmptyPlaceholder } from '@/components/shared/EmptyPlaceholder';
-import { createIllustrationPlay } from '@/domain/play/illustrationPlay';
+import { EmptyCard } from '@/components/shared/EmptyPlaceholder';
+import { StarterPlayTile, useTileLayout } from '@/components/starterPlays/StarterPlayTile';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { getThumbnailSceneIndex } from '@/domain/playbook/playList';
+import { getPreviewPlay, listFeaturedStarterPlays } from '@/domain/playbook/starterPlayPreviews';
 
-/** In a lower window, the illustration would push the button out of view. */
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 560;
+interface EmptyPlaybookProps {
+  onCreatePlay: () => void;
+  onShowStarterPlays: () => void;
+}
 
-export function EmptyPlaybook({ onCreatePlay }: { onCreatePlay: () => void }): ReactElement {
-  const [illustrationPlay] = useState(createIllustrationPlay);
-  const { height } = useWindowDimensions();
+/** In a lower window, the illustration would push the starter plays out of view. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 740;
+
+function Illustration(): ReactElement {
+  const play = getPreviewPlay('horns');
   return (
-    <EmptyPlaceholder
-      illustration={
-        height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && (
-          <PlayThumbnail play={illustrationPlay} sceneIndex={1} width={172} height={162} />
-        )
-      }
-      title="No plays yet"
-      message="Draw your first set on a full court or a 3x3 half court. It stays on this phone."
-      action={{ label: 'New play', icon: 'plus', onPress: onCreatePlay }}
-    />
+    <PlayThumbnail play={play} sceneIndex={getThumbnailSceneIndex(play)} width={140} height={128} />
+  );
+}
+
+export function EmptyPlaybook({
+  onCreatePlay,
+  onShowStarterPlays,
+}: EmptyPlaybookProps): ReactElement {
+  const { height } = useWindowDimensions();
+  const { columnCount, tileWidth } = useTileLayout();
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerClassName="px-4 pb-4 pt-2">
+      <EmptyCard
+        illustration={height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <Illustration />}
+        title="No plays yet"
+        message="Draw your first set on a full court or a 3x3 half court. It stays on this phone."
+        action={{ label: 'New play', icon: 'plus', onPress: onCreatePlay }}
+      />
+      <View className="-mr-2 flex-row items-center justify-between">
+        <Text role="heading" variant="overline" colour="foreground-secondary" className="shrink">
+          Or start from a classic
+        </Text>
+        <Button
+          label="See all"
+          accessibilityLabel="See all starter plays"
+          variant="text"
+          onPress={onShowStarterPlays}
+        />
+      </View>
+      <View className="flex-row gap-2">
+        {listFeaturedStarterPlays(columnCount).map((starterPlay) => (
+          <StarterPlayTile key={starterPlay.id} starterPlay={starterPlay} width={tileWidth} />
+        ))}
+      </View>
+    </ScrollView>
   );
 }

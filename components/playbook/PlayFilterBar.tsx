@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, type Dispatch, type ReactElement, type ReactNode, type SetStateAction } from 'react';
+import { View } from 'react-native';
 
+import { ChipRow } from '@/components/layout/ChipRow';
 import { Chip } from '@/components/ui/Chip';
 import { SearchField } from '@/components/ui/SearchField';
 import { ToggleGroup } from '@/components/ui/ToggleGroup';
@@ -10,12 +11,56 @@ import type { PlayFilter } from '@/domain/playbook/playFilter';
 interface PlayFilterBarProps {
   filter: PlayFilter;
   tags: string[];
-  onChange: (filter: PlayFilter) => void;
+  setFilter: Dispatch<SetStateAction<PlayFilter>>;
+  /** Buttons that follow the format toggle. */
+  children?: ReactNode;
 }
 
 const FORMAT_FILTER_OPTIONS = [{ value: null, label: 'All' }, ...FORMAT_OPTIONS];
 
-export function PlayFilterBar({ filter, tags, onChange }: PlayFilterBarProps): ReactElement {
+const FormatFilter = memo(function FormatFilter({
+  format,
+  setFilter,
+}: Pick<PlayFilter, 'format'> & Pick<PlayFilterBarProps, 'setFilter'>): ReactElement {
+  return (
+    <ToggleGroup
+      label="Format"
+      options={FORMAT_FILTER_OPTIONS}
+      value={format}
+      onChange={(nextFormat) => setFilter((filter) => ({ ...filter, format: nextFormat }))}
+      className="grow"
+    />
+  );
+});
+
+const TagFilter = memo(function TagFilter({
+  tags,
+  tag: selectedTag,
+  setFilter,
+}: Pick<PlayFilter, 'tag'> & Pick<PlayFilterBarProps, 'tags' | 'setFilter'>): ReactElement {
+  return (
+    <ChipRow>
+      {tags.map((tag) => (
+        <Chip
+          key={tag}
+          label={tag}
+          accessibilityLabel={`Tag ${tag}`}
+          isSelected={tag === selectedTag}
+          onPress={() =>
+            setFilter((filter) => ({ ...filter, tag: tag === selectedTag ? null : tag }))
+          }
+        />
+      ))}
+    </ChipRow>
+  );
+});
+
+export function PlayFilterBar({
+  filter,
+  tags,
+  setFilter,
+  children,
+}: PlayFilterBarProps): ReactElement {
   return (
     <View>
       <View className="flex-row flex-wrap gap-2">
@@ -23,36 +68,15 @@ export function PlayFilterBar({ filter, tags, onChange }: PlayFilterBarProps): R
           <SearchField
             label="Search plays"
             value={filter.query}
-            onChangeText={(query) => onChange({ ...filter, query })}
+            onChangeText={(query) => setFilter({ ...filter, query })}
           />
         </View>
-        <ToggleGroup
-          label="Format"
-          options={FORMAT_FILTER_OPTIONS}
-          value={filter.format}
-          onChange={(format) => onChange({ ...filter, format })}
-          className="grow basis-52"
-        />
+        <View className="grow basis-72 flex-row items-center gap-1">
+          <FormatFilter format={filter.format} setFilter={setFilter} />
+          {children}
+        </View>
       </View>
-      {tags.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          className="-mx-4 -mb-1.5 mt-0.5"
-          contentContainerClassName="gap-2 px-4"
-        >
-          {tags.map((tag) => (
-            <Chip
-              key={tag}
-              label={tag}
-              accessibilityLabel={`Tag ${tag}`}
-              isSelected={tag === filter.tag}
-              onPress={() => onChange({ ...filter, tag: tag === filter.tag ? null : tag })}
-            />
-          ))}
-        </ScrollView>
-      )}
+      {tags.length > 0 && <TagFilter tags={tags} tag={filter.tag} setFilter={setFilter} />}
     </View>
   );
 }

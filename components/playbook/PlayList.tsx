@@ -1,33 +1,75 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type SetStateAction,
+} from 'react';
+import { FlatList } from 'react-native';
 
-import { EmptyPlaceholder } from '@/components/shared/EmptyPlaceholder';
+import { EmptyCard } from '@/components/shared/EmptyPlaceholder';
+import { SwipeableRow, type RowAction } from '@/components/shared/SwipeableRow';
 import type { Play } from '@/domain/schemas/play';
-import { useDuplicatePlay } from '@/hooks/useDuplicatePlay';
 import { useToday } from '@/hooks/useToday';
 
-import { DeletePlayDialog } from './DeletePlayDialog';
-import { SwipeablePlayCard } from './SwipeablePlayCard';
+import { PlayCard, type PlayCardProps } from './PlayCard';
+import { useSearchListProps } from './useSearchListProps';
+
+interface PlayRowProps extends PlayCardProps {
+  isSwiped: boolean;
+  setSwipedPlayId: Dispatch<SetStateAction<string | null>>;
+}
+
+const PlayRow = memo(function PlayRow({
+  isSwiped,
+  setSwipedPlayId,
+  ...cardProps
+}: PlayRowProps): ReactElement {
+  return (
+    <SwipeableRow
+      item={cardProps.play}
+      actions={cardProps.actions}
+      isOpen={isSwiped}
+      setOpenId={setSwipedPlayId}
+    >
+      <PlayCard {...cardProps} />
+    </SwipeableRow>
+  );
+});
 
 interface PlayListProps {
   plays: Play[];
   /** Scrolls with the plays, which leaves them room in landscape. */
-  filterBar: ReactElement;
-  onOpenPlay: (play: Play) => void;
+  header: ReactElement;
+  footer?: ReactElement;
+  /** Null outside selection mode. */
+  selectedIds: readonly string[] | null;
+  /** What a swipe on a card shows. */
+  actions?: readonly RowAction<Play>[];
+  onPress: (play: Play) => void;
+  onLongPress?: (play: Play) => void;
   onClearFilter: () => void;
 }
 
+const NO_ACTIONS: RowAction<Play>[] = [];
+
 export function PlayList({
   plays,
-  filterBar,
-  onOpenPlay,
+  header,
+  footer,
+  selectedIds,
+  actions = NO_ACTIONS,
+  onPress,
+  onLongPress,
   onClearFilter,
 }: PlayListProps): ReactElement {
   const today = useToday();
-  const duplicatePlay = useDuplicatePlay();
   const [swipedPlayId, setSwipedPlayId] = useState<string | null>(null);
-  const [playToDelete, setPlayToDelete] = useState<Play | null>(null);
+  const listProps = useSearchListProps();
   // Drawing the thumbnails of new results must not delay the next keystroke.
   const deferredPlays = useDeferredValue(plays);
   const listRef = useRef<FlatList<Play>>(null);
@@ -38,41 +80,34 @@ export function PlayList({
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [firstPlayId]);
 
   return (
-    <>
-      <FlatList
-        ref={listRef}
-        data={deferredPlays}
-        keyExtractor={(play) => play.id}
-        initialNumToRender={8}
-        maxToRenderPerBatch={6}
-        windowSize={7}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerClassName="gap-2 px-4 pb-4"
-        ListHeaderComponent={filterBar}
-        ListEmptyComponent={
-          <View className="-mx-4">
-            <EmptyPlaceholder
-              icon="magnify"
-              title="No plays match"
-              message="Try another name or tag, or clear the search and filters."
-              action={{ label: 'Show all plays', onPress: onClearFilter }}
-            />
-          </View>
-        }
-        renderItem={({ item: play }) => (
-          <SwipeablePlayCard
-            play={play}
-            today={today}
-            isSwiped={play.id === swipedPlayId}
-            setSwipedPlayId={setSwipedPlayId}
-            onOpen={onOpenPlay}
-            onDuplicate={duplicatePlay}
-            onDelete={setPlayToDelete}
-          />
-        )}
-      />
-      <DeletePlayDialog play={playToDelete} onClose={() => setPlayToDelete(null)} />
-    </>
+    <FlatList
+      ref={listRef}
+      testID="play-list"
+      data={deferredPlays}
+      {...listProps}
+      initialNumToRender={6}
+      maxToRenderPerBatch={6}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={
+        <EmptyCard
+          title="No plays match"
+          message="Try another name or tag, or clear the search and filters."
+          action={{ label: 'Show all plays', onPress: onClearFilter }}
+        />
+      }
+      renderItem={({ item: play }) => (
+        <PlayRow
+          play={play}
+          today={today}
+          isSelected={selectedIds?.includes(play.id)}
+          isSwiped={play.id === swipedPlayId && actions.length > 0}
+          setSwipedPlayId={setSwipedPlayId}
+          actions={actions}
+          onPress={onPress}
+          onLongPress={onLongPress}
+        />
+      )}
+    />
   );
 }

@@ -1,37 +1,42 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type Dispatch, type SetStateAction } from 'react';
 
-import { EMPTY_FILTER, filterPlays, type PlayFilter } from '@/domain/playbook/playFilter';
+import {
+  EMPTY_FILTER,
+  filterPlays,
+  indexPlays,
+  type PlayFilter,
+} from '@/domain/playbook/playFilter';
 import { getTags, sortNewestFirst } from '@/domain/playbook/playList';
-import { createSearchIndex } from '@/domain/playbook/search';
 import type { Play } from '@/domain/schemas/play';
-import { useAppSelector } from '@/hooks/storeHooks';
+import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 
-interface PlayList {
+export interface FilteredPlays {
+  playsById: Record<string, Play>;
   /** Newest first. */
   allPlays: Play[];
   matchingPlays: Play[];
   tags: string[];
   filter: PlayFilter;
-  setFilter: (filter: PlayFilter) => void;
+  setFilter: Dispatch<SetStateAction<PlayFilter>>;
 }
 
-export function usePlayList(): PlayList {
-  // The Playbook stays mounted under the Board. Ignoring changes until it is in front again keeps
-  // the cost of an edit independent of the size of the library.
-  const isFocused = useIsFocused();
-  const playsById = useAppSelector(
-    (state) => state.plays,
-    (previous, next) => !isFocused || previous === next,
-  );
+export function usePlayList(): FilteredPlays {
+  const playsById = useFocusedSelector((state) => state.plays);
   const allPlays = useMemo(() => sortNewestFirst(Object.values(playsById)), [playsById]);
   const tags = useMemo(() => getTags(allPlays), [allPlays]);
-  const searchIndex = useMemo(() => createSearchIndex(allPlays), [allPlays]);
-
+  const searchIndex = useMemo(() => indexPlays(allPlays), [allPlays]);
   const [filter, setFilter] = useState(EMPTY_FILTER);
+  const matchingPlays = useMemo(() => filterPlays(searchIndex, filter), [searchIndex, filter]);
+
   // A tag loses its chip with its last play, and could then no longer be deselected.
   if (filter.tag !== null && !tags.includes(filter.tag)) setFilter({ ...filter, tag: null });
 
-  const matchingPlays = useMemo(() => filterPlays(searchIndex, filter), [searchIndex, filter]);
-  return { allPlays, matchingPlays, tags, filter, setFilter };
+  // The filter must not hide a play that has just been added, from whichever screen.
+  const [playCount, setPlayCount] = useState(allPlays.length);
+  if (playCount !== allPlays.length) {
+    setPlayCount(allPlays.length);
+    if (allPlays.length > playCount && matchingPlays[0] !== allPlays[0]) setFilter(EMPTY_FILTER);
+  }
+
+  return { playsById, allPlays, matchingPlays, tags, filter, setFilter };
 }

@@ -13,8 +13,21 @@ interface EmptyPlaceholderProps {
   action?: { label: string; icon?: IconName; onPress: () => void };
 }
 
-/** Fills the rest of a screen that has nothing to list, and says what to do next. */
-export function EmptyPlaceholder({
+/** Fills the rest of a screen that has nothing to list. */
+export function EmptyPlaceholder(props: EmptyPlaceholderProps): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      contentContainerClassName="grow justify-center p-4"
+    >
+      <EmptyCard {...props} />
+    </ScrollView>
+  );
+}
+
+/** Says that a list is empty, and what to do next. */
+export function EmptyCard({
   title,
   message,
   icon,
@@ -22,28 +35,22 @@ export function EmptyPlaceholder({
   action,
 }: EmptyPlaceholderProps): ReactElement {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      alwaysBounceVertical={false}
-      contentContainerClassName="grow justify-center p-4"
-    >
-      <View className="items-center gap-4 rounded-card border border-dashed border-input-outline bg-card px-6 py-7">
-        {illustration}
-        {icon && (
-          <View className="h-16 w-16 items-center justify-center rounded-full bg-brand-soft">
-            <Icon name={icon} size={32} colour="brand" />
-          </View>
-        )}
-        <View className="w-full max-w-72 gap-2">
-          <Text role="heading" variant="heading-md" className="text-center">
-            {title}
-          </Text>
-          <Text colour="foreground-secondary" className="text-center">
-            {message}
-          </Text>
+    <View className="items-center gap-4 rounded-card border border-dashed border-input-outline bg-card px-6 py-7">
+      {illustration}
+      {icon && (
+        <View className="h-16 w-16 items-center justify-center rounded-full bg-brand-soft">
+          <Icon name={icon} size={32} colour="brand" />
         </View>
-        {action && <Button {...action} className="min-w-36" />}
+      )}
+      <View className="w-full max-w-72 gap-2">
+        <Text role="heading" variant="heading-md" className="text-center">
+          {title}
+        </Text>
+        <Text colour="foreground-secondary" className="text-center">
+          {message}
+        </Text>
       </View>
-    </ScrollView>
+      {action && <Button {...action} className="min-w-36" />}
+    </View>
   );
 }

@@ -15,6 +15,16 @@ interface CheckboxProps {
   className?: string;
 }
 
+/** The box alone, for a control that has the checkbox role itself. */
+export function CheckboxIndicator({ isChecked }: { isChecked: boolean }): ReactElement {
+  const className = isChecked ? 'border-brand bg-brand' : 'border-foreground-secondary bg-card';
+  return (
+    <View className={`mx-2.5 h-6 w-6 items-center justify-center rounded-md border-2 ${className}`}>
+      {isChecked && <Icon name="check" size={18} colour="card" />}
+    </View>
+  );
+}
+
 export function Checkbox({
   label,
   isChecked,
@@ -23,7 +33,6 @@ export function Checkbox({
   children,
   className = '',
 }: CheckboxProps): ReactElement {
-  const boxClassName = isChecked ? 'border-brand bg-brand' : 'border-foreground-secondary bg-card';
   return (
     <Pressable
       role="checkbox"
@@ -33,11 +42,7 @@ export function Checkbox({
       onPress={() => onChange(!isChecked)}
       className={`min-h-11 flex-row items-center ${getPressableClassName(isDisabled)} ${className}`}
     >
-      <View
-        className={`mx-2.5 h-6 w-6 items-center justify-center rounded-md border-2 ${boxClassName}`}
-      >
-        {isChecked && <Icon name="check" size={18} colour="card" />}
-      </View>
+      <CheckboxIndicator isChecked={isChecked} />
       {children}
     </Pressable>
   );

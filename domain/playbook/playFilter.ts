@@ -2,7 +2,7 @@ import { FORMAT_LABELS } from '@/domain/format';
 import type { Format } from '@/domain/schemas/common';
 import type { Play } from '@/domain/schemas/play';
 
-import { searchPlays, type SearchIndex } from './search';
+import { createSearchIndex, searchIndex, type SearchIndex } from './search';
 
 export interface PlayFilter {
   query: string;
@@ -12,8 +12,12 @@ export interface PlayFilter {
 
 export const EMPTY_FILTER: PlayFilter = { query: '', format: null, tag: null };
 
-export function filterPlays(index: SearchIndex, { query, format, tag }: PlayFilter): Play[] {
-  return searchPlays(index, query).filter(
+export function indexPlays(plays: readonly Play[]): SearchIndex<Play> {
+  return createSearchIndex(plays, (play) => [play.name, ...play.tags]);
+}
+
+export function filterPlays(index: SearchIndex<Play>, { query, format, tag }: PlayFilter): Play[] {
+  return searchIndex(index, query).filter(
     (play) =>
       (format === null || play.format === format) && (tag === null || play.tags.includes(tag)),
   );

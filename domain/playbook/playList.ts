@@ -2,6 +2,7 @@ import { differenceInCalendarDays, format, isSameYear, parseISO } from 'date-fns
 
 import { findMinimumIndex } from '@/domain/arrays';
 import type { Play } from '@/domain/schemas/play';
+import { formatCount } from '@/domain/text';
 
 export function sortNewestFirst(plays: readonly Play[]): Play[] {
   return plays
@@ -20,6 +21,13 @@ export function getTags(plays: readonly Play[]): string[] {
 /** Returns the first scene with the most drawings, which tells plays from one formation apart. */
 export function getThumbnailSceneIndex({ scenes }: Play): number {
   return findMinimumIndex(scenes, (scene) => -scene.drawings.length) ?? 0;
+}
+
+/** Returns "3 scenes", or "2 options" for a play that has options. */
+export function formatPlaySize({ scenes, options }: Play): string {
+  return options.length > 0
+    ? formatCount(options.length, 'option')
+    : formatCount(scenes.length, 'scene');
 }
 
 /** Formats the local day of `timestamp`: "Today", "Yesterday", "3 Jan" or "19 Dec 2025". */

@@ -4,19 +4,10 @@ import {
   MAX_SQUAD_NAME_LENGTH,
 } from '@/domain/limits';
 import type { Result } from '@/domain/result';
-import { normalizeLine } from '@/domain/text';
+import { normalizeLine, parseName } from '@/domain/text';
 
 /** The cleaned name, or the message for its field. */
 type NameResult = Result<string, string>;
-
-function parseName(text: string, maxLength: number, emptyMessage: string): NameResult {
-  const name = normalizeLine(text);
-  if (name === '') return { ok: false, failure: emptyMessage };
-  if (name.length > maxLength) {
-    return { ok: false, failure: `Shorten the name to ${maxLength} characters` };
-  }
-  return { ok: true, value: name };
-}
 
 export function parseSquadName(text: string): NameResult {
   return parseName(text, MAX_SQUAD_NAME_LENGTH, 'Enter a team name');

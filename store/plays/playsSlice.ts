@@ -20,6 +20,13 @@ export const playsSlice = createSlice({
     playRemoved(state, action: PayloadAction<string>) {
       delete state[action.payload];
     },
+    /** Sets tags by play id. Tagging is not an edit, so it leaves `updatedAt` unchanged. */
+    tagsChanged(state, action: PayloadAction<Record<string, string[]>>) {
+      for (const [playId, tags] of Object.entries(action.payload)) {
+        const play = state[playId];
+        if (play) play.tags = tags;
+      }
+    },
     /** Publishing is not an edit: it leaves `updatedAt` and the undo history unchanged. */
     publicationChanged(state, action: PayloadAction<{ playId: string } & Partial<Publication>>) {
       const { playId, ...publication } = action.payload;
@@ -44,4 +51,5 @@ export const playsSlice = createSlice({
   },
 });
 
-export const { playAdded, playRemoved, publicationChanged, viewChanged } = playsSlice.actions;
+export const { playAdded, playRemoved, tagsChanged, publicationChanged, viewChanged } =
+  playsSlice.actions;

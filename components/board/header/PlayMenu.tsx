@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { DeletePlayDialog } from '@/components/playbook/DeletePlayDialog';
+import { DeletePlaysDialog } from '@/components/playbook/DeletePlaysDialog';
+import { TagSheet } from '@/components/playbook/TagSheet';
 import { OptionsSheet, type SheetOption } from '@/components/shared/OptionsSheet';
 import { LinkSheet } from '@/components/sharing/LinkSheet';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,8 +14,6 @@ import { useDuplicatePlay } from '@/hooks/useDuplicatePlay';
 import { usePdfExport } from '@/hooks/usePdfExport';
 import { playbackStopped } from '@/store/board/boardSlice';
 import { editPlay } from '@/store/board/editThunks';
-
-import { TagSheet } from './TagSheet';
 
 /** The "⋯" button, its sheet, and the sheets that it leads to. */
 export function PlayMenu({ play }: { play: Play }): ReactElement {
@@ -80,13 +79,11 @@ export function PlayMenu({ play }: { play: Play }): ReactElement {
         options={options}
         onClose={closeOverlay}
       />
-      {overlay === 'tags' && <TagSheet savedTags={play.tags} onClose={closeOverlay} />}
+      {overlay === 'tags' && <TagSheet plays={[play]} onClose={closeOverlay} />}
       <LinkSheet playId={play.id} isOpen={overlay === 'link'} onClose={closeOverlay} />
-      <DeletePlayDialog
-        play={overlay === 'delete' ? play : null}
-        onClose={closeOverlay}
-        onDeleted={navigation.goBack}
-      />
+      {overlay === 'delete' && (
+        <DeletePlaysDialog plays={[play]} onClose={closeOverlay} onDeleted={navigation.goBack} />
+      )}
     </>
   );
 }

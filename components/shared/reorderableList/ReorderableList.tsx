@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { RowDrag } from './dragGeometry';
 import { ReorderableRow } from './ReorderableRow';
 
-interface ReorderableListProps<Item> {
+export interface ReorderableListProps<Item> {
   items: readonly Item[];
   getKey: (item: Item) => string;
   /** A screen reader announces a row's handle as "Reorder <label>". */
@@ -15,32 +15,32 @@ interface ReorderableListProps<Item> {
   onReorder: (fromIndex: number, toIndex: number) => void;
 }
 
-/** A vertical list whose rows are reordered by their drag handles. */
-export function ReorderableList<Item>({
-  items,
-  getKey,
-  getLabel,
-  renderItem,
-  onReorder,
-}: ReorderableListProps<Item>): ReactElement {
-  const drag = useSharedValue<RowDrag | null>(null);
+export function useRowRenderer<Item>(
+  { items, getKey, getLabel, renderItem, onReorder }: ReorderableListProps<Item>,
+  drag: SharedValue<RowDrag | null>,
+): (item: Item, index: number) => ReactElement {
   const heightsByKey = useSharedValue<Record<string, number>>({});
   const rowKeys = items.map(getKey);
-  return (
-    <View>
-      {items.map((item, index) => (
-        <ReorderableRow
-          key={getKey(item)}
-          index={index}
-          rowKey={getKey(item)}
-          rowKeys={rowKeys}
-          label={getLabel(item)}
-          heightsByKey={heightsByKey}
-          drag={drag}
-          onReorder={onReorder}
-          renderContent={(dragHandle) => renderItem(item, index, dragHandle)}
-        />
-      ))}
-    </View>
-  );
+  return function renderRow(item, index) {
+    return (
+      <ReorderableRow
+        key={getKey(item)}
+        index={index}
+        rowKey={getKey(item)}
+        rowKeys={rowKeys}
+        label={getLabel(item)}
+        heightsByKey={heightsByKey}
+        drag={drag}
+        onReorder={onReorder}
+        renderContent={(dragHandle) => renderItem(item, index, dragHandle)}
+      />
+    );
+  };
+}
+
+/** A short vertical list whose rows are reordered by their drag handles. It does not scroll. */
+export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactElement {
+  const drag = useSharedValue<RowDrag | null>(null);
+  const renderRow = useRowRenderer(props, drag);
+  return <View>{props.items.map(renderRow)}</View>;
 }

@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useServices } from '@/hooks/useServices';
 
-import { getRowOffset, resolveDrag, type RowDrag } from './dragGeometry';
+import { getRowOffset, moveDrag, startDrag, type RowDrag } from './dragGeometry';
 import { DragHandle } from './DragHandle';
 
 interface ReorderableRowProps {
@@ -53,10 +53,16 @@ export function ReorderableRow({
     .withTestId(`reorder-${label}`)
     // Activates before a surrounding scroll view does.
     .minDistance(1)
-    .onStart(() => scheduleOnRN(playHaptic))
-    .onUpdate((event) => {
-      const rowHeights = rowKeys.map((key) => heightsByKey.get()[key] ?? 0);
-      drag.set(resolveDrag(rowHeights, index, event.translationY));
+    .onStart(() => {
+      // A row that is not rendered yet is assumed to be as high as this one.
+      const heights = heightsByKey.get();
+      const rowHeights = rowKeys.map((key) => heights[key] ?? heights[rowKey] ?? 0);
+      drag.set(startDrag(rowHeights, index));
+      scheduleOnRN(playHaptic);
+    })
+    .onChange((event) => {
+      const currentDrag = drag.get();
+      if (currentDrag) drag.set(moveDrag(currentDrag, event.changeY));
     })
     .onEnd((_event, isCompleted) => {
       scheduleOnRN(moveRow, isCompleted ? (drag.get()?.toIndex ?? index) : index);

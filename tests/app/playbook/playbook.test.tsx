@@ -8,6 +8,7 @@ import {
   setAppState,
 } from '@/tests/support/appActions';
 import { buildPlay, buildScene } from '@/tests/support/builders';
+import { getListedNames } from '@/tests/support/playbookActions';
 import { renderApp } from '@/tests/support/renderApp';
 import { buildPublishedPlay, buildPublishedSeed, PUBLIC_ID } from '@/tests/support/sharingBuilders';
 
@@ -17,11 +18,7 @@ const plays = [
   buildPlay({ name: 'Box', tags: ['Inbound'], updatedAt: '2026-12-02T12:00:00.000Z' }),
 ];
 
-function getListedNames() {
-  return screen.queryAllByTestId('play-card').map((card) => card.props.accessibilityLabel);
-}
-
-describe('a fresh install (acceptance check 1)', () => {
+describe('a fresh install', () => {
   it('says "No plays yet"', async () => {
     await renderApp();
 

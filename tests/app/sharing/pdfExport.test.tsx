@@ -38,6 +38,7 @@ describe('Export PDF in the Playbook', () => {
     const { services } = await renderApp({ plays, isPro: true });
     await pressControl('radio', '3x3');
 
+    await pressButton('Playbook options');
     await pressButton('Export PDF');
     await advanceTime(100);
 

@@ -5,23 +5,28 @@ import { DraftSheet } from '@/components/board/DraftSheet';
 import { Chip } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_TAG_COUNT } from '@/domain/limits';
-import { addTags } from '@/domain/play/tags';
+import { addTags, getCommonTags, replaceCommonTags } from '@/domain/play/tags';
 import { getTags } from '@/domain/playbook/playList';
+import type { Play } from '@/domain/schemas/play';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
-import { editPlay } from '@/store/board/editThunks';
+import { tagsChanged } from '@/store/plays/playsSlice';
 
 interface TagSheetProps {
-  savedTags: string[];
+  plays: Play[];
   onClose: () => void;
+  onSaved?: () => void;
 }
 
-export function TagSheet({ savedTags, onClose }: TagSheetProps): ReactElement {
+/** Edits the tags that all of `plays` have. Each play keeps its other tags. */
+export function TagSheet({ plays, onClose, onSaved }: TagSheetProps): ReactElement {
   const dispatch = useAppDispatch();
-  const plays = useAppSelector((state) => state.plays);
-  const libraryTags = useMemo(() => getTags(Object.values(plays)), [plays]);
+  const playsById = useAppSelector((state) => state.plays);
+  const libraryTags = useMemo(() => getTags(Object.values(playsById)), [playsById]);
+  const savedTags = getCommonTags(plays);
   const [selectedTags, setSelectedTags] = useState(savedTags);
   const [text, setText] = useState('');
-  const result = addTags(selectedTags, text, libraryTags);
+  const commonTags = addTags(selectedTags, text, libraryTags);
+  const result = commonTags.ok ? replaceCommonTags(plays, commonTags.value) : commonTags;
 
   function toggleTag(tag: string): void {
     setSelectedTags((tags) =>
@@ -30,14 +35,15 @@ export function TagSheet({ savedTags, onClose }: TagSheetProps): ReactElement {
   }
 
   function handleSubmit(): void {
-    if (!result.ok) return;
-    setSelectedTags(result.tags);
+    if (!commonTags.ok) return;
+    setSelectedTags(commonTags.value);
     setText('');
   }
 
   function handleSave(): void {
-    if (!result.ok || result.tags.join() === savedTags.join()) return;
-    dispatch(editPlay((play) => ({ ...play, tags: result.tags })));
+    if (!commonTags.ok || !result.ok || commonTags.value.join() === savedTags.join()) return;
+    dispatch(tagsChanged(result.value));
+    onSaved?.();
   }
 
   return (
@@ -46,7 +52,7 @@ export function TagSheet({ savedTags, onClose }: TagSheetProps): ReactElement {
         label="New tag"
         placeholder="Inbound, Zone, Late game…"
         hint={`Up to ${MAX_TAG_COUNT}. The Playbook filters by tag.`}
-        error={result.ok ? undefined : result.message}
+        error={result.ok ? undefined : result.failure}
         value={text}
         onChangeText={setText}
         onSubmitEditing={handleSubmit}

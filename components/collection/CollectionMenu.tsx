@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
+import { OptionsSheet } from '@/components/shared/OptionsSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import type { Collection } from '@/domain/schemas/collection';
+import type { Play } from '@/domain/schemas/play';
+import { findCurrentLink } from '@/domain/sharing/links';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { usePdfExport } from '@/hooks/usePdfExport';
+import { collectionChanged } from '@/store/collections/collectionsSlice';
+import { deleteCollection } from '@/store/plays/deleteThunks';
+
+import { CollectionNameSheet } from './CollectionNameSheet';
+
+interface CollectionMenuProps {
+  collection: Collection;
+  plays: Play[];
+}
+
+export function CollectionMenu({
+  collection: { id, name },
+  plays,
+}: CollectionMenuProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { exportPdf, isExporting } = usePdfExport();
+  const link = useAppSelector((state) => findCurrentLink(state.links, { kind: 'collection', id }));
+  const [openOverlay, setOpenOverlay] = useState<'options' | 'rename' | 'delete' | null>(null);
+  const closeOverlay = (): void => setOpenOverlay(null);
+  const linkWarning = link?.publicId ? ', and its shared link will stop working' : '';
+
+  function handleDelete(): void {
+    navigation.goBack();
+    void dispatch(deleteCollection(id));
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        label="Collection options"
+        isLoading={isExporting}
+        onPress={() => setOpenOverlay('options')}
+      />
+      <OptionsSheet
+        isOpen={openOverlay === 'options'}
+        title={name}
+        onClose={closeOverlay}
+        options={[
+          { icon: 'pencil-outline', label: 'Rename', onPress: () => setOpenOverlay('rename') },
+          {
+            icon: 'playlist-remove',
+            label: 'Add or remove plays',
+            onPress: () => navigation.navigate('CollectionPlays', { collectionId: id }),
+          },
+          {
+            icon: 'file-pdf-box',
+            label: 'Export PDF',
+            isDisabled: plays.length === 0,
+            onPress: () => exportPdf(plays, name),
+          },
+          {
+            icon: 'trash-can-outline',
+            label: 'Delete collection',
+            isDestructive: true,
+            onPress: () => setOpenOverlay('delete'),
+          },
+        ]}
+      />
+      {openOverlay === 'rename' && (
+        <CollectionNameSheet
+          savedName={name}
+          onSubmit={(nextName) => dispatch(collectionChanged({ id, name: nextName }))}
+          onClose={closeOverlay}
+        />
+      )}
+      <ConfirmDialog
+        isOpen={openOverlay === 'delete'}
+        title="Delete collection?"
+        message={`“${name}” will be deleted${linkWarning}. Its plays stay in My plays.`}
+        confirmLabel="Delete"
+        isDestructive
+        onConfirm={handleDelete}
+        onCancel={closeOverlay}
+      />
+    </>
+  );
+}

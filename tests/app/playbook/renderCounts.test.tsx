@@ -1,0 +1,91 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { PlayCard } from '@/components/playbook/PlayCard';
+import { createScriptedPlay } from '@/domain/starterPlays/scriptedPlay';
+import { advanceTime, fillField, pressButton, pressControl } from '@/tests/support/appActions';
+import { buildNamedPlays, getListedNames } from '@/tests/support/playbookActions';
+import { renderApp } from '@/tests/support/renderApp';
+
+jest.mock('@/components/playbook/PlayCard', () => ({
+  PlayCard: jest.fn(jest.requireActual('@/components/playbook/PlayCard').PlayCard),
+}));
+jest.mock('@/domain/starterPlays/scriptedPlay', () => ({
+  createScriptedPlay: jest.fn(
+    jest.requireActual('@/domain/starterPlays/scriptedPlay').createScriptedPlay,
+  ),
+}));
+
+const CARD_HEIGHT = 100;
+const VISIBLE_CARD_COUNT = 6;
+const plays = buildNamedPlays(
+  Array.from({ length: 600 }, (_, index) => `${index < 300 ? 'Horns' : 'Zipper'} ${index}`),
+);
+
+/** Jest has no layout engine, and a FlatList fills its window only once it has the sizes. */
+async function renderLaidOutList() {
+  await renderApp({ plays });
+  const list = screen.getByTestId('play-list');
+  const height = VISIBLE_CARD_COUNT * CARD_HEIGHT;
+  await fireEventAsync(list, 'layout', { nativeEvent: { layout: { width: 390, height } } });
+  await fireEventAsync(list, 'contentSizeChange', 390, height);
+  for (const [index, card] of screen.getAllByTestId('play-card').entries()) {
+    let cell = card;
+    while (cell.props.cellKey === undefined) cell = cell.parent;
+    const layout = { x: 0, y: index * CARD_HEIGHT, width: 390, height: CARD_HEIGHT };
+    await fireEventAsync(cell.findByType('View'), 'layout', { nativeEvent: { layout } });
+  }
+  await advanceTime(1000);
+}
+
+const getBuiltNames = () => createScriptedPlay.mock.calls.map(([script]) => script.name);
+
+describe('launch', () => {
+  beforeEach(() => createScriptedPlay.mockClear());
+
+  it('builds no starter play for a coach who has plays', async () => {
+    await renderApp({ plays: plays.slice(0, 1) });
+
+    expect(getBuiltNames()).toEqual([]);
+  });
+
+  it('builds only the illustration and the tiles of a fresh install', async () => {
+    await renderApp();
+
+    expect(new Set(getBuiltNames())).toEqual(
+      new Set(['Horns', ...getListedNames('starter-play-tile')]),
+    );
+  });
+});
+
+describe('with 600 plays', () => {
+  it('a keystroke renders only the cards in view', async () => {
+    await renderLaidOutList();
+    PlayCard.mockClear();
+
+    await fillField('Search plays', 'z');
+    await advanceTime(1000);
+
+    expect(PlayCard).toHaveBeenCalledTimes(VISIBLE_CARD_COUNT);
+  });
+
+  it('a keystroke that keeps the results renders no card', async () => {
+    await renderLaidOutList();
+    await fillField('Search plays', 'z');
+    PlayCard.mockClear();
+
+    await fillField('Search plays', 'zi');
+    await advanceTime(1000);
+
+    expect(PlayCard).not.toHaveBeenCalled();
+  });
+
+  it('selecting a play renders one card', async () => {
+    await renderLaidOutList();
+    await pressButton('Select');
+    PlayCard.mockClear();
+
+    await pressControl('checkbox', 'Horns 1');
+
+    expect(PlayCard).toHaveBeenCalledTimes(1);
+  });
+});
