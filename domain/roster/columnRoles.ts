@@ -12,6 +12,8 @@ export interface ColumnLayout {
   roles: ColumnRole[];
   /** The columns that could be the jersey numbers, while the coach has still to choose. */
   numberCandidateIndexes: number[];
+  /** Whether the first and last names may be the other way round. */
+  isNameOrderUncertain?: boolean;
 }
 
 interface Column {
@@ -126,7 +128,7 @@ function containsNamePart(column: Column, part: Column): boolean {
 }
 
 /** Returns one column of whole names, or the columns of first and last names. */
-function findNameColumns(columns: Column[], isLastNameFirst: boolean): Column[] {
+function findNameColumns(columns: Column[], isTyped: boolean): Column[] {
   const [name, firstName, lastName] = ['name', 'firstName', 'lastName'].map((role) =>
     columns.find(({ headingRole, type }) => headingRole === role && type !== 'number'),
   );
@@ -143,17 +145,18 @@ function findNameColumns(columns: Column[], isLastNameFirst: boolean): Column[] 
   if (!first || lastName) return [first, lastName].filter((column) => column !== undefined);
   const second = columns[first.index + 1];
   if (!hasUnlabelledNames(second) || !areNameParts(first, second)) return [first];
-  return isLastNameFirst && !firstName ? [second, first] : [first, second];
+  // People type "Lee, Sam", but a spreadsheet writes "Sam,Lee".
+  return isTyped && columns.length === 2 && !firstName ? [second, first] : [first, second];
 }
 
 /**
  * Gives each column a role by its heading, or by its cells where the heading is absent or unknown.
- * `isLastNameFirst` orders two name columns that have no headings.
+ * `isTyped` says that a comma and a space separate the cells.
  */
 export function guessColumnLayout(
   headings: string[],
   rows: string[][],
-  isLastNameFirst: boolean,
+  isTyped: boolean,
 ): ColumnLayout {
   const columns = listColumns(headings, rows);
   const numberCandidates = listNumberCandidates(columns);
@@ -162,7 +165,7 @@ export function guessColumnLayout(
       numberCandidates.length === 1 ||
       (!isRowCounter(cells) && countDistinct(cells) === cells.length),
   );
-  const [nameColumn, lastNameColumn] = findNameColumns(columns, isLastNameFirst);
+  const [nameColumn, lastNameColumn] = findNameColumns(columns, isTyped);
   const roles = new Map<Column | undefined, ColumnRole>([
     [likelyCandidates.length === 1 ? likelyCandidates[0] : undefined, 'number'],
     [findPositionColumn(columns, rows.length), 'position'],
@@ -172,6 +175,7 @@ export function guessColumnLayout(
   const mustChoose = numberCandidates.length > 1 || numberCandidates.some(isDoubtfulNumberColumn);
   return {
     roles: columns.map((column) => roles.get(column) ?? 'ignore'),
+    isNameOrderUncertain: isTyped && columns.length > 2 && lastNameColumn?.headingRole === null,
     numberCandidateIndexes: mustChoose ? numberCandidates.map(({ index }) => index) : [],
   };
 }

@@ -32,7 +32,7 @@ export function setColumnRole(
   columnIndex: number,
   role: ColumnRole,
 ): RosterDraft {
-  const { roles, numberCandidateIndexes } = draft.layout;
+  const { roles, numberCandidateIndexes, isNameOrderUncertain } = draft.layout;
   const previousRole = roles[columnIndex] ?? 'ignore';
   const isSwap = isNamePart(role) && isNamePart(previousRole);
   const nextRoles = roles.map((currentRole, index) => {
@@ -41,7 +41,14 @@ export function setColumnRole(
   });
   const remainingIndexes =
     role === 'number' ? [] : numberCandidateIndexes.filter((index) => index !== columnIndex);
-  return { ...draft, layout: { roles: nextRoles, numberCandidateIndexes: remainingIndexes } };
+  return {
+    ...draft,
+    layout: {
+      roles: nextRoles,
+      numberCandidateIndexes: remainingIndexes,
+      isNameOrderUncertain: isNameOrderUncertain && !isNamePart(previousRole),
+    },
+  };
 }
 
 /** Answers which column holds the jersey numbers; null if none does. */

@@ -6,7 +6,7 @@ import { parsePosition } from './position';
 import type { RosterFieldTexts } from './rosterRow';
 import { matchesRoles, NAME_ROLES, readTableRow } from './tableRow';
 import { readTypedLines, type TypedLine } from './typedLine';
-import { hasNonNameWord, hasStaffWord, type ColumnRole } from './vocabulary';
+import { hasNonNameWord, hasStaffWord, splitIntoWords, type ColumnRole } from './vocabulary';
 
 export interface RosterLine {
   cells: string[];
@@ -52,7 +52,6 @@ function listTableRows(rows: string[][], layout: ColumnLayout, hasHeader: boolea
 /** Splits the rows below `headings`, or all rows of a list that has none. */
 function splitBody(headings: string[], rows: string[][], isTyped: boolean): RosterList {
   const wideRows = rows.filter((cells) => getFilledCells(cells).length > 1);
-  // People type "Lee, Sam", but a spreadsheet writes "Sam,Lee".
   const layout = guessColumnLayout(headings, wideRows, isTyped);
   const tableRows = listTableRows(rows, layout, headings.length > 0);
   const isTable = tableRows.length > 0;
@@ -64,9 +63,10 @@ function splitBody(headings: string[], rows: string[][], isTyped: boolean): Rost
   function isTitleRow(cells: string[], index: number, { texts }: TypedLine): boolean {
     if (texts.number !== '' || texts.position !== '') return false;
     if (!doPlayersHaveAges && ageGroupRows.includes(cells)) return true;
-    return (
-      isTable && !isNameFirst(layout) && isLoneCell(cells) && (index < tableStartIndex || !isTyped)
-    );
+    if (!isTable || !isLoneCell(cells)) return false;
+    // Where rows start with a name, a lone cell may be a player who has nothing else.
+    const isAboveTable = index < tableStartIndex;
+    return isNameFirst(layout) ? isAboveTable && !isTyped : isAboveTable || !isTyped;
   }
 
   const typedRows = rows.filter((cells) => !tableRows.includes(cells));
@@ -119,7 +119,9 @@ export function isPlayerLine(line: RosterLine, texts: RosterFieldTexts): boolean
   const hasNumber = getCellType(texts.number) === 'number';
   const hasPosition = parsePosition(texts.position) !== null;
   if (texts.name === '') return hasNumber || (!line.typedLine && hasPosition);
-  if (hasPosition || (hasNumber && (!line.typedLine || /^#?\d/.test(text)))) return true;
+  if (hasPosition) return true;
+  if (splitIntoWords(texts.name).every(hasNonNameWord)) return false;
+  if (hasNumber && (!line.typedLine || /^#?\d/.test(text))) return true;
 
   const isUnknownHeader = [texts.number, texts.position].every(
     (cell) => !isPlaceholder(cell) && getCellType(cell) === 'text',

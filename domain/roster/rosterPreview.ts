@@ -58,6 +58,11 @@ export interface PreviewColumn {
 }
 
 const SAMPLE_CELL_COUNT = 4;
+const NAME_ORDER_ERROR: RosterError = {
+  field: 'name',
+  kind: 'unconfirmed',
+  message: 'If the last name comes first, change the columns',
+};
 const NUMBER_COLUMN_ERROR: RosterError = {
   field: 'number',
   kind: 'unconfirmed',
@@ -123,6 +128,9 @@ export function buildRosterPreview(
 
     const doubt = decision ? null : describeDoubt(line, previewLine, listedNames.has(nameKey));
     if (doubt) row.errors.push({ field: 'name', kind: 'unconfirmed', message: doubt });
+    // One row shows the order of the names in all of them.
+    if (layout.isNameOrderUncertain && !decision && preview.playerLines.length === 0)
+      row.errors.push(NAME_ORDER_ERROR);
     if (layout.numberCandidateIndexes.length > 0 && !line.typedLine) {
       row.errors = [NUMBER_COLUMN_ERROR, ...row.errors.filter(({ field }) => field !== 'number')];
     }

@@ -183,7 +183,7 @@ const STAFF_WORDS = new Set(
 /** Words of titles, group headings, totals and messages, which a name does not hold. */
 const NON_NAME_WORDS = new Set(
   listKeys(
-    'roster, squad, team, player, players, name, names, lineup, season, basketball, club, sep',
+    'roster, squad, team, player, players, name, names, number, position, lineup, season, basketball, club, sep',
     'seniors, juniors, sophomores, freshmen, varsity, girls, boys, starters, starting, bench, subs, reserves',
     'guards, forwards, centres, centers, bigs, total, totals, average, averages',
     'hi, hello, hey, thanks, thank, cheers, regards, please, everyone, sent',

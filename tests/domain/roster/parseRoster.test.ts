@@ -80,6 +80,14 @@ describe('a typed list', () => {
     expect(parseRoster('Lee, Sam\nSilva, Ana')[0].name).toBe('Sam Lee');
   });
 
+  it('asks for a look at the order of names that commas split', () => {
+    const [row] = parseRoster('Lee, Sam, 7, PG\nSilva, Ana, 9, C');
+
+    expect(row.errors).toMatchObject([
+      { message: 'If the last name comes first, change the columns' },
+    ]);
+  });
+
   it('asks for a look at a line that may hold two players', () => {
     const [row] = parseRoster('Sam Lee, Ana Silva\nBo Li, Cy Fox');
 
@@ -109,6 +117,7 @@ describe('spreadsheet cells', () => {
     '7\tSam Lee\tPG\n23\tZoë O’Neil-Park\tC',
     '\t7\tSam\tLee\tPG\t13\tsam@example.com\n\t23\tZoë\tO’Neil-Park\tC\t13\tzoe@example.com',
     '7,Sam Lee,F,PG\n23,Zoë O’Neil-Park,F,C',
+    'Spring report\nSam,Lee,7,PG\nZoë,O’Neil-Park,23,C\nTotal,,30,',
     'Hawks,Sam Lee,7,PG\nHawks,Zoë O’Neil-Park,23,C',
     'No\tAthlete\tSquad number\tPos\n1\tSam Lee\t7\t1/2\n2\tZoë O’Neil-Park\t23\t5',
     'Name;Kit;#;Role\nSam Lee;S;7;PG\nZoë O’Neil-Park*;XL;23;C',
