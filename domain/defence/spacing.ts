@@ -33,7 +33,10 @@ export function moveTowards(from: Point, to: Point, maxDistance: number): Point 
 }
 
 function isClear(point: Point, players: Point[]): boolean {
-  return players.every((player) => getDistance(player, point) > PLAYER_SPACING - SPACING_TOLERANCE);
+  for (const player of players) {
+    if (getDistance(player, point) < PLAYER_SPACING - SPACING_TOLERANCE) return false;
+  }
+  return true;
 }
 
 /** Returns the point in `bounds` nearest to `target` that is `PLAYER_SPACING` from all `players`. */

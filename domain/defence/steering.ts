@@ -19,12 +19,14 @@ const CLEARANCE = 1.15;
 /** A defender squeezes this near to a standing player rather than go round them. */
 const DETOUR_CLEARANCE = 1;
 const DETOUR_LOOKAHEAD = 2;
-/** In radians. */
-const DETOUR_ANGLE_STEP = Math.PI / 18;
+// In radians.
+const DETOUR_ANGLE_STEP = Math.PI / 12;
+/** A defender who turned further would circle a crowd that they cannot get into. */
+const MAX_DETOUR_ANGLE = 1.9;
 
 /** The cost of contact, relative to the squared deviation from the preferred velocity. */
-const CONTACT_WEIGHT = 0.1;
-const SEARCH_RADII = [0.3, 0.15, 0.07, 0.03, 0.015];
+const CONTACT_WEIGHT = 0.2;
+const SEARCH_RADII = [0.35, 0.16, 0.07, 0.03];
 // prettier-ignore
 const SEARCH_DIRECTIONS: Point[] = [[1, 0], [0.5, 0.87], [-0.5, 0.87], [-1, 0], [-0.5, -0.87], [0.5, -0.87]];
 
@@ -44,10 +46,10 @@ export interface VelocityObstacle {
 export function getHeading(mover: Mover, target: Point, standingPlayers: Point[]): Point {
   const { position, velocity } = mover;
   const offset = getOffset(position, target);
-  const reach = Math.min(getDistance(position, target), DETOUR_LOOKAHEAD) + DETOUR_CLEARANCE;
+  const distance = getDistance(position, target);
+  if (distance < DETOUR_CLEARANCE) return offset;
+  const reach = Math.min(distance, DETOUR_LOOKAHEAD) + DETOUR_CLEARANCE;
   const neighbours = standingPlayers.filter((player) => getDistance(player, position) < reach);
-  if (neighbours.length === 0) return offset;
-
   const isOpen = (heading: Point): boolean => {
     const end = moveTowards(position, translatePoint(position, heading), DETOUR_LOOKAHEAD);
     return neighbours.every(
@@ -56,10 +58,11 @@ export function getHeading(mover: Mover, target: Point, standingPlayers: Point[]
         getDistanceToSegment(player, position, end) >= DETOUR_CLEARANCE,
     );
   };
+  if (isOpen(offset)) return offset;
   const normal = getPerpendicular(offset);
   // The side that the defender is already moving to is searched twice as fast, so they keep to it.
   const turnRates = getDotProduct(velocity, normal) >= 0 ? [1, -0.5] : [-1, 0.5];
-  for (let turn = 0; turn < Math.PI; turn += DETOUR_ANGLE_STEP) {
+  for (let turn = DETOUR_ANGLE_STEP; turn < MAX_DETOUR_ANGLE; turn += DETOUR_ANGLE_STEP) {
     for (const turnRate of turnRates) {
       const forward = translatePoint([0, 0], offset, Math.cos(turn * turnRate));
       const heading = translatePoint(forward, normal, Math.sin(turn * turnRate));
@@ -69,19 +72,13 @@ export function getHeading(mover: Mover, target: Point, standingPlayers: Point[]
   return offset;
 }
 
-/** Adds the obstacle of a player who is at `point` in `stepCount` steps, if it is within reach. */
-export function addObstacle(
-  obstacles: VelocityObstacle[],
-  position: Point,
-  point: Point,
-  stepCount: number,
-  maxSpeed: number,
-): void {
-  const x = (point[0] - position[0]) / stepCount;
-  const y = (point[1] - position[1]) / stepCount;
-  const radius = CLEARANCE / stepCount;
-  const reach = maxSpeed + radius;
-  if (x * x + y * y < reach * reach) obstacles.push({ x, y, squaredRadius: radius * radius });
+/** Returns the obstacle, for a defender at `position`, of a player at `point` in `stepCount` steps. */
+export function createObstacle(position: Point, point: Point, stepCount: number): VelocityObstacle {
+  return {
+    x: (point[0] - position[0]) / stepCount,
+    y: (point[1] - position[1]) / stepCount,
+    squaredRadius: (CLEARANCE * CLEARANCE) / (stepCount * stepCount),
+  };
 }
 
 function getContactCost(x: number, y: number, obstacles: VelocityObstacle[]): number {
@@ -117,7 +114,9 @@ export function avoidObstacles(
     const scale = speed > maxSpeed ? maxSpeed / speed : 1;
     const x = clampValue(unlimitedX * scale, minX, maxX);
     const y = clampValue(unlimitedY * scale, minY, maxY);
-    const deviationCost = (x - velocity[0]) ** 2 + (y - velocity[1]) ** 2;
+    const deviationX = x - velocity[0];
+    const deviationY = y - velocity[1];
+    const deviationCost = deviationX * deviationX + deviationY * deviationY;
     if (deviationCost >= bestCost) return;
     const cost = deviationCost + getContactCost(x, y, obstacles);
     if (cost >= bestCost) return;
