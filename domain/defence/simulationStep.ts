@@ -125,9 +125,13 @@ function listObstacles(
     }
   }
   for (const teammate of defenders) {
-    if (teammate === defender || getDistance(position, teammate.position) > NEIGHBOUR_DISTANCE) continue;
+    if (teammate === defender || getDistance(position, teammate.position) > NEIGHBOUR_DISTANCE) {
+      continue;
+    }
     // A teammate's path is not known beyond their next step.
-    obstacles.push(createObstacle(position, translatePoint(teammate.position, teammate.velocity), 1));
+    obstacles.push(
+      createObstacle(position, translatePoint(teammate.position, teammate.velocity), 1),
+    );
   }
   return obstacles;
 }

@@ -119,7 +119,7 @@ export function setDefence(play: Play, defenceId: DefenceId): Play {
 
 export function setSwitching(play: Play, isSwitchingEnabled: boolean): Play {
   if (!play.defence || play.defence.isSwitchingEnabled === isSwitchingEnabled) return play;
-  return setScenes({ ...play, defence: { ...play.defence, isSwitchingEnabled } }, play.scenes);
+  return applyMatchUps({ ...play, defence: { ...play.defence, isSwitchingEnabled } }, new Map());
 }
 
 /**

@@ -51,5 +51,8 @@ export function buildPressBreak(defenceId: DefenceId): Play {
     [[2, 'cuts to', [15, 6]], [3, 'cuts to', [19.5, 0]], [1, 'passes to', 3]],
     [[5, 'cuts to', 'left block'], [2, 'cuts to', [9, 6]], [3, 'passes to', 2], [2, 'dribbles to', 'right block'], [2, 'shoots', 'the ball']],
   ], { players: { 1: [23.5, -2], 2: [22, 4], 3: [15, -5.5], 4: [28.5, 3], 5: [12, 2] }, ballHolders: [4] });
-  return setDefence({ ...play, name: `Press break against ${defenceId}`, courtSide: 'FULL' }, defenceId);
+  return setDefence(
+    { ...play, name: `Press break against ${defenceId}`, courtSide: 'FULL' },
+    defenceId,
+  );
 }
