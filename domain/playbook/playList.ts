@@ -1,7 +1,7 @@
 import { differenceInCalendarDays, format, isSameYear, parseISO } from 'date-fns';
 
 import { findMinimumIndex } from '@/domain/arrays';
-import type { Play } from '@/domain/schemas/play';
+import type { Play, PlayContent } from '@/domain/schemas/play';
 import { formatCount } from '@/domain/text';
 
 export function sortNewestFirst(plays: readonly Play[]): Play[] {
@@ -19,7 +19,7 @@ export function getTags(plays: readonly Play[]): string[] {
 }
 
 /** Returns the first scene with the most drawings, which tells plays from one formation apart. */
-export function getThumbnailSceneIndex({ scenes }: Play): number {
+export function getThumbnailSceneIndex({ scenes }: PlayContent): number {
   return findMinimumIndex(scenes, (scene) => -scene.drawings.length) ?? 0;
 }
 

@@ -1,6 +1,8 @@
 import { randomInt } from 'node:crypto';
 
-import { LINK_TYPES, type LinkKind } from './linkTypes';
+import type { LinkKind } from '@/domain/schemas/link';
+
+import { LINK_TYPES } from './linkTypes';
 import type { Database } from '../database/database';
 import { LinkTable, type LinkContent, type LinkKey } from '../database/linkTable';
 import { HttpError } from '../http/httpError';

@@ -1,8 +1,7 @@
 import { MAX_COLLECTION_BYTES, MAX_PLAY_BYTES } from '@/domain/limits';
+import type { LinkKind } from '@/domain/schemas/link';
 
 import type { Preview } from '../http/viewerPage';
-
-export type LinkKind = 'play' | 'collection';
 
 /** All that differs between a play's link and a collection's, apart from the snapshot's schema. */
 interface LinkType {

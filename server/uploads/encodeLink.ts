@@ -4,13 +4,13 @@ import { z } from 'zod';
 
 import { getSnapshotSchema } from '@/domain/migrations/parseSnapshot';
 import { collectionSnapshotSchema } from '@/domain/schemas/collectionSnapshot';
+import type { LinkKind } from '@/domain/schemas/link';
 import { SNAPSHOT_VERSION } from '@/domain/schemas/play';
 
 import { createInvalidJsonError, decodeText, decompressBody } from './decodeBody';
 import { parseWithSchema } from './parseWithSchema';
 import { createTaskHandler } from './workerPool';
 import type { LinkContent } from '../database/linkTable';
-import type { LinkKind } from '../links/linkTypes';
 
 const versionSchema = z.object({ version: z.literal([1, SNAPSHOT_VERSION]).optional() });
 

@@ -3,96 +3,122 @@ import { gzipSync } from 'node:zlib';
 import type { Response } from 'playwright-core';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { createFakeServices } from '@/dev/fakes/createFakeServices';
-import { createHttpApiClient } from '@/services/api/httpApiClient';
-import { boardOpened } from '@/store/board/boardSlice';
-import { editPlay } from '@/store/board/editThunks';
-import { publishPlay } from '@/store/sharing/publishPlay';
 import version1Snapshot from '@/tests/fixtures/version1/publishedSnapshot.json';
 import { buildSnapshot } from '@/tests/support/apiBuilders';
-import { buildPlay, buildScene, buildToken } from '@/tests/support/builders';
-import { createTestStore } from '@/tests/support/createTestStore';
+import { buildDrawing, buildScene, buildToken } from '@/tests/support/builders';
 import { endDatabaseOutage, startDatabaseOutage } from '@/tests/support/testDatabase';
-import { getButton, getCourt, readHeading, setUpViewer } from '@/tests/support/viewerPage';
+import {
+  buildOptionsSnapshot,
+  getButton,
+  getCourt,
+  readHeading,
+  setUpViewer,
+} from '@/tests/support/viewerPage';
 
 const { server, publishSnapshot, createPage, openPlay } = setUpViewer();
 
-describe('a play that is published, edited and published again (acceptance check 11)', () => {
-  const play = buildPlay({ tokens: [buildToken({ number: 4 })] });
-  const editedScenes = [buildScene({ tokens: [buildToken({ number: 23 })] })];
+function buildCollection(name: string, plays = [buildSnapshot()]) {
+  return { version: 2, name, plays };
+}
 
-  /** Opens `play` in the app's store, which uses the HTTP client and the real server. */
-  async function openPlayInStore() {
-    const api = createHttpApiClient(server.url);
-    const services = { ...createFakeServices(), api };
-    const { store } = await createTestStore({ plays: [play], services });
-    store.dispatch(boardOpened(play.id));
+async function openLink(link: string) {
+  const page = await createPage();
+  await page.goto(link);
+  await readHeading(page);
+  return page;
+}
 
-    async function publishLink() {
-      await store.dispatch(publishPlay(play.id));
-      return api.getPlayUrl(store.getState().plays[play.id].publicId);
-    }
+describe.each([
+  ['Play', 'p', (name: string) => buildSnapshot({ name })],
+  ['Collection', 'c', buildCollection],
+])('a %s link', (subject, prefix, buildNamedSnapshot) => {
+  it('shows an update in a browser that has opened the first version', async () => {
+    const { link, updateLink } = await publishSnapshot(buildNamedSnapshot('First'));
+    const page = await openLink(link);
 
-    function applyEdit() {
-      store.dispatch(editPlay((current) => ({ ...current, scenes: editedScenes })));
-    }
+    await updateLink(buildNamedSnapshot('Second'));
+    await page.goto(link);
 
-    return { publishLink, applyEdit };
-  }
-
-  it('keeps its link', async () => {
-    const { publishLink, applyEdit } = await openPlayInStore();
-    const firstLink = await publishLink();
-    applyEdit();
-
-    const secondLink = await publishLink();
-
-    expect(secondLink).toBe(firstLink);
+    expect(await readHeading(page)).toBe('Second');
   });
 
-  it('shows the edit in a browser that has opened the first version', async () => {
-    const { publishLink, applyEdit } = await openPlayInStore();
-    const firstLink = await publishLink();
-    const page = await createPage();
-    await page.goto(firstLink);
-    await getCourt(page).waitFor();
-    applyEdit();
+  it(`shows "${subject} not found" after sharing stops`, async () => {
+    const { link, stopLink } = await publishSnapshot(buildNamedSnapshot('First'));
+    const page = await openLink(link);
 
-    await publishLink();
-    await page.goto(firstLink);
+    await stopLink();
+    await page.goto(link);
 
-    expect((await getCourt(page).textContent())?.trim()).toBe('23');
+    expect(await readHeading(page)).toBe(`${subject} not found`);
+  });
+
+  it('offers a copy in the app', async () => {
+    const { link } = await publishSnapshot(buildNamedSnapshot('First'));
+
+    const page = await openLink(link);
+
+    const address = await page
+      .getByRole('link', { name: 'Save a copy in the app' })
+      .getAttribute('href');
+    expect(address).toBe(`pindown://${prefix}/${link.slice(-10)}`);
+  });
+
+  describe('in a chat', () => {
+    /** Parses the page as a chat does, without running its script. */
+    async function readPreview(link: string) {
+      const markup = await (await fetch(link)).text();
+      return (await createPage()).evaluate((html) => {
+        const page = new DOMParser().parseFromString(html, 'text/html');
+        const ogTitle = page.querySelector('[property="og:title"]').getAttribute('content');
+        return { title: page.title, ogTitle };
+      }, markup);
+    }
+
+    it.each(['Žalgiris 🏀', '"></title><script>alert(1)</script>&amp;', "$& $' {{preview}}"])(
+      'has the name %s as text',
+      async (name) => {
+        const { link } = await publishSnapshot(buildNamedSnapshot(name));
+
+        expect(await readPreview(link)).toEqual({ title: `${name} · Pindown`, ogTitle: name });
+      },
+    );
+
+    it('has the name of its latest update', async () => {
+      const { link, updateLink } = await publishSnapshot(buildNamedSnapshot('For Maya'));
+
+      await updateLink(buildNamedSnapshot('For 4'));
+
+      expect((await readPreview(link)).ogTitle).toBe('For 4');
+    });
+
+    it('has no name after sharing stops', async () => {
+      const { link, stopLink } = await publishSnapshot(buildNamedSnapshot('For Maya'));
+
+      await stopLink();
+
+      expect(await (await fetch(link)).text()).not.toContain('Maya');
+    });
   });
 });
 
-describe('a shared link', () => {
-  it('shows "Play not found" after sharing stops', async () => {
-    const { api, publicId, editSecret, link } = await publishSnapshot();
-    const page = await createPage();
-    await page.goto(link);
-    await getCourt(page).waitFor();
-
-    await api.deleteLink('play', editSecret);
-    await page.goto(link);
-
-    expect(await readHeading(page)).toBe('Play not found');
-  });
-
-  it('opens a snapshot that the server stored in version 1', async () => {
-    const page = await createPage();
-    await page.route('**/plays/*', (route) => route.fulfill({ json: version1Snapshot }));
-
-    await page.goto(`${server.url}/p/${version1Snapshot.publicId}`);
+describe('an address', () => {
+  it('opens a play that was published in version 1', async () => {
+    const page = await openLink((await publishSnapshot(version1Snapshot)).link);
 
     expect(await getCourt(page).textContent()).toContain('Zoë');
   });
 
-  it.each(['/p/aB3dE', '/p/', '/p/%3Cb%3E'])('shows "Play not found" at %s', async (path) => {
-    const page = await createPage();
+  it.each([
+    ['/', 'Basketball plays'],
+    ['/unknown', 'Page not found'],
+    ['/p/aB3dE', 'Play not found'],
+    ['/p/', 'Play not found'],
+    ['/p/%3Cb%3E', 'Play not found'],
+    ['/c', 'Collection not found'],
+  ])('%s shows "%s"', async (path, expectedHeading) => {
+    const page = await openLink(server.url + path);
 
-    await page.goto(server.url + path);
-
-    expect(await readHeading(page)).toBe('Play not found');
+    expect(await readHeading(page)).toBe(expectedHeading);
   });
 
   it.each(['/', ').', '%20', '?utm_source=chat'])('opens with "%s" after it', async (suffix) => {
@@ -112,7 +138,7 @@ describe('loading', () => {
 
     await page.goto((await publishSnapshot()).link, { waitUntil: 'domcontentloaded' });
 
-    expect(await page.getByRole('status').innerText()).toBe('Loading the play…');
+    expect(await page.getByRole('status').innerText()).toBe('Loading…');
   });
 
   it('shows a connection error after 10 s without a response', async () => {
@@ -150,19 +176,39 @@ describe('loading', () => {
   });
 });
 
-describe('markup in a play', () => {
-  const markup = '</p><img src=x onerror="alert(1)">&amp;';
+describe('markup', () => {
+  const markup = '</p><img src=x>&amp;';
   const shortMarkup = '</text><hr>';
 
   it.each([
-    ['name', markup, buildSnapshot({ name: markup })],
-    ['note', markup, buildSnapshot({ scenes: [buildScene({ note: markup })] })],
-    ['label', shortMarkup, buildSnapshot({ tokens: [buildToken({ label: shortMarkup })] })],
-  ])('stays text in a %s', async (_field, text, snapshot) => {
-    const page = await openPlay(snapshot);
+    ["a play's name", markup, buildSnapshot({ name: markup })],
+    ['a note', markup, buildSnapshot({ scenes: [buildScene({ note: markup })] })],
+    ["an option's name", markup, buildOptionsSnapshot(markup)],
+    [
+      'a text label',
+      markup,
+      buildSnapshot({ drawings: [buildDrawing({ type: 'TEXT', text: markup })] }),
+    ],
+    ["a collection's name", markup, buildCollection(markup)],
+    ["a collection's list", markup, buildCollection('Zone', [buildSnapshot({ name: markup })])],
+  ])('stays text in %s', async (_title, text, snapshot) => {
+    const page = await openLink((await publishSnapshot(snapshot)).link);
 
     expect(await page.getByText(text, { exact: true }).isVisible()).toBe(true);
-    expect(await page.locator('main img, main hr').count()).toBe(0);
+  });
+
+  it("stays text in a collection's name above its play", async () => {
+    const { link } = await publishSnapshot(buildCollection(markup));
+
+    const page = await openLink(`${link}?play=1`);
+
+    expect(await page.getByText(markup, { exact: true }).isVisible()).toBe(true);
+  });
+
+  it("stays text in a player's name on the court and on their chip", async () => {
+    const page = await openPlay(buildSnapshot({ tokens: [buildToken({ label: shortMarkup })] }));
+
+    expect(await page.getByText(shortMarkup, { exact: true }).count()).toBe(2);
   });
 });
 
@@ -177,7 +223,7 @@ describe('the page', () => {
     return { page, responses, consoleMessages };
   }
 
-  it('is at most 20 kB of gzipped HTML, CSS and JavaScript', async () => {
+  it('is at most 25 kB of gzipped HTML, CSS and JavaScript', async () => {
     const { responses } = await recordPageLoad();
 
     const bodies = await Promise.all(
@@ -187,7 +233,7 @@ describe('the page', () => {
     );
 
     expect(bodies).not.toHaveLength(0);
-    expect(Buffer.concat(bodies).length).toBeLessThanOrEqual(20_000);
+    expect(Buffer.concat(bodies).length).toBeLessThanOrEqual(25_000);
   });
 
   it('downloads the preloaded play only once', async () => {

@@ -2,18 +2,20 @@ import type { Page } from 'playwright-core';
 import { describe, expect, it } from 'vitest';
 
 import { buildSnapshot } from '@/tests/support/apiBuilders';
-import { buildDrawing, buildToken } from '@/tests/support/builders';
-import { getButton, getCourt, readBounds, setUpViewer } from '@/tests/support/viewerPage';
+import { buildToken } from '@/tests/support/builders';
+import {
+  buildPassAndCutSnapshot,
+  getButton,
+  getCourt,
+  readBounds,
+  readTokenCentre,
+  setUpViewer,
+} from '@/tests/support/viewerPage';
 
 const { openPlay } = setUpViewer();
 
 function readSceneCounter(page: Page) {
   return page.getByText(/^Scene \d+ of \d+$/).textContent();
-}
-
-async function readPlayerX(page: Page) {
-  const { x, width } = await readBounds(getCourt(page).getByText('7'));
-  return Math.round(x + width / 2);
 }
 
 async function runPlayback(page: Page, durationMs: number) {
@@ -24,13 +26,14 @@ async function runPlayback(page: Page, durationMs: number) {
 describe('Play', () => {
   it('moves a token through the positions between two scenes', async () => {
     const page = await openPlay();
-    const startX = await readPlayerX(page);
+    const startX = (await readTokenCentre(page, '7')).x;
 
     await runPlayback(page, 500);
 
     // The second scene has the player on the court's long axis.
     const court = await readBounds(getCourt(page));
-    const progress = ((await readPlayerX(page)) - startX) / (court.x + court.width / 2 - startX);
+    const progress =
+      ((await readTokenCentre(page, '7')).x - startX) / (court.x + court.width / 2 - startX);
     expect(progress).toBeGreaterThan(0.35);
     expect(progress).toBeLessThan(0.65);
   });
@@ -44,40 +47,39 @@ describe('Play', () => {
     expect(await visibleNotes.allTextContents()).toEqual(['Cut note']);
   });
 
-  it('stops on the last scene', async () => {
+  it('stays on the last scene after the end', async () => {
     const page = await openPlay();
 
-    await runPlayback(page, 2500);
+    await runPlayback(page, 3500);
 
     expect(await readSceneCounter(page)).toBe('Scene 3 of 3');
-    expect(await getButton(page, 'Play').isVisible()).toBe(true);
+  });
+
+  it('starts again after the end when Loop is on', async () => {
+    const page = await openPlay();
+    await getButton(page, 'Loop').tap();
+
+    await runPlayback(page, 3500);
+
+    expect(await readSceneCounter(page)).toBe('Scene 1 of 3');
   });
 
   it('restarts from the first scene after the end', async () => {
     const page = await openPlay();
-    await runPlayback(page, 2500);
+    await runPlayback(page, 3500);
 
     await runPlayback(page, 100);
 
     expect(await readSceneCounter(page)).toBe('Scene 1 of 3');
   });
 
-  it('animates the movements of a one-scene play', async () => {
-    const tokens = [buildToken({ number: 7, x: 20, y: 3 })];
-    const drawings = [
-      buildDrawing({
-        points: [
-          [20, 3],
-          [20, 12],
-        ],
-      }),
-    ];
-    const page = await openPlay(buildSnapshot({ tokens, drawings }));
-    const startX = await readPlayerX(page);
+  it('animates the actions of a one-scene play', async () => {
+    const page = await openPlay(buildPassAndCutSnapshot());
+    const start = await readTokenCentre(page, '1');
 
-    await runPlayback(page, 1000);
+    await runPlayback(page, 2000);
 
-    expect(await readPlayerX(page)).toBeGreaterThan(startX + 50);
+    expect((await readTokenCentre(page, '1')).y).toBeLessThan(start.y - 50);
   });
 
   it('is absent from a play in which nothing moves', async () => {
@@ -99,31 +101,32 @@ describe('the controls', () => {
   });
 
   it.each([
-    ['0.5×', 'Scene 1 of 3'],
-    ['1×', 'Scene 2 of 3'],
-    ['2×', 'Scene 3 of 3'],
-  ])('at %s reach %s in 1.2 s', async (speed, expectedCounter) => {
+    ['1×', 'Scene 2 of 3', []],
+    ['2×', 'Scene 3 of 3', ['Speed 1×']],
+    ['0.5×', 'Scene 1 of 3', ['Speed 1×', 'Speed 2×']],
+  ])('at %s reach %s in 1.2 s', async (_speed, expectedCounter, buttonNames) => {
     const page = await openPlay();
-    await page.getByRole('radio', { name: speed }).tap();
+    for (const name of buttonNames) await getButton(page, name).tap();
 
     await runPlayback(page, 1200);
 
     expect(await readSceneCounter(page)).toBe(expectedCounter);
   });
 
-  it('go to the next scene', async () => {
+  it('play one step on Next action', async () => {
     const page = await openPlay();
 
-    await getButton(page, 'Next scene').tap();
+    await getButton(page, 'Next action').tap();
+    await page.clock.runFor(3500);
 
     expect(await readSceneCounter(page)).toBe('Scene 2 of 3');
   });
 
-  it('go to the previous scene', async () => {
+  it('go back one step on Previous action', async () => {
     const page = await openPlay();
-    await runPlayback(page, 2500);
+    await runPlayback(page, 3500);
 
-    await getButton(page, 'Previous scene').tap();
+    await getButton(page, 'Previous action').tap();
 
     expect(await readSceneCounter(page)).toBe('Scene 2 of 3');
   });
@@ -151,16 +154,24 @@ describe('the controls', () => {
 
 describe('the keyboard', () => {
   async function pressKeys(page: Page, keys: string[]) {
-    for (const key of keys) await page.keyboard.press(key);
+    for (const key of keys) {
+      await page.keyboard.press(key);
+      await page.clock.runFor(1200);
+    }
   }
 
-  it.each([
-    ['on the page', ['Space']],
-    ['on the Play button', ['Tab', 'Tab', 'Tab', 'Space']],
-  ])('starts playback with Space %s', async (_title, keys) => {
+  it('starts playback with Space on the page', async () => {
     const page = await openPlay();
 
-    await pressKeys(page, keys);
+    await page.keyboard.press('Space');
+
+    expect(await getButton(page, 'Pause').isVisible()).toBe(true);
+  });
+
+  it('starts playback with Space on the Play button', async () => {
+    const page = await openPlay();
+
+    await getButton(page, 'Play').press('Space');
 
     expect(await getButton(page, 'Pause').isVisible()).toBe(true);
   });
@@ -178,7 +189,7 @@ describe('the keyboard', () => {
 
   it('scrubs back out of a last scene without movements', async () => {
     const page = await openPlay();
-    await pressKeys(page, ['Tab', 'End']);
+    await page.getByRole('slider').press('End');
 
     await pressKeys(page, Array(5).fill('PageDown'));
 

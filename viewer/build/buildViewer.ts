@@ -25,11 +25,13 @@ export async function buildViewer(): Promise<void> {
     loader: { '.ttf': 'file' },
     assetNames: 'assets/[name]-[hash]',
     publicPath: '/',
-    banner: { css: renderThemeProperties() },
+    charset: 'utf8',
   });
 
-  const page = await renderPage(getText(outputFiles, '.js'), getText(outputFiles, '.css'));
-  await writeWithCompressedCopies(path.join(OUTPUT_DIRECTORY, 'index.html'), page);
+  const style = inlineThemeValues(getText(outputFiles, '.css'));
+  const page = await renderPage(getText(outputFiles, '.js'), style);
+  await mkdir(path.join(OUTPUT_DIRECTORY, 'assets'), { recursive: true });
+  await writeFile(path.join(OUTPUT_DIRECTORY, 'index.html'), page);
   for (const font of outputFiles.filter((file) => file.path.endsWith('.ttf'))) {
     await writeWithCompressedCopies(font.path, font.contents);
   }
@@ -41,14 +43,16 @@ function getText(outputFiles: OutputFile[], extension: string): string {
   return outputFile.text;
 }
 
-/** A type size becomes `size/line-height`, for use in the `font` shorthand. */
-function renderThemeProperties(): string {
-  const colourProperties = Object.entries(colours).map(([name, hex]) => `--${name}:${hex}`);
-  const typeProperties = Object.entries(typeScale).map(
-    ([name, [fontSize, lineHeight]]) =>
-      `--${name}:${fontSize / PIXELS_PER_REM}rem/${lineHeight / PIXELS_PER_REM}rem`,
+/** Replaces each `var()` that names a theme value. A type size becomes `size/line-height`. */
+function inlineThemeValues(style: string): string {
+  const values = new Map<string, string>(Object.entries(colours));
+  for (const [name, [fontSize, lineHeight]] of Object.entries(typeScale)) {
+    values.set(name, `${fontSize / PIXELS_PER_REM}rem/${lineHeight / PIXELS_PER_REM}rem`);
+  }
+  return style.replace(
+    /var\(--([\w-]+)\)/g,
+    (reference, name: string) => values.get(name) ?? reference,
   );
-  return `:root{${[...colourProperties, ...typeProperties].join(';')}}`;
 }
 
 async function renderPage(script: string, style: string): Promise<string> {
@@ -60,7 +64,11 @@ async function renderPage(script: string, style: string): Promise<string> {
     style: `<style>${style}</style>`,
     script: `<script>${script}</script>`,
   };
-  return template.replace(/{{(\w+)}}/g, (placeholder, name: string) => values[name] ?? placeholder);
+  // The server fills in `{{preview}}` for each request.
+  return template
+    .replace(/\s+/g, ' ')
+    .replace(/ ?([<>]|\/>) ?/g, '$1')
+    .replace(/{{(\w+)}}/g, (placeholder, name: string) => values[name] ?? placeholder);
 }
 
 function renderContentSecurityPolicy(script: string, style: string): string {
@@ -84,7 +92,6 @@ async function writeWithCompressedCopies(
   filePath: string,
   content: string | Uint8Array,
 ): Promise<void> {
-  await mkdir(path.dirname(filePath), { recursive: true });
   await writeFile(filePath, content);
   await writeFile(`${filePath}.gz`, gzipSync(content, { level: constants.Z_BEST_COMPRESSION }));
   await writeFile(`${filePath}.br`, brotliCompressSync(content));

@@ -1,39 +1,67 @@
+/* The row runs to the screen's edge, where a cut chip shows that it scrolls. */
+.chips {
+  position: relative;
+  display: flex;
+  flex: 1;
+  gap: 6px;
+  margin: 0 -16px 0 -4px;
+  padding: 4px 16px 4px 4px;
+  overflow-x: auto;
+  scrollbar-width: none;
+}
+
+.chip {
+  min-width: 48px;
+  min-height: 44px;
+  padding: 0 14px;
+  border: 1px solid var(--input-outline);
+  border-radius: 2rem;
+  background: var(--card);
+  white-space: nowrap;
+}
+
+.chips .chip {
+  flex: 1 0 auto;
+}
+
+@media (pointer: fine) {
+  .chips {
+    flex-wrap: wrap;
+  }
+}
+
 .controls {
   position: sticky;
   bottom: 0;
-  padding-bottom: 8px;
+  margin: 0 -16px;
+  padding: 0 16px 8px;
   background: var(--background);
-}
-
-/* The inputs serve the keyboard and screen readers. Their siblings draw them. */
-input {
-  position: absolute;
-  width: 100%;
-  height: 100%;
-  opacity: 0;
-  cursor: pointer;
 }
 
 .scrubber {
   position: relative;
-  display: flex;
-  align-items: center;
-  gap: 3px;
-  height: 44px;
   cursor: pointer;
   touch-action: pan-y;
   user-select: none;
 }
 
+/* The input serves the keyboard and screen readers. Its sibling draws it. */
 .scrubber input {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  opacity: 0;
   pointer-events: none;
 }
 
-.scrubber:has(:focus-visible)::after {
-  content: '';
-  position: absolute;
-  inset: 14px -5px;
-  border-radius: 8px;
+.scrubber div {
+  display: flex;
+  align-items: center;
+  gap: 3px;
+  height: 44px;
+}
+
+.scrubber :focus-visible + div span {
   outline: var(--focus-outline);
 }
 
@@ -47,71 +75,47 @@ input {
 
 .transport {
   display: flex;
-  flex-wrap: wrap;
   align-items: center;
-  gap: 4px;
-  margin-left: -8px;
+  justify-content: space-between;
+  max-width: 24rem;
+  margin: -6px auto 0;
 }
 
 .icon-button {
-  padding: 10px;
-  border-radius: 50%;
+  position: relative;
+  min-width: 44px;
+  min-height: 44px;
+  border-radius: 2rem;
 }
 
 .icon-button svg {
   width: 24px;
-  height: 24px;
+  margin: auto;
   fill: currentColor;
 }
 
-.icon-button[aria-disabled='true'] {
-  opacity: 0.3;
-  cursor: default;
+.filled {
+  background: var(--control);
 }
 
 .play-button {
+  width: 60px;
+  height: 60px;
   background: var(--accent);
   color: var(--card);
 }
 
 .play-button svg {
-  width: 28px;
-  height: 28px;
+  width: 36px;
 }
 
-.speeds {
-  display: flex;
-  flex: 1;
-  max-width: 10.5rem;
-  margin-left: auto;
-  border-radius: 8px;
-  background: var(--control);
-  color: var(--foreground-secondary);
-  font: 600 var(--paragraph) var(--font-family);
+[aria-disabled='true'] {
+  opacity: 0.3;
+  cursor: default;
 }
 
-.speeds label {
-  position: relative;
-  display: grid;
-  flex: 1;
-  min-width: 44px;
-  min-height: 44px;
-}
-
-.speeds span {
-  display: grid;
-  place-items: center;
-  margin: 3px;
-  border: 1px solid transparent;
-  border-radius: 6px;
-}
-
-.speeds :checked + span {
-  border-color: var(--divider);
-  background: var(--card);
-  color: var(--foreground);
-}
-
-.speeds :focus-visible + span {
-  outline: var(--focus-outline);
+[aria-pressed='true'] {
+  border-color: var(--brand);
+  background: var(--brand);
+  color: var(--card);
 }

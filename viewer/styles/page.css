@@ -28,7 +28,7 @@
   text-size-adjust: 100%;
 }
 
-:focus-visible {
+:where(:focus-visible) {
   outline: var(--focus-outline);
   outline-offset: 2px;
 }
@@ -41,44 +41,70 @@ body {
   color: var(--foreground);
   --font-family: system-ui, sans-serif;
   font: var(--heading-sm) var(--font-family);
+  overflow-wrap: anywhere;
 }
 
 /* A browser downloads a font on first use, so the fonts never compete with the play's request. */
-body.has-response {
+body.has-content {
   --font-family: Barlow, system-ui, sans-serif;
 }
 
 h1 {
   font: 600 var(--heading-md) var(--font-family);
-  overflow-wrap: anywhere;
+  outline: none;
 }
 
 svg {
   display: block;
 }
 
+a,
 button {
   border: 0;
   background: none;
   color: inherit;
   font: inherit;
+  font-weight: 600;
+  text-decoration: none;
   cursor: pointer;
   touch-action: manipulation;
 }
 
-button:active,
-label:active {
+a:active,
+button:active {
   opacity: 0.6;
+}
+
+.link {
+  padding: 12px 0;
+  color: var(--brand);
+  font: 600 var(--paragraph) var(--font-family);
+}
+
+.overline {
+  color: var(--foreground-secondary);
+  font: var(--overline) var(--font-family);
 }
 
 footer {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  justify-content: center;
-  gap: 8px;
-  padding: 16px 16px 24px;
+  gap: 0 8px;
+  width: min(100%, 960px);
+  min-height: 56px;
+  margin: 0 auto;
+  padding: 4px 16px 8px;
   color: var(--foreground-secondary);
   font: var(--paragraph) var(--font-family);
+}
+
+footer p {
+  width: 100%;
+}
+
+footer span {
+  flex: 1;
 }
 
 .message {
@@ -94,11 +120,6 @@ footer {
 .message p {
   max-width: 20rem;
   color: var(--foreground-secondary);
-}
-
-.empty-court {
-  width: min(180px, 40svh);
-  margin-bottom: 12px;
 }
 
 .spinner {
@@ -122,5 +143,4 @@ footer {
   border-radius: 8px;
   background: var(--brand);
   color: var(--card);
-  font-weight: 600;
 }

@@ -1,30 +1,35 @@
 /* The script sets --court-aspect-ratio. The court leaves enough height for the controls. */
 .play {
-  --court-max-height: max(100svh - 16rem, 300px);
+  --court-max-height: max(100svh - 22rem, 240px);
   --court-max-width: calc(var(--court-max-height) * var(--court-aspect-ratio));
-  max-width: 720px;
+  max-width: 960px;
   margin: 0 auto;
 }
 
-.play header {
+header {
   display: flex;
   align-items: center;
-  justify-content: space-between;
-  gap: 12px;
-  padding: 12px 16px 10px;
+  padding: 8px 16px 6px;
 }
 
-.badge {
-  padding: 3px 9px;
-  border-radius: 1rem;
-  background: var(--brand-soft);
-  color: var(--brand);
-  font: 600 var(--footnote) var(--font-family);
+header div {
+  flex: 1;
+  min-width: 0;
+  margin-right: 8px;
 }
 
-.badge[data-format='FIVE'] {
-  background: var(--warning-soft);
-  color: var(--warning);
+header .icon-button {
+  margin-left: -16px;
+}
+
+header .overline {
+  display: flex;
+  white-space: pre;
+}
+
+header bdi {
+  overflow: hidden;
+  text-overflow: ellipsis;
 }
 
 .court {
@@ -32,17 +37,17 @@
   width: min(100% - 8px, var(--court-max-width));
   aspect-ratio: var(--court-aspect-ratio);
   margin: 0 auto;
+  overflow: hidden;
+  border-radius: 12px;
+  cursor: pointer;
   user-select: none;
 }
 
+/* Each is its own compositor layer, so moving a token repaints neither the court nor the arrows. */
 .court svg {
   position: absolute;
   width: 100%;
   height: 100%;
-}
-
-/* Its own compositor layer, so that moving a token does not repaint the court and the drawings. */
-.token-layer {
   will-change: transform;
   text-rendering: geometricPrecision;
 }
@@ -51,83 +56,111 @@
   padding: 10px 16px 0;
 }
 
-.scene-counter {
-  color: var(--foreground-secondary);
-  font: var(--overline) var(--font-family);
+.option-choice {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  white-space: nowrap;
 }
 
-/* All the notes share one cell, so the controls stay in position when the scene changes. */
+.narration .overline {
+  min-height: 1.125rem;
+  margin-top: 6px;
+}
+
+/* A fixed number of lines, so the controls stay in position. The script scrolls a longer caption. */
+.caption {
+  position: relative;
+  height: calc(var(--caption-line-count, 2) * 1.5rem);
+  overflow-y: auto;
+  color: var(--foreground-secondary);
+  font: var(--title) var(--font-family);
+}
+
+.caption .current {
+  color: var(--foreground);
+}
+
 .notes {
   display: grid;
+  color: var(--foreground-secondary);
+  font: var(--paragraph) var(--font-family);
 }
 
 .notes p {
   grid-area: 1 / 1;
-  max-height: 26svh;
+  max-height: 20svh;
   overflow-y: auto;
-  overflow-wrap: anywhere;
   white-space: pre-line;
 }
 
-.legend {
+.notes :not(.current) {
+  visibility: hidden;
+}
+
+/* For screen readers only. */
+.announcement {
+  position: fixed;
+  clip-path: inset(50%);
+}
+
+.extras {
   display: flex;
   flex-wrap: wrap;
-  justify-content: space-between;
-  gap: 0 4px;
-  max-width: 26rem;
-  margin: 4px auto 0;
-  color: var(--foreground-secondary);
-  font: var(--footnote) var(--font-family);
+  justify-content: center;
+  gap: 4px 12px;
+  margin-top: 8px;
 }
 
 .legend li {
   display: flex;
   align-items: center;
   gap: 3px;
+  color: var(--foreground-secondary);
+  font: var(--footnote) var(--font-family);
 }
 
 .legend svg {
-  width: min(28px, 6.5vmin);
+  width: 24px;
+}
+
+@media (min-height: 740px) {
+  .play {
+    --caption-line-count: 3;
+  }
 }
 
 @media (orientation: landscape) {
-  main {
-    display: grid;
-    align-items: center;
-  }
-
   .play {
-    --court-max-height: calc(100svh - 16px);
+    --court-max-height: calc(100svh - 8px);
     display: grid;
     grid-template:
       'court header' auto
-      'court panel' auto
-      / minmax(0, calc(var(--court-max-width) + 8px)) min(22rem, 56vw);
+      'court panel' 1fr
+      / minmax(0, calc(var(--court-max-width) + 8px)) min(22rem, 52vw);
     justify-content: center;
     max-width: none;
-    margin: 0;
-    padding: 8px 4px;
-  }
-
-  .play header {
-    align-self: end;
-    padding-block: 0;
   }
 
   .court {
+    position: sticky;
+    top: 4px;
     grid-area: court;
-    align-self: center;
+    align-self: start;
+  }
+
+  .panel {
+    padding-top: 0;
   }
 }
 
-@media (orientation: landscape) and (min-height: 540px) {
+@media (orientation: landscape) and (min-height: 600px) {
   .play {
     --court-max-height: min(100svh - 104px, 860px);
-    column-gap: 16px;
-    padding: 32px 16px 0 28px;
-  }
-
-  .play h1 {
-    font: 600 var(--heading-lg) var(--font-family);
+    --caption-line-count: 5;
+    align-content: center;
+    grid-template-rows: auto auto;
+    min-height: 100%;
+    padding: 24px 16px 0;
   }
 }

@@ -1,0 +1,85 @@
+import { getItem } from '@/domain/arrays';
+import { buildCourtShapes } from '@/domain/diagram/courtShapes';
+import { buildLabelShape, layOutNames, layOutTexts } from '@/domain/diagram/labels';
+import { getPaintOrder } from '@/domain/diagram/sceneDiagram';
+import type { Shape } from '@/domain/diagram/shapes';
+import { renderShapes } from '@/domain/diagram/svgMarkup';
+import { getTokenRadius } from '@/domain/diagram/tokenLayout';
+import { buildTokenShapes } from '@/domain/diagram/tokenShapes';
+import { findNearestIndex } from '@/domain/geometry/points';
+import { buildHaloShapes, buildPlaybackShapes, getTokenOpacity } from '@/domain/playback/emphasis';
+import { describeSceneProgress } from '@/domain/playback/narration';
+import { getSceneTimelineAt, sampleFrame } from '@/domain/playback/sampleTimeline';
+
+import type { Presentation } from './presentation';
+import { getElement, setAttribute, setMarkup } from '../dom';
+
+const LAYER_IDS = ['court-layer', 'name-layer', 'drawing-layer', 'token-layer'];
+/** In CSS pixels. */
+const MIN_TOUCH_RADIUS = 22;
+
+export function drawCourt({ view }: Presentation): void {
+  getElement('play').style.setProperty('--court-aspect-ratio', String(view.width / view.height));
+  for (const id of LAYER_IDS) setAttribute(id, 'viewBox', `0 0 ${view.width} ${view.height}`);
+  setMarkup('court-layer', renderShapes(buildCourtShapes(view)));
+}
+
+/** Draws each token and name at the origin, for `moveTokens` to position. */
+export function drawScene(presentation: Presentation, timeMs: number): void {
+  const { resolvedScenes, timeline, view, focus } = presentation;
+  const resolved = getItem(resolvedScenes, getSceneTimelineAt(timeline, timeMs).sceneIndex);
+  const { tokens, drawings } = resolved.scene;
+
+  function renderMovingGroup(tokenIndex: number, shapes: Shape[]): string {
+    const opacity = getTokenOpacity(getItem(tokens, tokenIndex), tokenIndex, focus);
+    if (opacity === 0) return '';
+    return `<g data-token="${tokenIndex}" opacity="${opacity}">${renderShapes(shapes)}</g>`;
+  }
+
+  const names = layOutNames(resolved, view).map((name, tokenIndex) =>
+    name ? renderMovingGroup(tokenIndex, [buildLabelShape(name)]) : '',
+  );
+  const drawingShapes = [
+    ...layOutTexts(drawings, view).map((label) => buildLabelShape(label)),
+    ...buildPlaybackShapes(resolved, view, timeline, timeMs, focus),
+  ];
+  const tokenGroups = getPaintOrder(tokens).map((tokenIndex) =>
+    renderMovingGroup(tokenIndex, [
+      ...(tokenIndex === focus.followedIndex ? buildHaloShapes(view) : []),
+      ...buildTokenShapes(getItem(tokens, tokenIndex), view),
+    ]),
+  );
+  setMarkup('name-layer', names);
+  setMarkup('drawing-layer', renderShapes(drawingShapes));
+  setMarkup('token-layer', tokenGroups);
+  setAttribute('court', 'aria-label', `Court diagram. ${describeSceneProgress(timeline, timeMs)}`);
+}
+
+export function moveTokens({ timeline, view }: Presentation, timeMs: number): void {
+  const { positions, scales, opacity } = sampleFrame(timeline, timeMs, view);
+  for (const layer of [getElement('name-layer'), getElement('token-layer')]) {
+    layer.style.opacity = String(opacity);
+    for (const group of Array.from(layer.children)) {
+      const tokenIndex = Number(group.getAttribute('data-token'));
+      const position = getItem(positions, tokenIndex).join();
+      group.setAttribute('transform', `translate(${position}) scale(${scales[tokenIndex]})`);
+    }
+  }
+}
+
+/** Returns the key of the player under the pointer, or an empty string. */
+export function findPlayerKeyAt(
+  { timeline, view, players }: Presentation,
+  timeMs: number,
+  { clientX, clientY }: MouseEvent,
+): string {
+  const { left, top, width } = getElement('court').getBoundingClientRect();
+  const unitsPerPixel = view.width / width;
+  const { positions } = sampleFrame(timeline, timeMs, view);
+  const playerIndex = findNearestIndex(
+    players.map(({ tokenIndex }) => getItem(positions, tokenIndex)),
+    [(clientX - left) * unitsPerPixel, (clientY - top) * unitsPerPixel],
+    Math.max(getTokenRadius('OFFENCE', view), MIN_TOUCH_RADIUS * unitsPerPixel),
+  );
+  return players[playerIndex ?? -1]?.key ?? '';
+}
