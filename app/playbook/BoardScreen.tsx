@@ -7,7 +7,8 @@ import { Screen } from '@/components/layout/Screen';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useServices } from '@/hooks/useServices';
 import { selectOpenPlay } from '@/store/board/boardSelectors';
-import { boardClosed, boardOpened } from '@/store/board/boardSlice';
+import { boardClosed } from '@/store/board/boardSlice';
+import { openBoard } from '@/store/board/openBoard';
 import { flushAutosave } from '@/store/persistence/flushAutosave';
 
 export function BoardScreen({ route }: RootScreenProps<'Board'>): ReactElement {
@@ -17,7 +18,7 @@ export function BoardScreen({ route }: RootScreenProps<'Board'>): ReactElement {
   const play = useAppSelector(selectOpenPlay);
 
   useLayoutEffect(() => {
-    dispatch(boardOpened(playId));
+    dispatch(openBoard(playId));
     return (): void => {
       dispatch(boardClosed(playId));
       void dispatch(flushAutosave());

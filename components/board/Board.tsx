@@ -4,65 +4,60 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Play } from '@/domain/schemas/play';
 import { useAppSelector } from '@/hooks/storeHooks';
-import { selectSelectedDrawing } from '@/store/board/boardSelectors';
 
+import { getBoardLayout } from './boardLayout';
 import { CourtArea } from './court/CourtArea';
 import { BoardHeader } from './header/BoardHeader';
-import { ScenePanel } from './scenes/ScenePanel';
+import { OptionBar } from './scenes/OptionBar';
+import { SceneBar } from './scenes/SceneBar';
+import { BoardSheets } from './sheets/BoardSheets';
+import { Slot } from './slot/Slot';
 import { Toolbar } from './toolbar/Toolbar';
 
-// In points.
-const TOOLBAR_PADDING = 4;
-const SIDE_PANEL_WIDTH = 248;
-const MIN_SINGLE_ROW_TOOLBAR_WIDTH = 740;
-
-/** The 14 toolbar buttons take three rows beside the court, and one or two rows below it. */
-function getToolButtonWidth(windowWidth: number, isLandscape: boolean): number {
-  if (isLandscape) return (SIDE_PANEL_WIDTH - 2 * TOOLBAR_PADDING) / 5;
-  const columnCount = windowWidth >= MIN_SINGLE_ROW_TOOLBAR_WIDTH ? 14 : 7;
-  return Math.floor((windowWidth - 2 * TOOLBAR_PADDING) / columnCount);
-}
-
 export function Board({ play }: { play: Play }): ReactElement {
-  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const sceneIndex = useAppSelector((state) => state.board.sceneIndex);
-  const selectedDrawing = useAppSelector(selectSelectedDrawing);
-  const isLandscape = width > height;
-  const scenePanel = (
-    <ScenePanel
-      play={play}
-      sceneIndex={sceneIndex}
-      selectedDrawing={selectedDrawing}
-      isLandscape={isLandscape}
-    />
-  );
-  const toolbar = (
-    <View style={{ padding: TOOLBAR_PADDING }}>
-      <Toolbar buttonWidth={getToolButtonWidth(width, isLandscape)} />
+  const { id, name, format, courtSide, options } = play;
+  const layout = getBoardLayout(useWindowDimensions(), insets, play);
+  const { isLandscape } = layout;
+
+  const sceneDetails = (
+    <View className={isLandscape ? 'px-1' : 'px-3'}>
+      {options.length > 0 && <OptionBar options={options} />}
+      <View style={{ height: layout.slotHeight }}>
+        <Slot play={play} sceneIndex={sceneIndex} isCompact={layout.isSlotCompact} />
+      </View>
     </View>
   );
+  const toolbar = <Toolbar buttonWidth={layout.toolButtonWidth} />;
 
+  // The court and the sheets keep their place in the tree, so rotating the device loses no input.
   return (
     <>
-      <BoardHeader play={play} isLandscape={isLandscape} />
+      <BoardHeader
+        playId={id}
+        name={name}
+        format={format}
+        courtSide={courtSide}
+        isLandscape={isLandscape}
+      />
       <View
         className={`flex-1 ${isLandscape ? 'flex-row' : ''}`}
         style={{ paddingBottom: isLandscape ? insets.bottom : 0 }}
       >
-        <CourtArea play={play} sceneIndex={sceneIndex} selectedDrawing={selectedDrawing} />
+        <CourtArea play={play} sceneIndex={sceneIndex} />
         {isLandscape ? (
-          <ScrollView
-            className="grow-0"
-            alwaysBounceVertical={false}
-            style={{ width: SIDE_PANEL_WIDTH }}
-          >
-            {toolbar}
-            {scenePanel}
-          </ScrollView>
+          <View style={{ width: layout.controlsWidth }}>
+            <ScrollView className="grow-0" alwaysBounceVertical={false}>
+              {sceneDetails}
+              {toolbar}
+            </ScrollView>
+            <SceneBar className="gap-1 px-1" />
+          </View>
         ) : (
           <View>
-            {scenePanel}
+            {sceneDetails}
+            <SceneBar className="gap-2 px-3 py-1" />
             <View
               className="border-t border-divider bg-card"
               style={{ paddingBottom: insets.bottom }}
@@ -72,6 +67,7 @@ export function Board({ play }: { play: Play }): ReactElement {
           </View>
         )}
       </View>
+      <BoardSheets play={play} sceneIndex={sceneIndex} />
     </>
   );
 }

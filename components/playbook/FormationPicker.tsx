@@ -1,75 +1,77 @@
-import { useMemo, type ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
 
-import { PlayThumbnail } from '@/components/diagram/PlayThumbnail';
-import { Text } from '@/components/ui/Text';
-import { MAX_SHEET_WIDTH, SCREEN_PADDING } from '@/constants/layout';
-import { createPlay } from '@/domain/play/createPlay';
-import { type DefenceId } from '@/domain/play/defences';
-import { FORMATIONS, type Formation } from '@/domain/play/formations';
+import { PreviewPicker } from '@/components/diagram/PreviewPicker';
+import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
+import { Button } from '@/components/ui/Button';
+import { createFormationPlay, type DefenceSettings } from '@/domain/play/startingFormations';
 import type { Format } from '@/domain/schemas/common';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import type { SavedFormation } from '@/domain/schemas/formation';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { formationRemoved } from '@/store/formations/formationsSlice';
+
+/** Both formats' built-in formations fill the same two rows, so the sheet keeps its height. */
+const GRIDS: Record<Format, { columnCount: number; aspectRatio?: number }> = {
+  FIVE: { columnCount: 4 },
+  THREE: { columnCount: 2, aspectRatio: 2.25 },
+};
 
 interface FormationPickerProps {
-  format: Format;
+  formations: SavedFormation[];
   /** Each preview shows its formation against this defence. */
-  defenceId: DefenceId;
-  value: Formation;
-  onChange: (formation: Formation) => void;
+  defenceSettings: DefenceSettings | null;
+  value: SavedFormation;
+  onChange: (formationId: string) => void;
 }
 
-/** Both formats fill the same rows, so the sheet keeps its height when the format changes. */
-const ROW_COUNT = 2;
-const LARGE_TEXT_COLUMN_COUNT = 2;
-/** The border and padding on both sides of a thumbnail, in points. */
-const TILE_INSET = 10;
-/** Relative to the width of the grid. A half court of this height fills one of four columns. */
-const THUMBNAIL_HEIGHT_RATIO = 0.21;
-
 export function FormationPicker({
-  format,
-  defenceId,
+  formations,
+  defenceSettings,
   value,
   onChange,
 }: FormationPickerProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const isOwnFormation = useAppSelector((state) => value.id in state.formations);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const previews = useMemo(
     () =>
-      FORMATIONS[format].map((formation) => ({
-        formation,
-        play: createPlay({ name: formation.label, format, formationId: formation.id, defenceId }),
+      formations.map((formation) => ({
+        id: formation.id,
+        label: formation.name,
+        play: createFormationPlay(formation, defenceSettings),
       })),
-    [format, defenceId],
+    [defenceSettings, formations],
   );
 
-  const gridWidth = Math.min(useWindowDimensions().width, MAX_SHEET_WIDTH) - 2 * SCREEN_PADDING;
-  const columnCount = useIsLargeText()
-    ? LARGE_TEXT_COLUMN_COUNT
-    : Math.ceil(previews.length / ROW_COUNT);
-  const tileWidth = Math.floor(gridWidth / columnCount);
-  const thumbnailHeight = Math.round(gridWidth * THUMBNAIL_HEIGHT_RATIO);
+  function deleteFormation(): void {
+    setIsConfirmingDelete(false);
+    dispatch(formationRemoved(value.id));
+  }
 
   return (
-    <View role="radiogroup" aria-label="Formation" className="flex-row flex-wrap gap-y-1">
-      {previews.map(({ formation, play }) => {
-        const isSelected = formation.id === value.id;
-        const stateClassName = isSelected ? 'border-brand bg-brand-soft' : 'border-transparent';
-        return (
-          <Pressable
-            key={formation.id}
-            role="radio"
-            aria-label={formation.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(formation)}
-            className={`items-center gap-1 rounded-[10px] border-2 py-[3px] active:opacity-60 ${stateClassName}`}
-            style={{ width: tileWidth }}
-          >
-            <PlayThumbnail play={play} width={tileWidth - TILE_INSET} height={thumbnailHeight} />
-            <Text variant="footnote" weight="semibold" className="text-center">
-              {formation.label}
-            </Text>
-          </Pressable>
-        );
-      })}
-    </View>
+    <>
+      <PreviewPicker
+        label="Formation"
+        previews={previews}
+        value={value.id}
+        onChange={onChange}
+        {...GRIDS[value.format]}
+      />
+      {isOwnFormation && (
+        <Button
+          label="Delete this formation"
+          variant="danger-text"
+          onPress={() => setIsConfirmingDelete(true)}
+        />
+      )}
+      <ConfirmDialog
+        isOpen={isConfirmingDelete}
+        title={`Delete ${value.name}?`}
+        message="Plays that started from this formation stay as they are."
+        confirmLabel="Delete"
+        isDestructive
+        onConfirm={deleteFormation}
+        onCancel={() => setIsConfirmingDelete(false)}
+      />
+    </>
   );
 }

@@ -1,17 +1,24 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DefenceSheet } from '@/components/board/sheets/DefenceSheet';
 import { SectionTitle } from '@/components/layout/SectionTitle';
 import { BottomSheet } from '@/components/shared/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ToggleGroup } from '@/components/ui/ToggleGroup';
+import { getItem } from '@/domain/arrays';
 import { FORMAT_LABELS } from '@/domain/format';
-import { createPlay } from '@/domain/play/createPlay';
-import { DEFENCES, type DefenceId } from '@/domain/play/defences';
-import { FORMATIONS } from '@/domain/play/formations';
+import { setDefence } from '@/domain/play/defenceEdits';
+import { type DefenceId, DEFENCES } from '@/domain/play/defences';
+import {
+  createFormationPlay,
+  type DefenceSettings,
+  listFormations,
+} from '@/domain/play/startingFormations';
 import type { Format } from '@/domain/schemas/common';
 import type { Play } from '@/domain/schemas/play';
-import { useAppDispatch } from '@/hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { formationUsed } from '@/store/formations/lastFormationSlice';
 import { addPlayWithUniqueName } from '@/store/playbook/addPlayWithUniqueName';
 
 import { FormationPicker } from './FormationPicker';
@@ -27,6 +34,9 @@ const FORMAT_OPTIONS = [
   { value: 'THREE', label: `${FORMAT_LABELS.THREE} · half court` },
 ] as const;
 
+/** One tap away. The Defence sheet has the others. */
+const COMMON_DEFENCE_IDS: DefenceId[] = ['none', 'man', '2-3'];
+
 /** It is open for as long as it is mounted. */
 export function NewPlaySheet({
   initialFormat,
@@ -34,51 +44,81 @@ export function NewPlaySheet({
   onCreated,
 }: NewPlaySheetProps): ReactElement {
   const dispatch = useAppDispatch();
+  const savedFormations = useAppSelector((state) => state.formations);
   const [format, setFormat] = useState(initialFormat);
-  const [formation, setFormation] = useState(FORMATIONS[initialFormat][0]);
-  const [defenceId, setDefenceId] = useState<DefenceId>('none');
+  const [formationId, setFormationId] = useState<string | null>(null);
+  const [defenceSettings, setDefenceSettings] = useState<DefenceSettings | null>(null);
+  const [isDefenceSheetOpen, setIsDefenceSheetOpen] = useState(false);
+
+  const formations = useMemo(
+    () => listFormations(format, savedFormations),
+    [format, savedFormations],
+  );
+  const formation = formations.find(({ id }) => id === formationId) ?? getItem(formations, 0);
+  const play = createFormationPlay(formation, defenceSettings);
+  const defenceId: DefenceId = defenceSettings?.defenceId ?? 'none';
+  const defenceOptions = DEFENCES[format]
+    .filter(({ id }) => id === defenceId || COMMON_DEFENCE_IDS.includes(id))
+    .map(({ id, label }) => ({ value: id, label }));
 
   function handleFormatChange(nextFormat: Format): void {
     setFormat(nextFormat);
-    setFormation(FORMATIONS[nextFormat][0]);
-    if (!DEFENCES[nextFormat].some(({ id }) => id === defenceId)) setDefenceId('none');
+    if (!DEFENCES[nextFormat].some(({ id }) => id === defenceId)) setDefenceSettings(null);
   }
 
   function handleCreate(): void {
-    const name = formation.points.length > 0 ? formation.label : 'Untitled play';
-    const play = createPlay({ name, format, formationId: formation.id, defenceId });
+    // Quick board needs players to draw from.
+    if (formation.tokens.length > 0) dispatch(formationUsed(formation.id));
     onCreated(dispatch(addPlayWithUniqueName(play)));
   }
 
   return (
-    <BottomSheet
-      isOpen
-      title="New play"
-      onClose={onClose}
-      footer={<Button label="Open board" onPress={handleCreate} />}
-    >
-      <ToggleGroup
-        label="Format"
-        options={FORMAT_OPTIONS}
-        value={format}
-        onChange={handleFormatChange}
-      />
-      <View className="gap-2">
-        <SectionTitle title="Start from" />
-        <FormationPicker
-          format={format}
-          defenceId={defenceId}
-          value={formation}
-          onChange={setFormation}
-        />
-        <SectionTitle title="Defence" />
+    <>
+      <BottomSheet
+        isOpen
+        title="New play"
+        onClose={onClose}
+        footer={<Button label="Open board" onPress={handleCreate} />}
+      >
         <ToggleGroup
-          label="Defence"
-          options={DEFENCES[format].map(({ id, label }) => ({ value: id, label }))}
-          value={defenceId}
-          onChange={setDefenceId}
+          label="Format"
+          options={FORMAT_OPTIONS}
+          value={format}
+          onChange={handleFormatChange}
         />
-      </View>
-    </BottomSheet>
+        <View className="gap-2">
+          <SectionTitle title="Start from" />
+          <FormationPicker
+            formations={formations}
+            defenceSettings={defenceSettings}
+            value={formation}
+            onChange={setFormationId}
+          />
+          <SectionTitle title="Defence" />
+          <View className="flex-row gap-2">
+            <ToggleGroup
+              label="Defence"
+              options={defenceOptions}
+              value={defenceId}
+              onChange={(id) => setDefenceSettings(setDefence(play, id).defence)}
+              className="flex-1"
+            />
+            <Button
+              label="More"
+              accessibilityLabel="More defences"
+              variant="secondary"
+              onPress={() => setIsDefenceSheetOpen(true)}
+            />
+          </View>
+        </View>
+      </BottomSheet>
+      {isDefenceSheetOpen && (
+        <DefenceSheet
+          play={play}
+          onEdit={(applyEdit) => setDefenceSettings(applyEdit(play).defence)}
+          onClose={() => setIsDefenceSheetOpen(false)}
+        />
+      )}
+    </>
   );
 }

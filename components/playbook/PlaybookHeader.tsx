@@ -5,6 +5,8 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/ui/Button';
 import { SectionTabs } from '@/components/ui/SectionTabs';
 
+import { QuickBoardButton } from './QuickBoardButton';
+
 const SECTION_OPTIONS = [
   { value: 'myPlays', label: 'My plays' },
   { value: 'collections', label: 'Collections' },
@@ -23,6 +25,7 @@ export const PlaybookHeader = memo(function PlaybookHeader({
 }: PlaybookHeaderProps): ReactElement {
   return (
     <ScreenHeader title="Playbook">
+      <QuickBoardButton />
       {onCreatePlay && <Button label="New play" icon="plus" onPress={onCreatePlay} />}
     </ScreenHeader>
   );

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { DraftSheet } from '@/components/board/DraftSheet';
+import { DraftSheet } from '@/components/board/sheets/DraftSheet';
 import { Chip } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_TAG_COUNT } from '@/domain/limits';

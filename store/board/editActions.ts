@@ -1,13 +1,17 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import type { Play } from '@/domain/schemas/play';
+import type { ArrowType } from '@/domain/actions/drawingTypes';
+import type { Play, Point } from '@/domain/schemas/play';
+import type { ArrowChoice } from '@/domain/tools/arrowChoices';
+import type { ToolContext } from '@/domain/tools/tool';
 import type { UndoStep } from '@/store/undoHistory';
 
-/** The fields that the Board edits. Undo restores only these, so it never changes a link. */
-export type EditableFields = Pick<
-  Play,
-  'name' | 'format' | 'courtSide' | 'defence' | 'options' | 'scenes' | 'tags'
->;
+/**
+ * The fields that the Board edits. Undo restores only these, so it never changes a link. The view
+ * is present only for an edit that changed the court.
+ */
+export type EditableFields = Pick<Play, 'name' | 'format' | 'defence' | 'options' | 'scenes'> &
+  Partial<Pick<Play, 'courtSide'>>;
 
 export interface PlayRevision {
   content: EditableFields;
@@ -15,13 +19,37 @@ export interface PlayRevision {
   sceneIndex: number;
 }
 
-type PlayEdit = UndoStep<PlayRevision>;
+/** The drag that drew an arrow, kept so that the action bar can read it again as another type. */
+export interface ArrowDrag {
+  /** Holds the play as it was before the drag. */
+  context: ToolContext;
+  stroke: Point[];
+  drawnType: ArrowType;
+  /** Listed once, so that choosing one does not rearrange them. */
+  choices: ArrowChoice[];
+  currentChoice: ArrowChoice;
+}
+
+export interface Selection {
+  drawingId: string;
+  /** Present from the drag until the next edit. */
+  drag?: ArrowDrag;
+}
+
+interface EditPayload {
+  playId: string;
+  edit: UndoStep<PlayRevision>;
+  /** Replaces the current selection. */
+  selection?: Selection;
+  updatedAt: string;
+}
 
 function prepareEdit(
   playId: string,
-  edit: PlayEdit,
-): { payload: { playId: string; edit: PlayEdit; updatedAt: string } } {
-  return { payload: { playId, edit, updatedAt: new Date().toISOString() } };
+  edit: UndoStep<PlayRevision>,
+  selection?: Selection,
+): { payload: EditPayload } {
+  return { payload: { playId, edit, selection, updatedAt: new Date().toISOString() } };
 }
 
 export const editApplied = createAction('board/editApplied', prepareEdit);

@@ -1,38 +1,44 @@
 import { findExceededLimit } from '@/domain/play/playLimits';
-import { moveScene } from '@/domain/play/sceneEdits';
 import type { Play } from '@/domain/schemas/play';
+import { playAdded } from '@/store/plays/playsSlice';
 import type { AppThunk } from '@/store/store';
 
 import { selectOpenPlay } from './boardSelectors';
-import { editApplied, editRedone, editUndone, type EditableFields } from './editActions';
+import {
+  editApplied,
+  editRedone,
+  editUndone,
+  type EditableFields,
+  type Selection,
+} from './editActions';
 
 interface EditOptions {
   /** The scene to show after the edit. By default the Board stays on the current one. */
   nextSceneIndex?: number;
   mergeKey?: string;
+  selection?: Selection;
 }
 
-function getContent({
-  name,
-  format,
-  courtSide,
-  defence,
-  options,
-  scenes,
-  tags,
-}: Play): EditableFields {
-  return { name, format, courtSide, defence, options, scenes, tags };
+function getContent(play: Play, includesView: boolean): EditableFields {
+  const { name, format, courtSide, defence, options, scenes } = play;
+  return { name, format, defence, options, scenes, ...(includesView && { courtSide }) };
+}
+
+/** Returns the index of the current scene after an edit that may have moved or removed it. */
+function findSceneIndexAfterEdit(play: Play, editedPlay: Play, sceneIndex: number): number {
+  const index = editedPlay.scenes.findIndex(({ id }) => id === play.scenes[sceneIndex]?.id);
+  return index === -1 ? Math.min(sceneIndex, editedPlay.scenes.length - 1) : index;
 }
 
 /** Applies `applyEdit` to the open play as one undo step, unless the result exceeds a limit. */
 export function editPlay(
   applyEdit: (play: Play, sceneIndex: number) => Play,
-  { nextSceneIndex, mergeKey }: EditOptions = {},
+  { nextSceneIndex, mergeKey, selection }: EditOptions = {},
 ): AppThunk {
   return (dispatch, getState, { notifications }) => {
     const play = selectOpenPlay(getState());
     if (!play) return;
-    const { sceneIndex } = getState().board;
+    const { sceneIndex, draftPlay } = getState().board;
     const editedPlay = applyEdit(play, sceneIndex);
     if (editedPlay === play) return;
 
@@ -41,17 +47,16 @@ export function editPlay(
       notifications.showNotice({ kind: 'warning', title: 'Limit reached', message: limitMessage });
       return;
     }
-    const before = { content: getContent(play), sceneIndex };
+    const hasCourtChanged =
+      editedPlay.format !== play.format || editedPlay.courtSide !== play.courtSide;
+    const before = { content: getContent(play, hasCourtChanged), sceneIndex };
     const after = {
-      content: getContent(editedPlay),
-      sceneIndex: Math.min(nextSceneIndex ?? sceneIndex, editedPlay.scenes.length - 1),
+      content: getContent(editedPlay, hasCourtChanged),
+      sceneIndex: nextSceneIndex ?? findSceneIndexAfterEdit(play, editedPlay, sceneIndex),
     };
-    dispatch(editApplied(play.id, { before, after, mergeKey }));
+    if (draftPlay) dispatch(playAdded(draftPlay));
+    dispatch(editApplied(play.id, { before, after, mergeKey }, selection));
   };
-}
-
-export function reorderScene(fromIndex: number, toIndex: number): AppThunk {
-  return editPlay((play) => moveScene(play, fromIndex, toIndex), { nextSceneIndex: toIndex });
 }
 
 export function undoEdit(): AppThunk {

@@ -1,14 +1,17 @@
-import { getItem } from '@/domain/arrays';
-import type { Point, Token } from '@/domain/schemas/play';
+import { getItem, getLastItem } from '@/domain/arrays';
+import type { CourtView } from '@/domain/court/courtView';
+import type { Point } from '@/domain/schemas/play';
 import { findTokenAt, findTouchTarget } from '@/domain/tools/hitTest';
-import { type DragPreview, getScene, type ToolContext } from '@/domain/tools/tool';
+import { findFreePoint, placeToken } from '@/domain/tools/placeToken';
+import { type DragPreview, fitToView, getScene, type ToolContext } from '@/domain/tools/tool';
 import { TOOLS } from '@/domain/tools/toolRegistry';
 import type { RootState } from '@/store/rootReducer';
 import type { AppThunk } from '@/store/store';
 
-import { selectOpenPlay } from './boardSelectors';
-import { drawingSelected, playbackStopped } from './boardSlice';
+import { selectDragToolId, selectOpenPlay } from './boardSelectors';
+import { drawingSelected, type PlacementKind, sheetOpened } from './boardSlice';
 import { editPlay } from './editThunks';
+import { createArrowSelection } from './selectionThunks';
 
 // Every point in this module is in court metres.
 
@@ -17,17 +20,64 @@ type Viewport = Pick<ToolContext, 'view' | 'touchRadius'>;
 
 function getToolContext(state: RootState, viewport: Viewport): ToolContext | undefined {
   const play = selectOpenPlay(state);
-  const { sceneIndex, style, selectedDrawingId } = state.board;
+  const { sceneIndex, style, selection } = state.board;
+  const selectedDrawingId = selection?.drawingId ?? null;
   return play && { ...viewport, play, sceneIndex, style, selectedDrawingId };
 }
 
-/** Stops playback, and returns what the current tool shows under the finger. */
-export function beginStroke(viewport: Viewport, start: Point): AppThunk<DragPreview> {
+function addToCourt(context: ToolContext, kind: PlacementKind, point: Point): AppThunk {
+  return (dispatch, _getState, { device }) => {
+    if (kind === 'TEXT') {
+      dispatch(sheetOpened({ kind: 'newText', centre: fitToView(point, context.view) }));
+      return;
+    }
+    const play = placeToken(context, kind, point);
+    if (play === context.play) return;
+    dispatch(editPlay(() => play));
+    device.playLightHaptic();
+  };
+}
+
+/** Does what a tap on open floor does in Add to court mode. */
+export function addNearCentre(view: CourtView): AppThunk {
+  return (dispatch, getState) => {
+    const context = getToolContext(getState(), { view, touchRadius: 0 });
+    const { placementKind } = getState().board;
+    if (context && placementKind) {
+      dispatch(addToCourt(context, placementKind, findFreePoint(context)));
+    }
+  };
+}
+
+/** Applies a stroke with the current tool, and returns whether it changed anything. */
+function applyStroke(context: ToolContext, stroke: Point[]): AppThunk<boolean> {
   return (dispatch, getState, { device }) => {
-    if (getState().board.playbackStatus !== 'stopped') dispatch(playbackStopped());
+    const play = TOOLS[selectDragToolId(getState())].applyStroke(context, stroke);
+    if (play === context.play) return false;
+    dispatch(editPlay(() => play, { selection: createArrowSelection(context, stroke, play) }));
+
+    const { drawings } = getScene(context);
+    const hasSnapped = getScene({ ...context, play }).drawings.some(
+      (drawing) => drawing.action?.isAnchored && !drawings.includes(drawing),
+    );
+    if (hasSnapped) device.playLightHaptic();
+    return true;
+  };
+}
+
+function openTokenSheet(context: ToolContext, tokenIndex: number): AppThunk {
+  return (dispatch) => {
+    const tokenId = getItem(getScene(context).tokens, tokenIndex).id;
+    dispatch(sheetOpened({ kind: 'token', tokenId }));
+  };
+}
+
+/** Returns what the current tool shows under the pointer. */
+export function beginStroke(viewport: Viewport, start: Point): AppThunk<DragPreview> {
+  return (_dispatch, getState, { device }) => {
     const context = getToolContext(getState(), viewport);
     if (!context) return { kind: 'none' };
-    const preview = TOOLS[getState().board.toolId].getPreview(context, start);
+    const preview = TOOLS[selectDragToolId(getState())].getPreview(context, start);
     if (preview.kind === 'tokens' || ('snappedStart' in preview && preview.snappedStart)) {
       device.playLightHaptic();
     }
@@ -35,46 +85,46 @@ export function beginStroke(viewport: Viewport, start: Point): AppThunk<DragPrev
   };
 }
 
+/** In Add to court mode, a drag from open floor counts as a tap where it ends. */
 export function finishStroke(viewport: Viewport, stroke: Point[]): AppThunk {
-  return (dispatch, getState, { device }) => {
+  return (dispatch, getState) => {
     const context = getToolContext(getState(), viewport);
     if (!context) return;
-    const play = TOOLS[getState().board.toolId].applyStroke(context, stroke);
-    dispatch(editPlay(() => play));
-
-    const { drawings } = getScene(context);
-    const hasSnapped = getScene({ ...context, play }).drawings.some(
-      (drawing) => drawing.action?.isAnchored && !drawings.includes(drawing),
-    );
-    if (hasSnapped) device.playLightHaptic();
+    const { placementKind } = getState().board;
+    if (placementKind && !findTouchTarget(context, getItem(stroke, 0))) {
+      dispatch(addToCourt(context, placementKind, getLastItem(stroke)));
+    } else dispatch(applyStroke(context, stroke));
   };
 }
 
-export function findTouchedToken(viewport: Viewport, point: Point): AppThunk<Token | null> {
-  return (_dispatch, getState) => {
-    const context = getToolContext(getState(), viewport);
-    if (!context) return null;
-    const tokenIndex = findTokenAt(context, point);
-    return tokenIndex === null ? null : getItem(getScene(context).tokens, tokenIndex);
-  };
-}
-
-/** A tap erases with the eraser, and selects with Move. Returns the token that Move tapped. */
-export function tapCourt(viewport: Viewport, point: Point): AppThunk<Token | null> {
+/** A tap that the tool has no use for selects a drawing. With Move, it also edits a token. */
+export function tapCourt(viewport: Viewport, point: Point): AppThunk {
   return (dispatch, getState) => {
-    const { toolId } = getState().board;
-    if (toolId === 'ERASER') dispatch(finishStroke(viewport, [point, point]));
     const context = getToolContext(getState(), viewport);
-    if (toolId !== 'MOVE' || !context) return null;
+    if (!context) return;
+    const { toolId, placementKind } = getState().board;
+    if (placementKind) {
+      dispatch(addToCourt(context, placementKind, point));
+      return;
+    }
+    if (toolId !== 'MOVE' && dispatch(applyStroke(context, [point, point]))) return;
 
     const target = findTouchTarget(context, point);
-    dispatch(
-      drawingSelected(
-        target?.kind === 'drawing'
-          ? getItem(getScene(context).drawings, target.drawingIndex).id
-          : null,
-      ),
-    );
-    return target?.kind === 'token' ? getItem(getScene(context).tokens, target.tokenIndex) : null;
+    const { drawings } = getScene(context);
+    const drawing = target?.kind === 'drawing' ? drawings[target.drawingIndex] : undefined;
+    dispatch(drawingSelected(drawing?.id ?? null));
+    if (toolId === 'MOVE' && target?.kind === 'token') {
+      dispatch(openTokenSheet(context, target.tokenIndex));
+    }
+  };
+}
+
+/** Edits the token at `point`, with any tool. On open floor, a long press is a tap. */
+export function longPressCourt(viewport: Viewport, point: Point): AppThunk {
+  return (dispatch, getState) => {
+    const context = getToolContext(getState(), viewport);
+    if (!context) return;
+    const tokenIndex = findTokenAt(context, point);
+    dispatch(tokenIndex === null ? tapCourt(viewport, point) : openTokenSheet(context, tokenIndex));
   };
 }

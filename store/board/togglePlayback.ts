@@ -1,7 +1,7 @@
-import { buildTimeline } from '@/domain/playback/buildTimeline';
+import { getResolvedScene } from '@/domain/actions/resolvePlay';
 import type { AppThunk } from '@/store/store';
 
-import { selectOpenPlay } from './boardSelectors';
+import { selectOpenPlay, selectShownSceneIndices } from './boardSelectors';
 import { playbackPaused, playbackStarted } from './boardSlice';
 
 /** Pauses, resumes, or starts at the current scene. From the last scene it starts at the first. */
@@ -10,11 +10,16 @@ export function togglePlayback(): AppThunk {
     const play = selectOpenPlay(getState());
     if (!play) return;
     const { playbackStatus, sceneIndex } = getState().board;
+    const isLastScene = sceneIndex === selectShownSceneIndices(getState()).at(-1);
+    const hasMotion =
+      play.scenes.length > 1 ||
+      getResolvedScene(play, 0).actions.some((action) => !action.isBlocked);
+
     if (playbackStatus === 'playing') {
       dispatch(playbackPaused());
-    } else if (playbackStatus === 'paused' || sceneIndex < play.scenes.length - 1) {
+    } else if (playbackStatus === 'paused' || !isLastScene) {
       dispatch(playbackStarted({ sceneIndex }));
-    } else if (play.scenes.length > 1 || buildTimeline(play).durationMs > 0) {
+    } else if (hasMotion) {
       dispatch(playbackStarted({ sceneIndex: 0 }));
     } else {
       notifications.showNotice({

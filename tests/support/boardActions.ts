@@ -1,10 +1,10 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { Court } from '@/components/board/court/Court';
+import { Court } from '@/components/court/Court';
 import { convertToCourt, convertToView } from '@/domain/court/courtView';
 import { roundToCentimetre } from '@/domain/geometry/points';
 import type { Play, Point } from '@/domain/schemas/play';
@@ -31,6 +31,18 @@ export async function openBoard(seed: SeedOptions & { plays: Play[] }) {
   return Object.assign(app, { getPlay: () => app.getState().plays[play.id] });
 }
 
+/** Creates a play in New play, choosing each of `choices`, and opens it. */
+export async function createPlayOnScreen(...choices: string[]) {
+  await pressButton('New play');
+  for (const choice of choices) await pressControl('radio', choice);
+  await pressButton('Open board');
+  await layOutCourt();
+}
+
+export async function setWindowSize(width: number, height: number) {
+  await act(async () => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
+}
+
 export async function pressPlayOption(label: string) {
   await pressButton('Play options');
   await pressButton(label);
@@ -55,6 +67,15 @@ export function getDrawnPosition(name: string) {
   return roundToCentimetre(convertToCourt([translateX / scale, translateY / scale], view));
 }
 
+/** Returns the vertices of a polyline's path data, in court metres. */
+export function parseCourtPath(pathData: string) {
+  const { view } = screen.UNSAFE_getByType(Court).props;
+  return pathData
+    .slice(1)
+    .split('L')
+    .map((vertex) => roundToCentimetre(convertToCourt(vertex.split(' ').map(Number), view)));
+}
+
 export async function fireGesture(testId: string, events: object[]) {
   await act(async () => {
     fireGestureHandler(getByGestureTestId(testId), events);
@@ -62,7 +83,7 @@ export async function fireGesture(testId: string, events: object[]) {
   });
 }
 
-/** Drags one finger through `points`, in court metres, and lifts it. */
+/** Drags one pointer through `points`, in court metres, and lifts it. */
 export async function dragOnCourt(start: Point, ...points: Point[]) {
   await fireGesture('court-drag', [
     { state: State.BEGAN, ...getTouch(start) },
@@ -70,39 +91,58 @@ export async function dragOnCourt(start: Point, ...points: Point[]) {
   ]);
 }
 
-export async function tapOnCourt(point: Point) {
-  await fireGesture('court-tap', [getTouch(point)]);
-}
-
-export async function longPressOnCourt(point: Point) {
-  await fireGesture('court-long-press', [
-    { state: State.BEGAN },
-    { state: State.ACTIVE, ...getTouch(point) },
+/** Holds the thumbnail at `stripIndex`, and drags it by `translationX` points. */
+export async function dragScene(stripIndex: number, translationX: number) {
+  await fireGesture(`reorder-${stripIndex}`, [
+    { state: State.ACTIVE, translationX: 0 },
+    { state: State.ACTIVE, translationX },
   ]);
 }
 
-/** Starts a drag that stays in progress. `fireGestureHandler` always ends its gesture. */
-export async function beginDrag(start: Point) {
-  const { handlerTag } = getByGestureTestId('court-drag');
-
-  async function emitEvent(eventName: string, point: Point, states: object) {
-    const event = { handlerTag, numberOfPointers: 1, ...getTouch(point), ...states };
+/** Returns a function that sends one gesture its next event. `fireGestureHandler` sends them all. */
+function createGestureDriver(testId: string) {
+  const { handlerTag } = getByGestureTestId(testId);
+  let oldState: State = State.UNDETERMINED;
+  return async (state: State, point: Point) => {
+    const event = { handlerTag, numberOfPointers: 1, state, ...getTouch(point) };
     await act(async () => {
-      DeviceEventEmitter.emit(eventName, event);
+      if (state === oldState) DeviceEventEmitter.emit('onGestureHandlerEvent', event);
+      else DeviceEventEmitter.emit('onGestureHandlerStateChange', { ...event, oldState });
       await jest.advanceTimersByTimeAsync(50);
     });
-  }
+    oldState = state;
+  };
+}
 
-  await emitEvent('onGestureHandlerStateChange', start, {
-    oldState: State.UNDETERMINED,
-    state: State.BEGAN,
-  });
-  await emitEvent('onGestureHandlerStateChange', start, {
-    oldState: State.BEGAN,
-    state: State.ACTIVE,
-  });
+/** As on a device, the drag begins with every touch, and fails if the pointer does not move. */
+async function pressCourt(testId: string, point: Point) {
+  const driveDrag = createGestureDriver('court-drag');
+  await driveDrag(State.BEGAN, point);
+  await driveDrag(State.FAILED, point);
+  await fireGesture(testId, [getTouch(point)]);
+}
+
+export async function tapOnCourt(point: Point) {
+  await pressCourt('court-tap', point);
+}
+
+export async function longPressOnCourt(point: Point) {
+  await pressCourt('court-long-press', point);
+}
+
+/** Starts a drag that stays in progress. */
+export async function beginDrag(start: Point, { startsWithLongPress = false } = {}) {
+  const driveDrag = createGestureDriver('court-drag');
+  const driveLongPress = createGestureDriver('court-long-press');
+  await driveDrag(State.BEGAN, start);
+  await driveLongPress(State.BEGAN, start);
+  await driveLongPress(startsWithLongPress ? State.ACTIVE : State.FAILED, start);
+  await driveDrag(State.ACTIVE, start);
   return {
-    moveFinger: (point: Point) =>
-      emitEvent('onGestureHandlerEvent', point, { state: State.ACTIVE }),
+    movePointer: (point: Point) => driveDrag(State.ACTIVE, point),
+    async liftPointer() {
+      await driveDrag(State.END, start);
+      if (startsWithLongPress) await driveLongPress(State.END, start);
+    },
   };
 }

@@ -1,25 +1,19 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { type LayoutRectangle, View } from 'react-native';
 
-import { getItem } from '@/domain/arrays';
 import { createCourtView } from '@/domain/court/courtView';
-import type { Drawing, Play } from '@/domain/schemas/play';
+import type { Play } from '@/domain/schemas/play';
+import { useAppSelector } from '@/hooks/storeHooks';
 
-import { Court } from './Court';
+import { EditableCourt } from './EditableCourt';
 import { OutOfViewChips } from './OutOfViewChips';
-import { TokenSheet } from './TokenSheet';
-
-interface CourtAreaProps {
-  play: Play;
-  sceneIndex: number;
-  selectedDrawing: Drawing | undefined;
-}
+import { PlayingCourt } from './PlayingCourt';
 
 /** Scales the court to fit the space that the bars leave. */
-export function CourtArea({ play, sceneIndex, selectedDrawing }: CourtAreaProps): ReactElement {
+export function CourtArea({ play, sceneIndex }: { play: Play; sceneIndex: number }): ReactElement {
   const [area, setArea] = useState<LayoutRectangle | null>(null);
-  const [editedTokenId, setEditedTokenId] = useState<string | null>(null);
-  const { format, courtSide, scenes } = play;
+  const isEditing = useAppSelector((state) => state.board.playbackStatus === 'stopped');
+  const { format, courtSide } = play;
   // On a short phone the space between the bars is wider than it is high, even in portrait.
   const orientation = area && area.width > area.height ? 'landscape' : 'portrait';
   const view = useMemo(
@@ -27,7 +21,7 @@ export function CourtArea({ play, sceneIndex, selectedDrawing }: CourtAreaProps)
     [courtSide, format, orientation],
   );
   const scale = area ? Math.min(area.width / view.width, area.height / view.height) : 0;
-  const editedToken = getItem(scenes, sceneIndex).tokens.find(({ id }) => id === editedTokenId);
+  const CurrentCourt = isEditing ? EditableCourt : PlayingCourt;
 
   return (
     <View
@@ -37,18 +31,10 @@ export function CourtArea({ play, sceneIndex, selectedDrawing }: CourtAreaProps)
     >
       {scale > 0 && (
         <View className="absolute">
-          <Court
-            play={play}
-            sceneIndex={sceneIndex}
-            selectedDrawing={selectedDrawing}
-            view={view}
-            scale={scale}
-            onEditToken={setEditedTokenId}
-          />
-          <OutOfViewChips play={play} sceneIndex={sceneIndex} view={view} />
+          <CurrentCourt play={play} sceneIndex={sceneIndex} view={view} scale={scale} />
+          {isEditing && <OutOfViewChips play={play} sceneIndex={sceneIndex} view={view} />}
         </View>
       )}
-      {editedToken && <TokenSheet token={editedToken} onClose={() => setEditedTokenId(null)} />}
     </View>
   );
 }

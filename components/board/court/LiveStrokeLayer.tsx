@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 
@@ -47,18 +48,20 @@ export const LiveStrokeLayer = memo(function LiveStrokeLayer({
           strokeWidth: getStrokeWidth(style.width, view),
         };
   return (
-    <Svg
-      width={view.width * scale}
-      height={view.height * scale}
-      viewBox={`0 0 ${view.width} ${view.height}`}
-    >
-      <AnimatedPath
-        animatedProps={animatedProps}
-        fill="none"
-        strokeLinecap="round"
-        strokeLinejoin="round"
-        {...strokeProps}
-      />
-    </Svg>
+    <View aria-hidden className="pointer-events-none absolute">
+      <Svg
+        width={view.width * scale}
+        height={view.height * scale}
+        viewBox={`0 0 ${view.width} ${view.height}`}
+      >
+        <AnimatedPath
+          animatedProps={animatedProps}
+          fill="none"
+          strokeLinecap="round"
+          strokeLinejoin="round"
+          {...strokeProps}
+        />
+      </Svg>
+    </View>
   );
 });

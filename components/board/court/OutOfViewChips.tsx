@@ -11,6 +11,7 @@ import { moveToOtherHalf } from '@/domain/play/transformPlay';
 import type { Play } from '@/domain/schemas/play';
 import { useAppDispatch } from '@/hooks/storeHooks';
 import { editPlay } from '@/store/board/editThunks';
+import { viewChanged } from '@/store/plays/playsSlice';
 
 interface OutOfViewChipsProps {
   play: Play;
@@ -44,7 +45,7 @@ export function OutOfViewChips({
         icon="arrow-expand-vertical"
         label={`${hiddenTokenCount} out of view`}
         accessibilityLabel={`${hiddenTokenCount} out of view. Show the full court`}
-        onPress={() => dispatch(editPlay((openPlay) => ({ ...openPlay, courtSide: 'FULL' })))}
+        onPress={() => dispatch(viewChanged({ playId: play.id, courtSide: 'FULL' }))}
       />
     </View>
   );

@@ -6,27 +6,29 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Point } from '@/domain/schemas/play';
 
 /** In points. A shorter movement is a tap or a long press. */
-const MIN_DRAG_DISTANCE = 6;
+export const MIN_DRAG_DISTANCE = 6;
 
 /** Each is called on the JavaScript thread, with points in view units. */
 export interface CourtGestureHandlers {
   onTouchDown: (point: Point) => void;
-  /** `stroke` is empty if the finger did not drag, or if the drag was cancelled. */
+  /** `stroke` is empty if the pointer did not drag, or if the drag was cancelled. */
   onTouchUp: (stroke: Point[]) => void;
   onTap: (point: Point) => void;
+  /** Called when the pointer lifts, so that one that rests before it drags still draws. */
   onLongPress: (point: Point) => void;
 }
 
 /**
- * Records the finger's path in `stroke` on the UI thread, so that moving it renders nothing in
- * React. Emptying `stroke` cancels the drag. `scale` is points per view unit.
+ * Records the pointer's path in `stroke` on the UI thread, so that moving it renders nothing in
+ * React. `scale` is points per view unit.
  */
 export function useCourtGesture(
   stroke: SharedValue<Point[]>,
   scale: number,
   handlers: CourtGestureHandlers,
 ): ComposedGesture {
-  const hasSecondFinger = useSharedValue(false);
+  // True while the touch is one pointer that has not dragged.
+  const isPress = useSharedValue(true);
 
   return useMemo(() => {
     const { onTouchDown, onTouchUp, onTap, onLongPress } = handlers;
@@ -36,16 +38,17 @@ export function useCourtGesture(
       return [event.x / scale, event.y / scale];
     }
 
-    function cancelOnSecondFinger(fingerCount: number): void {
+    function cancelOnSecondPointer(pointerCount: number): void {
       'worklet';
-      if (fingerCount < 2) return;
-      hasSecondFinger.set(true);
+      if (pointerCount < 2) return;
+      isPress.set(false);
       stroke.set([]);
     }
 
     function extendStroke(event: { x: number; y: number; numberOfPointers: number }): void {
       'worklet';
-      cancelOnSecondFinger(event.numberOfPointers);
+      isPress.set(false);
+      cancelOnSecondPointer(event.numberOfPointers);
       if (stroke.get().length > 0) stroke.set(stroke.get().concat([getViewPoint(event)]));
     }
 
@@ -53,11 +56,11 @@ export function useCourtGesture(
       .withTestId('court-drag')
       .minDistance(MIN_DRAG_DISTANCE)
       .onBegin((event) => {
-        hasSecondFinger.set(false);
+        isPress.set(true);
         stroke.set([getViewPoint(event)]);
         scheduleOnRN(onTouchDown, getViewPoint(event));
       })
-      .onTouchesDown((event) => cancelOnSecondFinger(event.numberOfTouches))
+      .onTouchesDown((event) => cancelOnSecondPointer(event.numberOfTouches))
       .onStart(extendStroke)
       .onUpdate(extendStroke)
       .onFinalize((_event, isCompleted) =>
@@ -68,17 +71,16 @@ export function useCourtGesture(
       .withTestId('court-tap')
       .maxDistance(MIN_DRAG_DISTANCE)
       .onEnd((event, isCompleted) => {
-        if (isCompleted && !hasSecondFinger.get()) scheduleOnRN(onTap, getViewPoint(event));
+        if (isCompleted && isPress.get()) scheduleOnRN(onTap, getViewPoint(event));
       });
 
     const longPress = Gesture.LongPress()
       .withTestId('court-long-press')
       .maxDistance(MIN_DRAG_DISTANCE)
-      .onStart((event) => {
-        if (!hasSecondFinger.get()) scheduleOnRN(onLongPress, getViewPoint(event));
+      .onEnd((event, isCompleted) => {
+        if (isCompleted && isPress.get()) scheduleOnRN(onLongPress, getViewPoint(event));
       });
 
-    // A long press runs beside the drag, so a finger that rests on open floor can still draw.
     return Gesture.Simultaneous(Gesture.Race(drag, tap), longPress);
-  }, [handlers, hasSecondFinger, scale, stroke]);
+  }, [handlers, isPress, scale, stroke]);
 }

@@ -1,82 +1,118 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import type { ComposedGesture } from 'react-native-gesture-handler';
-import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import {
+  type DerivedValue,
+  type SharedValue,
+  useDerivedValue,
+  useSharedValue,
+} from 'react-native-reanimated';
 
 import { MIN_TOUCH_TARGET } from '@/constants/layout';
-import { getResolvedScene } from '@/domain/actions/resolvePlay';
+import type { ResolvedScene } from '@/domain/actions/resolveScene';
 import { convertToCourt, type CourtView, UNITS_PER_METRE } from '@/domain/court/courtView';
-import { getViewPositions } from '@/domain/diagram/tokenLayout';
+import { getTokenRadius, getViewPositions } from '@/domain/diagram/tokenLayout';
+import { clampPoint, translatePoint } from '@/domain/geometry/points';
+import type { Frame } from '@/domain/playback/sampleTimeline';
 import type { Point } from '@/domain/schemas/play';
+import { getStrokeOffset } from '@/domain/tools/previewOutline';
 import type { DragPreview } from '@/domain/tools/tool';
 import { useAppStore } from '@/hooks/storeHooks';
-import { selectOpenPlay } from '@/store/board/boardSelectors';
-import { beginStroke, findTouchedToken, finishStroke, tapCourt } from '@/store/board/gestureThunks';
+import { useBackGestureGuard } from '@/hooks/useBackGestureGuard';
+import { selectResolvedScenes } from '@/store/board/boardSelectors';
+import { beginStroke, finishStroke, longPressCourt, tapCourt } from '@/store/board/gestureThunks';
+import type { RootState } from '@/store/rootReducer';
 
 import { type CourtGestureHandlers, useCourtGesture } from './useCourtGesture';
 
 /** The drag in progress, as the UI thread paints it. */
 export interface LiveDrag {
-  /** The finger's path, in view units. */
+  /** The pointer's path, in view units. */
   stroke: SharedValue<Point[]>;
   preview: SharedValue<DragPreview>;
 }
 
-interface CourtInputOptions {
-  view: CourtView;
-  /** Points per view unit. */
-  scale: number;
-  tokenPositions: SharedValue<Point[]>;
-  onEditToken: (tokenId: string) => void;
+interface CourtInput extends LiveDrag {
+  gesture: ComposedGesture;
+  /** The tokens at the start of the scene, apart from those that are being dragged. */
+  frame: DerivedValue<Frame>;
 }
 
-/** Connects touches on the court to the current tool. */
-export function useCourtInput({
-  view,
-  scale,
-  tokenPositions,
-  onEditToken,
-}: CourtInputOptions): LiveDrag & { gesture: ComposedGesture } {
+function createStartFrame({ start }: ResolvedScene, view: CourtView): Frame {
+  const positions = getViewPositions(start, view);
+  return { positions, scales: positions.map(() => 1), opacity: 1 };
+}
+
+function dragTokens(frame: Frame, tokenIndices: number[], offset: Point, view: CourtView): Frame {
+  'worklet';
+  const radius = getTokenRadius('OFFENCE', view);
+  const bounds = {
+    minX: radius,
+    maxX: view.width - radius,
+    minY: radius,
+    maxY: view.height - radius,
+  };
+  const positions = frame.positions.map((position, index) =>
+    tokenIndices.includes(index) ? clampPoint(translatePoint(position, offset), bounds) : position,
+  );
+  return { ...frame, positions };
+}
+
+/** Connects touches on the court to the current tool. `scale` is points per view unit. */
+export function useCourtInput(resolved: ResolvedScene, view: CourtView, scale: number): CourtInput {
   const store = useAppStore();
+  const backGuard = useBackGestureGuard();
   const stroke = useSharedValue<Point[]>([]);
   const preview = useSharedValue<DragPreview>({ kind: 'none' });
+  const boardAtTouchDown = useRef<RootState['board'] | null>(null);
+
+  const currentStartFrame = useMemo(() => createStartFrame(resolved, view), [resolved, view]);
+  const startFrame = useSharedValue(currentStartFrame);
+  useEffect(() => startFrame.set(currentStartFrame), [currentStartFrame, startFrame]);
+  const frame = useDerivedValue(() => {
+    const dragPreview = preview.get();
+    if (dragPreview.kind !== 'tokens') return startFrame.get();
+    return dragTokens(
+      startFrame.get(),
+      dragPreview.tokenIndices,
+      getStrokeOffset(stroke.get()),
+      view,
+    );
+  });
 
   const handlers = useMemo((): CourtGestureHandlers => {
     const viewport = { view, touchRadius: MIN_TOUCH_TARGET / 2 / scale / UNITS_PER_METRE };
+    const getCourtPoint = (point: Point): Point => convertToCourt(point, view);
     return {
       onTouchDown: (point): void => {
         Keyboard.dismiss();
-        preview.set(store.dispatch(beginStroke(viewport, convertToCourt(point, view))));
+        backGuard.reportTouchStart();
+        boardAtTouchDown.current = store.getState().board;
+        preview.set(store.dispatch(beginStroke(viewport, getCourtPoint(point))));
       },
       onTouchUp: (points): void => {
-        if (points.length > 1) {
-          store.dispatch(
-            finishStroke(
-              viewport,
-              points.map((point) => convertToCourt(point, view)),
-            ),
-          );
-        }
-        // Both values change together, so a dropped token never shows at its old position.
-        const play = selectOpenPlay(store.getState());
-        const { sceneIndex } = store.getState().board;
-        if (play) {
-          tokenPositions.set(getViewPositions(getResolvedScene(play, sceneIndex).start, view));
+        backGuard.reportTouchEnd();
+        // Another hand can change the scene, the tool or the play during a drag.
+        if (points.length > 1 && store.getState().board === boardAtTouchDown.current) {
+          backGuard.reportTouchCompleted();
+          store.dispatch(finishStroke(viewport, points.map(getCourtPoint)));
+          // Set together with `preview`, so that a dropped token never shows at its old position.
+          const state = store.getState();
+          const editedScene = selectResolvedScenes(state)[state.board.sceneIndex];
+          if (editedScene) startFrame.set(createStartFrame(editedScene, view));
         }
         preview.set({ kind: 'none' });
       },
       onTap: (point): void => {
-        const token = store.dispatch(tapCourt(viewport, convertToCourt(point, view)));
-        if (token) onEditToken(token.id);
+        backGuard.reportTouchCompleted();
+        store.dispatch(tapCourt(viewport, getCourtPoint(point)));
       },
       onLongPress: (point): void => {
-        const token = store.dispatch(findTouchedToken(viewport, convertToCourt(point, view)));
-        if (!token) return;
-        stroke.set([]);
-        onEditToken(token.id);
+        backGuard.reportTouchCompleted();
+        store.dispatch(longPressCourt(viewport, getCourtPoint(point)));
       },
     };
-  }, [onEditToken, preview, scale, store, stroke, tokenPositions, view]);
+  }, [backGuard, preview, scale, startFrame, store, view]);
 
-  return { gesture: useCourtGesture(stroke, scale, handlers), stroke, preview };
+  return { gesture: useCourtGesture(stroke, scale, handlers), frame, stroke, preview };
 }

@@ -6,36 +6,32 @@ import { TagSheet } from '@/components/playbook/TagSheet';
 import { OptionsSheet, type SheetOption } from '@/components/shared/OptionsSheet';
 import { LinkSheet } from '@/components/sharing/LinkSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { getItem } from '@/domain/arrays';
 import { removeDrawings } from '@/domain/play/drawingEdits';
 import { flipPlay } from '@/domain/play/transformPlay';
 import type { Play } from '@/domain/schemas/play';
-import { useAppDispatch } from '@/hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useDuplicatePlay } from '@/hooks/useDuplicatePlay';
 import { usePdfExport } from '@/hooks/usePdfExport';
-import { playbackStopped } from '@/store/board/boardSlice';
+import { selectIsDraft, selectOpenPlay } from '@/store/board/boardSelectors';
+import { playbackStopped, sheetOpened } from '@/store/board/boardSlice';
 import { editPlay } from '@/store/board/editThunks';
+import type { AppDispatch } from '@/store/store';
 
-/** The "⋯" button, its sheet, and the sheets that it leads to. */
-export function PlayMenu({ play }: { play: Play }): ReactElement {
-  const dispatch = useAppDispatch();
-  const navigation = useNavigation();
-  const duplicatePlay = useDuplicatePlay();
-  const { exportPdf, isExporting } = usePdfExport();
-  const [overlay, setOverlay] = useState<'options' | 'tags' | 'link' | 'delete' | null>(null);
-  const closeOverlay = (): void => setOverlay(null);
-
-  function openOptions(): void {
-    dispatch(playbackStopped());
-    setOverlay('options');
-  }
-
-  const linkOption: SheetOption = {
-    icon: 'link-variant',
-    label: 'Shared link',
-    onPress: () => setOverlay('link'),
-  };
-  const options: SheetOption[] = [
-    { icon: 'tag-outline', label: 'Tags', onPress: () => setOverlay('tags') },
+function listEditOptions(play: Play, dispatch: AppDispatch): SheetOption[] {
+  const { tokens } = getItem(play.scenes, 0);
+  return [
+    {
+      icon: 'shield-outline',
+      label: 'Defence',
+      onPress: () => dispatch(sheetOpened({ kind: 'defence' })),
+    },
+    {
+      icon: 'account-group-outline',
+      label: 'Use a lineup',
+      isDisabled: !tokens.some(({ kind }) => kind === 'OFFENCE'),
+      onPress: () => dispatch(sheetOpened({ kind: 'lineup' })),
+    },
     {
       icon: 'flip-horizontal',
       label: 'Flip to the other side',
@@ -49,21 +45,58 @@ export function PlayMenu({ play }: { play: Play }): ReactElement {
           editPlay((openPlay, sceneIndex) => removeDrawings(openPlay, sceneIndex, () => true)),
         ),
     },
-    ...(play.publicId ? [linkOption] : []),
-    { icon: 'file-pdf-box', label: 'Export PDF', onPress: () => exportPdf([play], play.name) },
     {
-      icon: 'content-copy',
-      label: 'Duplicate play',
-      onPress: () =>
-        duplicatePlay(play, (copy) => navigation.navigate('Board', { playId: copy.id })),
-    },
-    {
-      icon: 'trash-can-outline',
-      label: 'Delete play',
-      isDestructive: true,
-      onPress: () => setOverlay('delete'),
+      icon: 'bookmark-plus-outline',
+      label: 'Save as formation',
+      isDisabled: tokens.length === 0,
+      onPress: () => dispatch(sheetOpened({ kind: 'formation' })),
     },
   ];
+}
+
+/** The "⋯" button, its sheet, and the sheets that it leads to. */
+export function PlayMenu(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const duplicatePlay = useDuplicatePlay();
+  const { exportPdf, isExporting } = usePdfExport();
+  const [overlay, setOverlay] = useState<'options' | 'tags' | 'link' | 'delete' | null>(null);
+  const isDraft = useAppSelector(selectIsDraft);
+  // While the menu is closed, an edit does not render it.
+  const openPlay = useAppSelector((state) => (overlay ? selectOpenPlay(state) : undefined));
+  const closeOverlay = (): void => setOverlay(null);
+
+  function openOptions(): void {
+    dispatch(playbackStopped());
+    setOverlay('options');
+  }
+
+  /** A draft is not in the library yet, and has none of these. */
+  function listLibraryOptions(play: Play): SheetOption[] {
+    if (isDraft) return [];
+    const linkOption: SheetOption = {
+      icon: 'link-variant',
+      label: 'Shared link',
+      onPress: () => setOverlay('link'),
+    };
+    return [
+      { icon: 'tag-outline', label: 'Tags', onPress: () => setOverlay('tags') },
+      ...(play.publicId ? [linkOption] : []),
+      { icon: 'file-pdf-box', label: 'Export PDF', onPress: () => exportPdf([play], play.name) },
+      {
+        icon: 'content-copy',
+        label: 'Duplicate play',
+        onPress: () =>
+          duplicatePlay(play, (copy) => navigation.navigate('Board', { playId: copy.id })),
+      },
+      {
+        icon: 'trash-can-outline',
+        label: 'Delete play',
+        isDestructive: true,
+        onPress: () => setOverlay('delete'),
+      },
+    ];
+  }
 
   return (
     <>
@@ -73,16 +106,24 @@ export function PlayMenu({ play }: { play: Play }): ReactElement {
         isLoading={isExporting}
         onPress={openOptions}
       />
-      <OptionsSheet
-        isOpen={overlay === 'options'}
-        title={play.name}
-        options={options}
-        onClose={closeOverlay}
-      />
-      {overlay === 'tags' && <TagSheet plays={[play]} onClose={closeOverlay} />}
-      <LinkSheet playId={play.id} isOpen={overlay === 'link'} onClose={closeOverlay} />
-      {overlay === 'delete' && (
-        <DeletePlaysDialog plays={[play]} onClose={closeOverlay} onDeleted={navigation.goBack} />
+      {openPlay && (
+        <>
+          <OptionsSheet
+            isOpen={overlay === 'options'}
+            title={openPlay.name}
+            options={[...listEditOptions(openPlay, dispatch), ...listLibraryOptions(openPlay)]}
+            onClose={closeOverlay}
+          />
+          <LinkSheet playId={openPlay.id} isOpen={overlay === 'link'} onClose={closeOverlay} />
+          {overlay === 'tags' && <TagSheet plays={[openPlay]} onClose={closeOverlay} />}
+          {overlay === 'delete' && (
+            <DeletePlaysDialog
+              plays={[openPlay]}
+              onClose={closeOverlay}
+              onDeleted={navigation.goBack}
+            />
+          )}
+        </>
       )}
     </>
   );

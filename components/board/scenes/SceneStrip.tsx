@@ -1,115 +1,91 @@
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
+import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
 
-import { Icon } from '@/components/ui/Icon';
-import { createCourtView } from '@/domain/court/courtView';
-import { addScene } from '@/domain/play/sceneEdits';
-import type { Play } from '@/domain/schemas/play';
-import { useAppStore } from '@/hooks/storeHooks';
-import { useProGate } from '@/hooks/useProGate';
-import { sceneSelected } from '@/store/board/boardSlice';
-import { editPlay, reorderScene } from '@/store/board/editThunks';
+import { useAppSelector, useAppStore } from '@/hooks/storeHooks';
+import {
+  selectOpenPlay,
+  selectShownSceneIndices,
+  selectStripIndex,
+} from '@/store/board/boardSelectors';
+import { moveShownScene } from '@/store/board/sceneThunks';
+import type { RootState } from '@/store/rootReducer';
 
-import { ReorderableItem, type ReorderDrag } from './ReorderableItem';
-import { SceneThumbnail, THUMBNAIL_FRAME_WIDTH, THUMBNAIL_HEIGHT } from './SceneThumbnail';
+import { type CellDrag, ReorderableCell, ReorderableCellsContext } from './ReorderableCell';
+import { SceneThumbnail } from './SceneThumbnail';
 
-/** The number of thumbnails that are drawn beyond each edge of the strip. */
-const OVERSCAN_COUNT = 4;
+// In points.
+const HALF_COURT_CELL_WIDTH = 55;
+const FULL_COURT_CELL_WIDTH = 83;
+/** As many as a phone shows. A wider strip renders the others after its layout. */
+const INITIAL_CELL_COUNT = 3;
 
-interface SceneStripProps {
-  play: Play;
-  sceneIndex: number;
-  onOpenSceneMenu: () => void;
+function selectShownSceneIds(state: RootState): string[] {
+  const scenes = selectOpenPlay(state)?.scenes ?? [];
+  return selectShownSceneIndices(state).flatMap((index) => scenes[index]?.id ?? []);
 }
 
-export function SceneStrip({ play, sceneIndex, onOpenSceneMenu }: SceneStripProps): ReactElement {
-  const store = useAppStore();
-  const runGatedAction = useProGate();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const [visibleWidth, setVisibleWidth] = useState(0);
-  const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
-  const drag = useSharedValue<ReorderDrag | null>(null);
-  const view = createCourtView(play, { isThumbnail: true });
-  const thumbnailWidth = Math.round((THUMBNAIL_HEIGHT * view.width) / view.height);
-  const itemWidth = thumbnailWidth + THUMBNAIL_FRAME_WIDTH;
-  const firstDrawnIndex = firstVisibleIndex - OVERSCAN_COUNT;
-  const lastDrawnIndex = firstVisibleIndex + Math.ceil(visibleWidth / itemWidth) + OVERSCAN_COUNT;
+function selectCellWidth(state: RootState): number {
+  const isFullCourt = selectOpenPlay(state)?.courtSide === 'FULL';
+  return isFullCourt ? FULL_COURT_CELL_WIDTH : HALF_COURT_CELL_WIDTH;
+}
 
+/** Each thumbnail reads its own scene, so an edit within a scene does not render the list. */
+export function SceneStrip(): ReactElement {
+  const store = useAppStore();
+  const sceneIds = useAppSelector(selectShownSceneIds, shallowEqual);
+  const currentIndex = useAppSelector(selectStripIndex);
+  const cellWidth = useAppSelector(selectCellWidth);
+  const listRef = useRef<FlatList<string>>(null);
+  const drag = useSharedValue<CellDrag | null>(null);
+
+  const cells = useMemo(
+    () => ({
+      cellWidth,
+      drag,
+      onReorder: (fromIndex: number, toIndex: number): void =>
+        store.dispatch(moveShownScene(fromIndex, toIndex)),
+    }),
+    [cellWidth, drag, store],
+  );
+  const renderThumbnail = useCallback(
+    ({ item, index }: ListRenderItemInfo<string>) => (
+      <SceneThumbnail sceneId={item} sceneNumber={index + 1} width={cellWidth} />
+    ),
+    [cellWidth],
+  );
   const centreCurrentScene = useCallback(() => {
-    scrollViewRef.current?.scrollTo({
-      x: Math.max(0, (sceneIndex + 0.5) * itemWidth - visibleWidth / 2),
-    });
-  }, [itemWidth, sceneIndex, visibleWidth]);
+    if (currentIndex >= 0) {
+      listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5 });
+    }
+  }, [currentIndex]);
   useEffect(centreCurrentScene, [centreCurrentScene]);
 
-  const handlePress = useCallback(
-    (pressedIndex: number) => {
-      const { board } = store.getState();
-      if (pressedIndex === board.sceneIndex && board.playbackStatus === 'stopped') {
-        onOpenSceneMenu();
-      } else store.dispatch(sceneSelected(pressedIndex));
-    },
-    [onOpenSceneMenu, store],
-  );
-  const handleReorder = useCallback(
-    (fromIndex: number, toIndex: number) => store.dispatch(reorderScene(fromIndex, toIndex)),
-    [store],
-  );
-
-  function handleAdd(): void {
-    runGatedAction({ type: 'addScene' }, () =>
-      store.dispatch(
-        editPlay((openPlay) => addScene(openPlay, sceneIndex), { nextSceneIndex: sceneIndex + 1 }),
-      ),
-    );
-  }
-
   return (
-    <View className="shrink flex-row items-center gap-1">
-      <ScrollView
-        ref={scrollViewRef}
+    <ReorderableCellsContext value={cells}>
+      <FlatList
+        ref={listRef}
+        testID="scene-strip"
         horizontal
         showsHorizontalScrollIndicator={false}
-        className="shrink grow-0"
-        contentContainerClassName="py-0.5"
-        onLayout={(event) => setVisibleWidth(event.nativeEvent.layout.width)}
-        onScroll={(event) =>
-          setFirstVisibleIndex(Math.floor(event.nativeEvent.contentOffset.x / itemWidth))
-        }
-        scrollEventThrottle={16}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+        data={sceneIds}
+        keyExtractor={String}
+        renderItem={renderThumbnail}
+        CellRendererComponent={ReorderableCell}
+        getItemLayout={(_, index) => ({ index, length: cellWidth, offset: index * cellWidth })}
+        initialNumToRender={INITIAL_CELL_COUNT}
+        windowSize={2}
+        onLayout={centreCurrentScene}
         onContentSizeChange={centreCurrentScene}
-      >
-        {play.scenes.map((scene, index) => (
-          <ReorderableItem
-            key={scene.id}
-            index={index}
-            itemCount={play.scenes.length}
-            itemWidth={itemWidth}
-            drag={drag}
-            onReorder={handleReorder}
-          >
-            <SceneThumbnail
-              format={play.format}
-              courtSide={play.courtSide}
-              scene={scene}
-              sceneIndex={index}
-              width={thumbnailWidth}
-              isCurrent={index === sceneIndex}
-              isDrawn={index >= firstDrawnIndex && index <= lastDrawnIndex}
-              onPress={handlePress}
-            />
-          </ReorderableItem>
-        ))}
-      </ScrollView>
-      <Pressable
-        role="button"
-        aria-label="Add scene"
-        onPress={handleAdd}
-        className="h-11 w-11 items-center justify-center rounded-control border border-dashed border-foreground-secondary active:opacity-60"
-      >
-        <Icon name="plus" colour="brand" />
-      </Pressable>
-    </View>
+      />
+    </ReorderableCellsContext>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0, flexShrink: 1 },
+  content: { paddingVertical: 2 },
+});

@@ -4,58 +4,83 @@ import { Pressable, View } from 'react-native';
 import { PlayThumbnail } from '@/components/diagram/PlayThumbnail';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { Play, Scene } from '@/domain/schemas/play';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { selectOpenPlay, selectResolvedScenes } from '@/store/board/boardSelectors';
+import { pressScene } from '@/store/board/sceneThunks';
+import type { RootState } from '@/store/rootReducer';
 
-export const THUMBNAIL_HEIGHT = 44;
-/** The selection border and its padding on both sides, in points. */
-export const THUMBNAIL_FRAME_WIDTH = 8;
+// In points.
+const PICTURE_HEIGHT = 44;
+/** The selection border and its padding on both sides. */
+const FRAME_WIDTH = 8;
 
-interface SceneThumbnailProps extends Pick<Play, 'format' | 'courtSide'> {
-  scene: Scene;
-  sceneIndex: number;
+interface ScenePictureProps {
+  sceneId: string;
   width: number;
-  isCurrent: boolean;
-  /** False for a scene that is scrolled out of view, which only reserves its space. */
-  isDrawn: boolean;
-  onPress: (sceneIndex: number) => void;
 }
 
-export const SceneThumbnail = memo(function SceneThumbnail({
-  format,
-  courtSide,
-  scene,
-  sceneIndex,
+/** Returns -1 for a deleted scene, whose thumbnail reads the store once more before it unmounts. */
+function selectSceneIndex(state: RootState, sceneId: string): number {
+  return selectOpenPlay(state)?.scenes.findIndex(({ id }) => id === sceneId) ?? -1;
+}
+
+const ScenePicture = memo(function ScenePicture({
+  sceneId,
   width,
-  isCurrent,
-  isDrawn,
-  onPress,
-}: SceneThumbnailProps): ReactElement {
+}: ScenePictureProps): ReactElement | null {
+  const resolved = useAppSelector(
+    (state) => selectResolvedScenes(state)[selectSceneIndex(state, sceneId)],
+    (first, second) =>
+      first?.scene.tokens === second?.scene.tokens &&
+      first?.scene.drawings === second?.scene.drawings,
+  );
+  if (!resolved) return null;
+  const { format, defence } = resolved.start;
+  return (
+    <PlayThumbnail
+      play={{ format, defence, scenes: [resolved.scene] }}
+      width={width}
+      height={PICTURE_HEIGHT}
+    />
+  );
+});
+
+export const SceneThumbnail = memo(function SceneThumbnail({
+  sceneId,
+  sceneNumber,
+  width,
+}: ScenePictureProps & { sceneNumber: number }): ReactElement {
+  const dispatch = useAppDispatch();
+  const isCurrent = useAppSelector(
+    (state) => selectSceneIndex(state, sceneId) === state.board.sceneIndex,
+  );
+  const hasBlockedAction = useAppSelector((state) =>
+    selectResolvedScenes(state)[selectSceneIndex(state, sceneId)]?.actions.some(
+      (action) => action.isBlocked,
+    ),
+  );
+
   return (
     <Pressable
       role="button"
-      aria-label={`Scene ${sceneIndex + 1}`}
+      aria-label={`Scene ${sceneNumber}`}
+      aria-valuetext={hasBlockedAction ? "Has an action that can't happen" : undefined}
       aria-selected={isCurrent}
-      accessibilityHint={isCurrent ? 'Opens the scene menu' : undefined}
-      onPress={() => onPress(sceneIndex)}
+      accessibilityHint={isCurrent ? "Opens the scene's actions" : undefined}
+      onPress={() => dispatch(pressScene(sceneNumber - 1))}
       className={`rounded-control border-2 p-0.5 active:opacity-60 ${isCurrent ? 'border-brand' : 'border-transparent'}`}
     >
-      {isDrawn ? (
-        <PlayThumbnail
-          play={{ format, defence: null, scenes: [scene] }}
-          width={width}
-          height={THUMBNAIL_HEIGHT}
-        />
-      ) : (
-        <View style={{ width, height: THUMBNAIL_HEIGHT }} />
-      )}
-      <View
-        className={`absolute bottom-0.5 left-0.5 h-4 min-w-4 flex-row items-center justify-center rounded-full px-1 ${isCurrent ? 'bg-brand' : 'bg-card'}`}
-      >
-        <Text variant="caption" colour={isCurrent ? 'card' : 'foreground'} allowFontScaling={false}>
-          {sceneIndex + 1}
+      <ScenePicture sceneId={sceneId} width={width - FRAME_WIDTH} />
+      <View className="absolute bottom-0.5 left-0.5 h-4 min-w-4 items-center justify-center rounded-md bg-card px-1">
+        <Text variant="caption" allowFontScaling={false}>
+          {sceneNumber}
         </Text>
-        {isCurrent && <Icon name="chevron-up" size={12} colour="card" />}
       </View>
+      {hasBlockedAction && (
+        <View className="absolute right-0 top-0 h-[18px] w-[18px] items-center justify-center rounded-full bg-warning">
+          <Icon name="exclamation-thick" size={13} colour="card" />
+        </View>
+      )}
     </Pressable>
   );
 });

@@ -1,12 +1,11 @@
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
-import { selectCurrentStyle } from '@/store/board/boardSelectors';
-import { toolSelected } from '@/store/board/boardSlice';
+import { TOOLBAR_PADDING } from '@/components/board/boardLayout';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/storeHooks';
+import { sheetOpened, toolSelected } from '@/store/board/boardSlice';
 import { redoEdit, undoEdit } from '@/store/board/editThunks';
 
-import { LineStyleSheet } from './LineStyleSheet';
 import { ToolButton } from './ToolButton';
 import { TOOL_OPTIONS } from './toolOptions';
 
@@ -15,32 +14,33 @@ interface ToolbarProps {
   buttonWidth: number;
 }
 
-export const Toolbar = memo(function Toolbar({ buttonWidth }: ToolbarProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const currentToolId = useAppSelector((state) => state.board.toolId);
-  const colour = useAppSelector((state) => selectCurrentStyle(state).colour);
-  const canUndo = useAppSelector((state) => state.board.history.undoStack.length > 0);
-  const canRedo = useAppSelector((state) => state.board.history.redoStack.length > 0);
-  const [isStyleSheetOpen, setIsStyleSheetOpen] = useState(false);
+/** Restyles the drawing that Move has selected, or else sets the style of those that follow. */
+function StyleButton({ buttonWidth }: ToolbarProps): ReactElement {
+  const store = useAppStore();
+  const colour = useAppSelector((state) => state.board.style.colour);
+
+  function openSheet(): void {
+    const { toolId, selection } = store.getState().board;
+    store.dispatch(sheetOpened({ kind: toolId === 'MOVE' && selection ? 'drawing' : 'style' }));
+  }
 
   return (
-    <View role="toolbar" className="flex-row flex-wrap">
-      {TOOL_OPTIONS.map(({ toolId, ...option }) => (
-        <ToolButton
-          key={toolId}
-          {...option}
-          width={buttonWidth}
-          isSelected={toolId === currentToolId}
-          onPress={() => dispatch(toolSelected(toolId))}
-        />
-      ))}
-      <ToolButton
-        label="Colour"
-        accessibilityLabel="Colour and width"
-        glyph={{ swatchColour: colour }}
-        width={buttonWidth}
-        onPress={() => setIsStyleSheetOpen(true)}
-      />
+    <ToolButton
+      label="Colour"
+      accessibilityLabel="Colour and width"
+      glyph={{ swatchColour: colour }}
+      width={buttonWidth}
+      onPress={openSheet}
+    />
+  );
+}
+
+function HistoryButtons({ buttonWidth }: ToolbarProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const canUndo = useAppSelector((state) => state.board.history.undoStack.length > 0);
+  const canRedo = useAppSelector((state) => state.board.history.redoStack.length > 0);
+  return (
+    <>
       <ToolButton
         label="Undo"
         glyph={{ iconName: 'undo' }}
@@ -55,7 +55,27 @@ export const Toolbar = memo(function Toolbar({ buttonWidth }: ToolbarProps): Rea
         isDisabled={!canRedo}
         onPress={() => dispatch(redoEdit())}
       />
-      {isStyleSheetOpen && <LineStyleSheet onClose={() => setIsStyleSheetOpen(false)} />}
+    </>
+  );
+}
+
+export const Toolbar = memo(function Toolbar({ buttonWidth }: ToolbarProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const currentToolId = useAppSelector(({ board }) => (board.placementKind ? null : board.toolId));
+
+  return (
+    <View role="toolbar" className="flex-row flex-wrap" style={{ padding: TOOLBAR_PADDING }}>
+      {TOOL_OPTIONS.map(({ toolId, ...option }) => (
+        <ToolButton
+          key={toolId}
+          {...option}
+          width={buttonWidth}
+          isSelected={toolId === currentToolId}
+          onPress={() => dispatch(toolSelected(toolId))}
+        />
+      ))}
+      <StyleButton buttonWidth={buttonWidth} />
+      <HistoryButtons buttonWidth={buttonWidth} />
     </View>
   );
 });

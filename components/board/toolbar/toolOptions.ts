@@ -10,12 +10,15 @@ interface ToolOption {
   glyph: ToolGlyph;
 }
 
-export const ARROW_TOOL_OPTIONS = ARROW_LEGEND.map(({ type, label, lineStyle }) => ({
-  toolId: type,
-  label,
-  accessibilityLabel: `${label}, ${lineStyle}`,
-  glyph: { arrowType: type },
-}));
+/** A hand-off is chosen in the action bar. */
+const ARROW_TOOL_OPTIONS = ARROW_LEGEND.filter(({ type }) => type !== 'HANDOFF').map(
+  ({ type, label, lineStyle }) => ({
+    toolId: type,
+    label,
+    accessibilityLabel: `${label}, ${lineStyle}`,
+    glyph: { arrowType: type },
+  }),
+);
 
 export const TOOL_OPTIONS: ToolOption[] = [
   {

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { Path } from 'react-native-svg';
 
 import { LiveStrokeLayer } from '@/components/board/court/LiveStrokeLayer';
-import { advanceTime, pressButton } from '@/tests/support/appActions';
+import { advanceTime, pressAndroidBack, pressButton } from '@/tests/support/appActions';
 import {
   beginDrag,
   dragOnCourt,
@@ -11,18 +12,28 @@ import {
   getDrawnPosition,
   getTouch,
   openBoard,
+  parseCourtPath,
   selectTool,
+  tapOnCourt,
 } from '@/tests/support/boardActions';
 import { buildSetPlay, getDrawingTypes, WING } from '@/tests/support/sceneBuilders';
 
-const FINGER_PATH = [
+const POINTER_PATH = [
   [22, 12.5],
   [23, 11.5],
   [24, 11],
   [25, 10],
 ];
 
-describe.each(['Move', 'Cut', 'Freehand'])('a gesture with %s', (tool) => {
+async function cancelDrag() {
+  await fireGesture('court-drag', [
+    { state: State.BEGAN, ...getTouch(WING) },
+    { state: State.ACTIVE, ...getTouch([25, 10]) },
+    { state: State.CANCELLED },
+  ]);
+}
+
+describe.each(['Move', 'Auto', 'Freehand'])('a gesture with %s', (tool) => {
   const play = buildSetPlay();
 
   async function openBoardWithTool() {
@@ -33,12 +44,12 @@ describe.each(['Move', 'Cut', 'Freehand'])('a gesture with %s', (tool) => {
     return app;
   }
 
-  it('causes no React commit while the finger moves', async () => {
+  it('causes no React commit while the pointer moves', async () => {
     const app = await openBoardWithTool();
-    const { moveFinger } = await beginDrag(WING);
+    const { movePointer } = await beginDrag(WING);
     const commitCount = app.getCommitCount();
 
-    for (const point of FINGER_PATH) await moveFinger(point);
+    for (const point of POINTER_PATH) await movePointer(point);
 
     expect(app.getCommitCount()).toBe(commitCount);
   });
@@ -48,14 +59,14 @@ describe.each(['Move', 'Cut', 'Freehand'])('a gesture with %s', (tool) => {
     const listener = jest.fn();
     app.store.subscribe(listener);
 
-    await dragOnCourt(WING, ...FINGER_PATH);
+    await dragOnCourt(WING, ...POINTER_PATH);
 
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
   it('is one undo step', async () => {
     const app = await openBoardWithTool();
-    await dragOnCourt(WING, ...FINGER_PATH);
+    await dragOnCourt(WING, ...POINTER_PATH);
 
     await pressButton('Undo');
 
@@ -65,16 +76,12 @@ describe.each(['Move', 'Cut', 'Freehand'])('a gesture with %s', (tool) => {
   it('changes nothing when the system cancels it', async () => {
     const app = await openBoardWithTool();
 
-    await fireGesture('court-drag', [
-      { state: State.BEGAN, ...getTouch(WING) },
-      { state: State.ACTIVE, ...getTouch([25, 10]) },
-      { state: State.CANCELLED },
-    ]);
+    await cancelDrag();
 
     expect(app.getPlay()).toEqual(play);
   });
 
-  it('changes nothing after a second finger has touched the court', async () => {
+  it('changes nothing after a second pointer has touched the court', async () => {
     const app = await openBoardWithTool();
 
     await fireGesture('court-drag', [
@@ -89,11 +96,12 @@ describe.each(['Move', 'Cut', 'Freehand'])('a gesture with %s', (tool) => {
 });
 
 describe('a drag in progress', () => {
-  it('keeps the token under the finger', async () => {
+  it('keeps the token under the pointer', async () => {
     await openBoard({ plays: [buildSetPlay()] });
-    const { moveFinger } = await beginDrag(WING);
+    await selectTool('Move');
+    const { movePointer } = await beginDrag(WING);
 
-    await moveFinger([24, 11]);
+    await movePointer([24, 11]);
 
     expect(getDrawnPosition('Attacker 2')).toEqual([24, 11]);
   });
@@ -101,12 +109,71 @@ describe('a drag in progress', () => {
   it('paints the stroke through every touch sample', async () => {
     await openBoard({ plays: [buildSetPlay()] });
     await selectTool('Freehand');
-    const { moveFinger } = await beginDrag(WING);
+    const { movePointer } = await beginDrag(WING);
 
-    for (const point of FINGER_PATH) await moveFinger(point);
+    for (const point of POINTER_PATH) await movePointer(point);
 
     const { props } = screen.UNSAFE_getByType(LiveStrokeLayer.type).findByType(Path);
-    expect(props.jestAnimatedProps.value.d).toContain('L275 145L255 125L245 105L225 85');
+    const paintedPoints = parseCourtPath(props.jestAnimatedProps.value.d);
+    expect(paintedPoints.slice(-POINTER_PATH.length)).toEqual(POINTER_PATH);
+  });
+
+  it('draws after the pointer has rested on the player', async () => {
+    const app = await openBoard({ plays: [buildSetPlay()] });
+    const { movePointer, liftPointer } = await beginDrag(WING, { startsWithLongPress: true });
+    await movePointer([25, 10]);
+
+    await liftPointer();
+
+    expect(getDrawingTypes(app.getPlay())).toEqual(['ARROW_SOLID']);
+  });
+
+  it('opens no editor after the pointer has rested on the player', async () => {
+    await openBoard({ plays: [buildSetPlay()] });
+    const { movePointer, liftPointer } = await beginDrag(WING, { startsWithLongPress: true });
+    await movePointer([25, 10]);
+
+    await liftPointer();
+
+    expect(screen.queryByText('Edit player')).toBeNull();
+  });
+
+  it('is dropped if another hand changes the scene beneath it', async () => {
+    const app = await openBoard({ plays: [buildSetPlay()], isPro: true });
+    const { movePointer, liftPointer } = await beginDrag(WING);
+    await movePointer([25, 10]);
+    await pressButton('Add scene');
+
+    await liftPointer();
+
+    expect(app.getPlay().scenes.flatMap((scene) => scene.drawings)).toEqual([]);
+  });
+});
+
+(Platform.OS === 'android' ? describe : describe.skip)("Android's Back", () => {
+  it.each([
+    ['during a drag', () => beginDrag(WING)],
+    ['just after the system cancelled a drag', cancelDrag],
+  ])('is ignored %s', async (_moment, touchCourt) => {
+    await openBoard({ plays: [buildSetPlay()] });
+    await touchCourt();
+
+    await pressAndroidBack();
+
+    expect(screen.getByTestId('court')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['just after a finished drag', () => dragOnCourt(WING, [25, 10])],
+    ['just after a tap', () => tapOnCourt([16, 3])],
+    ['3 s after a cancelled drag', () => cancelDrag().then(() => advanceTime(3000))],
+  ])('leaves the Board %s', async (_moment, touchCourt) => {
+    await openBoard({ plays: [buildSetPlay()] });
+    await touchCourt();
+
+    await pressAndroidBack();
+
+    expect(screen.queryByTestId('court')).toBeNull();
   });
 });
 
@@ -130,6 +197,7 @@ describe('Undo and Redo', () => {
 
   it('Undo returns a dragged token to its position on screen', async () => {
     await openBoard({ plays: [buildSetPlay()] });
+    await selectTool('Move');
     await dragOnCourt(WING, [25, 10]);
 
     await pressButton('Undo');

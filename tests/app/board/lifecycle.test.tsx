@@ -1,5 +1,5 @@
 import { advanceTime, pressButton } from '@/tests/support/appActions';
-import { dragOnCourt, openBoard } from '@/tests/support/boardActions';
+import { dragOnCourt, openBoard, selectTool } from '@/tests/support/boardActions';
 import { buildPlay, buildSquad } from '@/tests/support/builders';
 import { buildSetPlay, FORWARD_INDEX, getPosition, WING } from '@/tests/support/sceneBuilders';
 
@@ -12,6 +12,7 @@ describe('an edit', () => {
       plays: [play, buildPlay({ name: 'Box' })],
       squads: [buildSquad()],
     });
+    await selectTool('Move');
     // Lets the launch's entitlement check reach storage.
     await advanceTime(1000);
     app.services.storage.writtenKeys = [];

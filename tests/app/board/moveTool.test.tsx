@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '@/tests/support/appActions';
-import { dragOnCourt, openBoard, tapOnCourt } from '@/tests/support/boardActions';
+import { dragOnCourt, openBoard, selectTool, tapOnCourt } from '@/tests/support/boardActions';
 import { buildDrawing } from '@/tests/support/builders';
 import {
   BALL_INDEX,
@@ -13,15 +13,26 @@ import {
   WING,
 } from '@/tests/support/sceneBuilders';
 
-describe('Move', () => {
-  it('is the opening tool', async () => {
-    await openBoard({ plays: [buildSetPlay()] });
+describe('the opening tool', () => {
+  it.each([
+    ['Auto', 'no drawings', []],
+    ['Move', 'a drawing', [buildDrawing()]],
+  ])('is %s for a play with %s', async (tool, _content, drawings) => {
+    await openBoard({ plays: [buildSetPlay({ drawings })] });
 
-    expect(screen.getByRole('radio', { name: 'Move, select' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: new RegExp(`^${tool}`) })).toBeChecked();
   });
+});
+
+describe('Move', () => {
+  async function openBoardWithMove() {
+    const app = await openBoard({ plays: [buildSetPlay()] });
+    await selectTool('Move');
+    return app;
+  }
 
   it('drags a token', async () => {
-    const app = await openBoard({ plays: [buildSetPlay()] });
+    const app = await openBoardWithMove();
 
     await dragOnCourt(WING, [26, 14]);
 
@@ -29,7 +40,7 @@ describe('Move', () => {
   });
 
   it('carries the ball with its holder', async () => {
-    const app = await openBoard({ plays: [buildSetPlay()] });
+    const app = await openBoardWithMove();
 
     await dragOnCourt(TOP, [18, 3]);
 
@@ -37,7 +48,7 @@ describe('Move', () => {
   });
 
   it('gives a ball that is dropped near a player to that player', async () => {
-    const app = await openBoard({ plays: [buildSetPlay()] });
+    const app = await openBoardWithMove();
     const holderShoulder = [TOP[0] + 0.45, TOP[1] + 0.45];
 
     await dragOnCourt(holderShoulder, [21.4, 12.7]);
@@ -46,7 +57,7 @@ describe('Move', () => {
   });
 
   it('stops a token 0.5 m outside the sideline', async () => {
-    const app = await openBoard({ plays: [buildSetPlay()] });
+    const app = await openBoardWithMove();
 
     await dragOnCourt(WING, [21, 18]);
 
@@ -54,7 +65,7 @@ describe('Move', () => {
   });
 
   it('plays a haptic when it picks a token up', async () => {
-    const { services } = await openBoard({ plays: [buildSetPlay()] });
+    const { services } = await openBoardWithMove();
 
     await dragOnCourt(WING, [26, 14]);
 
@@ -85,6 +96,14 @@ describe('a selected drawing', () => {
     ]);
   });
 
+  it('stops at the edge of the view', async () => {
+    const app = await selectDrawing();
+
+    await dragOnCourt(MIDDLE, [5, 2]);
+
+    expect(app.getPlay().scenes[0].drawings[0].points[0]).toEqual([13.5, 2]);
+  });
+
   it('stretches with a drag of its end', async () => {
     const app = await selectDrawing();
 
@@ -95,9 +114,8 @@ describe('a selected drawing', () => {
 
   it('changes its type', async () => {
     const app = await selectDrawing();
-    await pressButton('Edit drawing');
 
-    await pressControl('radio', /^Screen/);
+    await pressButton('Screen');
 
     expect(getDrawingTypes(app.getPlay())).toEqual(['SCREEN']);
   });

@@ -1,16 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '@/tests/support/appActions';
-import { layOutCourt } from '@/tests/support/boardActions';
+import { createPlayOnScreen } from '@/tests/support/boardActions';
 import { buildPlay } from '@/tests/support/builders';
 import { renderApp } from '@/tests/support/renderApp';
-
-async function createPlay(...choices: string[]) {
-  await pressButton('New play');
-  for (const choice of choices) await pressControl('radio', choice);
-  await pressButton('Open board');
-  await layOutCourt();
-}
 
 function countTokens() {
   return [/^Attacker/, /^Defender/, /^Ball/].map(
@@ -23,14 +16,14 @@ describe('New play', () => {
     { choices: [], tokenCounts: [5, 0, 1] },
     { choices: ['Horns', '2-3'], tokenCounts: [5, 5, 1] },
     { choices: ['3x3 · half court', 'Man'], tokenCounts: [3, 3, 1] },
-    { choices: ['1-3-1', '3x3 · half court'], tokenCounts: [3, 0, 1] },
+    { choices: ['2-3', '3x3 · half court'], tokenCounts: [3, 0, 1] },
     { choices: ['Empty court'], tokenCounts: [0, 0, 0] },
   ])(
     'with $choices places $tokenCounts attackers, defenders and balls',
     async ({ choices, tokenCounts }) => {
       await renderApp();
 
-      await createPlay(...choices);
+      await createPlayOnScreen(...choices);
 
       expect(countTokens()).toEqual(tokenCounts);
     },
@@ -39,22 +32,37 @@ describe('New play', () => {
   it('opens the Board on the court of the chosen format', async () => {
     await renderApp();
 
-    await createPlay('3x3 · half court');
+    await createPlayOnScreen('3x3 · half court');
 
     expect(screen.getByRole('radio', { name: '3x3' })).toBeChecked();
+  });
+
+  it('takes a press from the Defence sheet', async () => {
+    const app = await renderApp();
+    await pressButton('New play');
+    await pressControl('radio', 'Press break');
+    await pressButton('More defences');
+    await pressControl('radio', '2-2-1');
+    await pressButton('Done');
+
+    await pressButton('Open board');
+
+    expect(Object.values(app.getState().plays)).toMatchObject([
+      { defence: { defenceId: '2-2-1' } },
+    ]);
   });
 
   it('numbers a default name that is already in use', async () => {
     await renderApp({ plays: [buildPlay({ name: 'Horns' })] });
 
-    await createPlay('Horns');
+    await createPlayOnScreen('Horns');
 
     expect(screen.getByRole('button', { name: 'Rename Horns 2' })).toBeOnTheScreen();
   });
 
   it('is in the Playbook after the app restarts', async () => {
     const app = await renderApp();
-    await createPlay('Horns');
+    await createPlayOnScreen('Horns');
 
     await app.relaunchApp();
 

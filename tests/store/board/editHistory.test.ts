@@ -104,9 +104,9 @@ it('bounds the undo stack', async () => {
 describe.each<[string, Play, (play: Play, sceneIndex: number) => Play]>([
   ['50 scenes', buildPlay({ scenes: buildList(50, buildScene) }), addScene],
   [
-    '30 tokens',
-    buildPlay({ tokens: buildList(30, buildToken) }),
-    (play) => addToken(play, 0, 'DEFENCE'),
+    '40 tokens',
+    buildPlay({ tokens: buildList(40, buildToken) }),
+    (play) => addToken(play, 0, 'DEFENCE', [20, 3]),
   ],
   [
     '200 drawings',

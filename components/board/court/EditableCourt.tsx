@@ -1,0 +1,94 @@
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { Court } from '@/components/court/Court';
+import { ShapeLayer } from '@/components/court/ShapeLayer';
+import type { TokenAction } from '@/components/court/TokenView';
+import { getResolvedScene } from '@/domain/actions/resolvePlay';
+import { getItem } from '@/domain/arrays';
+import type { CourtView } from '@/domain/court/courtView';
+import { buildDrawingShapes } from '@/domain/diagram/drawingShapes';
+import { buildOrderLetterShapes } from '@/domain/diagram/orderLetters';
+import { buildSelectionShapes } from '@/domain/diagram/selectionShapes';
+import { buildEndMarkerShapes } from '@/domain/diagram/tokenShapes';
+import type { Play } from '@/domain/schemas/play';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { sheetOpened } from '@/store/board/boardSlice';
+import { addNearCentre } from '@/store/board/gestureThunks';
+
+import { LiveStrokeLayer } from './LiveStrokeLayer';
+import { useCourtInput } from './useCourtInput';
+
+interface EditableCourtProps {
+  play: Play;
+  sceneIndex: number;
+  view: CourtView;
+  /** Points per view unit. */
+  scale: number;
+}
+
+/** A screen reader cannot tap a point of the court, so in Add to court mode it has this button. */
+function AccessibleAddButton({ view }: { view: CourtView }): ReactElement {
+  const dispatch = useAppDispatch();
+  return (
+    <View
+      accessible
+      role="button"
+      aria-label="Add at the centre of the court"
+      accessibilityActions={[{ name: 'activate' }]}
+      onAccessibilityAction={() => dispatch(addNearCentre(view))}
+      className="absolute bottom-0 h-11 w-11"
+    />
+  );
+}
+
+/** The start of one scene with its drawings, which the current tool edits. */
+export function EditableCourt({ play, sceneIndex, view, scale }: EditableCourtProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const selectedId = useAppSelector((state) => state.board.selection?.drawingId);
+  const isMoveSelected = useAppSelector((state) => state.board.toolId === 'MOVE');
+  const isPlacing = useAppSelector((state) => state.board.placementKind !== null);
+  const resolved = getResolvedScene(play, sceneIndex);
+  const selectedIndex = getItem(play.scenes, sceneIndex).drawings.findIndex(
+    ({ id }) => id === selectedId,
+  );
+  const { gesture, frame, ...liveDrag } = useCourtInput(resolved, view, scale);
+
+  const shapes = useMemo(
+    () => [
+      ...(selectedIndex === -1
+        ? []
+        : buildSelectionShapes(resolved, selectedIndex, view, isMoveSelected)),
+      ...buildDrawingShapes(resolved, view),
+      ...buildEndMarkerShapes(resolved, view),
+      ...buildOrderLetterShapes(resolved, view),
+    ],
+    [isMoveSelected, resolved, selectedIndex, view],
+  );
+  const tokenAction = useMemo(
+    (): TokenAction => ({
+      label: 'Edit',
+      onActivate: (tokenId) => dispatch(sheetOpened({ kind: 'token', tokenId })),
+    }),
+    [dispatch],
+  );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false}>
+        <Court
+          resolved={resolved}
+          frame={frame}
+          view={view}
+          scale={scale}
+          tokenAction={tokenAction}
+        >
+          <ShapeLayer shapes={shapes} view={view} scale={scale} />
+          <LiveStrokeLayer view={view} scale={scale} {...liveDrag} />
+          {isPlacing && <AccessibleAddButton view={view} />}
+        </Court>
+      </View>
+    </GestureDetector>
+  );
+}

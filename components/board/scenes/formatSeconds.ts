@@ -1,3 +1,0 @@
-export function formatSeconds(durationMs: number): string {
-  return `${durationMs / 1000} s`;
-}

@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+
+import { type Preview, PreviewPicker } from '@/components/diagram/PreviewPicker';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { BottomSheet } from '@/components/shared/BottomSheet';
+import { ListItem } from '@/components/shared/ListItem';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Switch } from '@/components/ui/Switch';
+import { Text } from '@/components/ui/Text';
+import { getItem } from '@/domain/arrays';
+import { setDefence, setSwitching } from '@/domain/play/defenceEdits';
+import { type DefenceId, DEFENCES } from '@/domain/play/defences';
+import type { Play } from '@/domain/schemas/play';
+
+const COLUMN_COUNT = 3;
+const FULL_COURT_ASPECT_RATIO = 1.7;
+const SWITCHING_LABEL = 'Switch on screens';
+
+/** Returns the play's opening positions against each zone and man-to-man, or against each press. */
+function listPreviews(play: Play, isPress: boolean): Preview<DefenceId>[] {
+  const scenes = [{ ...getItem(play.scenes, 0), drawings: [] }];
+  return DEFENCES[play.format]
+    .filter((defence) => defence.isPress === isPress)
+    .map(({ id, label }) => ({ id, label, play: setDefence({ ...play, scenes }, id) }));
+}
+
+interface DefenceSheetProps {
+  play: Play;
+  onEdit: (applyEdit: (play: Play) => Play) => void;
+  onClose: () => void;
+}
+
+/** Each choice applies at once. */
+export function DefenceSheet({ play, onEdit, onClose }: DefenceSheetProps): ReactElement {
+  const [halfCourtPreviews] = useState(() => listPreviews(play, false));
+  const [pressPreviews] = useState(() => listPreviews(play, true));
+  const { defence } = play;
+  const pickerProps = {
+    columnCount: COLUMN_COUNT,
+    value: defence?.defenceId ?? 'none',
+    onChange: (id: DefenceId): void => onEdit((currentPlay) => setDefence(currentPlay, id)),
+  } as const;
+
+  return (
+    <BottomSheet
+      isOpen
+      title="Defence"
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
+      <Text colour="foreground-secondary">
+        Defenders follow the ball and their players. Draw an arrow from one to move them yourself.
+      </Text>
+      <PreviewPicker label="Defence" previews={halfCourtPreviews} {...pickerProps} />
+      {pressPreviews.length > 0 && (
+        <>
+          <SectionTitle title="Press" />
+          <PreviewPicker
+            label="Press"
+            previews={pressPreviews}
+            aspectRatio={FULL_COURT_ASPECT_RATIO}
+            {...pickerProps}
+          />
+        </>
+      )}
+      <Card>
+        <ListItem
+          icon="swap-horizontal"
+          title={SWITCHING_LABEL}
+          subtitle="For man-to-man"
+          trailing={
+            <Switch
+              label={SWITCHING_LABEL}
+              value={defence?.defenceId === 'man' && defence.isSwitchingEnabled}
+              isDisabled={defence?.defenceId !== 'man'}
+              onChange={(isOn) => onEdit((currentPlay) => setSwitching(currentPlay, isOn))}
+            />
+          }
+        />
+      </Card>
+    </BottomSheet>
+  );
+}
