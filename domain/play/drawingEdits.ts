@@ -3,7 +3,7 @@ import { getResolvedScene } from '@/domain/actions/resolvePlay';
 import { findAction, type ResolvedAction } from '@/domain/actions/resolveScene';
 import { getItem, getLastItem, moveItem, replaceItem } from '@/domain/arrays';
 import { roundToCentimetre } from '@/domain/geometry/points';
-import { createId } from '@/domain/ids';
+import { createSequentialId } from '@/domain/ids';
 import type { Action, Drawing, DrawingSnapshot, Play, Point } from '@/domain/schemas/play';
 
 import { updateScene } from './sceneStarts';
@@ -16,7 +16,7 @@ export function addDrawing(
 ): Play {
   const { drawings } = getItem(play.scenes, sceneIndex);
   return updateScene(play, sceneIndex, {
-    drawings: [...drawings, { ...drawing, action: null, id: createId() }],
+    drawings: [...drawings, { ...drawing, action: null, id: createSequentialId() }],
   });
 }
 

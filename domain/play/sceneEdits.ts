@@ -1,5 +1,5 @@
 import { getItem, insertItem, moveItem } from '@/domain/arrays';
-import { createId } from '@/domain/ids';
+import { createSequentialId } from '@/domain/ids';
 import type { Play, Scene, Token } from '@/domain/schemas/play';
 
 import { setScenes, updateScene } from './sceneStarts';
@@ -14,7 +14,7 @@ function setPositionOverride(token: Token, hasPositionOverride: boolean): Token 
 export function createFollowingScene(scene: Scene): Scene {
   return {
     ...scene,
-    id: createId(),
+    id: createSequentialId(),
     note: '',
     startsWithFade: false,
     tokens: scene.tokens.map((token) => setPositionOverride(token, false)),
@@ -38,7 +38,7 @@ function setStartOverrides(tokens: Token[], hasPositionOverride: boolean): Token
 export function duplicateScene(play: Play, sceneIndex: number): Play {
   const scene = getItem(play.scenes, sceneIndex);
   const tokens = setStartOverrides(scene.tokens, true);
-  const copy = { ...scene, id: createId(), startsWithFade: true, tokens };
+  const copy = { ...scene, id: createSequentialId(), startsWithFade: true, tokens };
   return setScenes(play, insertItem(play.scenes, sceneIndex + 1, copy));
 }
 

@@ -3,8 +3,8 @@ import type { Action, Defence } from '@/domain/schemas/play';
 
 import type { CourtPosition } from './courtPositions';
 
-/** An attacker's number, or the coach. */
-export type ScriptPlayer = number | 'coach';
+/** An attacker's number, a defender's, or the coach. */
+export type ScriptPlayer = number | `x${number}` | 'coach';
 
 export interface ActionDetails {
   /** The points that a run passes on its way. */
@@ -33,6 +33,8 @@ export interface PlayScript {
   players: Record<number, CourtPosition>;
   /** Who starts with a ball. */
   ballHolders: ScriptPlayer[];
+  /** Where x1, x2 and so on start, in a play that moves them itself and has no `defence`. */
+  defenders?: CourtPosition[];
   coach?: CourtPosition;
   cones?: CourtPosition[];
   defence?: Defence['defenceId'];

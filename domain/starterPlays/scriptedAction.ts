@@ -4,6 +4,7 @@ import type { SceneState } from '@/domain/actions/sceneState';
 import { getItem } from '@/domain/arrays';
 import { createCourtView } from '@/domain/court/courtView';
 import { getBasket } from '@/domain/court/dimensions';
+import { getTokenSymbol } from '@/domain/diagram/tokenShapes';
 import { setActionTiming, setScreenTarget } from '@/domain/play/drawingEdits';
 import { updateScene } from '@/domain/play/sceneStarts';
 import type { Play, Point } from '@/domain/schemas/play';
@@ -27,9 +28,8 @@ export function getPlayerIndex(
   { tokens }: Pick<SceneState, 'tokens'>,
   player: ScriptPlayer,
 ): number {
-  const index = tokens.findIndex(({ kind, number }) =>
-    player === 'coach' ? kind === 'COACH' : kind === 'OFFENCE' && number === player,
-  );
+  const symbol = player === 'coach' ? 'C' : String(player);
+  const index = tokens.findIndex((token) => getTokenSymbol(token) === symbol);
   if (index === -1) throw new RangeError(`player ${player} is not in the script's players`);
   return index;
 }

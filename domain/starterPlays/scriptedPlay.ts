@@ -3,6 +3,7 @@ import { getTokenPosition } from '@/domain/actions/sceneState';
 import { getItem } from '@/domain/arrays';
 import { createFittedView } from '@/domain/diagram/fittedView';
 import { createPlay } from '@/domain/play/createPlay';
+import { setDefence, setSwitching } from '@/domain/play/defenceEdits';
 import { addText } from '@/domain/play/drawingEdits';
 import { addOption, renameOption } from '@/domain/play/optionEdits';
 import { addScene, setSceneDetails } from '@/domain/play/sceneEdits';
@@ -15,7 +16,7 @@ import type { PlayScript, SceneScript } from './playScript';
 import { addScriptedAction, getPlayerIndex } from './scriptedAction';
 
 function createOpeningScene(script: PlayScript): Play {
-  const { name, format, players, ballHolders, coach, cones = [] } = script;
+  const { name, format, players, ballHolders, defenders = [], coach, cones = [] } = script;
   let play = createPlay({ name, format, formationId: 'empty', defenceId: 'none' });
   const addTokens = (kind: TokenKind, positions: CourtPosition[]): void => {
     for (const position of positions) {
@@ -23,6 +24,7 @@ function createOpeningScene(script: PlayScript): Play {
     }
   };
   addTokens('OFFENCE', Object.values(players));
+  addTokens('DEFENCE', defenders);
   addTokens('COACH', coach ? [coach] : []);
   addTokens('CONE', cones);
   const { tokens } = getItem(play.scenes, 0);
@@ -57,7 +59,7 @@ function drawScenes(initialPlay: Play, scripts: SceneScript[]): Play {
 
 /** Builds a play with the edits that the Board uses. */
 export function createScriptedPlay(script: PlayScript): Play {
-  const { scenes, options = [] } = script;
+  const { scenes, options = [], defence, isSwitchingEnabled = false } = script;
   let play = drawScenes(createOpeningScene(script), scenes);
   options.forEach((option, optionIndex) => {
     // The first option's scenes become an option when the second is added.
@@ -68,5 +70,6 @@ export function createScriptedPlay(script: PlayScript): Play {
   options.forEach(({ name }, optionIndex) => {
     play = renameOption(play, getItem(play.options, optionIndex).id, name);
   });
+  if (defence) play = setSwitching(setDefence(play, defence), isSwitchingEnabled);
   return { ...play, courtSide: createFittedView(play, resolvePlay(play)).courtSide };
 }

@@ -5,7 +5,7 @@ import { getItem, getLastItem } from '@/domain/arrays';
 import { getNearestBasket } from '@/domain/court/dimensions';
 import { getDistance, getOffset, roundToCentimetre } from '@/domain/geometry/points';
 import { getPolylineLength, stopShortOfEnd } from '@/domain/geometry/polylines';
-import { createId } from '@/domain/ids';
+import { createSequentialId } from '@/domain/ids';
 import type { Action, Drawing, Point } from '@/domain/schemas/play';
 
 import type { ArrowToolId } from './dragActor';
@@ -101,7 +101,7 @@ function buildAction(drag: Drag, type: ArrowType, style: DrawingStyle, end?: Arr
     timing: 'AUTO',
   };
   const points = buildArrowPoints(drag, type, end).map(roundToCentimetre);
-  return { type, colour: style.colour, width: style.width, action, points, id: createId() };
+  return { type, colour: style.colour, width: style.width, action, points, id: createSequentialId() };
 }
 
 function createStandingDrag(drag: Drag, tokenIndex: number): Drag {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createSceneState, getTokenPosition } from '@/domain/actions/sceneState';
+import { getTokenPosition } from '@/domain/actions/sceneState';
 import { getDistance } from '@/domain/geometry/points';
 import {
   createLineupPlay,
@@ -53,7 +53,7 @@ describe('createLineupPlay', () => {
   const { tokens } = play.scenes[0];
 
   it('gives the ball to the point guard', () => {
-    expect(tokens[createSceneState(tokens).holderIndex].label).toBe('Maya');
+    expect(tokens.find(({ id }) => id === tokens.at(-1).holderId).label).toBe('Maya');
   });
 
   it("gives every player the squad's colour", () => {

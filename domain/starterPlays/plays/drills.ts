@@ -1,0 +1,216 @@
+import type { StarterPlayScript } from '../playScript';
+
+// prettier-ignore
+export const DRILLS: StarterPlayScript[] = [
+  {
+    id: 'two-line-lay-ups', name: 'Two-line lay-ups',
+    format: 'FIVE', category: 'drills', level: 'beginner',
+    summary: 'Warms up lay-ups and rebounding, with everyone moving.',
+    coachingPoints: [
+      'From the right, jump off the left foot and shoot with the right hand.',
+      'The rebounder takes the ball before it bounces.',
+      'Join the other line after your turn.',
+    ],
+    players: { 1: [8.6, 5], 2: [10.1, 5], 3: [11.6, 5], 4: [8.6, -5], 5: [10.1, -5], 6: [11.6, -5] },
+    ballHolders: [1, 2],
+    cones: [[5.2, 4.8], [5.2, -4.8]],
+    scenes: [
+      { actions: [
+        [1, 'dribbles to', [2.4, 1.4], { via: [[5.2, 3.7]] }],
+        [1, 'shoots', 'the ball'],
+        [4, 'rebounds', 'the ball', { via: [[5.2, -3.7]] }],
+        [4, 'passes to', 3],
+      ] },
+      { texts: [['Swap lines', [10.4, 0.6]]], actions: [
+        [1, 'cuts to', [13.1, -5], { via: [[5, 0], [11.8, -3]] }],
+        [4, 'cuts to', [13.1, 5], { via: [[1.2, 3.4], [5, 6.4], [11.8, 6.4]] }],
+      ] },
+    ],
+  },
+  {
+    id: 'three-man-weave', name: 'Three-man weave',
+    format: 'FIVE', category: 'drills', level: 'intermediate',
+    summary: 'Practises passing on the run over the whole court, with no dribble.',
+    coachingPoints: [
+      'Pass, then run behind the player that you passed to.',
+      'Call the name of the receiver.',
+      'The last pass is a bounce pass for the lay-up.',
+    ],
+    players: { 1: [20, 0], 2: [20, 5], 3: [20, -5] },
+    ballHolders: [1],
+    scenes: [
+      { actions: [
+        [2, 'cuts to', [16.6, 1.2]],
+        [1, 'passes to', 2],
+        [1, 'cuts to', [13.6, 4.6], { via: [[18, 3.2]] }],
+        [3, 'cuts to', [12.6, -1.2]],
+        [2, 'passes to', 3],
+      ] },
+      { actions: [
+        [2, 'cuts to', [9.6, -4.6], { via: [[14.2, -3.2]] }],
+        [1, 'cuts to', [8.4, 1.2]],
+        [3, 'passes to', 1],
+        [3, 'cuts to', [5.4, 4], { via: [[10, 3]] }],
+      ] },
+      { actions: [
+        [2, 'cuts to', 'left of the basket'],
+        [1, 'passes to', 2],
+        [2, 'shoots', 'the ball'],
+        [3, 'rebounds', 'the ball'],
+      ] },
+    ],
+  },
+  {
+    id: 'three-on-two', name: '3-on-2',
+    format: 'FIVE', category: 'drills', level: 'intermediate',
+    summary: 'Teaches attackers to find the free player, and two defenders to buy time.',
+    coachingPoints: [
+      '1 dribbles until the front defender stops the ball.',
+      'The back defender takes the first pass, and the front one drops to the basket.',
+      'Shoot within two passes.',
+    ],
+    players: { 1: [13.2, 0], 2: [13, 5.8], 3: [13, -5.8] },
+    ballHolders: [1],
+    defenders: [[6.2, 0], 'basket'],
+    scenes: [
+      { actions: [
+        [1, 'dribbles to', [7.6, 0]],
+        [2, 'cuts to', [4.8, 4.6]],
+        [3, 'cuts to', [4, -4.2]],
+      ] },
+      { actions: [
+        [1, 'passes to', 2],
+        ['x2', 'cuts to', [3.9, 3.5]],
+        ['x1', 'cuts to', [2.8, -0.8]],
+      ] },
+      { actions: [
+        [1, 'cuts to', [5.9, 1.2]],
+        [2, 'passes to', 1],
+        [1, 'shoots', 'the ball'],
+      ] },
+    ],
+  },
+  {
+    id: 'two-on-one', name: '2-on-1',
+    format: 'FIVE', category: 'drills', level: 'beginner',
+    summary: 'Practises finishing a break against one defender.',
+    coachingPoints: [
+      'Stay wider than the key, so one defender cannot guard both.',
+      'Drive to score, and pass only when the defender commits.',
+    ],
+    players: { 1: [13, 3.4], 2: [13, -3.4] },
+    ballHolders: [1],
+    defenders: ['key'],
+    scenes: [
+      { actions: [
+        [1, 'dribbles to', [4.8, 2.6]],
+        ['x1', 'cuts to', [3.7, 1.8]],
+        [2, 'cuts to', 'left of the basket', { via: [[6, -3.2]] }],
+        [1, 'passes to', 2],
+        [2, 'shoots', 'the ball'],
+      ] },
+    ],
+  },
+  {
+    id: 'cone-dribbling', name: 'Cone dribbling',
+    format: 'FIVE', category: 'drills', level: 'beginner',
+    summary: 'Practises changing hands and direction on the way to a lay-up.',
+    coachingPoints: [
+      'Cross over low, in front of each cone.',
+      'Keep your eyes on the basket.',
+      'Speed up out of every turn.',
+    ],
+    players: { 1: [13.2, 0], 2: [13.2, -2.4], 3: [13.2, -3.9] },
+    ballHolders: [1, 2, 3],
+    cones: [[10.4, 3.6], [8.2, -2.6], [5.6, 3.6]],
+    scenes: [
+      { actions: [
+        [1, 'dribbles to', 'right of the basket', { via: [[11, 2.8], [8.6, -1.8], [6.2, 2.8]] }],
+        [1, 'shoots', 'the ball'],
+      ] },
+    ],
+  },
+  {
+    id: 'partner-passing', name: 'Partner passing',
+    format: 'FIVE', category: 'drills', level: 'beginner',
+    summary: 'Gives every player many chest and bounce passes in a few minutes.',
+    coachingPoints: [
+      'Step towards your partner as you pass.',
+      'Finish with your thumbs pointing down.',
+      'Show your hands as a target.',
+    ],
+    players: { 1: [7, -2.6], 2: [7, 2.6], 3: [10, -2.6], 4: [10, 2.6] },
+    ballHolders: [1, 3],
+    coach: [4.2, 0],
+    scenes: [
+      { actions: [
+        [1, 'passes to', 2],
+        [3, 'passes to', 4],
+        [2, 'passes to', 1],
+        [4, 'passes to', 3],
+      ] },
+    ],
+  },
+  {
+    id: 'star-passing', name: 'Star passing',
+    format: 'FIVE', category: 'drills', level: 'beginner',
+    summary: 'Practises catching, turning and passing quickly, with five players and one ball.',
+    coachingPoints: [
+      'Never pass to the player next to you.',
+      'Call the name before you pass.',
+      'Add a second ball when it is easy.',
+    ],
+    players: { 1: [10.4, 0], 2: [7.4, 4.2], 3: [2.8, 2.6], 4: [2.8, -2.6], 5: [7.4, -4.2] },
+    ballHolders: [1],
+    scenes: [
+      { actions: [
+        [1, 'passes to', 3],
+        [3, 'passes to', 5],
+        [5, 'passes to', 2],
+        [2, 'passes to', 4],
+        [4, 'passes to', 1],
+      ] },
+    ],
+  },
+  {
+    id: 'pass-and-cut-lay-ups', name: 'Pass-and-cut lay-ups',
+    format: 'FIVE', category: 'drills', level: 'beginner',
+    summary: 'Practises the give-and-go with a coach before using it in a game.',
+    coachingPoints: [
+      'Change direction and speed at the cone.',
+      'Catch and finish without a dribble.',
+    ],
+    players: { 1: 'top', 2: [10.8, 0], 3: [12.3, 0] },
+    ballHolders: [1, 2, 3],
+    coach: 'right wing', cones: [[7.2, -1.9]],
+    scenes: [
+      { actions: [
+        [1, 'passes to', 'coach'],
+        [1, 'cuts to', 'right of the basket', { via: [[7.9, -1.2], [6.4, 0.5]] }],
+        ['coach', 'passes to', 1],
+        [1, 'shoots', 'the ball'],
+      ] },
+    ],
+  },
+  {
+    id: 'curl-shooting', name: 'Curl shooting',
+    format: 'FIVE', category: 'drills', level: 'intermediate',
+    summary: 'Practises the footwork of a shot off a screen, with a cone as the screener.',
+    coachingPoints: [
+      'Stay low and tight round the cone.',
+      'Plant the inside foot as the ball arrives.',
+      'Follow your shot.',
+    ],
+    players: { 1: [1.2, 3.4], 2: [1.2, 5], 3: [1.2, 6.5] },
+    ballHolders: ['coach'],
+    coach: 'top', cones: [[4.2, 3.4]],
+    scenes: [
+      { actions: [
+        [1, 'cuts to', 'right elbow', { via: [[3.6, 4.5], [5.3, 4]] }],
+        ['coach', 'passes to', 1],
+        [1, 'shoots', 'the ball'],
+        [1, 'rebounds', 'the ball'],
+      ] },
+    ],
+  },
+];
