@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { PlayThumbnail } from '@/components/diagram/PlayThumbnail';
-import { createIllustrationPlay } from '@/domain/play/illustrationPlay';
+import { getStarterPlay } from '@/domain/starterPlays/starterPlays';
 
 /** The size of each scene, as a fraction of the window's width. */
 const SCENE_SIZE_FRACTIONS = [0.235, 0.34, 0.235];
@@ -12,7 +12,7 @@ const MIN_WINDOW_HEIGHT = 640;
 
 export function PaywallIllustration(): ReactElement | null {
   const { width, height } = useWindowDimensions();
-  const [play] = useState(createIllustrationPlay);
+  const [play] = useState(getStarterPlay('horns-pin-down').createPlay);
   if (height < MIN_WINDOW_HEIGHT) return null;
 
   return (

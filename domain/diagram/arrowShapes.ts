@@ -61,7 +61,9 @@ export function buildArrowShapes(
     const bars = [0.3, 0.8].map((setback) =>
       getCrossLine(translatePoint(tip, direction, -setback * headLength), 0.85 * headLength),
     );
-    const lines = [[...buildZigzag(shaft, 0.55 * headLength), tip], ...bars];
+    // A player who hands off from where they stand does not dribble.
+    const approach = length > 3 * headLength ? buildZigzag(shaft, 0.55 * headLength) : shaft;
+    const lines = [[...approach, tip], ...bars];
     return [{ kind: 'path', pathData: lines.map(formatPolyline).join(''), stroke, strokeWidth }];
   }
   const line = type === 'DRIBBLE' ? buildZigzag(shaft, 0.55 * headLength) : shaft;

@@ -87,11 +87,14 @@ const holdScreenUntilUsed: TimingRule = (earlier, later, actions) => {
   return Math.ceil(timeFraction * getActionDurationMs(earlier));
 };
 
-/** With several balls only a shot cues a run, so that each group in a drill keeps its own time. */
+/**
+ * With several balls only a shot cues a run, so that each group in a drill keeps its own time. The
+ * rebounder of that shot does not wait for it, but runs in with the shooter.
+ */
 const waitForRelease: TimingRule = (earlier, later) => {
   const isCue =
     earlier.before.possessions.length > 1
-      ? earlier.type === 'ARROW_DOTTED'
+      ? earlier.type === 'ARROW_DOTTED' && earlier.ballIndex !== later.ballIndex
       : isReleaseType(earlier.type);
   if (!isCue || !isRunType(later.type)) return null;
   return earlier.type === 'HANDOFF' ? getActionDurationMs(earlier) : 0;

@@ -19,9 +19,19 @@ export interface StarterPlay extends StarterPlayDetails {
   createPlay: () => Play;
 }
 
-const STARTER_PLAYS = [...BASIC_PLAYS, ...BALL_SCREEN_PLAYS, ...SHOOTER_SETS, ...CONTINUITY_PLAYS, ...ZONE_PLAYS, ...BASELINE_INBOUNDS, ...SIDELINE_INBOUNDS, ...TRANSITION_PLAYS, ...DEFENCE_PLAYS, ...THREE_ON_THREE_PLAYS, ...DRILLS].map(
-  (script): StarterPlay => ({ ...script, createPlay: () => createScriptedPlay(script) }),
-);
+const STARTER_PLAYS = [
+  ...BASIC_PLAYS,
+  ...BALL_SCREEN_PLAYS,
+  ...SHOOTER_SETS,
+  ...CONTINUITY_PLAYS,
+  ...ZONE_PLAYS,
+  ...BASELINE_INBOUNDS,
+  ...SIDELINE_INBOUNDS,
+  ...TRANSITION_PLAYS,
+  ...DEFENCE_PLAYS,
+  ...THREE_ON_THREE_PLAYS,
+  ...DRILLS,
+].map((script): StarterPlay => ({ ...script, createPlay: () => createScriptedPlay(script) }));
 
 /** Builds no play. */
 export function listStarterPlays(): StarterPlay[] {

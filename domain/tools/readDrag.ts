@@ -101,7 +101,14 @@ function buildAction(drag: Drag, type: ArrowType, style: DrawingStyle, end?: Arr
     timing: 'AUTO',
   };
   const points = buildArrowPoints(drag, type, end).map(roundToCentimetre);
-  return { type, colour: style.colour, width: style.width, action, points, id: createSequentialId() };
+  return {
+    type,
+    colour: style.colour,
+    width: style.width,
+    action,
+    points,
+    id: createSequentialId(),
+  };
 }
 
 function createStandingDrag(drag: Drag, tokenIndex: number): Drag {

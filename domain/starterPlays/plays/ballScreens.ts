@@ -104,6 +104,32 @@ export const BALL_SCREEN_PLAYS: StarterPlayScript[] = [
     ],
   },
   {
+    id: 'horns-pin-down', name: 'Horns pin-down',
+    format: 'FIVE', category: 'man', level: 'intermediate',
+    summary: 'Pairs a ball screen on one side with a pin-down on the other, so the help is busy.',
+    coachingPoints: [
+      '4 goes to screen as 1 starts to dribble.',
+      '1 looks at the roll first, then across to 2.',
+    ],
+    players: { 1: 'top', 2: 'left corner', 3: 'right corner', 4: 'left elbow', 5: 'right elbow' },
+    ballHolders: [1],
+    scenes: [
+      { actions: [
+        [5, 'screens for', 1, { at: [8.3, 1.2] }],
+      ] },
+      { note: 'The pin-down keeps two defenders away from the roll.', actions: [
+        [1, 'dribbles to', [7.6, 4.2], { via: [[9.4, 2.3]] }],
+        [5, 'cuts to', [2.6, 0.6]],
+        [4, 'screens for', 2, { at: [3.8, -5.3] }],
+        [2, 'cuts to', [8.2, -3.9], { via: [[4.4, -6.6]], timing: 'WITH_PREVIOUS' }],
+      ] },
+      { note: 'If the roll is covered, skip to 2 for the three.', actions: [
+        [1, 'passes to', 2],
+        [2, 'shoots', 'the ball'],
+      ] },
+    ],
+  },
+  {
     id: 'spain-pick-and-roll', name: 'Spain pick-and-roll',
     format: 'FIVE', category: 'man', level: 'advanced',
     summary: "Adds a back screen on the roller's defender, so either the roll or a three is open.",

@@ -112,6 +112,18 @@ describe('with two balls', () => {
     expect(getScheduledAction(play, '2 pass 1').startMs).toBe(0);
   });
 
+  it('brings the rebounder to the ring with the ball', () => {
+    const play = drawStrokes(drill, 0, [
+      ['AUTO', TOP, [25, 8]],
+      ['AUTO', [25, 8], BASKET],
+      ['AUTO', POST, BASKET],
+    ]);
+
+    expect(
+      getScheduledAction(play, '3 cut ball').endMs - getScheduledAction(play, '1 shot').endMs,
+    ).toBe(200);
+  });
+
   it('starts the second dribbler at the shot of the first', () => {
     const play = drawStrokes(drill, 0, [
       ['AUTO', TOP, [25, 8]],

@@ -17,7 +17,10 @@ const SAMPLE_INTERVAL_MS = 40;
 const MIN_RESTING_DISTANCE = 0.9;
 const MIN_MOVING_DISTANCE = 0.7;
 
-const starterPlays = listStarterPlays().map((details) => ({ ...details, play: details.createPlay() }));
+const starterPlays = listStarterPlays().map((details) => ({
+  ...details,
+  play: details.createPlay(),
+}));
 
 function listOptionIds({ options }: Play) {
   return options.length > 0 ? options.map(({ id }) => id) : [null];
@@ -46,24 +49,39 @@ function listClosePairs(play: Play, frames: Point[][], minDistance: number) {
       .filter(
         ([otherIndex]) =>
           otherIndex > index &&
-          frames.some((positions) => getDistance(positions[index], positions[otherIndex]) < minDistance),
+          frames.some(
+            (positions) => getDistance(positions[index], positions[otherIndex]) < minDistance,
+          ),
       )
       .map(([, other]) => `${getTokenSymbol(token)} and ${getTokenSymbol(other)}`),
   );
 }
 
 it.each([
-  ['man', 16], ['continuity', 4], ['zone', 6], ['inbounds', 10], ['transition', 4], ['defence', 4], ['threeOnThree', 8], ['drills', 8],
+  ['man', 16],
+  ['continuity', 4],
+  ['zone', 6],
+  ['inbounds', 10],
+  ['transition', 4],
+  ['defence', 4],
+  ['threeOnThree', 8],
+  ['drills', 8],
 ])('has in the category %s at least %i plays', (category, minCount) => {
-  expect(starterPlays.filter((details) => details.category === category).length).toBeGreaterThanOrEqual(minCount);
+  expect(
+    starterPlays.filter((details) => details.category === category).length,
+  ).toBeGreaterThanOrEqual(minCount);
 });
 
 it('has at least 20 plays that are free to add', () => {
-  expect(starterPlays.filter(({ play }) => play.scenes.length === 1).length).toBeGreaterThanOrEqual(20);
+  expect(starterPlays.filter(({ play }) => play.scenes.length === 1).length).toBeGreaterThanOrEqual(
+    20,
+  );
 });
 
 it('has at least 10 plays with options', () => {
-  expect(starterPlays.filter(({ play }) => play.options.length > 0).length).toBeGreaterThanOrEqual(10);
+  expect(starterPlays.filter(({ play }) => play.options.length > 0).length).toBeGreaterThanOrEqual(
+    10,
+  );
 });
 
 it.each(['id', 'name'])('gives each play its own %s', (field) => {
@@ -86,13 +104,21 @@ describe.each(starterPlays)('$id', ({ play, coachingPoints }) => {
   });
 
   it('has no blocked action', () => {
-    expect(listStories(play).flat().filter(({ isBlocked }) => isBlocked).map(summarizeAction)).toEqual([]);
+    expect(
+      listStories(play)
+        .flat()
+        .filter(({ isBlocked }) => isBlocked)
+        .map(summarizeAction),
+    ).toEqual([]);
   });
 
   it('draws a run as a dribble exactly when the runner has a ball', () => {
-    const misdrawnRuns = listStories(play).flat().filter(
-      ({ type, before, actorIndex }) => type === (isHolder(before, actorIndex) ? 'ARROW_SOLID' : 'DRIBBLE'),
-    );
+    const misdrawnRuns = listStories(play)
+      .flat()
+      .filter(
+        ({ type, before, actorIndex }) =>
+          type === (isHolder(before, actorIndex) ? 'ARROW_SOLID' : 'DRIBBLE'),
+      );
 
     expect(misdrawnRuns.map(summarizeAction)).toEqual([]);
   });
@@ -102,7 +128,9 @@ describe.each(starterPlays)('$id', ({ play, coachingPoints }) => {
       const ballActions = actions.filter(({ before, actorIndex }) => isHolder(before, actorIndex));
       const isDribble = (action) => isRunType(action.type) && action.length > 0;
       return ballActions.filter((action, index) => {
-        const previous = ballActions.slice(0, index).findLast(({ actorIndex }) => actorIndex === action.actorIndex);
+        const previous = ballActions
+          .slice(0, index)
+          .findLast(({ actorIndex }) => actorIndex === action.actorIndex);
         return isDribble(action) && previous?.type === 'DRIBBLE';
       });
     });
@@ -111,7 +139,9 @@ describe.each(starterPlays)('$id', ({ play, coachingPoints }) => {
   });
 
   it('rests no two players within 0.9 m', () => {
-    const finalFrames = listOptionIds(play).map((optionId) => sampleTimeline(buildTimeline(play, optionId), Infinity));
+    const finalFrames = listOptionIds(play).map((optionId) =>
+      sampleTimeline(buildTimeline(play, optionId), Infinity),
+    );
     const restingFrames = [...scenes.map(({ start }) => start.positions), ...finalFrames];
 
     expect(listClosePairs(play, restingFrames, MIN_RESTING_DISTANCE)).toEqual([]);
@@ -128,7 +158,9 @@ describe.each(starterPlays)('$id', ({ play, coachingPoints }) => {
 
     const strayPlayers = start.tokens.filter((token, index) => {
       const isInbounder = isHolder(start, index) && isOutOfBounds(start.positions[index]);
-      return canAct(token) && !isInbounder && frames.some((positions) => isOutOfBounds(positions[index]));
+      return (
+        canAct(token) && !isInbounder && frames.some((positions) => isOutOfBounds(positions[index]))
+      );
     });
 
     expect(strayPlayers.map(getTokenSymbol)).toEqual([]);
