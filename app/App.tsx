@@ -10,6 +10,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ErrorBoundary } from '@/components/shared/ErrorBoundary';
+import { CollectionLinksDialog } from '@/components/sharing/CollectionLinksDialog';
 import { StorageGate } from '@/components/storage/StorageGate';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useAppSelector } from '@/hooks/storeHooks';
@@ -62,6 +63,7 @@ function AppContent(): ReactElement | null {
         <OverlayHost>
           <StorageGate>
             <RootNavigator />
+            <CollectionLinksDialog />
           </StorageGate>
         </OverlayHost>
       </NavigationContainer>

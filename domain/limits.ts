@@ -29,5 +29,6 @@ export const MAX_BLOCK_COUNT = 4;
 export const MAX_COLLECTION_NAME_LENGTH = 60;
 export const MAX_COLLECTION_PLAY_COUNT = 60;
 export const MAX_COLLECTION_BYTES = 2_000_000;
+export const MAX_LINK_BYTES = { play: MAX_PLAY_BYTES, collection: MAX_COLLECTION_BYTES };
 
 export const MAX_BACKUP_BYTES = 32_000_000;

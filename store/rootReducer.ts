@@ -10,8 +10,8 @@ import { gameHistorySlice } from './games/gameHistorySlice';
 import { gamesSlice } from './games/gamesSlice';
 import { persistenceSlice } from './persistence/persistenceSlice';
 import { playsSlice } from './plays/playsSlice';
-import { linkRequestsSlice } from './sharing/linkRequestsSlice';
 import { linksSlice } from './sharing/linksSlice';
+import { sharingSlice } from './sharing/sharingSlice';
 import { squadsSlice } from './squads/squadsSlice';
 
 export const rootReducer = combineSlices(
@@ -24,7 +24,7 @@ export const rootReducer = combineSlices(
   gamesSlice,
   gameHistorySlice,
   linksSlice,
-  linkRequestsSlice,
+  sharingSlice,
   entitlementSlice,
   backupSlice,
   persistenceSlice,

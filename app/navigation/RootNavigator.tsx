@@ -10,6 +10,7 @@ import { HuddleScreen } from '@/app/playbook/HuddleScreen';
 import { StarterPlayScreen } from '@/app/playbook/StarterPlayScreen';
 import { PaywallScreen } from '@/app/settings/PaywallScreen';
 import { PrivacyScreen } from '@/app/settings/PrivacyScreen';
+import { SharedLinksScreen } from '@/app/settings/SharedLinksScreen';
 import { RosterPasteScreen } from '@/app/squads/RosterPasteScreen';
 import { SquadEditScreen } from '@/app/squads/SquadEditScreen';
 import { ErrorBoundary } from '@/components/shared/ErrorBoundary';
@@ -51,6 +52,7 @@ export function RootNavigator(): ReactElement {
         options={{ animation: 'slide_from_bottom' }}
       />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="SharedLinks" component={SharedLinksScreen} />
     </Stack.Navigator>
   );
 }

@@ -24,6 +24,7 @@ export type RootStackParamList = {
   Season: { squadId: string };
   Paywall: undefined;
   Privacy: undefined;
+  SharedLinks: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -24,6 +24,16 @@ export function SettingsScreen(): ReactElement {
         <SectionTitle title="Backup" />
         <BackupSection />
 
+        <SectionTitle title="Sharing" />
+        <Card>
+          <ListItem
+            icon="link-variant"
+            title="Shared links"
+            subtitle="See and stop every link"
+            onPress={() => navigation.navigate('SharedLinks')}
+          />
+        </Card>
+
         <SectionTitle title="About" />
         <Card>
           <ListItem

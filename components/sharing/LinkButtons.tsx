@@ -5,18 +5,16 @@ import { ButtonRow } from '@/components/layout/ButtonRow';
 import { Button } from '@/components/ui/Button';
 import { useServices } from '@/hooks/useServices';
 
-import type { FailureText } from './linkFailureText';
-
 interface LinkButtonsProps {
   url: string;
-  playName: string;
-  onFailure: (failure: FailureText) => void;
+  /** The live copy's title, if it is known. The one on this device can hold a hidden name. */
+  title?: string;
 }
 
 const COPIED_LABEL_DURATION_MS = 2000;
 
-export function LinkButtons({ url, playName, onFailure }: LinkButtonsProps): ReactElement {
-  const { sharing } = useServices();
+export function LinkButtons({ url, title }: LinkButtonsProps): ReactElement {
+  const { sharing, notifications } = useServices();
   const [isCopied, setIsCopied] = useState(false);
 
   useEffect(() => {
@@ -31,15 +29,23 @@ export function LinkButtons({ url, playName, onFailure }: LinkButtonsProps): Rea
       setIsCopied(true);
       AccessibilityInfo.announceForAccessibility('Link copied');
     } catch {
-      onFailure({ title: "Can't copy the link", message: 'Try Send link instead.' });
+      notifications.showNotice({
+        kind: 'error',
+        title: "Can't copy the link",
+        message: 'Try Send link instead.',
+      });
     }
   }
 
   async function sendLink(): Promise<void> {
     try {
-      await sharing.shareText(`${playName}\n${url}`);
+      await sharing.shareText(title ? `${title}\n${url}` : url);
     } catch {
-      onFailure({ title: "Can't send the link", message: 'Try Copy link instead.' });
+      notifications.showNotice({
+        kind: 'error',
+        title: "Can't send the link",
+        message: 'Try Copy link instead.',
+      });
     }
   }
 

@@ -1,16 +1,38 @@
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { needsNamesChoice } from '@/domain/sharing/playSnapshot';
+import type { LinkSubject } from '@/domain/schemas/link';
+import { findPublishedLink } from '@/domain/sharing/links';
 import { useAppSelector, useAppStore } from '@/hooks/storeHooks';
-import { useProGate } from '@/hooks/useProGate';
-import { useServices } from '@/hooks/useServices';
-import { publishPlay } from '@/store/sharing/publishPlay';
+import { selectIsLinkUpdating } from '@/store/sharing/sharingSlice';
 
-import { describePublishFailure } from './linkFailureText';
 import { LinkSheet } from './LinkSheet';
+import { usePublishLink } from './usePublishLink';
+
+interface ShareAction {
+  buttonProps: { icon: 'export-variant'; isLoading: boolean; onPress: () => void };
+  overlays: ReactElement;
+}
+
+/** Publishes `subject`, then opens its link sheet. After a failure it offers the existing link. */
+function useShareAction(subject: LinkSubject): ShareAction {
+  const store = useAppStore();
+  const isLoading = useAppSelector((state) => selectIsLinkUpdating(state, subject.id));
+  const [sheet, setSheet] = useState<{ isLinkReplaced: boolean } | null>(null);
+  const { startPublish, namesDialog } = usePublishLink(subject, (outcome) => {
+    if (findPublishedLink(store.getState().links, subject)) setSheet(outcome);
+  });
+  return {
+    buttonProps: { icon: 'export-variant', isLoading, onPress: () => startPublish() },
+    overlays: (
+      <>
+        {namesDialog}
+        {sheet && <LinkSheet subject={subject} {...sheet} onClose={() => setSheet(null)} />}
+      </>
+    ),
+  };
+}
 
 interface ShareButtonProps {
   playId: string;
@@ -18,58 +40,37 @@ interface ShareButtonProps {
   isIconOnly?: boolean;
 }
 
-/** Publishes the play, then opens its link sheet. */
 export function ShareButton({ playId, isIconOnly = false }: ShareButtonProps): ReactElement {
-  const store = useAppStore();
-  const { notifications } = useServices();
-  const runGatedAction = useProGate();
-  const isLoading = useAppSelector((state) => playId in state.linkRequests);
-  const [overlay, setOverlay] = useState<'namesDialog' | 'linkSheet' | null>(null);
-  const [isLinkReplaced, setIsLinkReplaced] = useState(false);
-
-  function handlePress(): void {
-    runGatedAction({ type: 'publishPlay' }, () => {
-      // Read on demand, so that an edit on the Board does not render this button again.
-      const play = store.getState().plays[playId];
-      if (play && needsNamesChoice(play)) setOverlay('namesDialog');
-      else void sharePlay();
-    });
-  }
-
-  async function sharePlay(showPlayerNames?: boolean): Promise<void> {
-    setOverlay(null);
-    const result = await store.dispatch(publishPlay(playId, showPlayerNames));
-    if (result.status === 'published') {
-      setIsLinkReplaced(result.isLinkReplaced);
-      setOverlay('linkSheet');
-    } else if (result.status === 'failed') {
-      notifications.showNotice({ kind: 'error', ...describePublishFailure(result.failure) });
-    }
-  }
-
-  const buttonProps = { label: 'Share', icon: 'export-variant', isLoading } as const;
+  const { buttonProps, overlays } = useShareAction({ kind: 'play', id: playId });
   return (
     <>
       {isIconOnly ? (
-        <IconButton {...buttonProps} colour="brand" onPress={handlePress} />
+        <IconButton {...buttonProps} label="Share" colour="brand" />
       ) : (
-        <Button {...buttonProps} variant="text" onPress={handlePress} />
+        <Button {...buttonProps} label="Share" variant="text" />
       )}
-      <ConfirmDialog
-        isOpen={overlay === 'namesDialog'}
-        title="Show player names?"
-        message="Anyone with the link can see this play. You can change your choice at any time."
-        confirmLabel="Numbers only"
-        onConfirm={() => void sharePlay(false)}
-        secondaryAction={{ label: 'Show names', onPress: () => void sharePlay(true) }}
-        onCancel={() => setOverlay(null)}
-      />
-      <LinkSheet
-        playId={playId}
-        isOpen={overlay === 'linkSheet'}
-        isLinkReplaced={isLinkReplaced}
-        onClose={() => setOverlay(null)}
-      />
+      {overlays}
+    </>
+  );
+}
+
+interface ShareCollectionButtonProps {
+  collectionId: string;
+  playCount: number;
+  className?: string;
+}
+
+export function ShareCollectionButton({
+  collectionId,
+  playCount,
+  className,
+}: ShareCollectionButtonProps): ReactElement {
+  const { buttonProps, overlays } = useShareAction({ kind: 'collection', id: collectionId });
+  const label = playCount > 1 ? `Share all ${playCount}` : 'Share';
+  return (
+    <>
+      <Button {...buttonProps} label={label} className={className} />
+      {overlays}
     </>
   );
 }

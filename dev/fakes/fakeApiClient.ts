@@ -1,8 +1,11 @@
-import { MAX_BACKUP_BYTES, MAX_PLAY_BYTES } from '@/domain/limits';
+import { MAX_BACKUP_BYTES } from '@/domain/limits';
 import { backupCodeSchema, type BackupDocument } from '@/domain/schemas/backup';
+import { collectionSnapshotSchema } from '@/domain/schemas/collectionSnapshot';
 import { describeSchemaError } from '@/domain/schemas/describeSchemaError';
 import { editSecretSchema, type LinkKind } from '@/domain/schemas/link';
-import { playSnapshotSchema, type PlaySnapshot } from '@/domain/schemas/play';
+import { playSnapshotSchema } from '@/domain/schemas/play';
+import { formatLinkPath, type LinkAddress } from '@/domain/sharing/linkAddress';
+import { isSnapshotTooLarge, type LinkSnapshot } from '@/domain/sharing/linkSnapshot';
 import type {
   ApiClient,
   ApiFailure,
@@ -11,10 +14,16 @@ import type {
 } from '@/services/api/apiClient';
 import { strToU8 } from 'fflate';
 
+interface StoredLink {
+  kind: LinkKind;
+  snapshot: LinkSnapshot;
+  editSecret: string;
+}
+
 /** The server's behaviour, in memory. Two apps that share one instance share one server. */
 export class FakeApiClient implements ApiClient {
-  /** Published plays by public id. */
-  readonly plays = new Map<string, { snapshot: PlaySnapshot; editSecret: string }>();
+  /** Published plays and collections by public id. */
+  readonly links = new Map<string, StoredLink>();
   /** Backups by backup code. A test can store a damaged or newer document here. */
   readonly backups = new Map<string, { document: unknown; etag: string }>();
   /** While set, every request returns this failure and changes nothing. */
@@ -24,47 +33,48 @@ export class FakeApiClient implements ApiClient {
 
   private sequenceNumber = 0;
 
-  getPlayUrl(publicId: string): string {
-    return `https://pindown.example/p/${publicId}`;
+  getLinkUrl(address: LinkAddress): string {
+    return `https://pindown.example${formatLinkPath(address)}`;
   }
 
-  checkPlay(publicId: string): Promise<ApiResult<null>> {
-    return this.handleRequest(() =>
-      this.plays.has(publicId) ? { ok: true, value: null } : createFailure('notFound'),
-    );
+  downloadLink({ kind, publicId }: LinkAddress): Promise<ApiResult<unknown>> {
+    return this.handleRequest(() => {
+      const stored = this.links.get(publicId);
+      if (stored?.kind !== kind) return createFailure('notFound');
+      return { ok: true, value: { publicId, ...stored.snapshot } };
+    });
   }
 
-  createPlay(snapshot: PlaySnapshot, editSecret: string): Promise<ApiResult<{ publicId: string }>> {
+  createLink(
+    kind: LinkKind,
+    snapshot: LinkSnapshot,
+    editSecret: string,
+  ): Promise<ApiResult<{ publicId: string }>> {
     return this.handleRequest(() => {
       if (!editSecretSchema.safeParse(editSecret).success) return createFailure('unauthorized');
-      const parsed = parseSnapshot(snapshot);
-      if (!parsed.ok) return parsed;
-      const existingEntry = [...this.plays].find(([, play]) => play.editSecret === editSecret);
-      const publicId = existingEntry?.[0] ?? `Play${this.createSequenceId()}`;
-      this.plays.set(publicId, { snapshot: parsed.value, editSecret });
-      return { ok: true, value: { publicId } };
+      const publicId = this.findPublicId(kind, editSecret) ?? `Link${this.createSequenceId()}`;
+      return this.storeLink(publicId, { kind, snapshot, editSecret });
     });
   }
 
-  updatePlay(
-    publicId: string,
-    snapshot: PlaySnapshot,
+  updateLink(
+    { kind, publicId }: LinkAddress,
+    snapshot: LinkSnapshot,
     editSecret: string,
-  ): Promise<ApiResult<null>> {
+  ): Promise<ApiResult<{ publicId: string }>> {
     return this.handleRequest(() => {
-      const parsed = parseSnapshot(snapshot);
-      if (!parsed.ok) return parsed;
-      const access = this.checkPlayAccess(publicId, editSecret);
-      if (access.ok) this.plays.set(publicId, { snapshot: parsed.value, editSecret });
-      return access;
+      const stored = this.links.get(publicId);
+      if (stored?.kind !== kind) return createFailure('notFound');
+      if (stored.editSecret !== editSecret) return createFailure('unauthorized');
+      return this.storeLink(publicId, { kind, snapshot, editSecret });
     });
   }
 
-  deleteLink(_kind: LinkKind, editSecret: string): Promise<ApiResult<null>> {
+  deleteLink(kind: LinkKind, editSecret: string): Promise<ApiResult<null>> {
     return this.handleRequest(() => {
-      const entry = [...this.plays].find(([, play]) => play.editSecret === editSecret);
-      if (!entry) return createFailure('notFound');
-      this.plays.delete(entry[0]);
+      const publicId = this.findPublicId(kind, editSecret);
+      if (!publicId) return createFailure('notFound');
+      this.links.delete(publicId);
       return { ok: true, value: null };
     });
   }
@@ -109,11 +119,22 @@ export class FakeApiClient implements ApiClient {
     return Promise.resolve(this.isResponseLost ? createFailure('timeout') : result);
   }
 
-  private checkPlayAccess(publicId: string, editSecret: string): ApiResult<null> {
-    const stored = this.plays.get(publicId);
-    if (!stored) return createFailure('notFound');
-    if (stored.editSecret !== editSecret) return createFailure('unauthorized');
-    return { ok: true, value: null };
+  private findPublicId(kind: LinkKind, editSecret: string): string | undefined {
+    return [...this.links].find(
+      ([, link]) => link.kind === kind && link.editSecret === editSecret,
+    )?.[0];
+  }
+
+  private storeLink(publicId: string, link: StoredLink): ApiResult<{ publicId: string }> {
+    if (isSnapshotTooLarge(link.kind, link.snapshot)) return createFailure('tooLarge');
+    const schema = link.kind === 'play' ? playSnapshotSchema : collectionSnapshotSchema;
+    const parsed = schema.safeParse(link.snapshot);
+    if (!parsed.success) {
+      const message = describeSchemaError(parsed.error);
+      return { ok: false, failure: { kind: 'invalidRequest', message } };
+    }
+    this.links.set(publicId, { ...link, snapshot: parsed.data });
+    return { ok: true, value: { publicId } };
   }
 
   private createSequenceId(): string {
@@ -124,12 +145,4 @@ export class FakeApiClient implements ApiClient {
 
 function createFailure(kind: Exclude<ApiFailure['kind'], 'invalidRequest'>): ApiResult<never> {
   return { ok: false, failure: { kind } };
-}
-
-function parseSnapshot(snapshot: PlaySnapshot): ApiResult<PlaySnapshot> {
-  if (strToU8(JSON.stringify(snapshot)).length > MAX_PLAY_BYTES) return createFailure('tooLarge');
-  const parsed = playSnapshotSchema.safeParse(snapshot);
-  if (parsed.success) return { ok: true, value: parsed.data };
-  const message = describeSchemaError(parsed.error);
-  return { ok: false, failure: { kind: 'invalidRequest', message } };
 }

@@ -1,3 +1,4 @@
+import { NIL } from 'uuid';
 import { z } from 'zod';
 
 import { indexById } from '@/domain/library/indexById';
@@ -33,6 +34,7 @@ export function upgradeEditSecrets(
     title: plays[playId]?.name ?? UNKNOWN_TITLE,
     publicId: plays[playId]?.publicId ?? null,
     isStopPending: false,
+    playIds: [],
     createdAt: plays[playId]?.publishedAt ?? UNKNOWN_TIMESTAMP,
   }));
 }
@@ -43,10 +45,11 @@ export function upgradePendingUnpublishes(
   return pendingUnpublishes.map(({ publicId, editSecret }) => ({
     editSecret,
     kind: 'play',
-    subjectId: null,
+    subjectId: NIL,
     title: UNKNOWN_TITLE,
     publicId,
     isStopPending: true,
+    playIds: [],
     createdAt: UNKNOWN_TIMESTAMP,
   }));
 }

@@ -11,14 +11,17 @@ export const editSecretSchema = z
 export const linkSchema = z.object({
   editSecret: editSecretSchema,
   kind: z.enum(['play', 'collection']),
-  /** The id of the play or collection, which may no longer exist. Null if it is unknown. */
-  subjectId: idSchema.nullable(),
+  /** The id of the play or collection, which may no longer exist. */
+  subjectId: idSchema,
   /** The subject's name at the last publish. */
   title: z.string(),
   /** Null until a response to the first publish arrives. */
   publicId: publicIdSchema.nullable(),
   /** True from the decision to stop the link until the server confirms its deletion. */
   isStopPending: z.boolean(),
+  /** Each play that was ever sent to a collection's link, for when the link cannot be read. */
+  playIds: z.array(idSchema),
+  /** The time of the last request to create the link. */
   createdAt: timestampSchema,
 });
 

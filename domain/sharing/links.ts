@@ -1,14 +1,23 @@
+import { createId } from '@/domain/ids';
 import type { Library } from '@/domain/schemas/library';
 import type { Link, LinkSubject } from '@/domain/schemas/link';
-import type { Play } from '@/domain/schemas/play';
 
-/** True if `play` has not been edited since the snapshot that its link shows was taken. */
-export function isLinkUpToDate(play: Play): boolean {
-  return play.publishedAt !== null && Date.parse(play.updatedAt) <= Date.parse(play.publishedAt);
+import { listSnapshotPlays, type LinkSnapshot } from './linkSnapshot';
+
+export type PublishedLink = Link & { publicId: string };
+
+export function hasPublicId(link: Link): link is PublishedLink {
+  return link.publicId !== null;
 }
 
 export function indexByEditSecret(links: Link[]): Library['links'] {
   return Object.fromEntries(links.map((link) => [link.editSecret, link]));
+}
+
+export function sortNewestFirst(links: readonly Link[]): Link[] {
+  return [...links].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
 }
 
 /** Lists the links of `subject` that are not being stopped. A restore can leave more than one. */
@@ -20,10 +29,37 @@ export function listSubjectLinks(links: Library['links'], subject: LinkSubject):
 
 /** Returns the link that Share updates: the newest with a public id, or else the newest. */
 export function findCurrentLink(links: Library['links'], subject: LinkSubject): Link | undefined {
-  const newestFirst = listSubjectLinks(links, subject).sort(
-    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  );
-  return newestFirst.find((link) => link.publicId !== null) ?? newestFirst[0];
+  const newestFirst = sortNewestFirst(listSubjectLinks(links, subject));
+  return newestFirst.find(hasPublicId) ?? newestFirst[0];
+}
+
+/** Returns the current link of `subject` if its public id is known, which makes it "shared". */
+export function findPublishedLink(
+  links: Library['links'],
+  subject: LinkSubject,
+): PublishedLink | undefined {
+  const link = findCurrentLink(links, subject);
+  return link && hasPublicId(link) ? link : undefined;
+}
+
+/** Returns the record to store before `snapshot` is uploaded to `link`, or to a new link. */
+export function prepareLink(
+  link: Link | undefined,
+  subject: LinkSubject,
+  snapshot: LinkSnapshot,
+): Link {
+  const playIds = listSnapshotPlays(snapshot).flatMap((play) => play.playId ?? []);
+  return {
+    // A version 4 UUID holds 122 bits from the system's secure random source.
+    editSecret: link?.editSecret ?? createId(),
+    kind: subject.kind,
+    subjectId: subject.id,
+    title: snapshot.name,
+    publicId: link?.publicId ?? null,
+    isStopPending: false,
+    playIds: [...new Set([...(link?.playIds ?? []), ...playIds])],
+    createdAt: link?.publicId ? link.createdAt : new Date().toISOString(),
+  };
 }
 
 /**
@@ -42,8 +78,8 @@ export function mergeDeviceLinks(restored: Library, deviceLinks: Library['links'
   }
 
   const plays = { ...restored.plays };
-  for (const { subjectId } of [...Object.values(restored.links), ...Object.values(deviceLinks)]) {
-    const play = subjectId === null ? undefined : plays[subjectId];
+  for (const { subjectId } of Object.values(links)) {
+    const play = plays[subjectId];
     if (!play) continue;
     const publicId = findCurrentLink(links, { kind: 'play', id: play.id })?.publicId ?? null;
     if (publicId !== play.publicId) plays[play.id] = { ...play, publicId, publishedAt: null };

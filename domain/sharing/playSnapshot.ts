@@ -1,7 +1,7 @@
 import { type Play, type PlaySnapshot, SNAPSHOT_VERSION } from '@/domain/schemas/play';
 
 /** Lists each published field by name, so that a field added to `Play` stays on the device. */
-export function createPlaySnapshot(play: Play, showPlayerNames: boolean): PlaySnapshot {
+export function createPlaySnapshot(play: Play): PlaySnapshot {
   return {
     version: SNAPSHOT_VERSION,
     name: play.name,
@@ -15,13 +15,8 @@ export function createPlaySnapshot(play: Play, showPlayerNames: boolean): PlaySn
       note: scene.note,
       optionId: scene.optionId,
       startsWithFade: scene.startsWithFade,
-      tokens: scene.tokens.map((token) => (showPlayerNames ? token : { ...token, label: '' })),
+      tokens: scene.tokens,
       drawings: scene.drawings.map(({ id, ...drawing }) => drawing),
     })),
   };
-}
-
-/** True if the coach must choose whether to show names before `play` is published. */
-export function needsNamesChoice(play: Play): boolean {
-  return play.scenes.some((scene) => scene.tokens.some((token) => token.label !== ''));
 }

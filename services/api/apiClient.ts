@@ -1,7 +1,8 @@
 import type { Result } from '@/domain/result';
 import type { BackupDocument } from '@/domain/schemas/backup';
 import type { LinkKind } from '@/domain/schemas/link';
-import type { PlaySnapshot } from '@/domain/schemas/play';
+import type { LinkAddress } from '@/domain/sharing/linkAddress';
+import type { LinkSnapshot } from '@/domain/sharing/linkSnapshot';
 
 export type ApiFailure =
   | { kind: 'offline' }
@@ -23,15 +24,20 @@ export type BackupPrecondition =
 
 /** Requests never reject: each failure is an `ApiResult`. */
 export interface ApiClient {
-  getPlayUrl(publicId: string): string;
-  /** Succeeds if the link is live, and fails with `notFound` if it is not. */
-  checkPlay(publicId: string): Promise<ApiResult<null>>;
-  createPlay(snapshot: PlaySnapshot, editSecret: string): Promise<ApiResult<{ publicId: string }>>;
-  updatePlay(
-    publicId: string,
-    snapshot: PlaySnapshot,
+  getLinkUrl(address: LinkAddress): string;
+  /** Fails with `notFound` if the link is stopped. The caller validates the document. */
+  downloadLink(address: LinkAddress): Promise<ApiResult<unknown>>;
+  /** A retry with the same `editSecret` updates the link that the first attempt created. */
+  createLink(
+    kind: LinkKind,
+    snapshot: LinkSnapshot,
     editSecret: string,
-  ): Promise<ApiResult<null>>;
+  ): Promise<ApiResult<{ publicId: string }>>;
+  updateLink(
+    address: LinkAddress,
+    snapshot: LinkSnapshot,
+    editSecret: string,
+  ): Promise<ApiResult<{ publicId: string }>>;
   /** Needs no public id, so it also stops a link whose first response was lost. */
   deleteLink(kind: LinkKind, editSecret: string): Promise<ApiResult<null>>;
   uploadBackup(

@@ -1,8 +1,10 @@
 import { strToU8 } from 'fflate';
 import { z } from 'zod';
 
-import { MAX_BACKUP_BYTES, MAX_PLAY_BYTES } from '@/domain/limits';
-import { publicIdSchema, type PlaySnapshot } from '@/domain/schemas/play';
+import { MAX_BACKUP_BYTES } from '@/domain/limits';
+import { publicIdSchema } from '@/domain/schemas/play';
+import { formatLinkPath } from '@/domain/sharing/linkAddress';
+import { isSnapshotTooLarge } from '@/domain/sharing/linkSnapshot';
 
 import type { ApiClient, ApiResult, BackupPrecondition } from './apiClient';
 import { gzipInChunks } from './gzipInChunks';
@@ -12,9 +14,9 @@ const TOO_LARGE: ApiResult<never> = { ok: false, failure: { kind: 'tooLarge' } }
 
 // Each schema rejects the "200 OK" HTML page with which a captive portal answers every request.
 const etagHeadersSchema = z.object({ etag: z.string() });
-const playResponseSchema = z.object({ data: z.object({ publicId: publicIdSchema }) });
-const createResponseSchema = playResponseSchema.transform(({ data }) => data);
-const existingPlayResponseSchema = playResponseSchema.transform(() => null);
+const linkResponseSchema = z
+  .object({ data: z.looseObject({ publicId: publicIdSchema }) })
+  .transform(({ data }) => data);
 const deleteResponseSchema = z.object({ status: z.literal(204) }).transform(() => null);
 const uploadResponseSchema = z
   .object({ status: z.literal([201, 204]), headers: etagHeadersSchema })
@@ -28,28 +30,29 @@ export function createHttpApiClient(baseUrl: string): ApiClient {
   const backupUrl = `${rootUrl}/backup`;
 
   return {
-    getPlayUrl: (publicId) => `${rootUrl}/p/${publicId}`,
+    getLinkUrl: (address) => rootUrl + formatLinkPath(address),
 
-    checkPlay(publicId): Promise<ApiResult<null>> {
-      const url = `${rootUrl}/plays/${publicId}`;
-      return sendRequest({ method: 'GET', url }, existingPlayResponseSchema);
+    downloadLink({ kind, publicId }): Promise<ApiResult<unknown>> {
+      const url = `${rootUrl}/${kind}s/${publicId}`;
+      return sendRequest({ method: 'GET', url }, linkResponseSchema);
     },
 
-    async createPlay(snapshot, editSecret): Promise<ApiResult<{ publicId: string }>> {
-      if (isSnapshotTooLarge(snapshot)) return TOO_LARGE;
-      const url = `${rootUrl}/plays`;
+    async createLink(kind, snapshot, editSecret): Promise<ApiResult<{ publicId: string }>> {
+      if (isSnapshotTooLarge(kind, snapshot)) return TOO_LARGE;
+      const url = `${rootUrl}/${kind}s`;
       const headers = buildBearerHeader(editSecret);
-      return sendRequest({ method: 'POST', url, headers, data: snapshot }, createResponseSchema);
+      return sendRequest({ method: 'POST', url, headers, data: snapshot }, linkResponseSchema);
     },
 
-    async updatePlay(publicId, snapshot, editSecret): Promise<ApiResult<null>> {
-      if (isSnapshotTooLarge(snapshot)) return TOO_LARGE;
-      const url = `${rootUrl}/plays/${publicId}`;
+    async updateLink(
+      { kind, publicId },
+      snapshot,
+      editSecret,
+    ): Promise<ApiResult<{ publicId: string }>> {
+      if (isSnapshotTooLarge(kind, snapshot)) return TOO_LARGE;
+      const url = `${rootUrl}/${kind}s/${publicId}`;
       const headers = buildBearerHeader(editSecret);
-      return sendRequest(
-        { method: 'PUT', url, headers, data: snapshot },
-        existingPlayResponseSchema,
-      );
+      return sendRequest({ method: 'PUT', url, headers, data: snapshot }, linkResponseSchema);
     },
 
     deleteLink(kind, editSecret): Promise<ApiResult<null>> {
@@ -85,10 +88,6 @@ export function createHttpApiClient(baseUrl: string): ApiClient {
 
 function encodeJson(value: unknown): Uint8Array {
   return strToU8(JSON.stringify(value));
-}
-
-function isSnapshotTooLarge(snapshot: PlaySnapshot): boolean {
-  return encodeJson(snapshot).length > MAX_PLAY_BYTES;
 }
 
 function buildBearerHeader(token: string): Record<string, string> {

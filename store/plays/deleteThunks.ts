@@ -1,5 +1,6 @@
 import { listSubjectLinks } from '@/domain/sharing/links';
 import { collectionRemoved } from '@/store/collections/collectionsSlice';
+import { offerCollectionUpdates } from '@/store/sharing/rewriteLinks';
 import { stopLinks } from '@/store/sharing/stopLinks';
 import type { AppThunk } from '@/store/store';
 
@@ -10,7 +11,10 @@ export function deletePlays(playIds: readonly string[]): AppThunk<Promise<void>>
   return async (dispatch, getState) => {
     const links = playIds.flatMap((id) => listSubjectLinks(getState().links, { kind: 'play', id }));
     for (const playId of playIds) dispatch(playRemoved(playId));
-    await dispatch(stopLinks(links));
+    await Promise.all([
+      dispatch(stopLinks(links)),
+      dispatch(offerCollectionUpdates('deleted', playIds)),
+    ]);
   };
 }
 

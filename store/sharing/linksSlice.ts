@@ -10,7 +10,7 @@ export const linksSlice = createSlice({
   name: 'links',
   initialState,
   reducers: {
-    linkAdded(state, action: PayloadAction<Link>) {
+    linkPrepared(state, action: PayloadAction<Link>) {
       state[action.payload.editSecret] = action.payload;
     },
     linkChanged(state, action: PayloadAction<Pick<Link, 'editSecret'> & Partial<Link>>) {
@@ -26,4 +26,4 @@ export const linksSlice = createSlice({
   },
 });
 
-export const { linkAdded, linkChanged, linkRemoved } = linksSlice.actions;
+export const { linkPrepared, linkChanged, linkRemoved } = linksSlice.actions;

@@ -1,15 +1,18 @@
 import type { Link } from '@/domain/schemas/link';
-import { findCurrentLink } from '@/domain/sharing/links';
+import { findCurrentLink, hasPublicId } from '@/domain/sharing/links';
 import type { ApiResult } from '@/services/api/apiClient';
 import { publicationChanged } from '@/store/plays/playsSlice';
 import type { AppThunk } from '@/store/store';
 
 import { linkChanged, linkRemoved } from './linksSlice';
 
+/** The server can still store an upload after the app has given up on it, for less than this. */
+const MAX_UPLOAD_DURATION_MS = 60_000;
+
 /** Gives the play of `link`, which has ended, the public id of its remaining link, if it has one. */
 function resetPublication({ subjectId }: Link): AppThunk {
   return (dispatch, getState) => {
-    const play = subjectId === null ? undefined : getState().plays[subjectId];
+    const play = getState().plays[subjectId];
     if (!play) return;
     const remainingLink = findCurrentLink(getState().links, { kind: 'play', id: play.id });
     const publicId = remainingLink?.publicId ?? null;
@@ -26,7 +29,14 @@ export function removeStoppedLink(link: Link): AppThunk {
   };
 }
 
-/** Deletes the server's copies of `links`. After a failure the remaining stops stay pending. */
+function canStillBeCreated({ publicId, createdAt }: Link): boolean {
+  return publicId === null && Date.now() - Date.parse(createdAt) < MAX_UPLOAD_DURATION_MS;
+}
+
+/**
+ * Deletes the server's copies of `links`. A stop stays pending until the server has confirmed it,
+ * and `retryPendingStops` sends it again.
+ */
 export function stopLinks(links: readonly Link[]): AppThunk<Promise<ApiResult<null>>> {
   return async (dispatch, _getState, { api }) => {
     for (const link of links) {
@@ -36,7 +46,7 @@ export function stopLinks(links: readonly Link[]): AppThunk<Promise<ApiResult<nu
     for (const link of links) {
       const result = await api.deleteLink(link.kind, link.editSecret);
       if (!result.ok && result.failure.kind !== 'notFound') return result;
-      dispatch(removeStoppedLink(link));
+      if (!canStillBeCreated(link)) dispatch(removeStoppedLink(link));
     }
     return { ok: true, value: null };
   };
@@ -52,8 +62,8 @@ export function reconcileRestoredLinks(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api }) => {
     await dispatch(retryPendingStops());
     for (const link of Object.values(getState().links)) {
-      if (link.publicId === null) continue;
-      const result = await api.checkPlay(link.publicId);
+      if (!hasPublicId(link)) continue;
+      const result = await api.downloadLink(link);
       if (result.ok) continue;
       if (result.failure.kind !== 'notFound') return;
       dispatch(removeStoppedLink(link));

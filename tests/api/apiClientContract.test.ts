@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { FakeApiClient } from '@/dev/fakes/fakeApiClient';
-import { MAX_BACKUP_BYTES, MAX_PLAY_BYTES } from '@/domain/limits';
+import { MAX_BACKUP_BYTES, MAX_LINK_BYTES } from '@/domain/limits';
 import type { ApiClient, ApiResult } from '@/services/api/apiClient';
 import { createHttpApiClient } from '@/services/api/httpApiClient';
 import {
@@ -15,19 +15,6 @@ import { setUpTestServer } from '@/tests/support/testServer';
 
 const server = setUpTestServer();
 
-function createFakeSubject() {
-  const api = new FakeApiClient();
-  return { api, readName: async (publicId: string) => api.plays.get(publicId)?.snapshot.name };
-}
-
-function createHttpSubject() {
-  return {
-    api: createHttpApiClient(server.url),
-    readName: async (publicId: string) =>
-      (await (await server.sendRequest('GET', `/plays/${publicId}`)).json()).name,
-  };
-}
-
 function getValue<T>(result: ApiResult<T>) {
   if (!result.ok) throw new Error(`Expected a success, received ${result.failure.kind}`);
   return result.value;
@@ -38,99 +25,118 @@ function buildFailure(kind: string) {
 }
 
 describe.each([
-  ['FakeApiClient', createFakeSubject],
-  ['the HTTP client with the real server', createHttpSubject],
-])('%s', (_title, createSubject) => {
+  ['FakeApiClient', () => new FakeApiClient()],
+  ['the HTTP client with the real server', () => createHttpApiClient(server.url)],
+])('%s', (_title, createApi) => {
   let api: ApiClient;
-  let readName: (publicId: string) => Promise<string | undefined>;
 
   beforeEach(() => {
-    ({ api, readName } = createSubject());
+    api = createApi();
   });
 
-  describe('plays', () => {
-    async function publishPlay() {
+  describe.each([
+    { kind: 'play', path: 'p', buildNamedSnapshot: (name: string) => buildSnapshot({ name }) },
+    {
+      kind: 'collection',
+      path: 'c',
+      buildNamedSnapshot: (name: string) => ({
+        version: 2,
+        name,
+        plays: [{ ...buildSnapshot(), playId: buildPlay().id }],
+      }),
+    },
+  ] as const)('a link to a $kind', ({ kind, path, buildNamedSnapshot }) => {
+    const snapshot = buildNamedSnapshot('Horns');
+    const editedSnapshot = buildNamedSnapshot('Flex');
+    const unknownAddress = { kind, publicId: 'aB3dE5gH7k' };
+
+    async function createLink() {
       const editSecret = buildEditSecret();
-      const { publicId } = getValue(await api.createPlay(buildSnapshot(), editSecret));
-      return { publicId, editSecret };
+      const { publicId } = getValue(await api.createLink(kind, snapshot, editSecret));
+      return { kind, publicId, editSecret };
     }
 
-    it('publishes a play under a 10-character base62 id', async () => {
-      const { publicId } = await publishPlay();
+    it('has a 10-character base62 id', async () => {
+      const { publicId } = await createLink();
 
       expect(publicId).toMatch(/^[0-9A-Za-z]{10}$/);
     });
 
-    it('builds a link that ends in /p/ and the public id', () => {
-      expect(api.getPlayUrl('aB3dE5gH7k')).toMatch(/^https?:\/\/[^/]+\/p\/aB3dE5gH7k$/);
+    it('has a URL with its kind and id', () => {
+      expect(new URL(api.getLinkUrl(unknownAddress)).pathname).toBe(`/${path}/aB3dE5gH7k`);
     });
 
-    it('gives plays with different edit secrets different ids', async () => {
-      const first = await publishPlay();
+    it('is downloaded as it was uploaded', async () => {
+      const link = await createLink();
 
-      const second = await publishPlay();
+      expect(getValue(await api.downloadLink(link))).toEqual({
+        ...snapshot,
+        publicId: link.publicId,
+      });
+    });
+
+    it('gets another id for another edit secret', async () => {
+      const first = await createLink();
+
+      const second = await createLink();
 
       expect(second.publicId).not.toBe(first.publicId);
     });
 
-    it('returns the same id when a first publish is retried', async () => {
-      const { publicId, editSecret } = await publishPlay();
+    it('keeps its id when the first publish is retried', async () => {
+      const { publicId, editSecret } = await createLink();
 
-      const result = await api.createPlay(buildSnapshot(), editSecret);
+      const result = await api.createLink(kind, snapshot, editSecret);
 
       expect(result).toEqual({ ok: true, value: { publicId } });
     });
 
-    it('stores the newer snapshot when a first publish is retried', async () => {
-      const { publicId, editSecret } = await publishPlay();
+    it('takes the newer snapshot when the first publish is retried', async () => {
+      const link = await createLink();
 
-      await api.createPlay(buildSnapshot({ name: 'Flex' }), editSecret);
+      await api.createLink(kind, editedSnapshot, link.editSecret);
 
-      expect(await readName(publicId)).toBe('Flex');
+      expect(getValue(await api.downloadLink(link))).toMatchObject({ name: 'Flex' });
     });
 
-    it('republishes to the same id', async () => {
-      const { publicId, editSecret } = await publishPlay();
+    it('is updated at the same id', async () => {
+      const link = await createLink();
 
-      getValue(await api.updatePlay(publicId, buildSnapshot({ name: 'Flex' }), editSecret));
+      getValue(await api.updateLink(link, editedSnapshot, link.editSecret));
 
-      expect(await readName(publicId)).toBe('Flex');
+      expect(getValue(await api.downloadLink(link))).toMatchObject({ name: 'Flex' });
     });
 
-    it('confirms a published link', async () => {
-      const { publicId } = await publishPlay();
+    it('is not updated with another edit secret', async () => {
+      const link = await createLink();
 
-      expect(await api.checkPlay(publicId)).toEqual({ ok: true, value: null });
+      const result = await api.updateLink(link, editedSnapshot, buildEditSecret());
+
+      expect(result).toEqual(buildFailure('unauthorized'));
     });
 
-    it('reports an unknown link as not found', async () => {
-      expect(await api.checkPlay('aB3dE5gH7k')).toEqual(buildFailure('notFound'));
+    it('is not created by an update', async () => {
+      const result = await api.updateLink(unknownAddress, snapshot, buildEditSecret());
+
+      expect(result).toEqual(buildFailure('notFound'));
     });
 
-    it('removes a deleted play', async () => {
-      const { publicId, editSecret } = await publishPlay();
+    it('is deleted by its edit secret alone', async () => {
+      const link = await createLink();
 
-      getValue(await api.deleteLink('play', editSecret));
+      getValue(await api.deleteLink(kind, link.editSecret));
 
-      expect(await readName(publicId)).toBeUndefined();
+      expect(await api.downloadLink(link)).toEqual(buildFailure('notFound'));
     });
 
-    describe.each([
-      ['an update', (id: string, secret: string) => api.updatePlay(id, buildSnapshot(), secret)],
-    ])('%s', (_operation, sendWrite) => {
-      it('is unauthorized with another edit secret', async () => {
-        const { publicId } = await publishPlay();
+    it('is not deleted by another edit secret', async () => {
+      await createLink();
 
-        expect(await sendWrite(publicId, buildEditSecret())).toEqual(buildFailure('unauthorized'));
-      });
-
-      it('is notFound for an unknown id', async () => {
-        expect(await sendWrite('0000000000', buildEditSecret())).toEqual(buildFailure('notFound'));
-      });
+      expect(await api.deleteLink(kind, buildEditSecret())).toEqual(buildFailure('notFound'));
     });
 
-    it('names the invalid field of a snapshot', async () => {
-      const result = await api.createPlay({ ...buildSnapshot(), name: '' }, buildEditSecret());
+    it('is refused with the name of an invalid field', async () => {
+      const result = await api.createLink(kind, { ...snapshot, name: '' }, buildEditSecret());
 
       expect(result).toEqual({
         ok: false,
@@ -138,10 +144,12 @@ describe.each([
       });
     });
 
-    it('refuses a snapshot over the size limit', async () => {
-      const snapshot = { ...buildSnapshot(), name: 'x'.repeat(MAX_PLAY_BYTES) };
+    it('is refused over the size limit', async () => {
+      const name = 'x'.repeat(MAX_LINK_BYTES[kind]);
 
-      expect(await api.createPlay(snapshot, buildEditSecret())).toEqual(buildFailure('tooLarge'));
+      const result = await api.createLink(kind, { ...snapshot, name }, buildEditSecret());
+
+      expect(result).toEqual(buildFailure('tooLarge'));
     });
   });
 

@@ -10,7 +10,7 @@ describe('FakeApiClient', () => {
       const api = new FakeApiClient();
       api.failure = { kind };
 
-      const result = await api.createPlay(buildSnapshot(), buildEditSecret());
+      const result = await api.createLink('play', buildSnapshot(), buildEditSecret());
 
       expect(result).toEqual({ ok: false, failure: { kind } });
     },
@@ -20,18 +20,18 @@ describe('FakeApiClient', () => {
     const api = new FakeApiClient();
     api.failure = { kind: 'offline' };
 
-    await api.createPlay(buildSnapshot(), buildEditSecret());
+    await api.createLink('play', buildSnapshot(), buildEditSecret());
 
-    expect(api.plays.size).toBe(0);
+    expect(api.links.size).toBe(0);
   });
 
   it('stores the play but times out when the response is lost', async () => {
     const api = new FakeApiClient();
     api.isResponseLost = true;
 
-    const result = await api.createPlay(buildSnapshot(), buildEditSecret());
+    const result = await api.createLink('play', buildSnapshot(), buildEditSecret());
 
     expect(result).toEqual({ ok: false, failure: { kind: 'timeout' } });
-    expect(api.plays.size).toBe(1);
+    expect(api.links.size).toBe(1);
   });
 });

@@ -15,8 +15,10 @@ import {
 import { PUBLIC_ID } from '@/tests/support/sharingBuilders';
 
 const REQUESTS = {
-  createPlay: (api: ApiClient) => api.createPlay(buildSnapshot(), buildEditSecret()),
-  updatePlay: (api: ApiClient) => api.updatePlay(PUBLIC_ID, buildSnapshot(), buildEditSecret()),
+  downloadLink: (api: ApiClient) => api.downloadLink({ kind: 'play', publicId: PUBLIC_ID }),
+  createLink: (api: ApiClient) => api.createLink('play', buildSnapshot(), buildEditSecret()),
+  updateLink: (api: ApiClient) =>
+    api.updateLink({ kind: 'play', publicId: PUBLIC_ID }, buildSnapshot(), buildEditSecret()),
   deleteLink: (api: ApiClient) => api.deleteLink('play', buildEditSecret()),
   uploadBackup: (api: ApiClient) =>
     api.uploadBackup(buildBackupCode(), buildBackupDocument(), { kind: 'create' }),
@@ -43,13 +45,15 @@ describe('createHttpApiClient', () => {
   it('ignores a trailing slash in the base URL', () => {
     const api = createHttpApiClient('https://pindown.example/');
 
-    expect(api.getPlayUrl(PUBLIC_ID)).toBe(`https://pindown.example/p/${PUBLIC_ID}`);
+    expect(api.getLinkUrl({ kind: 'play', publicId: PUBLIC_ID })).toBe(
+      `https://pindown.example/p/${PUBLIC_ID}`,
+    );
   });
 
   it('returns offline when the connection fails', async () => {
     const { api } = await startStubServer((request) => request.socket.destroy());
 
-    expect(await REQUESTS.createPlay(api)).toEqual({ ok: false, failure: { kind: 'offline' } });
+    expect(await REQUESTS.createLink(api)).toEqual({ ok: false, failure: { kind: 'offline' } });
   });
 
   it('returns timeout when a response is incomplete after 10 s', async () => {
@@ -57,7 +61,7 @@ describe('createHttpApiClient', () => {
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
     onTestFinished(() => void vi.useRealTimers());
 
-    const result = REQUESTS.createPlay(api);
+    const result = REQUESTS.createLink(api);
     await once(server, 'request');
     vi.advanceTimersByTime(10_000);
 

@@ -114,7 +114,9 @@ export function PlayMenu(): ReactElement {
             options={[...listEditOptions(openPlay, dispatch), ...listLibraryOptions(openPlay)]}
             onClose={closeOverlay}
           />
-          <LinkSheet playId={openPlay.id} isOpen={overlay === 'link'} onClose={closeOverlay} />
+          {overlay === 'link' && (
+            <LinkSheet subject={{ kind: 'play', id: openPlay.id }} onClose={closeOverlay} />
+          )}
           {overlay === 'tags' && <TagSheet plays={[openPlay]} onClose={closeOverlay} />}
           {overlay === 'delete' && (
             <DeletePlaysDialog

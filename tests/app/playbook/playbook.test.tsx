@@ -170,6 +170,6 @@ describe('deleting a shared play', () => {
 
     await setAppState('active');
 
-    expect(services.api.plays.size).toBe(0);
+    expect(services.api.links.size).toBe(0);
   });
 });

@@ -18,13 +18,13 @@ describe('Share', () => {
 
     await pressButton('Share');
 
-    const [publicId] = services.api.plays.keys();
+    const [publicId] = services.api.links.keys();
     expect(screen.getByText(`pindown.example/p/${publicId}`)).toBeOnTheScreen();
   });
 
   it('cannot be pressed again during the request', async () => {
     const { services } = await openBoard({ plays: [play], isPro: true });
-    jest.spyOn(services.api, 'createPlay').mockReturnValue(new Promise(() => {}));
+    jest.spyOn(services.api, 'createLink').mockReturnValue(new Promise(() => {}));
 
     await pressButton('Share');
 
@@ -34,7 +34,7 @@ describe('Share', () => {
   it.each([
     ['timeout', /too slow/],
     ['tooLarge', /up to 1 MB/],
-    ['unauthorized', /Share a duplicate/],
+    ['unauthorized', /Stop sharing, then share again/],
   ] as const)('names the cause of the failure %s', async (kind, messagePattern) => {
     const { services } = await openBoard({ plays: [play], isPro: true });
     services.api.failure = { kind };
@@ -47,7 +47,7 @@ describe('Share', () => {
   });
 });
 
-describe('Share in airplane mode (acceptance check 12)', () => {
+describe('Share in airplane mode', () => {
   async function sharePlayOffline() {
     const app = await openBoard({ plays: [buildPlay()], isPro: true });
     app.services.api.failure = { kind: 'offline' };
@@ -107,12 +107,32 @@ describe('Share on a published play', () => {
 
     await pressButton('Share');
 
-    expect(services.api.plays.get(PUBLIC_ID)?.snapshot.scenes).toHaveLength(2);
+    expect(services.api.links.get(PUBLIC_ID)?.snapshot.scenes).toHaveLength(2);
+  });
+
+  it('still offers the link when offline', async () => {
+    const { services } = await openBoard({ ...buildPublishedSeed(play), isPro: true });
+    services.api.failure = { kind: 'offline' };
+
+    await pressButton('Share');
+
+    expect(screen.getByRole('button', { name: 'Copy link' })).toBeOnTheScreen();
+  });
+
+  it('says that the link was replaced after asking about names again', async () => {
+    const namedPlay = buildPublishedPlay({ tokens: [buildToken({ label: 'Sam' })] });
+    const { services } = await openBoard({ ...buildPublishedSeed(namedPlay), isPro: true });
+    services.api.links.clear();
+    await pressButton('Share');
+
+    await pressButton('Numbers only');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/This play has a new link/);
   });
 
   it('says so when the link had to be replaced', async () => {
     const { services } = await openBoard({ ...buildPublishedSeed(play), isPro: true });
-    services.api.plays.clear();
+    services.api.links.clear();
 
     await pressButton('Share');
 
@@ -130,7 +150,7 @@ describe('Undo on the Board', () => {
 
     await pressButton('Undo');
 
-    const [publicId] = app.services.api.plays.keys();
+    const [publicId] = app.services.api.links.keys();
     expect(app.getPlay()).toMatchObject({ scenes: play.scenes, publicId });
   });
 

@@ -84,7 +84,11 @@ it('restores the version 1 backup document to the library of the device records'
   const { store, services } = await createTestStore();
   services.api.backups.set(BACKUP_CODE, { document: backupDocument, etag: '"1"' });
   const [editSecret] = Object.values(backupDocument.editSecrets);
-  services.api.plays.set(publishedSnapshot.publicId, { snapshot: publishedSnapshot, editSecret });
+  services.api.links.set(publishedSnapshot.publicId, {
+    kind: 'play',
+    snapshot: publishedSnapshot,
+    editSecret,
+  });
 
   await downloadAndRestoreBackup(store, BACKUP_CODE);
 

@@ -1,0 +1,71 @@
+import type { Result } from '@/domain/result';
+import type { Link, LinkSubject } from '@/domain/schemas/link';
+import { findCurrentLink, findPublishedLink, prepareLink } from '@/domain/sharing/links';
+import { createDeviceCopy, type LinkSnapshot } from '@/domain/sharing/linkSnapshot';
+import { applyNamesChoice, inferNamesChoice, type NamesChoice } from '@/domain/sharing/liveCopy';
+import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { publicationChanged } from '@/store/plays/playsSlice';
+import type { AppThunk } from '@/store/store';
+
+import { readLiveCopy, runLinkUpdate, writeLiveCopy, type LinkFailure } from './linkRequests';
+import { linkChanged, linkPrepared } from './linksSlice';
+
+type PublishResult = Result<
+  { publicId: string },
+  LinkFailure | { kind: 'namesChoiceRequired' } | { kind: 'cancelled' }
+>;
+
+const CANCELLED: PublishResult = { ok: false, failure: { kind: 'cancelled' } };
+
+/**
+ * Publishes `subject` to its link, or to a new one if it has none or that one was stopped. Without
+ * `namesChoice` it uploads no name that the link does not already show. It is `cancelled` if the
+ * subject is deleted, or its link stopped, in the meantime.
+ */
+export function publishLink(
+  subject: LinkSubject,
+  namesChoice?: NamesChoice,
+): AppThunk<Promise<PublishResult>> {
+  return runLinkUpdate(subject.id, async (dispatch, getState): Promise<PublishResult> => {
+    const getCurrentLink = (): Link | undefined => findCurrentLink(getState().links, subject);
+    const liveCopy = await dispatch(findLiveCopy(subject));
+    if (!liveCopy.ok) return liveCopy;
+
+    const deviceCopy = createDeviceCopy(getState(), subject);
+    if (!deviceCopy || (liveCopy.value && !getCurrentLink())) return CANCELLED;
+    const choice = namesChoice ?? inferNamesChoice(deviceCopy, liveCopy.value);
+    if (!choice) return { ok: false, failure: { kind: 'namesChoiceRequired' } };
+
+    const publishedAt = new Date().toISOString();
+    const link = prepareLink(getCurrentLink(), subject, deviceCopy.snapshot);
+    dispatch(linkPrepared(link));
+    // A link whose edit secret is lost can never be updated or stopped.
+    if (link.publicId === null && !(await dispatch(flushAutosave()))) {
+      return { ok: false, failure: { kind: 'linkNotSaved' } };
+    }
+
+    const upload = await dispatch(writeLiveCopy(link, applyNamesChoice(deviceCopy, choice)));
+    if (!upload.ok) return upload;
+    const { publicId } = upload.value;
+    dispatch(linkChanged({ editSecret: link.editSecret, publicId }));
+    if (!getCurrentLink()) return CANCELLED;
+
+    if (subject.kind === 'play') {
+      dispatch(publicationChanged({ playId: subject.id, publicId, publishedAt }));
+    }
+    return upload;
+  });
+}
+
+/** Reads the current link of `subject`, skipping stopped links. The value is null if none is live. */
+function findLiveCopy(
+  subject: LinkSubject,
+): AppThunk<Promise<Result<LinkSnapshot | null, LinkFailure>>> {
+  return async (dispatch, getState) => {
+    const link = findPublishedLink(getState().links, subject);
+    if (!link) return { ok: true, value: null };
+    const result = await dispatch(readLiveCopy(link));
+    const isStopped = !result.ok && result.failure.kind === 'notFound';
+    return isStopped ? dispatch(findLiveCopy(subject)) : result;
+  };
+}

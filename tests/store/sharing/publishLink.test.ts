@@ -1,0 +1,229 @@
+import { describe, expect, it, vi } from 'vitest';
+
+import { checkLink } from '@/store/sharing/linkRequests';
+import { buildPlay, buildScene, buildSquad, buildToken } from '@/tests/support/builders';
+import { createTestStore } from '@/tests/support/createTestStore';
+import { getPublishedLabels, listPublishedPlays } from '@/tests/support/sharingBuilders';
+import {
+  createPublishedDevice,
+  createSharingDevice,
+  LINK_KINDS,
+} from '@/tests/support/sharingDevice';
+
+const NAMES_QUESTION = { ok: false, failure: { kind: 'namesChoiceRequired' } };
+
+describe.each(LINK_KINDS)('the first publish of a %s', (kind) => {
+  it('asks about names before it uploads anything', async () => {
+    const { api, publishSubject } = await createSharingDevice(kind);
+
+    const result = await publishSubject();
+
+    expect(result).toEqual(NAMES_QUESTION);
+    expect(api.links.size).toBe(0);
+  });
+
+  it('asks nothing when there are no names', async () => {
+    const { publishSubject } = await createSharingDevice(kind, { plays: [buildPlay()] });
+
+    expect((await publishSubject()).ok).toBe(true);
+  });
+
+  it.each([
+    ['showNames', 'Sam'],
+    ['numbersOnly', ''],
+  ] as const)('with %s uploads the label "%s"', async (choice, expectedLabel) => {
+    const { api, publishSubject } = await createSharingDevice(kind);
+
+    await publishSubject(choice);
+
+    expect(getPublishedLabels(api)).toEqual([expectedLabel]);
+  });
+
+  describe("with a squad player's name in a note", () => {
+    const squad = buildSquad({ playerCount: 1 });
+    const seed = {
+      squads: [{ ...squad, players: [{ ...squad.players[0], name: 'Maya Chen', number: 12 }] }],
+      plays: [buildPlay({ scenes: [buildScene({ note: 'Maya inbounds' })] })],
+    };
+
+    it('asks about names', async () => {
+      const { publishSubject } = await createSharingDevice(kind, seed);
+
+      expect(await publishSubject()).toEqual(NAMES_QUESTION);
+    });
+
+    it('uploads their number for numbers only', async () => {
+      const { api, publishSubject } = await createSharingDevice(kind, seed);
+
+      await publishSubject('numbersOnly');
+
+      expect(listPublishedPlays(api)[0].scenes[0].note).toBe('12 inbounds');
+    });
+  });
+
+  it('stores the edit secret before the request', async () => {
+    const { api, services, publishSubject } = await createSharingDevice(kind);
+    const createLink = vi.spyOn(api, 'createLink').mockReturnValue(new Promise(() => {}));
+
+    void publishSubject('showNames');
+    await vi.waitUntil(() => createLink.mock.lastCall, { interval: 1 });
+
+    const relaunched = await createTestStore({ services });
+    expect(Object.keys(relaunched.store.getState().links)).toEqual([createLink.mock.lastCall[2]]);
+  });
+
+  it('uploads nothing if the edit secret cannot be stored', async () => {
+    const { api, services, publishSubject } = await createSharingDevice(kind);
+    vi.spyOn(console, 'warn').mockReturnValueOnce();
+    services.storage.failWritesAfter(0);
+
+    const result = await publishSubject('showNames');
+
+    expect(result.failure).toEqual({ kind: 'linkNotSaved' });
+    expect(api.links.size).toBe(0);
+  });
+
+  it('makes one link when it is retried after a lost response', async () => {
+    const { api, publishSubject } = await createSharingDevice(kind);
+    api.isResponseLost = true;
+    await publishSubject('showNames');
+    api.isResponseLost = false;
+
+    await publishSubject('showNames');
+
+    expect(api.links.size).toBe(1);
+  });
+
+  it('makes one link when it is started twice at once', async () => {
+    const { api, publishSubject } = await createSharingDevice(kind);
+
+    await Promise.all([publishSubject('showNames'), publishSubject('showNames')]);
+
+    expect(api.links.size).toBe(1);
+  });
+});
+
+describe.each(LINK_KINDS)("an update of a %s's link", (kind) => {
+  it('uploads an edit to the same link', async () => {
+    const { api, changePlay, getLink, publishSubject } = await createPublishedDevice(kind);
+    const { publicId } = getLink();
+    changePlay({ name: 'Flex' });
+
+    const result = await publishSubject();
+
+    expect(result.value).toEqual({ publicId });
+    expect(listPublishedPlays(api)).toMatchObject([{ name: 'Flex' }]);
+  });
+
+  it.each([
+    ['showNames', 'Sam'],
+    ['numbersOnly', ''],
+  ] as const)('follows a live copy that has %s', async (choice, expectedLabel) => {
+    const { api, publishSubject } = await createPublishedDevice(kind, choice);
+
+    const result = await publishSubject();
+
+    expect(result.ok).toBe(true);
+    expect(getPublishedLabels(api)).toEqual([expectedLabel]);
+  });
+
+  it('asks before it uploads a name that the live copy lacks', async () => {
+    const { changePlay, publishSubject } = await createPublishedDevice(kind);
+    changePlay({ scenes: [buildScene({ tokens: [buildToken({ label: 'Sam Jones' })] })] });
+
+    expect(await publishSubject()).toEqual(NAMES_QUESTION);
+  });
+
+  it('uploads nothing if the live copy cannot be read', async () => {
+    const { api, changePlay, publishSubject } = await createPublishedDevice(kind);
+    vi.spyOn(api, 'downloadLink').mockResolvedValue({ ok: false, failure: { kind: 'timeout' } });
+    changePlay({ name: 'Flex' });
+
+    await publishSubject();
+
+    expect(listPublishedPlays(api)).toMatchObject([{ name: 'Horns' }]);
+  });
+
+  it('asks about names again if the link was stopped', async () => {
+    const { api, publishSubject } = await createPublishedDevice(kind);
+    api.links.clear();
+
+    expect(await publishSubject()).toEqual(NAMES_QUESTION);
+  });
+
+  it('restarts a stopped link with a new edit secret', async () => {
+    const { api, getLink, publishSubject } = await createPublishedDevice(kind);
+    const stoppedLink = getLink();
+    api.links.clear();
+
+    await publishSubject('showNames');
+
+    expect(getLink().editSecret).not.toBe(stoppedLink.editSecret);
+  });
+});
+
+describe.each(LINK_KINDS)("the check of a %s's link", (kind) => {
+  it.each(['showNames', 'numbersOnly'] as const)('finds it up to date after %s', async (choice) => {
+    const { store, getLink } = await createPublishedDevice(kind, choice);
+
+    const result = await store.dispatch(checkLink(getLink()));
+
+    expect(result.value.isUpToDate).toBe(true);
+  });
+
+  it.each([
+    [{ name: 'Flex' }, false],
+    [{ courtSide: 'LEFT' }, true],
+    [{ tags: ['Zone'] }, true],
+  ])('after the change %j finds that up to date is %s', async (changes, expected) => {
+    const { store, changePlay, getLink } = await createPublishedDevice(kind);
+    changePlay(changes);
+
+    const result = await store.dispatch(checkLink(getLink()));
+
+    expect(result.value.isUpToDate).toBe(expected);
+  });
+
+  it('finds the names of an upload whose response was lost', async () => {
+    const { store, api, getLink, publishSubject } = await createPublishedDevice(
+      kind,
+      'numbersOnly',
+    );
+    const updateLink = api.updateLink.bind(api);
+    vi.spyOn(api, 'updateLink').mockImplementation(async (...parameters) => {
+      await updateLink(...parameters);
+      return { ok: false, failure: { kind: 'timeout' } };
+    });
+    await publishSubject('showNames');
+
+    const result = await store.dispatch(checkLink(getLink()));
+
+    expect(result.value.isShowingNames).toBe(true);
+  });
+
+  it('removes the record of a link that another device stopped', async () => {
+    const { store, api, getLink } = await createPublishedDevice(kind);
+    api.links.clear();
+
+    await store.dispatch(checkLink(getLink()));
+
+    expect(store.getState().links).toEqual({});
+  });
+});
+
+describe("a play's public id", () => {
+  it('is set by a publish', async () => {
+    const { store, play, getLink } = await createPublishedDevice('play');
+
+    expect(store.getState().plays[play.id].publicId).toBe(getLink().publicId);
+  });
+
+  it('stays null after a lost response', async () => {
+    const { store, api, play, publishSubject } = await createSharingDevice('play');
+    api.isResponseLost = true;
+
+    await publishSubject('showNames');
+
+    expect(store.getState().plays[play.id]).toEqual(play);
+  });
+});

@@ -1,0 +1,102 @@
+import { describe, expect, it, vi } from 'vitest';
+
+import { createBackupDocument } from '@/domain/backup/backupDocument';
+import { checkLink } from '@/store/sharing/linkRequests';
+import { publishLink } from '@/store/sharing/publishLink';
+import { hideLinkNames } from '@/store/sharing/rewriteLinks';
+import { stopLinks } from '@/store/sharing/stopLinks';
+import { buildBackupCode } from '@/tests/support/apiBuilders';
+import { createSecondPhone, downloadAndRestoreBackup } from '@/tests/support/backupPhones';
+import { getPublishedLabels } from '@/tests/support/sharingBuilders';
+import {
+  createPublishedDevice,
+  createSharingDevice,
+  LINK_KINDS,
+} from '@/tests/support/sharingDevice';
+
+const OFFLINE = { ok: false, failure: { kind: 'offline' } } as const;
+
+/** Puts a backup of the device's library on the server, and returns its code. */
+function storeBackup({ store, services }) {
+  const backupCode = buildBackupCode();
+  const document = createBackupDocument(store.getState());
+  services.api.backups.set(backupCode, { document, etag: '"1"' });
+  return backupCode;
+}
+
+describe.each(LINK_KINDS)("after a restore, a %s's link", (kind) => {
+  it('stays numbers only if its names were hidden after the backup', async () => {
+    const device = await createPublishedDevice(kind);
+    const backupCode = storeBackup(device);
+    await device.store.dispatch(hideLinkNames(device.getLink()));
+    await downloadAndRestoreBackup(device.store, backupCode);
+
+    await device.publishSubject();
+
+    expect(getPublishedLabels(device.api)).toEqual(['']);
+  });
+
+  it('is found to show names if it is newer than the backup', async () => {
+    const device = await createSharingDevice(kind);
+    const backupCode = storeBackup(device);
+    await device.publishSubject('showNames');
+    await downloadAndRestoreBackup(device.store, backupCode);
+
+    const result = await device.store.dispatch(checkLink(device.getLink()));
+
+    expect(result.value.isShowingNames).toBe(true);
+  });
+
+  it('is updated in place from a second device', async () => {
+    const device = await createPublishedDevice(kind);
+    const { store } = await createSecondPhone(device.api);
+    await downloadAndRestoreBackup(store, storeBackup(device));
+
+    const result = await store.dispatch(publishLink(device.subject));
+
+    expect(result.value).toEqual({ publicId: device.getLink().publicId });
+  });
+
+  it('keeps working when a colleague then restores their own backup', async () => {
+    const device = await createPublishedDevice(kind);
+    const colleague = await createSecondPhone(device.api);
+    const colleagueCode = storeBackup(colleague);
+    await downloadAndRestoreBackup(colleague.store, storeBackup(device));
+
+    await downloadAndRestoreBackup(colleague.store, colleagueCode);
+
+    expect(colleague.store.getState().links).toEqual(device.store.getState().links);
+    expect(device.api.links.size).toBe(1);
+  });
+
+  it('keeps its pending stop', async () => {
+    const device = await createPublishedDevice(kind);
+    const backupCode = storeBackup(device);
+    vi.spyOn(device.api, 'deleteLink').mockResolvedValue(OFFLINE);
+    await device.store.dispatch(stopLinks([device.getLink()]));
+
+    await downloadAndRestoreBackup(device.store, backupCode);
+
+    expect(Object.values(device.store.getState().links)).toMatchObject([{ isStopPending: true }]);
+  });
+
+  it('is dropped if it was stopped after the backup', async () => {
+    const device = await createPublishedDevice(kind);
+    const backupCode = storeBackup(device);
+    await device.store.dispatch(stopLinks([device.getLink()]));
+
+    await downloadAndRestoreBackup(device.store, backupCode);
+
+    await expect.poll(() => device.store.getState().links).toEqual({});
+  });
+});
+
+it('gives a restored play the public id of a link that is newer than the backup', async () => {
+  const device = await createSharingDevice('play');
+  const backupCode = storeBackup(device);
+  await device.publishSubject('showNames');
+
+  await downloadAndRestoreBackup(device.store, backupCode);
+
+  expect(device.store.getState().plays[device.play.id].publicId).toBe(device.getLink().publicId);
+});
