@@ -12,6 +12,8 @@ const ICON_FOREGROUND_PATH = './assets/icon-foreground.png';
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   ...baseAppConfig,
+  // The viewer's "Save a copy" button opens pindown://p/<id> or pindown://c/<id>.
+  scheme: 'pindown',
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   ios: {

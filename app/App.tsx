@@ -18,6 +18,7 @@ import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/services/services';
 import { createAppStore } from '@/store/store';
 
+import { createDeepLinkProps } from './navigation/deepLinks';
 import { navigationTheme } from './navigation/navigationTheme';
 import { RootNavigator } from './navigation/RootNavigator';
 import { useAppFonts } from './useAppFonts';
@@ -49,6 +50,7 @@ export function App({ services }: { services: Services }): ReactElement {
 function AppContent(): ReactElement | null {
   const areFontsSettled = useAppFonts();
   const isLoadingData = useAppSelector((state) => state.persistence.loadStatus === 'loading');
+  const [deepLinkProps] = useState(createDeepLinkProps);
   useAppLifecycle();
 
   useEffect(() => {
@@ -59,7 +61,7 @@ function AppContent(): ReactElement | null {
   return (
     // Sheets and dialogs render outside their screen's own boundary.
     <ErrorBoundary>
-      <NavigationContainer theme={navigationTheme}>
+      <NavigationContainer theme={navigationTheme} {...deepLinkProps}>
         <OverlayHost>
           <StorageGate>
             <RootNavigator />

@@ -7,6 +7,7 @@ import { BoardScreen } from '@/app/playbook/BoardScreen';
 import { CollectionPlaysScreen } from '@/app/playbook/CollectionPlaysScreen';
 import { CollectionScreen } from '@/app/playbook/CollectionScreen';
 import { HuddleScreen } from '@/app/playbook/HuddleScreen';
+import { SaveCopyScreen } from '@/app/playbook/SaveCopyScreen';
 import { StarterPlayScreen } from '@/app/playbook/StarterPlayScreen';
 import { PaywallScreen } from '@/app/settings/PaywallScreen';
 import { PrivacyScreen } from '@/app/settings/PrivacyScreen';
@@ -42,6 +43,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="StarterPlay" component={StarterPlayScreen} />
       <Stack.Screen name="Collection" component={CollectionScreen} />
       <Stack.Screen name="CollectionPlays" component={CollectionPlaysScreen} />
+      <Stack.Screen name="SaveCopy" component={SaveCopyScreen} />
       <Stack.Screen name="SquadEdit" component={SquadEditScreen} />
       <Stack.Screen name="RosterPaste" component={RosterPasteScreen} />
       <Stack.Screen name="GamePlan" component={GamePlanScreen} />

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { LinkAddress } from '@/domain/sharing/linkAddress';
+
 export type TabParamList = {
   Playbook: undefined;
   Squads: undefined;
@@ -18,6 +20,7 @@ export type RootStackParamList = {
   StarterPlay: { starterPlayId: string };
   Collection: { collectionId: string };
   CollectionPlays: { collectionId: string };
+  SaveCopy: LinkAddress;
   SquadEdit: { squadId: string };
   RosterPaste: { squadId: string };
   GamePlan: { gameId: string };

@@ -10,6 +10,8 @@ import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { EmptyPlaceholder } from '@/components/shared/EmptyPlaceholder';
+import { ShareCollectionButton } from '@/components/sharing/ShareButton';
+import { SharedBadge, useIsCollectionShared } from '@/components/sharing/SharedBadge';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/domain/text';
@@ -26,6 +28,7 @@ export function CollectionScreen({
     (state) => selectCollectionPlays(state, collectionId),
     shallowEqual,
   );
+  const isShared = useIsCollectionShared(collectionId);
   // The screen of a deleted collection stays mounted while it closes.
   if (!collection) return null;
 
@@ -48,6 +51,7 @@ export function CollectionScreen({
         <>
           <View className="flex-row items-center justify-between px-4 pb-2">
             <Text colour="foreground-secondary">{formatCount(plays.length, 'play')}</Text>
+            {isShared && <SharedBadge />}
           </View>
           <CollectionPlayList collectionId={collectionId} plays={plays} />
           <ScreenFooter>
@@ -58,6 +62,11 @@ export function CollectionScreen({
                 variant="secondary"
                 onPress={() => navigation.navigate('Huddle', { collectionId })}
                 className="grow"
+              />
+              <ShareCollectionButton
+                collectionId={collectionId}
+                playCount={plays.length}
+                className="grow-[2]"
               />
             </ButtonRow>
           </ScreenFooter>

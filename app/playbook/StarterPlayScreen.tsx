@@ -5,9 +5,9 @@ import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { HuddleButton } from '@/components/playbook/HuddleButton';
+import { PlayPreview } from '@/components/playbook/PlayPreview';
 import { AddStarterPlayButton } from '@/components/starterPlays/AddStarterPlayButton';
 import { StarterPlayDetails } from '@/components/starterPlays/StarterPlayDetails';
-import { StarterPlayPlayer } from '@/components/starterPlays/StarterPlayPlayer';
 import { getPreviewPlay } from '@/domain/playbook/starterPlayPreviews';
 import { getStarterPlay } from '@/domain/starterPlays/starterPlays';
 
@@ -19,7 +19,7 @@ export function StarterPlayScreen({ route }: RootScreenProps<'StarterPlay'>): Re
       <DetailHeader title={starterPlay.name}>
         <HuddleButton name={starterPlay.name} subject={{ starterPlayId }} />
       </DetailHeader>
-      <StarterPlayPlayer
+      <PlayPreview
         key={starterPlayId}
         play={getPreviewPlay(starterPlayId)}
         footer={
@@ -29,7 +29,7 @@ export function StarterPlayScreen({ route }: RootScreenProps<'StarterPlay'>): Re
         }
       >
         <StarterPlayDetails starterPlay={starterPlay} />
-      </StarterPlayPlayer>
+      </PlayPreview>
     </Screen>
   );
 }

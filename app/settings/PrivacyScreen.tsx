@@ -12,10 +12,12 @@ import { Text } from '@/components/ui/Text';
 const TOPICS: { icon: IconName; title: string; paragraphs: string[] }[] = [
   {
     icon: 'link-variant',
-    title: 'When you share a play',
+    title: 'When you share a play or collection',
     paragraphs: [
       "Its name, court, drawings and notes go to Pindown's server, with each player's number, position and colour. Players' names go only if you choose to show them.",
-      'Anyone with the link can watch it, until you stop sharing or delete the play.',
+      'With numbers only, the names in the play and in your squads are also taken out of notes, text and titles.',
+      'Anyone with the link can watch it and save a copy, until you stop sharing or delete it. A copy that they have saved stays theirs.',
+      "A collection's link holds its own copies of its plays. Settings lists every link, under Shared links.",
     ],
   },
   {

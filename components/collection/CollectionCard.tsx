@@ -5,6 +5,7 @@ import { shallowEqual } from 'react-redux';
 
 import { PlayThumbnail } from '@/components/diagram/PlayThumbnail';
 import { HuddleButton } from '@/components/playbook/HuddleButton';
+import { SharedBadge, useIsCollectionShared } from '@/components/sharing/SharedBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { getThumbnailSceneIndex } from '@/domain/playbook/playList';
@@ -26,6 +27,7 @@ export const CollectionCard = memo(function CollectionCard({
     (state) => selectCollectionPlays(state, collectionId),
     shallowEqual,
   );
+  const isShared = useIsCollectionShared(collectionId);
   const [firstPlay] = plays;
   const playCountText = formatCount(plays.length, 'play');
 
@@ -35,7 +37,7 @@ export const CollectionCard = memo(function CollectionCard({
         role="button"
         testID="collection-card"
         aria-label={name}
-        aria-valuetext={playCountText}
+        aria-valuetext={isShared ? `${playCountText}, Shared` : playCountText}
         onPress={() => navigation.navigate('Collection', { collectionId })}
         className="flex-1 flex-row items-center gap-3 p-2.5 pr-0 active:opacity-60"
       >
@@ -59,6 +61,7 @@ export const CollectionCard = memo(function CollectionCard({
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text colour="foreground-secondary">{playCountText}</Text>
+            {isShared && <SharedBadge />}
           </View>
           {firstPlay && (
             <Text variant="footnote" colour="foreground-secondary" numberOfLines={1}>

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
-import { OptionsSheet } from '@/components/shared/OptionsSheet';
+import { OptionsSheet, type SheetOption } from '@/components/shared/OptionsSheet';
+import { LinkSheet } from '@/components/sharing/LinkSheet';
+import { useIsCollectionShared } from '@/components/sharing/SharedBadge';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Collection } from '@/domain/schemas/collection';
 import type { Play } from '@/domain/schemas/play';
-import { findCurrentLink } from '@/domain/sharing/links';
-import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { usePdfExport } from '@/hooks/usePdfExport';
 import { collectionChanged } from '@/store/collections/collectionsSlice';
 import { deleteCollection } from '@/store/plays/deleteThunks';
@@ -26,10 +27,17 @@ export function CollectionMenu({
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { exportPdf, isExporting } = usePdfExport();
-  const link = useAppSelector((state) => findCurrentLink(state.links, { kind: 'collection', id }));
-  const [openOverlay, setOpenOverlay] = useState<'options' | 'rename' | 'delete' | null>(null);
+  const isShared = useIsCollectionShared(id);
+  const [openOverlay, setOpenOverlay] = useState<'options' | 'rename' | 'link' | 'delete' | null>(
+    null,
+  );
   const closeOverlay = (): void => setOpenOverlay(null);
-  const linkWarning = link?.publicId ? ', and its shared link will stop working' : '';
+  const linkWarning = isShared ? ', and its shared link will stop working' : '';
+  const linkOption: SheetOption = {
+    icon: 'link-variant',
+    label: 'Shared link',
+    onPress: () => setOpenOverlay('link'),
+  };
 
   function handleDelete(): void {
     navigation.goBack();
@@ -55,6 +63,7 @@ export function CollectionMenu({
             label: 'Add or remove plays',
             onPress: () => navigation.navigate('CollectionPlays', { collectionId: id }),
           },
+          ...(isShared ? [linkOption] : []),
           {
             icon: 'file-pdf-box',
             label: 'Export PDF',
@@ -75,6 +84,9 @@ export function CollectionMenu({
           onSubmit={(nextName) => dispatch(collectionChanged({ id, name: nextName }))}
           onClose={closeOverlay}
         />
+      )}
+      {openOverlay === 'link' && (
+        <LinkSheet subject={{ kind: 'collection', id }} onClose={closeOverlay} />
       )}
       <ConfirmDialog
         isOpen={openOverlay === 'delete'}

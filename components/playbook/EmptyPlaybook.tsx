@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { PlayThumbnail } from '@/components/diagram/PlayThumbnail';
 import { EmptyCard } from '@/components/shared/EmptyPlaceholder';
+import { AddFromLinkSheet } from '@/components/sharing/copy/AddFromLinkSheet';
 import { StarterPlayTile, useTileLayout } from '@/components/starterPlays/StarterPlayTile';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -30,6 +31,7 @@ export function EmptyPlaybook({
 }: EmptyPlaybookProps): ReactElement {
   const { height } = useWindowDimensions();
   const { columnCount, tileWidth } = useTileLayout();
+  const [isAddingFromLink, setIsAddingFromLink] = useState(false);
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerClassName="px-4 pb-4 pt-2">
       <EmptyCard
@@ -54,6 +56,14 @@ export function EmptyPlaybook({
           <StarterPlayTile key={starterPlay.id} starterPlay={starterPlay} width={tileWidth} />
         ))}
       </View>
+      <Button
+        label="Add from a link"
+        icon="link-variant-plus"
+        variant="text"
+        onPress={() => setIsAddingFromLink(true)}
+        className="mt-2"
+      />
+      {isAddingFromLink && <AddFromLinkSheet onClose={() => setIsAddingFromLink(false)} />}
     </ScrollView>
   );
 }

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { PlayThumbnail } from '@/components/diagram/PlayThumbnail';
 import { FormatBadge } from '@/components/shared/FormatBadge';
 import { getAccessibilityActionProps, type RowAction } from '@/components/shared/SwipeableRow';
-import { Badge } from '@/components/ui/Badge';
+import { SharedBadge } from '@/components/sharing/SharedBadge';
 import { CheckboxIndicator } from '@/components/ui/Checkbox';
 import { Text } from '@/components/ui/Text';
 import { FORMAT_LABELS } from '@/domain/format';
@@ -72,7 +72,7 @@ export function PlayCard({
           <Text colour="foreground-secondary">{details.join(' · ')}</Text>
           <View className="mt-1.5 flex-row items-center gap-2">
             <FormatBadge format={play.format} />
-            {isShared && <Badge label="Shared" tone="success" icon="link-variant" />}
+            {isShared && <SharedBadge />}
             {play.tags.length > 0 && (
               <Text
                 variant="footnote"

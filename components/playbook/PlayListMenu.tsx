@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { OptionsSheet } from '@/components/shared/OptionsSheet';
+import { AddFromLinkSheet } from '@/components/sharing/copy/AddFromLinkSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Play } from '@/domain/schemas/play';
 import { formatCount } from '@/domain/text';
@@ -13,7 +14,8 @@ interface PlayListMenuProps {
 }
 
 export function PlayListMenu({ plays, title }: PlayListMenuProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'options' | 'addFromLink' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
   const { exportPdf, isExporting } = usePdfExport();
   return (
     <>
@@ -21,13 +23,19 @@ export function PlayListMenu({ plays, title }: PlayListMenuProps): ReactElement 
         icon="dots-horizontal"
         label="Playbook options"
         isLoading={isExporting}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setOpenSheet('options')}
       />
       <OptionsSheet
-        isOpen={isOpen}
+        isOpen={openSheet === 'options'}
         title="My plays"
-        onClose={() => setIsOpen(false)}
+        onClose={closeSheet}
         options={[
+          {
+            icon: 'link-variant-plus',
+            label: 'Add from a link',
+            description: 'Save a copy of what a coach shared',
+            onPress: () => setOpenSheet('addFromLink'),
+          },
           {
             icon: 'file-pdf-box',
             label: 'Export PDF',
@@ -37,6 +45,7 @@ export function PlayListMenu({ plays, title }: PlayListMenuProps): ReactElement 
           },
         ]}
       />
+      {openSheet === 'addFromLink' && <AddFromLinkSheet onClose={closeSheet} />}
     </>
   );
 }

@@ -28,7 +28,7 @@ export interface DeviceCopy {
   knownPlayers: KnownPlayer[];
 }
 
-export type SnapshotFailure = { kind: 'damaged' } | { kind: 'newerVersion' };
+export type SnapshotFailure = { kind: 'damaged' } | { kind: 'newerVersion' } | { kind: 'tooLarge' };
 
 const newerVersionSchema = z.object({ version: z.int().gt(SNAPSHOT_VERSION) });
 
@@ -77,9 +77,13 @@ export function parseLinkSnapshot(
   if (newerVersionSchema.safeParse(document).success) {
     return { ok: false, failure: { kind: 'newerVersion' } };
   }
-  const { data } =
+  const parsed =
     kind === 'play' ? parseSnapshot(document) : collectionSnapshotSchema.safeParse(document);
-  return data ? { ok: true, value: data } : { ok: false, failure: { kind: 'damaged' } };
+  if (parsed.success) return { ok: true, value: parsed.data };
+  const isTooLarge = parsed.error.issues.every(
+    (issue) => issue.code === 'too_big' && issue.origin === 'array',
+  );
+  return { ok: false, failure: { kind: isTooLarge ? 'tooLarge' : 'damaged' } };
 }
 
 export function findSnapshotNames(

@@ -1,3 +1,4 @@
+import { createId } from '@/domain/ids';
 import { type Play, type PlaySnapshot, SNAPSHOT_VERSION } from '@/domain/schemas/play';
 
 /** Lists each published field by name, so that a field added to `Play` stays on the device. */
@@ -18,5 +19,26 @@ export function createPlaySnapshot(play: Play): PlaySnapshot {
       tokens: scene.tokens,
       drawings: scene.drawings.map(({ id, ...drawing }) => drawing),
     })),
+  };
+}
+
+/** Returns a new, unshared play with the content of `snapshot`. */
+export function createPlayFromSnapshot(snapshot: PlaySnapshot): Play {
+  return {
+    id: createId(),
+    name: snapshot.name,
+    format: snapshot.format,
+    courtSide: snapshot.courtSide,
+    defence: snapshot.defence,
+    options: snapshot.options,
+    scenes: snapshot.scenes.map((scene) => ({
+      ...scene,
+      id: createId(),
+      drawings: scene.drawings.map((drawing) => ({ ...drawing, id: createId() })),
+    })),
+    tags: [],
+    publicId: null,
+    publishedAt: null,
+    updatedAt: new Date().toISOString(),
   };
 }

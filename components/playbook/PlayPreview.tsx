@@ -15,7 +15,7 @@ import { buildTimeline } from '@/domain/playback/buildTimeline';
 import { seekClock, togglePlaying } from '@/domain/playback/clock';
 import type { Play } from '@/domain/schemas/play';
 
-interface StarterPlayPlayerProps {
+interface PlayPreviewProps {
   play: Play;
   /** Scrolls below the controls. */
   children: ReactNode;
@@ -29,11 +29,7 @@ const COURT_FRACTIONS = {
 };
 
 /** Plays `play` in a loop whenever its screen is in front. */
-export function StarterPlayPlayer({
-  play,
-  children,
-  footer,
-}: StarterPlayPlayerProps): ReactElement {
+export function PlayPreview({ play, children, footer }: PlayPreviewProps): ReactElement {
   const [optionId, setOptionId] = useState(play.options[0]?.id);
   const timeline = useMemo(() => buildTimeline(play, optionId), [optionId, play]);
   const playback = usePlayback(timeline, { isLooping: true });

@@ -1,0 +1,42 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import * as Linking from 'expo-linking';
+
+import { findLinkAddress } from '@/domain/sharing/linkAddress';
+
+import type { RootStackParamList } from './routes';
+
+interface DeepLinkProps {
+  linking: LinkingOptions<RootStackParamList>;
+  onReady: () => void;
+}
+
+/** Returns the NavigationContainer props that open `pindown://p/<id>` and `pindown://c/<id>`. */
+export function createDeepLinkProps(): DeepLinkProps {
+  // The navigator mounts only once storage has loaded, and would drop a link that came before.
+  let isReady = false;
+  let openHeldLink: (() => void) | undefined;
+
+  return {
+    onReady(): void {
+      isReady = true;
+      openHeldLink?.();
+    },
+    linking: {
+      prefixes: ['pindown://'],
+      config: { initialRouteName: 'Tabs', screens: {} },
+      // The default gives up after 150 ms.
+      getInitialURL: () => Linking.getLinkingURL(),
+      subscribe(openLink): () => void {
+        const subscription = Linking.addEventListener('url', ({ url }) => {
+          if (isReady) openLink(url);
+          else openHeldLink = (): void => openLink(url);
+        });
+        return () => subscription.remove();
+      },
+      getStateFromPath: (path) => {
+        const params = findLinkAddress(path);
+        return params ? { routes: [{ name: 'Tabs' }, { name: 'SaveCopy', params }] } : undefined;
+      },
+    },
+  };
+}
