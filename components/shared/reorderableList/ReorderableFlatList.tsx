@@ -1,23 +1,10 @@
-import { createContext, use, useState, type ReactElement } from 'react';
-import { FlatList, View, type CellRendererProps } from 'react-native';
-import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { useState, type ReactElement } from 'react';
+import Animated, { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { RowDrag } from './dragGeometry';
 import { useRowRenderer, type ReorderableListProps } from './ReorderableList';
 import { useAutoScroll } from './useAutoScroll';
-
-const DraggedIndexContext = createContext<number | null>(null);
-
-/** Raises the dragged row, whose own `zIndex` does not reach outside its cell. */
-function Cell<Item>({ index, style, onLayout, children }: CellRendererProps<Item>): ReactElement {
-  const zIndex = use(DraggedIndexContext) === index ? 1 : 0;
-  return (
-    <View style={[style, { zIndex }]} onLayout={onLayout}>
-      {children}
-    </View>
-  );
-}
 
 /** A `ReorderableList` that fills a screen. It scrolls while a row is held at its edge. */
 export function ReorderableFlatList<Item>(props: ReorderableListProps<Item>): ReactElement {
@@ -35,18 +22,17 @@ export function ReorderableFlatList<Item>(props: ReorderableListProps<Item>): Re
   );
 
   return (
-    <DraggedIndexContext value={draggedIndex}>
-      <FlatList
-        {...autoScrollProps}
-        data={props.items}
-        keyExtractor={props.getKey}
-        initialNumToRender={8}
-        // The dragged row must stay mounted and attached, however far the list scrolls.
-        windowSize={isDragging ? 2 * props.items.length : 3}
-        removeClippedSubviews={false}
-        CellRendererComponent={Cell}
-        renderItem={({ item, index }) => renderRow(item, index)}
-      />
-    </DraggedIndexContext>
+    <Animated.FlatList
+      {...autoScrollProps}
+      data={props.items}
+      keyExtractor={props.getKey}
+      initialNumToRender={8}
+      // The dragged row must stay mounted and attached, however far the list scrolls.
+      windowSize={isDragging ? 2 * props.items.length : 3}
+      removeClippedSubviews={false}
+      // A row's own `zIndex` does not reach outside its cell.
+      CellRendererComponentStyle={({ index }) => ({ zIndex: index === draggedIndex ? 1 : 0 })}
+      renderItem={({ item, index }) => renderRow(item, index)}
+    />
   );
 }

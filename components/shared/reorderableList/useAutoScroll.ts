@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 import type { FlatList, LayoutChangeEvent } from 'react-native';
 import {
   scrollTo,
-  useAnimatedReaction,
   useAnimatedRef,
+  useAnimatedScrollHandler,
   useFrameCallback,
-  useScrollOffset,
   useSharedValue,
   type AnimatedRef,
+  type ScrollHandlerProcessed,
   type SharedValue,
 } from 'react-native-reanimated';
 
@@ -15,6 +15,7 @@ import { getRowOverflow, moveDrag, type RowDrag } from './dragGeometry';
 
 interface AutoScrollProps<Item> {
   ref: AnimatedRef<FlatList<Item>>;
+  onScroll: ScrollHandlerProcessed;
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
@@ -27,17 +28,15 @@ export function useAutoScroll<Item>(
   isDragging: boolean,
 ): AutoScrollProps<Item> {
   const listRef = useAnimatedRef<FlatList<Item>>();
-  const scrollY = useScrollOffset(listRef);
+  const scrollY = useSharedValue(0);
   const viewportHeight = useSharedValue(0);
 
   // Scrolling moves the row's layout position, and the row must stay under the pointer.
-  useAnimatedReaction(
-    () => scrollY.get(),
-    (y, previousY) => {
-      const currentDrag = drag.get();
-      if (currentDrag && previousY !== null) drag.set(moveDrag(currentDrag, y - previousY));
-    },
-  );
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset: { y } }) => {
+    const currentDrag = drag.get();
+    if (currentDrag) drag.set(moveDrag(currentDrag, y - scrollY.get()));
+    scrollY.set(y);
+  });
 
   const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
     const currentDrag = drag.get();
@@ -48,5 +47,9 @@ export function useAutoScroll<Item>(
   }, false);
   useEffect(() => frameCallback.setActive(isDragging), [frameCallback, isDragging]);
 
-  return { ref: listRef, onLayout: (event) => viewportHeight.set(event.nativeEvent.layout.height) };
+  return {
+    ref: listRef,
+    onScroll: handleScroll,
+    onLayout: (event) => viewportHeight.set(event.nativeEvent.layout.height),
+  };
 }
