@@ -25,6 +25,11 @@ const SHARED_BALL_DISTANCE = 1.9;
 /** A zone's pressure fades out between these distances from its nearest defender to the ball. */
 const PRESSURE_RANGE = { full: 3.5, none: 5 };
 const SHADING_RADIUS = 4;
+/** A holder who is past their defender draws help within this distance of the basket. */
+const DRIVE_HELP_RADIUS = 7;
+
+/** A helper stops short of the ball, to be able to recover. */
+const DRIVE_HELP_FRACTION = 0.7;
 
 /** From Franks, Miller, Bornn and Goldsberry (2015). */
 const HELP_WEIGHTS = { attacker: 0.62, ball: 0.11, basket: 0.27 };
@@ -138,4 +143,36 @@ export function getDefenderTargets(state: SceneState): Map<number, Point> {
     });
   }
   return targets;
+}
+
+/**
+ * Moves the nearest teammate's target towards the ball if the defender at `position` guards a holder
+ * who has got past them.
+ */
+export function addDriveHelp(
+  targets: Map<number, Point>,
+  state: SceneState,
+  defenderIndex: number,
+  position: Point,
+): void {
+  const assignment = state.assignments[defenderIndex];
+  if (!state.defence || !assignment || !('attackerId' in assignment)) return;
+  const attackerIndex = findTokenIndex(state.tokens, assignment.attackerId);
+  if (attackerIndex === null || !isHolder(state, attackerIndex)) return;
+
+  const basket = getBasket(state.defence.basketSide, state.format);
+  const ball = getItem(state.positions, attackerIndex);
+  const lead =
+    Math.min(getDistance(position, basket), DRIVE_HELP_RADIUS) - getDistance(ball, basket);
+  if (lead <= 0) return;
+  const helpers = [...targets].filter(([index]) => index !== defenderIndex);
+  const ballTargets = pressureBall(
+    helpers.map(([, target]) => target),
+    ball,
+    basket,
+  );
+  const fraction = Math.min(lead, DRIVE_HELP_FRACTION);
+  helpers.forEach(([helperIndex, target], index) => {
+    targets.set(helperIndex, interpolatePoint(target, getItem(ballTargets, index), fraction));
+  });
 }

@@ -9,7 +9,7 @@ import {
 } from '@/domain/geometry/points';
 import type { Point } from '@/domain/schemas/play';
 
-import { getDefenderTargets } from './defenderTargets';
+import { addDriveHelp, getDefenderTargets } from './defenderTargets';
 import type { ScreenHold } from './sceneCues';
 import { findClearPoint, moveTowards } from './spacing';
 import {
@@ -81,8 +81,12 @@ function listStandingPlayers(simulation: Simulation, step: number): Point[] {
 }
 
 /** A target avoids standing players only: one that avoided a runner would flip as they ran through. */
-export function updateTargets(simulation: Simulation, step: number, state: SceneState): void {
-  const targets = getDefenderTargets({ ...state, positions: getFrame(simulation, step) });
+export function updateTargets(simulation: Simulation, step: number, cuedState: SceneState): void {
+  const state = { ...cuedState, positions: getFrame(simulation, step) };
+  const targets = getDefenderTargets(state);
+  for (const { index, position } of simulation.defenders) {
+    addDriveHelp(targets, state, index, position);
+  }
   const players = listStandingPlayers(simulation, step);
   for (const defender of simulation.defenders) {
     const target = translatePoint(targets.get(defender.index) ?? defender.target, defender.offset);

@@ -111,6 +111,18 @@ describe('a pin-down', () => {
   });
 });
 
+it("sends the screener's defender to help on a dribbler who turns the corner", () => {
+  // prettier-ignore
+  const play = drawStrokes(buildFormationPlay('horns', 'man'), 0, [
+    ['AUTO', [22, 10.1], [19.5, 7.6]],
+    ['AUTO', [18.2, 7.5], [19.2, 9.8], [22, 10.4], [24.5, 9.2]],
+  ]);
+  const { endMs } = getScheduledAction(play, '1 dribble');
+  const restingDistance = getStartDistance(addScene(play, 0), 'x5', '1', 1);
+
+  expect(getDistanceAt(play, 'x5', '1', endMs)).toBeLessThan(restingDistance - 0.5);
+});
+
 describe('switching', () => {
   const stayingPlay = setDefence(addScene(addScene(drawSet('pick-and-roll'), 0), 1), 'man');
   const switchingPlay = setSwitching(stayingPlay, true);
