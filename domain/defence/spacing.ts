@@ -13,7 +13,7 @@ import type { Point } from '@/domain/schemas/play';
 
 // In metres.
 /** A little more than the width of a drawn player. */
-export const PLAYER_SPACING = 1.2;
+const PLAYER_SPACING = 1.2;
 /** Absorbs the rounding of stored positions to the centimetre. */
 const SPACING_TOLERANCE = 0.02;
 const LINE_MARGIN = 0.3;

@@ -7,7 +7,7 @@ import type { Defence, Point } from '@/domain/schemas/play';
 /** A ball position, then the position of each of the five slots. */
 type Row = [ball: Point, ...slots: Point[]];
 
-export interface ZoneTable {
+interface ZoneTable {
   /** For each slot, the slot that has its role when the ball is on the other side. */
   mirroredSlots: number[];
   shifts: { ball: Point; slots: Point[] }[];

@@ -37,7 +37,7 @@ const SLOT_LABELS: Record<Defence['defenceId'], string[]> = {
   '2-2-1': ['Left guard', 'Right guard', 'Left forward', 'Right forward', 'Safety'],
 };
 
-export interface AssignmentChoice {
+interface AssignmentChoice {
   /** Equal to `getAssignmentKey(assignment)`. */
   key: string;
   label: string;

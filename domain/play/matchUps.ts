@@ -7,7 +7,7 @@ import type { Defence, Play, Point, Token } from '@/domain/schemas/play';
 import { getAssignmentKey } from './defences';
 
 /** An attacker to guard or a slot to fill, and where that is at the start of the play. */
-export interface Role {
+interface Role {
   assignment: Token['assignment'];
   position: Point;
 }
