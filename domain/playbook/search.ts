@@ -1,5 +1,3 @@
-import Fuse from 'fuse.js';
-
 interface SearchEntry<Item> {
   item: Item;
   /** The item's words, joined by spaces: "pick and roll". */
@@ -10,8 +8,8 @@ interface SearchEntry<Item> {
 
 export type SearchIndex<Item> = SearchEntry<Item>[];
 
-/** A shorter word is one typo away from most others, and Fuse splits a longer one into parts. */
-const CORRECTABLE_WORD_PATTERN = /^\p{L}{3,31}$/u;
+/** A shorter word, or a number, is one typo away from most others. */
+const CORRECTABLE_WORD_PATTERN = /^\p{L}{3,60}$/u;
 
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const BASE_LETTERS: Record<string, string> = {
@@ -52,37 +50,32 @@ function hasWord({ words, compounds }: SearchEntry<unknown>, word: string): bool
   return words.includes(word) || compounds.includes(` ${word}`);
 }
 
-/** Returns the starts of the words in `index` that are one typo away from `word`. */
-function findCorrections(index: SearchIndex<unknown>, word: string): string[] {
-  if (!CORRECTABLE_WORD_PATTERN.test(word)) return [];
-  const allCompounds = index.map((entry) => entry.compounds).join('');
-  const prefixes = new Set(allCompounds.match(new RegExp(`(?<= )\\S{2,${word.length + 1}}`, 'g')));
-  // Fuse scores a match as its edit count divided by the length of `word`.
-  const fuse = new Fuse([...prefixes], { threshold: 1 / word.length });
-  // It counts swapped letters as two edits, so those spellings are listed here.
-  const transpositions = Array.from(
-    word.slice(1),
-    (letter, offset) =>
-      word.slice(0, offset) + letter + word.charAt(offset) + word.slice(offset + 2),
-  );
-  return [...fuse.search(word).map(({ item }) => item), ...transpositions];
+/** Matches a compound that starts with `word`, but for one wrong, extra, missing or swapped letter. */
+function createTypoPattern(word: string): RegExp {
+  const spellings = word.split('').flatMap((letter, index) => {
+    const head = word.slice(0, index);
+    const tail = word.slice(index + 1);
+    return [
+      `${head}\\S?${tail}`,
+      `${head}\\S${letter}${tail}`,
+      head + tail.charAt(0) + letter + tail.slice(1),
+    ];
+  });
+  return new RegExp(` (?:${spellings.join('|')})`);
+}
+
+function filterWithTypo<Item>(entries: SearchIndex<Item>, word: string): SearchIndex<Item> {
+  const typoPattern = CORRECTABLE_WORD_PATTERN.test(word) ? createTypoPattern(word) : null;
+  return entries.filter((entry) => hasWord(entry, word) || typoPattern?.test(entry.compounds));
 }
 
 /**
  * Returns the items that hold every word of `query`, in the order of `index`. If none does, each
- * word can have one wrong, missing, extra or swapped letter.
+ * word can have one typo.
  */
 export function searchIndex<Item>(index: SearchIndex<Item>, query: string): Item[] {
   const words = splitWords(query, '');
   const exactEntries = index.filter((entry) => words.every((word) => hasWord(entry, word)));
-  if (exactEntries.length > 0) return exactEntries.map(({ item }) => item);
-
-  let entries = index;
-  for (const word of words) {
-    const corrections = findCorrections(entries, word).map((correction) => ` ${correction}`);
-    entries = entries.filter(
-      (entry) => hasWord(entry, word) || corrections.some((text) => entry.compounds.includes(text)),
-    );
-  }
+  const entries = exactEntries.length > 0 ? exactEntries : words.reduce(filterWithTypo, index);
   return entries.map(({ item }) => item);
 }
