@@ -23,17 +23,22 @@ export function ProBenefits(): ReactElement {
         <ListItem
           icon="animation-play-outline"
           title="Multi-scene plays"
-          subtitle="Build a play step by step and replay it"
+          subtitle="Scene by scene, with an option for each read"
+        />
+        <ListItem
+          icon="book-open-variant"
+          title="Every starter play"
+          subtitle="Add any of them to your plays, and make it yours"
         />
         <ListItem
           icon="link-variant"
           title="Share links"
-          subtitle="Open in any browser, no app needed"
+          subtitle="A play or a whole collection, in any browser"
         />
         <ListItem
-          icon="file-pdf-box"
-          title="Printable playbook"
-          subtitle="One play or all of them, as a PDF"
+          icon="file-image-outline"
+          title="Pictures, GIFs and PDFs"
+          subtitle="For the team chat, or a call sheet for the bench"
         />
       </Card>
       <Text colour="foreground-secondary" className="text-center">

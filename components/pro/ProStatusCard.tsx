@@ -18,7 +18,7 @@ export function ProStatusCard(): ReactElement {
         <ListItem
           icon="star-outline"
           title="Pindown Pro"
-          subtitle="Multi-scene plays and sharing"
+          subtitle="Multi-scene plays, links and exports"
           trailing={<Badge label="Active" tone="success" />}
         />
       ) : (
@@ -28,7 +28,7 @@ export function ProStatusCard(): ReactElement {
           subtitle={
             isPurchasePending
               ? 'Your purchase is waiting for approval'
-              : 'Unlock multi-scene plays and sharing'
+              : 'Unlock multi-scene plays, links and exports'
           }
           onPress={() => navigation.navigate('Paywall')}
         />
