@@ -32,14 +32,14 @@ export const CollectionCard = memo(function CollectionCard({
   const playCountText = formatCount(plays.length, 'play');
 
   return (
-    <View className="flex-row items-center overflow-hidden rounded-card border border-divider bg-card pr-1">
+    <View className="flex-row items-center overflow-hidden rounded-card border border-divider bg-card pr-2">
       <Pressable
         role="button"
         testID="collection-card"
         aria-label={name}
         aria-valuetext={isShared ? `${playCountText}, Shared` : playCountText}
         onPress={() => navigation.navigate('Collection', { collectionId })}
-        className="flex-1 flex-row items-center gap-3 p-2.5 pr-0 active:opacity-60"
+        className="flex-1 flex-row items-center gap-3 p-2.5 pr-1 active:opacity-60"
       >
         {firstPlay ? (
           <PlayThumbnail

@@ -19,6 +19,6 @@ export function HuddleButton({ name, subject }: HuddleButtonProps): ReactElement
   }
 
   return (
-    <IconButton icon="fullscreen" label={`Huddle ${name}`} colour="brand" onPress={openHuddle} />
+    <IconButton icon="fullscreen" label={`Huddle ${name}`} variant="soft" onPress={openHuddle} />
   );
 }

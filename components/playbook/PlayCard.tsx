@@ -57,7 +57,7 @@ export function PlayCard({
         {...getAccessibilityActionProps(actions, play)}
         onPress={() => onPress(play)}
         onLongPress={onLongPress && ((): void => onLongPress(play))}
-        className={`gap-3 rounded-card border bg-card p-2.5 pr-12 active:bg-brand-soft ${isSelected ? 'border-brand' : 'border-divider'} ${isLargeText ? '' : 'flex-row items-center'}`}
+        className={`gap-3 rounded-card border bg-card p-2.5 pr-14 active:bg-brand-soft ${isSelected ? 'border-brand' : 'border-divider'} ${isLargeText ? '' : 'flex-row items-center'}`}
       >
         <PlayThumbnail
           play={play}
@@ -88,11 +88,11 @@ export function PlayCard({
       </Pressable>
       {/* A screen reader cannot reach a button inside another. */}
       {isSelected === undefined ? (
-        <View className="absolute right-1">
+        <View className="absolute right-2">
           <HuddleButton name={play.name} subject={{ playId: play.id }} />
         </View>
       ) : (
-        <View className="pointer-events-none absolute right-1">
+        <View className="pointer-events-none absolute right-2">
           <CheckboxIndicator isChecked={isSelected} />
         </View>
       )}

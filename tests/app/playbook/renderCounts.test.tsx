@@ -39,21 +39,29 @@ async function renderLaidOutList() {
 
 const getBuiltNames = () => createScriptedPlay.mock.calls.map(([script]) => script.name);
 
-describe('launch', () => {
+describe('starter plays', () => {
   beforeEach(() => createScriptedPlay.mockClear());
 
-  it('builds no starter play for a coach who has plays', async () => {
+  it('are not built at launch for a coach who has plays', async () => {
     await renderApp({ plays: plays.slice(0, 1) });
 
     expect(getBuiltNames()).toEqual([]);
   });
 
-  it('builds only the illustration and the tiles of a fresh install', async () => {
+  it('are built on a fresh install only for the illustration and the tiles', async () => {
     await renderApp();
 
     expect(new Set(getBuiltNames())).toEqual(
       new Set(['Horns', ...getListedNames('starter-play-tile')]),
     );
+  });
+
+  it('are built in their grid only for the first rows', async () => {
+    await renderApp({ plays: plays.slice(0, 1) });
+
+    await pressControl('tab', 'Starter plays');
+
+    expect(getBuiltNames().length).toBeLessThanOrEqual(12);
   });
 });
 
