@@ -4,8 +4,8 @@ import type { DatePicker } from './datePicker/datePicker';
 import type { Device } from './device/device';
 import type { Notifications } from './notifications/notifications';
 import type { Sharing } from './sharing/sharing';
+import type { SecureStorage } from './storage/backupCodeStorage';
 import type { KeyValueStorage } from './storage/keyValueStorage';
-import type { SecureStorage } from './storage/secureStorage';
 
 /** Every outside dependency of the app. The entry point creates them. */
 export interface Services {

@@ -10,6 +10,7 @@ import type {
   ApiClient,
   ApiFailure,
   ApiResult,
+  BackupDownload,
   BackupPrecondition,
 } from '@/services/api/apiClient';
 import { strToU8 } from 'fflate';
@@ -25,7 +26,7 @@ export class FakeApiClient implements ApiClient {
   /** Published plays and collections by public id. */
   readonly links = new Map<string, StoredLink>();
   /** Backups by backup code. A test can store a damaged or newer document here. */
-  readonly backups = new Map<string, { document: unknown; etag: string }>();
+  readonly backups = new Map<string, BackupDownload>();
   /** While set, every request returns this failure and changes nothing. */
   failure: ApiFailure | null = null;
   /** While true, every request takes effect and then times out. */
@@ -95,22 +96,30 @@ export class FakeApiClient implements ApiClient {
         return createFailure('preconditionFailed');
       }
       const etag = `"${this.createSequenceId()}"`;
-      this.backups.set(backupCode, { document: JSON.parse(json), etag });
+      this.backups.set(backupCode, {
+        document: JSON.parse(json),
+        etag,
+        uploadedAt: new Date().toISOString(),
+      });
       return { ok: true, value: { etag } };
     });
   }
 
-  downloadBackup(backupCode: string): Promise<ApiResult<{ document: unknown; etag: string }>> {
+  downloadBackup(backupCode: string): Promise<ApiResult<BackupDownload>> {
     return this.handleRequest(() => {
       const stored = this.backups.get(backupCode);
       return stored ? { ok: true, value: stored } : createFailure('unauthorized');
     });
   }
 
-  deleteBackup(backupCode: string): Promise<ApiResult<null>> {
-    return this.handleRequest(() =>
-      this.backups.delete(backupCode) ? { ok: true, value: null } : createFailure('unauthorized'),
-    );
+  deleteBackup(backupCode: string, etag: string): Promise<ApiResult<null>> {
+    return this.handleRequest(() => {
+      const stored = this.backups.get(backupCode);
+      if (!stored) return createFailure('unauthorized');
+      if (stored.etag !== etag) return createFailure('preconditionFailed');
+      this.backups.delete(backupCode);
+      return { ok: true, value: null };
+    });
   }
 
   private handleRequest<T>(applyRequest: () => ApiResult<T>): Promise<ApiResult<T>> {

@@ -1,4 +1,4 @@
-import type { SecureStorage } from '@/services/storage/secureStorage';
+import type { SecureStorage } from '@/services/storage/backupCodeStorage';
 
 /** In-memory expo-secure-store. */
 export class FakeSecureStorage implements SecureStorage {

@@ -8,6 +8,8 @@ export class FakeStorage implements KeyValueStorage {
   /** Keys whose read rejects, as Android's does for a value over about 2 MB. */
   readonly unreadableKeys = new Set<string>();
 
+  /** The most characters that the values can hold in all. */
+  private capacity = Infinity;
   private areReadsFailing = false;
   private remainingWriteCount = Infinity;
 
@@ -24,7 +26,13 @@ export class FakeStorage implements KeyValueStorage {
     this.remainingWriteCount = writeCount;
   }
 
+  /** Sets `capacity` to what the values hold now, so that only a removal makes room. */
+  fillDisk(): void {
+    this.capacity = this.getUsedCapacity();
+  }
+
   clearFailures(): void {
+    this.capacity = Infinity;
     this.areReadsFailing = false;
     this.remainingWriteCount = Infinity;
     this.unreadableKeys.clear();
@@ -68,12 +76,24 @@ export class FakeStorage implements KeyValueStorage {
 
   private writeValue(key: string, value: string): void {
     this.countWrite(key);
+    const addedLength = value.length - (this.values.get(key)?.length ?? 0);
+    if (this.capacity < Infinity && this.getUsedCapacity() + addedLength > this.capacity) {
+      throw createDiskFullError(key);
+    }
     this.values.set(key, value);
     this.writtenKeys.push(key);
   }
 
+  private getUsedCapacity(): number {
+    return [...this.values.values()].reduce((total, value) => total + value.length, 0);
+  }
+
   private countWrite(key: string): void {
-    if (this.remainingWriteCount === 0) throw new Error(`Failed to write key "${key}": disk full`);
+    if (this.remainingWriteCount === 0) throw createDiskFullError(key);
     this.remainingWriteCount -= 1;
   }
+}
+
+function createDiskFullError(key: string): Error {
+  return new Error(`Failed to write key "${key}": No space left on device`);
 }

@@ -6,13 +6,24 @@ import { backupDocumentSchema, type BackupDocument } from '@/domain/schemas/back
 import { idSchema } from '@/domain/schemas/common';
 import type { Library } from '@/domain/schemas/library';
 import { editSecretSchema, type Link } from '@/domain/schemas/link';
-import { publicIdSchema } from '@/domain/schemas/play';
+import { playSchema, publicIdSchema, type Play } from '@/domain/schemas/play';
 
 import { migratePlay } from './migratePlay';
 import { version1PlaySchema } from './version1Play';
 
-/** Parses a version 1 play, from a device record or a backup, into a current one. */
-export const upgradedPlaySchema = version1PlaySchema.transform(migratePlay);
+const compiledPlaySchemas = new Map<number, z.ZodType<Play>>();
+
+/**
+ * Returns the schema that parses a play of `version`, from a device record or a backup, into a
+ * current one. It is compiled on first use, which makes it several times faster.
+ */
+export function getStoredPlaySchema(version: number): z.ZodType<Play> {
+  const schema =
+    compiledPlaySchemas.get(version) ??
+    z.compile(version === 1 ? version1PlaySchema.transform(migratePlay) : playSchema);
+  compiledPlaySchemas.set(version, schema);
+  return schema;
+}
 
 /** The device record `pendingUnpublishes`: links of deleted plays that were still on the server. */
 export const pendingUnpublishesSchema = z.array(
@@ -54,18 +65,25 @@ export function upgradePendingUnpublishes(
   }));
 }
 
-/** Parses a version 1 backup document into a current one. */
-export const upgradedBackupSchema = backupDocumentSchema
+/** A version 1 backup document, with its plays still unparsed. */
+export const version1BackupSchema = backupDocumentSchema
   .pick({ squads: true, players: true, games: true, lineupCells: true })
   .extend({
     version: z.literal(1),
-    plays: z.array(upgradedPlaySchema),
+    plays: z.array(z.unknown()),
     editSecrets: z.record(idSchema, editSecretSchema),
-  })
-  .transform(({ editSecrets, ...document }): BackupDocument => ({
+  });
+
+export function upgradeBackup(
+  { editSecrets, ...document }: z.infer<typeof version1BackupSchema>,
+  migratedPlays: Play[],
+): BackupDocument {
+  return {
     ...document,
     version: 2,
-    links: upgradeEditSecrets(editSecrets, indexById(document.plays)),
+    plays: migratedPlays,
+    links: upgradeEditSecrets(editSecrets, indexById(migratedPlays)),
     collections: [],
     formations: [],
-  }));
+  };
+}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { collectionSchema } from './collection';
+import { idSchema } from './common';
 import { savedFormationSchema } from './formation';
 import { gameSchema, lineupCellSchema } from './game';
 import { linkSchema } from './link';
@@ -15,6 +16,8 @@ export const backupCodeSchema = z
 
 export const backupDocumentSchema = z.object({
   version: z.literal(BACKUP_VERSION),
+  /** Lets a device recognise its own upload after it has lost the response. */
+  uploadId: idSchema.optional(),
   squads: z.array(squadSchema),
   players: z.array(playerSchema),
   games: z.array(gameSchema),

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { timestampSchema } from './common';
+import { idSchema, timestampSchema } from './common';
 
-export const entitlementSchema = z.object({
+const entitlementSchema = z.object({
   pro: z.boolean(),
   source: z.literal('STORE'),
   /** The time of the store's last definite answer; null before the first one. */
@@ -11,24 +11,32 @@ export const entitlementSchema = z.object({
   pendingSince: timestampSchema.optional(),
 });
 
-export const backupStateSchema = z.object({
-  /** Null if there is no backup, or if another phone uploaded the one that was restored. */
+const backupStateSchema = z.object({
   lastBackupAt: timestampSchema.nullable(),
   lastRestoreAt: timestampSchema.nullable(),
-  /** The ETag of the cloud backup that this phone last uploaded or restored. */
+  /** The ETag of the cloud backup that this device last uploaded or restored. */
   etag: z.string().nullable(),
+  /** The `uploadId` of the uploads since then, any of which the server may have stored. */
+  unconfirmedUploadId: idSchema.optional(),
+  /** When the coach last dismissed the Playbook's offer of a backup. */
+  offerDismissedAt: timestampSchema.optional(),
 });
 
 /** The built-in or saved formation that Quick board opens. */
-export const lastFormationSchema = z.object({ formationId: z.string().nullable() });
+const lastFormationSchema = z.object({ formationId: z.string().nullable() });
 
 export type LastFormation = z.infer<typeof lastFormationSchema>;
 export type Entitlement = z.infer<typeof entitlementSchema>;
 export type BackupState = z.infer<typeof backupStateSchema>;
 
-/** Stored state that belongs to this phone. No backup holds it. */
-export interface DeviceState {
-  entitlement: Entitlement;
-  backup: BackupState;
-  lastFormation: LastFormation;
-}
+export const DEVICE_RECORD_SCHEMAS = {
+  entitlement: entitlementSchema,
+  backup: backupStateSchema,
+  lastFormation: lastFormationSchema,
+};
+
+const deviceStateSchema = z.object(DEVICE_RECORD_SCHEMAS);
+export const DEVICE_RECORD_NAMES = deviceStateSchema.keyof().options;
+
+/** Stored state that belongs to this device. No backup holds it. */
+export type DeviceState = z.infer<typeof deviceStateSchema>;

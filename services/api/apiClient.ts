@@ -3,6 +3,7 @@ import type { BackupDocument } from '@/domain/schemas/backup';
 import type { LinkKind } from '@/domain/schemas/link';
 import type { LinkAddress } from '@/domain/sharing/linkAddress';
 import type { LinkSnapshot } from '@/domain/sharing/linkSnapshot';
+import type { ProgressListener } from '@/domain/timeSlices';
 
 export type ApiFailure =
   | { kind: 'offline' }
@@ -12,15 +13,21 @@ export type ApiFailure =
   | { kind: 'preconditionFailed' }
   | { kind: 'tooLarge' }
   | { kind: 'rateLimited' }
+  | { kind: 'dailyLimit' }
   | { kind: 'invalidRequest'; message: string }
   | { kind: 'invalidResponse' }
   | { kind: 'serverError' };
 
 export type ApiResult<T> = Result<T, ApiFailure>;
 
-/** `create` sends `If-None-Match: *`, `match` sends `If-Match`, and `replace` sends neither. */
-export type BackupPrecondition =
-  { kind: 'create' } | { kind: 'match'; etag: string } | { kind: 'replace' };
+/** `create` sends `If-None-Match: *`, and `match` sends `If-Match`. */
+export type BackupPrecondition = { kind: 'create' } | { kind: 'match'; etag: string };
+
+export interface BackupDownload {
+  document: unknown;
+  etag: string;
+  uploadedAt: string;
+}
 
 /** Requests never reject: each failure is an `ApiResult`. */
 export interface ApiClient {
@@ -44,7 +51,12 @@ export interface ApiClient {
     backupCode: string,
     document: BackupDocument,
     precondition: BackupPrecondition,
+    onProgress?: ProgressListener,
   ): Promise<ApiResult<{ etag: string }>>;
-  downloadBackup(backupCode: string): Promise<ApiResult<{ document: unknown; etag: string }>>;
-  deleteBackup(backupCode: string): Promise<ApiResult<null>>;
+  downloadBackup(
+    backupCode: string,
+    onProgress?: ProgressListener,
+  ): Promise<ApiResult<BackupDownload>>;
+  /** Fails with `preconditionFailed` if the backup's ETag is not `etag`. */
+  deleteBackup(backupCode: string, etag: string): Promise<ApiResult<null>>;
 }

@@ -17,6 +17,8 @@ export function describeApiFailure(failure: ApiFailure): string {
       return "It's too large to upload.";
     case 'rateLimited':
       return 'Too many tries. Wait a minute, then try again.';
+    case 'dailyLimit':
+      return "This network has reached today's upload limit. Try again tomorrow, or on another network.";
     case 'invalidRequest':
       return `The server refused it. ${failure.message}`;
     case 'invalidResponse':

@@ -1,14 +1,13 @@
-import { strToU8 } from 'fflate';
 import { z } from 'zod';
 
-import { MAX_BACKUP_BYTES } from '@/domain/limits';
 import { publicIdSchema } from '@/domain/schemas/play';
 import { formatLinkPath } from '@/domain/sharing/linkAddress';
 import { isSnapshotTooLarge } from '@/domain/sharing/linkSnapshot';
+import { scaleProgress } from '@/domain/timeSlices';
 
-import type { ApiClient, ApiResult, BackupPrecondition } from './apiClient';
-import { gzipInChunks } from './gzipInChunks';
-import { sendRequest } from './sendRequest';
+import type { ApiClient, ApiResult, BackupDownload, BackupPrecondition } from './apiClient';
+import { encodeBackup } from './encodeBackup';
+import { sendRequest, sendTransfer } from './sendRequest';
 
 const TOO_LARGE: ApiResult<never> = { ok: false, failure: { kind: 'tooLarge' } };
 
@@ -21,9 +20,17 @@ const deleteResponseSchema = z.object({ status: z.literal(204) }).transform(() =
 const uploadResponseSchema = z
   .object({ status: z.literal([201, 204]), headers: etagHeadersSchema })
   .transform(({ headers }) => headers);
+const httpDateSchema = z.coerce.date().transform((date) => date.toISOString());
 const downloadResponseSchema = z
-  .object({ data: z.looseObject({}), headers: etagHeadersSchema })
-  .transform(({ data, headers }) => ({ document: data, etag: headers.etag }));
+  .object({
+    data: z.looseObject({}),
+    headers: etagHeadersSchema.extend({ 'last-modified': httpDateSchema }),
+  })
+  .transform(({ data, headers }) => ({
+    document: data,
+    etag: headers.etag,
+    uploadedAt: headers['last-modified'],
+  }));
 
 export function createHttpApiClient(baseUrl: string): ApiClient {
   const rootUrl = baseUrl.replace(/\/+$/, '');
@@ -61,33 +68,41 @@ export function createHttpApiClient(baseUrl: string): ApiClient {
       return sendRequest({ method: 'DELETE', url, headers }, deleteResponseSchema);
     },
 
-    async uploadBackup(backupCode, document, precondition): Promise<ApiResult<{ etag: string }>> {
-      const json = encodeJson(document);
-      if (json.length > MAX_BACKUP_BYTES) return TOO_LARGE;
-      const data = await gzipInChunks(json);
+    async uploadBackup(
+      backupCode,
+      document,
+      precondition,
+      onProgress,
+    ): Promise<ApiResult<{ etag: string }>> {
+      const body = await encodeBackup(document, scaleProgress(onProgress, 0, 0.6));
+      if (!body.ok) return body;
       const headers = {
         ...buildBearerHeader(backupCode),
         ...buildPreconditionHeader(precondition),
         // Not `Content-Encoding: gzip`, which React Native removes from a binary request on Android.
         'Content-Type': 'application/gzip',
       };
-      return sendRequest({ method: 'PUT', url: backupUrl, headers, data }, uploadResponseSchema);
+      return sendTransfer(
+        { method: 'PUT', url: backupUrl, headers, data: body.value },
+        uploadResponseSchema,
+        scaleProgress(onProgress, 0.6, 0.95),
+      );
     },
 
-    downloadBackup(backupCode): Promise<ApiResult<{ document: unknown; etag: string }>> {
+    downloadBackup(backupCode, onProgress): Promise<ApiResult<BackupDownload>> {
       const headers = buildBearerHeader(backupCode);
-      return sendRequest({ method: 'GET', url: backupUrl, headers }, downloadResponseSchema);
+      return sendTransfer(
+        { method: 'GET', url: backupUrl, headers },
+        downloadResponseSchema,
+        onProgress,
+      );
     },
 
-    deleteBackup(backupCode): Promise<ApiResult<null>> {
-      const headers = buildBearerHeader(backupCode);
+    deleteBackup(backupCode, etag): Promise<ApiResult<null>> {
+      const headers = { ...buildBearerHeader(backupCode), 'If-Match': etag };
       return sendRequest({ method: 'DELETE', url: backupUrl, headers }, deleteResponseSchema);
     },
   };
-}
-
-function encodeJson(value: unknown): Uint8Array {
-  return strToU8(JSON.stringify(value));
 }
 
 function buildBearerHeader(token: string): Record<string, string> {
@@ -95,12 +110,7 @@ function buildBearerHeader(token: string): Record<string, string> {
 }
 
 function buildPreconditionHeader(precondition: BackupPrecondition): Record<string, string> {
-  switch (precondition.kind) {
-    case 'create':
-      return { 'If-None-Match': '*' };
-    case 'match':
-      return { 'If-Match': precondition.etag };
-    case 'replace':
-      return {};
-  }
+  return precondition.kind === 'create'
+    ? { 'If-None-Match': '*' }
+    : { 'If-Match': precondition.etag };
 }

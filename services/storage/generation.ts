@@ -4,6 +4,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 // generation and then switches the pointer key, because `multiSet` is not atomic on iOS.
 const POINTER_KEY = 'activeGeneration';
 const RECORD_KEY_PREFIX = 'records/';
+const RETENTION_KEY_PREFIX = 'retained/';
 
 export function getKeyPrefix(generation: number): string {
   return `${RECORD_KEY_PREFIX}${generation}/`;
@@ -19,13 +20,19 @@ export function writeActiveGeneration(storage: KeyValueStorage, generation: numb
   return storage.setItem(POINTER_KEY, String(generation));
 }
 
+/** Exempts the record at `key` from `removeInactiveGenerations`. */
+export function retainRecord(storage: KeyValueStorage, key: string): Promise<void> {
+  return storage.setItem(RETENTION_KEY_PREFIX + key, 'true');
+}
+
 export async function removeInactiveGenerations(
   storage: KeyValueStorage,
   activeGeneration: number,
 ): Promise<void> {
   const activePrefix = getKeyPrefix(activeGeneration);
-  const keys = await storage.getAllKeys();
-  await storage.multiRemove(
-    keys.filter((key) => key.startsWith(RECORD_KEY_PREFIX) && !key.startsWith(activePrefix)),
+  const keys = new Set(await storage.getAllKeys());
+  const inactiveKeys = [...keys].filter(
+    (key) => key.startsWith(RECORD_KEY_PREFIX) && !key.startsWith(activePrefix),
   );
+  await storage.multiRemove(inactiveKeys.filter((key) => !keys.has(RETENTION_KEY_PREFIX + key)));
 }

@@ -1,92 +1,119 @@
 import { z } from 'zod';
 
 import { removeDanglingReferences } from '@/domain/library/removeDanglingReferences';
-import { upgradedPlaySchema } from '@/domain/migrations/version1Library';
-import {
-  backupStateSchema,
-  entitlementSchema,
-  lastFormationSchema,
-  type DeviceState,
-} from '@/domain/schemas/deviceState';
+import { getStoredPlaySchema, pendingUnpublishesSchema } from '@/domain/migrations/version1Library';
+import { DEVICE_RECORD_SCHEMAS, type DeviceState } from '@/domain/schemas/deviceState';
 import {
   EMPTY_LIBRARY,
   RECORD_KINDS,
   RECORD_SCHEMAS,
   type Library,
-  type RecordKind,
 } from '@/domain/schemas/library';
+import { editSecretSchema } from '@/domain/schemas/link';
+import { mapInTimeSlices, type ProgressListener } from '@/domain/timeSlices';
 
 import { getKeyPrefix, readActiveGeneration } from './generation';
-import type { KeyValueStorage } from './keyValueStorage';
-import { decodeRecord, type UnreadableRecord } from './recordFormat';
+import { readTexts, type KeyValueStorage } from './keyValueStorage';
+import type { RecordChanges } from './recordChanges';
+import {
+  decodeRecord,
+  parseRecordName,
+  RECORD_VERSION,
+  type UnreadableRecord,
+} from './recordFormat';
 import { upgradeLinkRecords } from './upgradeLinkRecords';
 
-interface ReadResult {
+interface StorageContent {
   generation: number;
   library: Library;
   deviceState: Partial<DeviceState>;
   unreadableRecords: UnreadableRecord[];
+  /** The plays that storage still holds in an older format. */
+  migratedPlays: RecordChanges;
 }
 
-/** Maps each key to its text, or to null if its read fails. Rejects if every read fails. */
-async function readTexts(
-  storage: KeyValueStorage,
-  keys: string[],
-): Promise<Map<string, string | null>> {
-  try {
-    return new Map(await storage.multiGet(keys));
-  } catch (error) {
-    // One unreadable value rejects the whole batch.
-    const results = await Promise.allSettled(keys.map((key) => storage.getItem(key)));
-    if (results.every((result) => result.status === 'rejected')) throw error;
-    const texts = results.map((result) => (result.status === 'fulfilled' ? result.value : null));
-    return new Map(keys.map((key, index) => [key, texts[index] ?? null]));
-  }
+interface DecodedRecord {
+  name: string;
+  kind: string;
+  id: string;
+  version: number;
+  data: unknown;
 }
+
+const SCHEMAS_BY_KIND: Record<string, z.ZodType> = {
+  ...RECORD_SCHEMAS,
+  ...DEVICE_RECORD_SCHEMAS,
+  // Version 1 wrote these two, which `upgradeLinkRecords` replaces.
+  editSecrets: editSecretSchema,
+  pendingUnpublishes: pendingUnpublishesSchema,
+};
 
 /** Reads and validates every record. Rejects if storage cannot be read. */
-export async function readStoredData(storage: KeyValueStorage): Promise<ReadResult> {
+export async function readStoredData(
+  storage: KeyValueStorage,
+  onProgress?: ProgressListener,
+): Promise<StorageContent> {
   const generation = await readActiveGeneration(storage);
   const prefix = getKeyPrefix(generation);
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   const texts = await readTexts(storage, keys);
+  if (keys.length > 0 && keys.every((key) => texts.get(key) === null)) {
+    throw new Error(`Failed to read any of the ${keys.length} keys under ${prefix}`);
+  }
+
+  const records: DecodedRecord[] = [];
   const unreadableRecords: UnreadableRecord[] = [];
-
-  function parseRecord<T>(
-    kind: UnreadableRecord['kind'],
-    schema: z.ZodType<T>,
-    key = prefix + kind,
-    version1Schema = schema,
-  ): T | undefined {
-    if (!texts.has(key)) return undefined;
-    const result = decodeRecord(texts.get(key) ?? null, schema, version1Schema);
-    if (result.ok) return result.value;
-    unreadableRecords.push({ kind, reason: result.reason });
-    return undefined;
+  function decodeEntry([key, text]: [string, string | null]): void {
+    const name = key.slice(prefix.length);
+    const { kind, id } = parseRecordName(name);
+    const result = decodeRecord(text, (version) => getRecordSchema(kind, version));
+    if (result.ok) records.push({ name, kind, id, ...result.value });
+    else unreadableRecords.push({ name, failure: result.failure });
   }
+  await mapInTimeSlices([...texts], decodeEntry, onProgress);
 
-  function parseRecords(kind: RecordKind): Record<string, object> {
-    const kindPrefix = `${prefix}${kind}/`;
-    // A compiled schema parses plays, which are most of the data, several times faster.
-    const schema = z.compile<z.ZodType<object>>(RECORD_SCHEMAS[kind]);
-    const version1Schema = kind === 'plays' ? z.compile(upgradedPlaySchema) : schema;
-    const records: Record<string, object> = {};
-    for (const key of keys.filter((candidate) => candidate.startsWith(kindPrefix))) {
-      const record = parseRecord(kind, schema, key, version1Schema);
-      if (record) records[key.slice(kindPrefix.length)] = record;
-    }
-    return records;
-  }
-
-  const library = removeDanglingReferences({
-    ...EMPTY_LIBRARY,
-    ...Object.fromEntries(RECORD_KINDS.map((kind) => [kind, parseRecords(kind)])),
-  });
-  library.links = await upgradeLinkRecords(storage, prefix, texts, library);
-  const deviceState = {
-    entitlement: parseRecord('entitlement', entitlementSchema),
-    backup: parseRecord('backup', backupStateSchema),
-    lastFormation: parseRecord('lastFormation', lastFormationSchema),
+  const library = buildLibrary(records);
+  const links = await upgradeLinkRecords(storage, prefix, texts, library);
+  return {
+    generation,
+    library: removeDanglingReferences({ ...library, links }),
+    deviceState: Object.fromEntries(
+      records.filter(({ name }) => name in DEVICE_RECORD_SCHEMAS).map(getNamedData),
+    ),
+    unreadableRecords: addDependentGames(unreadableRecords, library),
+    migratedPlays: new Map(
+      records
+        .filter(({ kind, version }) => kind === 'plays' && version < RECORD_VERSION)
+        .map(getNamedData),
+    ),
   };
-  return { generation, library, deviceState, unreadableRecords };
+}
+
+function getRecordSchema(kind: string, version: number): z.ZodType {
+  return kind === 'plays' ? getStoredPlaySchema(version) : (SCHEMAS_BY_KIND[kind] ?? z.never());
+}
+
+function getNamedData({ name, data }: DecodedRecord): [string, unknown] {
+  return [name, data];
+}
+
+function buildLibrary(records: DecodedRecord[]): Library {
+  const indexRecords = (kind: string): Record<string, unknown> =>
+    Object.fromEntries(
+      records.filter((record) => record.kind === kind).map(({ id, data }) => [id, data]),
+    );
+  return {
+    ...EMPTY_LIBRARY,
+    ...Object.fromEntries(RECORD_KINDS.map((kind) => [kind, indexRecords(kind)])),
+  };
+}
+
+/** A game cannot open without its squad, so it is unreadable for as long as the squad is. */
+function addDependentGames(records: UnreadableRecord[], library: Library): UnreadableRecord[] {
+  return records.flatMap((record) => [
+    record,
+    ...Object.values(library.games)
+      .filter((game) => record.name === `squads/${game.squadId}`)
+      .map((game) => ({ name: `games/${game.id}`, failure: record.failure })),
+  ]);
 }

@@ -1,11 +1,13 @@
+import { DEVICE_RECORD_NAMES } from '@/domain/schemas/deviceState';
 import { RECORD_KINDS } from '@/domain/schemas/library';
+import type { ProgressListener } from '@/domain/timeSlices';
 
 import { getKeyPrefix } from './generation';
-import type { KeyValueStorage } from './keyValueStorage';
-import { DEVICE_RECORD_NAMES, encodeRecord, type StoredData } from './recordFormat';
+import { splitIntoBatches, type KeyValueStorage } from './keyValueStorage';
+import { encodeRecord, parseRecordName, type StoredData } from './recordFormat';
 
-/** Maps a key, without its generation prefix, to the new record, or to null for a removal. */
-export type RecordChanges = Map<string, object | null>;
+/** Maps a record's name to its new data, or to null for a removal. */
+export type RecordChanges = Map<string, unknown>;
 
 /** Compares records by reference, which is exact for immutable state. */
 export function findRecordChanges(previous: StoredData, next: StoredData): RecordChanges {
@@ -25,19 +27,35 @@ export function findRecordChanges(previous: StoredData, next: StoredData): Recor
   return changes;
 }
 
-/** Removals go last, so a deleted play's link has its pending stop stored before the play is gone. */
+/** Removals go before writes, because on a full disk they make the room for them. */
 export async function writeRecordChanges(
   storage: KeyValueStorage,
   generation: number,
   changes: RecordChanges,
+  onProgress?: ProgressListener,
 ): Promise<void> {
   const prefix = getKeyPrefix(generation);
-  const entries: [string, string][] = [];
-  const removedKeys: string[] = [];
-  for (const [key, record] of changes) {
-    if (record === null) removedKeys.push(prefix + key);
-    else entries.push([prefix + key, encodeRecord(record)]);
+  const records = [...changes].filter(([, data]) => data !== null);
+  const removedNames = [...changes.keys()].filter((name) => changes.get(name) === null);
+
+  if (removedNames.length > 0) {
+    // If there is room, a deleted play's link has its pending stop stored before the play is gone.
+    const links = records.filter(([name]) => parseRecordName(name).kind === 'links');
+    await Promise.allSettled([writeRecords(storage, prefix, links)]);
+    await storage.multiRemove(removedNames.map((name) => prefix + name));
   }
-  if (entries.length > 0) await storage.multiSet(entries);
-  if (removedKeys.length > 0) await storage.multiRemove(removedKeys);
+  await writeRecords(storage, prefix, records, onProgress);
+}
+
+async function writeRecords(
+  storage: KeyValueStorage,
+  keyPrefix: string,
+  records: [name: string, data: unknown][],
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const batches = splitIntoBatches(records);
+  for (const [index, batch] of batches.entries()) {
+    await storage.multiSet(batch.map(([name, data]) => [keyPrefix + name, encodeRecord(data)]));
+    onProgress?.((index + 1) / batches.length);
+  }
 }

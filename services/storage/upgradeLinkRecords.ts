@@ -14,12 +14,12 @@ import { decodeRecord, encodeRecord } from './recordFormat';
 function decodeVersion1Links(name: string, text: string | null, library: Library): Link[] | null {
   const [kind, playId = ''] = name.split('/');
   if (kind === 'editSecrets') {
-    const result = decodeRecord(text, editSecretSchema);
-    return result.ok ? upgradeEditSecrets({ [playId]: result.value }, library.plays) : null;
+    const result = decodeRecord(text, () => editSecretSchema);
+    return result.ok ? upgradeEditSecrets({ [playId]: result.value.data }, library.plays) : null;
   }
   if (kind === 'pendingUnpublishes') {
-    const result = decodeRecord(text, pendingUnpublishesSchema);
-    return result.ok ? upgradePendingUnpublishes(result.value) : null;
+    const result = decodeRecord(text, () => pendingUnpublishesSchema);
+    return result.ok ? upgradePendingUnpublishes(result.value.data) : null;
   }
   return null;
 }

@@ -1,81 +1,107 @@
 import { createBackupCode } from '@/domain/backup/backupCode';
-import { createBackupDocument, parseBackupDocument } from '@/domain/backup/backupDocument';
+import { createBackupDocument } from '@/domain/backup/backupDocument';
+import { parseBackupDocument } from '@/domain/backup/parseBackupDocument';
+import { createId } from '@/domain/ids';
 import { countRecords, hasRecords } from '@/domain/library/recordCounts';
-import { EMPTY_LIBRARY } from '@/domain/schemas/library';
+import type { Result } from '@/domain/result';
+import { scaleProgress, type ProgressListener } from '@/domain/timeSlices';
 import type { BackupPrecondition } from '@/services/api/apiClient';
-import { readBackupCode, writeBackupCode } from '@/services/storage/backupCodeStorage';
+import { writeBackupCode } from '@/services/storage/backupCodeStorage';
 import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { selectUnreadableItemCount } from '@/store/persistence/persistenceSlice';
 import type { RootState } from '@/store/rootReducer';
 import type { AppThunk } from '@/store/store';
 
-import type { BackupFailure } from './backupFailure';
-import { backupUploaded } from './backupSlice';
+import type { BackupConflict, BackupFailure } from './backupFailure';
+import { backupUploaded, uploadStarted } from './backupSlice';
+import { downloadBackup } from './downloadBackup';
+import { loadBackupCode } from './loadBackupCode';
 
 /** A reason why the cloud backup may hold records that this upload would erase. */
 export type DataLossRisk = 'emptyLibrary' | 'unreadableRecords';
 
-/** The coach's answers to the outcomes of earlier attempts. */
+/** A failure that the coach can resolve by answering a question. */
+export type BackupQuestion =
+  | BackupConflict
+  | { kind: 'dataLossRisk'; risk: DataLossRisk; precondition: BackupPrecondition }
+  | { kind: 'backupMissing' };
+
 export interface BackupOptions {
-  /** `replace` after a `conflict`; `create` after `backupMissing`. */
+  /** These two carry the coach's answer to a `BackupQuestion`. */
   precondition?: BackupPrecondition;
   isDataLossConfirmed?: boolean;
+  onProgress?: ProgressListener;
 }
 
-export type BackupOutcome =
-  | { kind: 'uploaded'; backupCode: string; isFirstBackup: boolean }
-  | { kind: 'confirmationRequired'; risk: DataLossRisk; precondition: BackupPrecondition }
-  | { kind: 'conflict'; backupCode: string }
-  | { kind: 'backupMissing' }
-  | { kind: 'failed'; failure: BackupFailure };
-
-const SECURE_STORAGE_FAILURE: BackupOutcome = {
-  kind: 'failed',
-  failure: { kind: 'secureStorageUnavailable' },
-};
+export type BackupResult = Result<
+  { backupCode: string; isFirstBackup: boolean },
+  BackupFailure | BackupQuestion
+>;
 
 function findDataLossRisk(state: RootState): DataLossRisk | null {
-  const { unreadableRecords } = state.persistence;
-  if (unreadableRecords.some((record) => record.kind in EMPTY_LIBRARY)) return 'unreadableRecords';
+  if (selectUnreadableItemCount(state) > 0) return 'unreadableRecords';
   return hasRecords(countRecords(state)) ? null : 'emptyLibrary';
 }
 
-export function backUpLibrary(options: BackupOptions = {}): AppThunk<Promise<BackupOutcome>> {
+export function backUpLibrary(options: BackupOptions = {}): AppThunk<Promise<BackupResult>> {
   return async (dispatch, getState, { api, secureStorage }) => {
-    const stored = await readBackupCode(secureStorage);
-    if (!stored.ok) return SECURE_STORAGE_FAILURE;
+    const storedCode = await dispatch(loadBackupCode());
+    if (!storedCode.ok) return storedCode;
 
     const state = getState();
-    // An ETag is valid only with the code that it was issued for.
-    const etag = stored.backupCode === null ? null : state.backup.etag;
+    const startedAt = new Date().toISOString();
+    const { etag, unconfirmedUploadId: uploadId = createId() } = state.backup;
     const precondition: BackupPrecondition =
       options.precondition ?? (etag === null ? { kind: 'create' } : { kind: 'match', etag });
 
     const risk = precondition.kind === 'create' ? null : findDataLossRisk(state);
     if (risk && !options.isDataLossConfirmed) {
-      return { kind: 'confirmationRequired', risk, precondition };
+      return { ok: false, failure: { kind: 'dataLossRisk', risk, precondition } };
     }
 
     // A document that a restore would reject must not replace one that it accepts.
-    const document = createBackupDocument(state);
-    if (!parseBackupDocument(document).ok) {
-      return { kind: 'failed', failure: { kind: 'invalidLibrary' } };
+    const document = { ...createBackupDocument(state), uploadId };
+    const parsed = await parseBackupDocument(document, scaleProgress(options.onProgress, 0, 0.1));
+    if (!parsed.ok) {
+      return { ok: false, failure: { kind: 'invalidLibrary', detail: parsed.failure.detail } };
     }
 
-    // A new code is stored before the request, so a lost response leaves no unreachable backup.
-    const backupCode = stored.backupCode ?? createBackupCode();
-    if (stored.backupCode === null && !(await writeBackupCode(secureStorage, backupCode)).ok) {
-      return SECURE_STORAGE_FAILURE;
-    }
-
-    const result = await api.uploadBackup(backupCode, document, precondition);
-    if (!result.ok) {
-      if (result.failure.kind === 'preconditionFailed') return { kind: 'conflict', backupCode };
-      if (result.failure.kind === 'unauthorized') return { kind: 'backupMissing' };
-      return { kind: 'failed', failure: result.failure };
-    }
-
-    dispatch(backupUploaded({ etag: result.value.etag, uploadedAt: new Date().toISOString() }));
+    // The id and a new code are stored before the request, whose response can be lost. The upload
+    // goes ahead without a stored id, since a device with a full disk needs its backup most.
+    dispatch(uploadStarted({ uploadId }));
     await dispatch(flushAutosave());
-    return { kind: 'uploaded', backupCode, isFirstBackup: etag === null };
+    const backupCode = storedCode.value ?? createBackupCode();
+    if (storedCode.value === null) {
+      const written = await writeBackupCode(secureStorage, backupCode);
+      if (!written.ok) return written;
+    }
+
+    const onProgress = scaleProgress(options.onProgress, 0.1, 1);
+    const upload = await api.uploadBackup(backupCode, document, precondition, onProgress);
+    if (!upload.ok) {
+      const { kind } = upload.failure;
+      if (kind === 'preconditionFailed') return dispatch(resolveEtagMismatch(backupCode, options));
+      return kind === 'unauthorized' ? { ok: false, failure: { kind: 'backupMissing' } } : upload;
+    }
+
+    dispatch(backupUploaded({ etag: upload.value.etag, startedAt }));
+    await dispatch(flushAutosave());
+    return { ok: true, value: { backupCode, isFirstBackup: etag === null } };
+  };
+}
+
+/** Overwrites the cloud backup if this device uploaded it, and otherwise reports the conflict. */
+function resolveEtagMismatch(
+  backupCode: string,
+  options: BackupOptions,
+): AppThunk<Promise<BackupResult>> {
+  return async (dispatch) => {
+    const download = await dispatch(downloadBackup(backupCode));
+    if (!download.ok) return download;
+
+    const backup = download.value;
+    if (!backup.isUnconfirmedUpload) return { ok: false, failure: { kind: 'conflict', backup } };
+    const precondition = { kind: 'match', etag: backup.etag } as const;
+    return dispatch(backUpLibrary({ ...options, precondition }));
   };
 }

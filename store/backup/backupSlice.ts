@@ -9,15 +9,23 @@ export const backupSlice = createSlice({
   name: 'backup',
   initialState,
   reducers: {
-    backupUploaded(state, action: PayloadAction<{ etag: string; uploadedAt: string }>) {
-      state.etag = action.payload.etag;
-      state.lastBackupAt = action.payload.uploadedAt;
+    uploadStarted(state, action: PayloadAction<{ uploadId: string }>) {
+      state.unconfirmedUploadId = action.payload.uploadId;
     },
-    cloudBackupDeleted: () => initialState,
+    backupUploaded(state, action: PayloadAction<{ etag: string; startedAt: string }>) {
+      state.etag = action.payload.etag;
+      state.lastBackupAt = action.payload.startedAt;
+      delete state.unconfirmedUploadId;
+    },
+    backupOfferDismissed(state, action: PayloadAction<{ dismissedAt: string }>) {
+      state.offerDismissedAt = action.payload.dismissedAt;
+    },
+    backupStateCleared: () => initialState,
   },
   extraReducers: (builder) => {
     builder.addCase(deviceStateLoaded, (state, action) => action.payload.backup ?? state);
   },
 });
 
-export const { backupUploaded, cloudBackupDeleted } = backupSlice.actions;
+export const { uploadStarted, backupUploaded, backupOfferDismissed, backupStateCleared } =
+  backupSlice.actions;

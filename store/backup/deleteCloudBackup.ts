@@ -1,26 +1,34 @@
-import { readBackupCode } from '@/services/storage/backupCodeStorage';
+import type { Result } from '@/domain/result';
 import { flushAutosave } from '@/store/persistence/flushAutosave';
 import type { AppThunk } from '@/store/store';
 
-import type { BackupFailure } from './backupFailure';
-import { cloudBackupDeleted } from './backupSlice';
+import type { BackupConflict, BackupFailure } from './backupFailure';
+import { backupStateCleared } from './backupSlice';
+import { downloadBackup } from './downloadBackup';
 
-type DeleteResult = { ok: true } | { ok: false; failure: BackupFailure };
+/**
+ * Deletes the cloud backup if its ETag is `etag`, or if this device uploaded it. The library and the
+ * backup code stay on the device.
+ */
+export function deleteCloudBackup(
+  backupCode: string,
+  etag: string,
+): AppThunk<Promise<Result<null, BackupFailure | BackupConflict>>> {
+  return async (dispatch, _getState, { api }) => {
+    const result = await api.deleteBackup(backupCode, etag);
 
-/** Deletes the cloud copy. The library and the backup code stay on the phone. */
-export function deleteCloudBackup(): AppThunk<Promise<DeleteResult>> {
-  return async (dispatch, _getState, { api, secureStorage }) => {
-    const stored = await readBackupCode(secureStorage);
-    if (!stored.ok || stored.backupCode === null) {
-      return { ok: false, failure: { kind: 'secureStorageUnavailable' } };
+    // `unauthorized` means that no backup has this code: another device has already deleted it.
+    if (result.ok || result.failure.kind === 'unauthorized') {
+      dispatch(backupStateCleared());
+      await dispatch(flushAutosave());
+      return { ok: true, value: null };
     }
+    if (result.failure.kind !== 'preconditionFailed') return result;
 
-    const result = await api.deleteBackup(stored.backupCode);
-    // `unauthorized` means that no backup has this code: another phone has already deleted it.
-    if (!result.ok && result.failure.kind !== 'unauthorized') return result;
-
-    dispatch(cloudBackupDeleted());
-    await dispatch(flushAutosave());
-    return { ok: true };
+    const download = await dispatch(downloadBackup(backupCode));
+    if (!download.ok) return download;
+    const backup = download.value;
+    if (!backup.isUnconfirmedUpload) return { ok: false, failure: { kind: 'conflict', backup } };
+    return dispatch(deleteCloudBackup(backupCode, backup.etag));
   };
 }

@@ -1,27 +1,35 @@
-import { parseBackupDocument } from '@/domain/backup/backupDocument';
-import type { Library } from '@/domain/schemas/library';
+import {
+  parseBackupDocument,
+  readUploadId,
+  type BackupContent,
+  type DocumentFailure,
+} from '@/domain/backup/parseBackupDocument';
+import type { Result } from '@/domain/result';
+import { scaleProgress, type ProgressListener } from '@/domain/timeSlices';
+import type { ApiResult } from '@/services/api/apiClient';
 import type { AppThunk } from '@/store/store';
 
-import type { BackupFailure } from './backupFailure';
-
-export interface DownloadedBackup {
+export interface CloudBackup {
   backupCode: string;
   etag: string;
-  library: Library;
+  uploadedAt: string;
+  /** True if this device uploaded it, and never received the response. */
+  isUnconfirmedUpload: boolean;
+  content: Result<BackupContent, DocumentFailure>;
 }
 
-type DownloadResult =
-  { ok: true; backup: DownloadedBackup } | { ok: false; failure: BackupFailure };
-
-/** Downloads and validates the backup of `backupCode`. Changes nothing on the phone. */
-export function downloadBackup(backupCode: string): AppThunk<Promise<DownloadResult>> {
-  return async (_dispatch, _getState, { api }) => {
-    const response = await api.downloadBackup(backupCode);
+/** Downloads and validates the backup of `backupCode`. Changes nothing on the device. */
+export function downloadBackup(
+  backupCode: string,
+  onProgress?: ProgressListener,
+): AppThunk<Promise<ApiResult<CloudBackup>>> {
+  return async (_dispatch, getState, { api }) => {
+    const response = await api.downloadBackup(backupCode, scaleProgress(onProgress, 0, 0.5));
     if (!response.ok) return response;
 
-    const { document, etag } = response.value;
-    const parsed = parseBackupDocument(document);
-    if (!parsed.ok) return { ok: false, failure: { kind: parsed.reason } };
-    return { ok: true, backup: { backupCode, etag, library: parsed.library } };
+    const { document, etag, uploadedAt } = response.value;
+    const content = await parseBackupDocument(document, scaleProgress(onProgress, 0.5, 1));
+    const isUnconfirmedUpload = readUploadId(document) === getState().backup.unconfirmedUploadId;
+    return { ok: true, value: { backupCode, etag, uploadedAt, isUnconfirmedUpload, content } };
   };
 }

@@ -1,51 +1,72 @@
-import type { DeviceState } from '@/domain/schemas/deviceState';
+import type { Result } from '@/domain/result';
+import type { Library } from '@/domain/schemas/library';
 import { mergeDeviceLinks } from '@/domain/sharing/links';
-import { writeBackupCode } from '@/services/storage/backupCodeStorage';
+import { scaleProgress, type ProgressListener } from '@/domain/timeSlices';
+import { stageBackupCode } from '@/services/storage/backupCodeStorage';
+import { classifyStorageError } from '@/services/storage/keyValueStorage';
 import { replaceLibrary } from '@/services/storage/replaceLibrary';
-import { deviceStateLoaded, libraryLoaded } from '@/store/loadActions';
+import { deviceStateLoaded, freezePlays, libraryLoaded } from '@/store/loadActions';
 import { loadSucceeded } from '@/store/persistence/persistenceSlice';
-import type { RootState } from '@/store/rootReducer';
 import { reconcileRestoredLinks } from '@/store/sharing/stopLinks';
 import type { AppThunk } from '@/store/store';
 
 import type { BackupFailure } from './backupFailure';
-import type { DownloadedBackup } from './downloadBackup';
+import type { CloudBackup } from './downloadBackup';
+import { loadBackupCode } from './loadBackupCode';
 
-type RestoreResult = { ok: true; isCodeStored: boolean } | { ok: false; failure: BackupFailure };
+/**
+ * Atomically replaces the device's library and backup code with those of `backup`, whose content is
+ * `restoredLibrary`. The device keeps its links and its unreadable records.
+ */
+export function restoreBackup(
+  backup: CloudBackup,
+  restoredLibrary: Library,
+  onProgress?: ProgressListener,
+): AppThunk<Promise<Result<null, BackupFailure>>> {
+  return async (dispatch, _getState, { secureStorage, autosave }) => {
+    // Loading the code commits any that an interrupted restore staged, before this one replaces it.
+    const currentCode = await dispatch(loadBackupCode());
+    if (!currentCode.ok) return currentCode;
+    const staged = await stageBackupCode(secureStorage, backup);
+    if (!staged.ok) return staged;
 
-function buildRestoredDeviceState(state: RootState, { etag }: DownloadedBackup): DeviceState {
-  return {
-    entitlement: state.entitlement,
-    lastFormation: state.lastFormation,
-    backup: {
-      etag,
-      lastBackupAt: etag === state.backup.etag ? state.backup.lastBackupAt : null,
-      lastRestoreAt: new Date().toISOString(),
-    },
+    try {
+      await autosave.runExclusive(() =>
+        dispatch(switchLibrary(backup, restoredLibrary, onProgress)),
+      );
+    } catch (error) {
+      console.warn('Failed to store the restored library', error);
+      return { ok: false, failure: classifyStorageError(error) };
+    }
+
+    // If this fails to commit the staged code, the next load of the code does.
+    await dispatch(loadBackupCode());
+    // Not awaited, because each request can take 10 s.
+    void dispatch(reconcileRestoredLinks());
+    return { ok: true, value: null };
   };
 }
 
-/** Atomically replaces the library with `backup`, and keeps the device's links. */
-export function restoreBackup(backup: DownloadedBackup): AppThunk<Promise<RestoreResult>> {
-  return async (dispatch, getState, { storage, secureStorage, autosave }) => {
-    try {
-      await autosave.runExclusive(async () => {
-        const library = mergeDeviceLinks(backup.library, getState().links);
-        const deviceState = buildRestoredDeviceState(getState(), backup);
-        const generation = await replaceLibrary(storage, library, deviceState);
-        dispatch(libraryLoaded(library));
-        dispatch(deviceStateLoaded({ ...deviceState, entitlement: getState().entitlement }));
-        autosave.resetBaseline(generation);
-        dispatch(loadSucceeded({ unreadableRecords: [] }));
-      });
-    } catch (error) {
-      console.warn('Failed to store the restored library', error);
-      return { ok: false, failure: { kind: 'storageFull' } };
-    }
+function switchLibrary(
+  { etag, uploadedAt }: CloudBackup,
+  restoredLibrary: Library,
+  onProgress?: ProgressListener,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { storage, autosave }) => {
+    await freezePlays(restoredLibrary, scaleProgress(onProgress, 0, 0.2));
 
-    const { ok: isCodeStored } = await writeBackupCode(secureStorage, backup.backupCode);
-    // Not awaited, because each request can take 10 s.
-    void dispatch(reconcileRestoredLinks());
-    return { ok: true, isCodeStored };
+    const state = getState();
+    const library = mergeDeviceLinks(restoredLibrary, state.links);
+    const backup = { etag, lastBackupAt: uploadedAt, lastRestoreAt: new Date().toISOString() };
+    const { generation, unreadableRecords } = await replaceLibrary(
+      storage,
+      { ...state, ...library, backup },
+      state.persistence.unreadableRecords,
+      scaleProgress(onProgress, 0.2, 1),
+    );
+    dispatch(libraryLoaded(library));
+    dispatch(deviceStateLoaded({ backup }));
+    autosave.resetBaseline(generation);
+    dispatch(loadSucceeded({ unreadableRecords }));
   };
 }

@@ -1,11 +1,13 @@
+import { DEVICE_RECORD_NAMES } from '@/domain/schemas/deviceState';
 import { RECORD_KINDS } from '@/domain/schemas/library';
+import { writeActiveGeneration } from '@/services/storage/generation';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 import {
   findRecordChanges,
   writeRecordChanges,
   type RecordChanges,
 } from '@/services/storage/recordChanges';
-import { DEVICE_RECORD_NAMES, type StoredData } from '@/services/storage/recordFormat';
+import type { StoredData } from '@/services/storage/recordFormat';
 
 const SAVE_DELAY_MS = 500;
 const RETRY_DELAY_MS = 5000;
@@ -30,6 +32,7 @@ export class Autosave {
   private baseline: Baseline | null = null;
   private timer: ReturnType<typeof setTimeout> | null = null;
   private queueTail: Promise<unknown> = Promise.resolve();
+  private hasWriteFailed = false;
 
   constructor(private readonly options: AutosaveOptions) {}
 
@@ -57,7 +60,9 @@ export class Autosave {
   /** Runs `task` after the queued writes, and holds later writes until it settles. */
   runExclusive<T>(task: () => Promise<T>): Promise<T> {
     const result = this.queueTail.then(task);
-    this.queueTail = Promise.allSettled([result]);
+    this.queueTail = result.catch(() => {
+      this.hasWriteFailed = true;
+    });
     return result;
   }
 
@@ -76,8 +81,12 @@ export class Autosave {
 
     try {
       await writeRecordChanges(storage, baseline.generation, baseline.unsavedChanges);
+      // iOS lists its keys in a manifest, which a retry rewrites only if it stores a small value.
+      if (this.hasWriteFailed) await writeActiveGeneration(storage, baseline.generation);
+      this.hasWriteFailed = false;
       baseline.unsavedChanges.clear();
     } catch (error) {
+      this.hasWriteFailed = true;
       console.warn(`Failed to write ${baseline.unsavedChanges.size} record changes`, error);
       this.startTimer(RETRY_DELAY_MS);
     }

@@ -1,9 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { DEVICE_RECORD_SCHEMAS } from '@/domain/schemas/deviceState';
 import type { UnreadableRecord } from '@/services/storage/recordFormat';
 
 interface PersistenceState {
   loadStatus: 'loading' | 'loaded' | 'failed';
+  /** From 0 to 1, while loading. */
+  loadProgress: number;
   /** Records that are in storage but not in the store. */
   unreadableRecords: UnreadableRecord[];
   /** True from a failed write until the next successful one. */
@@ -12,6 +15,7 @@ interface PersistenceState {
 
 const initialState: PersistenceState = {
   loadStatus: 'loading',
+  loadProgress: 0,
   unreadableRecords: [],
   hasSaveFailed: false,
 };
@@ -22,6 +26,10 @@ export const persistenceSlice = createSlice({
   reducers: {
     loadStarted(state) {
       state.loadStatus = 'loading';
+      state.loadProgress = 0;
+    },
+    loadProgressed(state, action: PayloadAction<number>) {
+      state.loadProgress = action.payload;
     },
     loadSucceeded(state, action: PayloadAction<{ unreadableRecords: UnreadableRecord[] }>) {
       state.loadStatus = 'loaded';
@@ -35,6 +43,13 @@ export const persistenceSlice = createSlice({
       state.hasSaveFailed = !action.payload.isSaved;
     },
   },
+  selectors: {
+    /** Counts the unreadable records that hold the coach's work. */
+    selectUnreadableItemCount: (state) =>
+      state.unreadableRecords.filter(({ name }) => !(name in DEVICE_RECORD_SCHEMAS)).length,
+  },
 });
 
-export const { loadStarted, loadSucceeded, loadFailed, saveFinished } = persistenceSlice.actions;
+export const { loadStarted, loadProgressed, loadSucceeded, loadFailed, saveFinished } =
+  persistenceSlice.actions;
+export const { selectUnreadableItemCount } = persistenceSlice.selectors;

@@ -23,7 +23,7 @@ const REQUESTS = {
   uploadBackup: (api: ApiClient) =>
     api.uploadBackup(buildBackupCode(), buildBackupDocument(), { kind: 'create' }),
   downloadBackup: (api: ApiClient) => api.downloadBackup(buildBackupCode()),
-  deleteBackup: (api: ApiClient) => api.deleteBackup(buildBackupCode()),
+  deleteBackup: (api: ApiClient) => api.deleteBackup(buildBackupCode(), '"1"'),
 };
 
 async function startStubServer(handleRequest: RequestListener) {
@@ -86,6 +86,17 @@ describe('createHttpApiClient', () => {
     const { api } = await startStubServer(respondWithHtml(status));
 
     expect(await REQUESTS.deleteLink(api)).toEqual({ ok: false, failure: { kind } });
+  });
+
+  it('tells the daily byte limit from the rate limit', async () => {
+    const { api } = await startStubServer((_request, response) =>
+      response.writeHead(429).end('{"message":"Limit reached","code":"DAILY_BYTE_LIMIT"}'),
+    );
+
+    expect(await REQUESTS.uploadBackup(api)).toEqual({
+      ok: false,
+      failure: { kind: 'dailyLimit' },
+    });
   });
 
   it('labels a backup by Content-Type, since Android removes Content-Encoding', async () => {

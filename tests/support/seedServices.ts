@@ -27,20 +27,17 @@ export async function seedServices({ services = createFakeServices(), ...seed }:
   if (Object.keys(seed).length === 0) return services;
 
   if (seed.isPro) services.billing.ownsPro = true;
-  await replaceLibrary(
-    services.storage,
-    {
-      plays: indexById(seed.plays ?? []),
-      squads: indexById(seed.squads ?? []),
-      games: indexById(seed.games ?? []),
-      collections: indexById(seed.collections ?? []),
-      formations: indexById(seed.formations ?? []),
-      links: indexByEditSecret(seed.links ?? []),
-    },
-    seed.isPro
-      ? { entitlement: { pro: true, source: 'STORE', verifiedAt: '2027-01-01T12:00:00.000Z' } }
-      : {},
-  );
+  await replaceLibrary(services.storage, {
+    plays: indexById(seed.plays ?? []),
+    squads: indexById(seed.squads ?? []),
+    games: indexById(seed.games ?? []),
+    collections: indexById(seed.collections ?? []),
+    formations: indexById(seed.formations ?? []),
+    links: indexByEditSecret(seed.links ?? []),
+    entitlement: seed.isPro
+      ? { pro: true, source: 'STORE', verifiedAt: '2027-01-01T12:00:00.000Z' }
+      : undefined,
+  });
   services.storage.writtenKeys = [];
   return services;
 }

@@ -1,5 +1,5 @@
 import { openTab } from './appActions';
-import { createBackedUpPhone } from './backupPhones';
+import { createBackedUpDevice } from './backupDevices';
 import { renderApp } from './renderApp';
 import type { SeedOptions } from './seedServices';
 
@@ -9,8 +9,8 @@ export async function renderSettings(seed: SeedOptions = {}) {
   return app;
 }
 
-/** Opens Settings on a phone that backed up `seed` before this launch. */
+/** Opens Settings on a device that backed up `seed` before this launch. */
 export async function renderBackedUpSettings(seed: SeedOptions) {
-  const { services, api, backupCode } = await createBackedUpPhone(seed);
+  const { services, api, backupCode } = await createBackedUpDevice(seed);
   return { app: await renderSettings({ services }), api, backupCode };
 }

@@ -33,9 +33,13 @@ describe('parseBackupCode', () => {
     ['typographic dashes', '7KQ4–M2XD—9HTB‑W5RC−3F01'],
     ['invisible marks', '\u202a7KQ4\u200bM2XD\u00a09HTB\ufeffW5RC3F01\u202c'],
     ['full-width characters', '７ＫＱ４－M2XD-9HTB-W5RC-3F01'],
+    ['straight quotes', '"7KQ4-M2XD-9HTB-W5RC-3F01"'],
+    ['curly quotes and a full stop', '“7KQ4 M2XD 9HTB W5RC 3F01”.'],
+    ['chat formatting', '*`7KQ4M2XD9HTBW5RC3F01`*'],
+    ['a message around it', '[18:42] Sam: my code is 7KQ4-M2XD-9HTB-W5RC-3F01, keep it safe!'],
     ['the label that Send code adds', formatBackupCodeMessage(BACKUP_CODE)],
   ])('accepts a code with %s', (_description, text) => {
-    expect(parseBackupCode(text)).toEqual({ ok: true, backupCode: BACKUP_CODE });
+    expect(parseBackupCode(text)).toEqual({ ok: true, value: BACKUP_CODE });
   });
 
   it.each([
@@ -45,6 +49,6 @@ describe('parseBackupCode', () => {
     ['7KQ4-M2XD-9HTB-W5RC-3F0U', 'A backup code never contains “U”.'],
     ['7KQ4🏀', 'A backup code never contains “🏀”.'],
   ])('names the cause when it rejects "%s"', (text, message) => {
-    expect(parseBackupCode(text)).toEqual({ ok: false, message });
+    expect(parseBackupCode(text)).toEqual({ ok: false, failure: { message } });
   });
 });

@@ -2,49 +2,62 @@ import { expect, it } from 'vitest';
 
 import { backUpLibrary } from '@/store/backup/backUpLibrary';
 import { deleteCloudBackup } from '@/store/backup/deleteCloudBackup';
-import { createBackedUpPhone } from '@/tests/support/backupPhones';
+import { createBackedUpDevice } from '@/tests/support/backupDevices';
 import { buildPlay } from '@/tests/support/builders';
 
 const seed = { plays: [buildPlay()] };
 
 it('removes the cloud copy', async () => {
-  const { store, api } = await createBackedUpPhone(seed);
+  const { store, api, backupCode } = await createBackedUpDevice(seed);
 
-  await store.dispatch(deleteCloudBackup());
+  await store.dispatch(deleteCloudBackup(backupCode, store.getState().backup.etag));
 
   expect(api.backups.size).toBe(0);
 });
 
 it('clears the ETag and the last-backup time', async () => {
-  const { store } = await createBackedUpPhone(seed);
+  const { store, backupCode } = await createBackedUpDevice(seed);
 
-  await store.dispatch(deleteCloudBackup());
+  await store.dispatch(deleteCloudBackup(backupCode, store.getState().backup.etag));
 
   expect(store.getState().backup).toMatchObject({ etag: null, lastBackupAt: null });
 });
 
-it('succeeds when another phone has already deleted the backup', async () => {
-  const { store, api } = await createBackedUpPhone(seed);
+it('succeeds when another device has already deleted the backup', async () => {
+  const { store, api, backupCode } = await createBackedUpDevice(seed);
   api.backups.clear();
 
-  expect(await store.dispatch(deleteCloudBackup())).toEqual({ ok: true });
+  expect(
+    await store.dispatch(deleteCloudBackup(backupCode, store.getState().backup.etag)),
+  ).toMatchObject({ ok: true });
 });
 
 it('changes no state when offline', async () => {
-  const { store, api } = await createBackedUpPhone(seed);
+  const { store, api, backupCode } = await createBackedUpDevice(seed);
   const previousState = store.getState();
   api.failure = { kind: 'offline' };
 
-  await store.dispatch(deleteCloudBackup());
+  await store.dispatch(deleteCloudBackup(backupCode, store.getState().backup.etag));
 
   expect(store.getState()).toBe(previousState);
 });
 
 it('lets the next backup create a cloud copy with the same code', async () => {
-  const { store, backupCode } = await createBackedUpPhone(seed);
-  await store.dispatch(deleteCloudBackup());
+  const { store, backupCode } = await createBackedUpDevice(seed);
+  await store.dispatch(deleteCloudBackup(backupCode, store.getState().backup.etag));
 
-  const outcome = await store.dispatch(backUpLibrary());
+  const result = await store.dispatch(backUpLibrary());
 
-  expect(outcome).toMatchObject({ kind: 'uploaded', backupCode });
+  expect(result).toMatchObject({ value: { backupCode } });
+});
+
+it("deletes this device's own upload whose response was lost", async () => {
+  const { store, api, backupCode } = await createBackedUpDevice(seed);
+  api.isResponseLost = true;
+  await store.dispatch(backUpLibrary());
+  api.isResponseLost = false;
+
+  await store.dispatch(deleteCloudBackup(backupCode, store.getState().backup.etag));
+
+  expect(api.backups.size).toBe(0);
 });

@@ -1,20 +1,20 @@
 // The fixtures are data that release 1.0.0 has written. Never edit them: add a migration instead.
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
 import { parseSnapshot } from '@/domain/migrations/parseSnapshot';
+import { readStoredData } from '@/services/storage/readStoredData';
 import { flushAutosave } from '@/store/persistence/flushAutosave';
 import { retryPendingStops, stopLinks } from '@/store/sharing/stopLinks';
 import backupDocument from '@/tests/fixtures/version1/backupDocument.json';
 import deviceRecords from '@/tests/fixtures/version1/deviceRecords.json';
 import publishedSnapshot from '@/tests/fixtures/version1/publishedSnapshot.json';
-import { downloadAndRestoreBackup, getLibrary } from '@/tests/support/backupPhones';
+import { downloadAndRestoreBackup, getLibrary } from '@/tests/support/backupDevices';
 import { createTestStore } from '@/tests/support/createTestStore';
 
 const BACKUP_CODE = '7KQ4M2XD9HTBW5RC3FJN';
 
-function loadDeviceRecords() {
-  const services = createFakeServices();
+function loadDeviceRecords(services = createFakeServices()) {
   for (const [key, value] of Object.entries(deviceRecords)) {
     services.storage.values.set(key, JSON.stringify(value));
   }
@@ -59,12 +59,39 @@ describe('version 1 device records', () => {
     expect(store.getState().links['example-edit-secret-0002'].isStopPending).toBe(true);
   });
 
+  it('are migrated only at the first launch', async () => {
+    const { services } = await loadDeviceRecords();
+
+    const { migratedPlays } = await readStoredData(services.storage);
+
+    expect([...migratedPlays]).toEqual([]);
+  });
+
+  it('give the same plays once they are migrated', async () => {
+    const { store, services } = await loadDeviceRecords();
+
+    const nextLaunch = await createTestStore({ services });
+
+    expect(nextLaunch.store.getState().plays).toEqual(store.getState().plays);
+  });
+
+  it('load whole on a disk that is too full for the migrated records', async () => {
+    vi.spyOn(console, 'warn').mockImplementation(() => {});
+    const expected = await loadDeviceRecords();
+    const services = createFakeServices();
+    services.storage.failWrites();
+
+    const { store } = await loadDeviceRecords(services);
+
+    expect(getLibrary(store)).toEqual(getLibrary(expected.store));
+  });
+
   it('keep their links after a relaunch', async () => {
     const { store, services } = await loadDeviceRecords();
 
-    const relaunched = await createTestStore({ services });
+    const nextLaunch = await createTestStore({ services });
 
-    expect(relaunched.store.getState().links).toEqual(store.getState().links);
+    expect(nextLaunch.store.getState().links).toEqual(store.getState().links);
   });
 
   it('do not bring back a link that was stopped after the upgrade', async () => {
@@ -72,9 +99,9 @@ describe('version 1 device records', () => {
     await store.dispatch(stopLinks(Object.values(store.getState().links)));
     await store.dispatch(flushAutosave());
 
-    const relaunched = await createTestStore({ services });
+    const nextLaunch = await createTestStore({ services });
 
-    expect(relaunched.store.getState().links).toEqual({});
+    expect(nextLaunch.store.getState().links).toEqual({});
   });
 });
 
@@ -82,7 +109,11 @@ it('restores the version 1 backup document to the library of the device records'
   const original = await loadDeviceRecords();
   await original.store.dispatch(retryPendingStops());
   const { store, services } = await createTestStore();
-  services.api.backups.set(BACKUP_CODE, { document: backupDocument, etag: '"1"' });
+  services.api.backups.set(BACKUP_CODE, {
+    document: backupDocument,
+    etag: '"1"',
+    uploadedAt: '2027-01-06T08:00:00.000Z',
+  });
   const [editSecret] = Object.values(backupDocument.editSecrets);
   services.api.links.set(publishedSnapshot.publicId, {
     kind: 'play',

@@ -68,8 +68,8 @@ describe.each(LINK_KINDS)('the first publish of a %s', (kind) => {
     void publishSubject('showNames');
     await vi.waitUntil(() => createLink.mock.lastCall, { interval: 1 });
 
-    const relaunched = await createTestStore({ services });
-    expect(Object.keys(relaunched.store.getState().links)).toEqual([createLink.mock.lastCall[2]]);
+    const nextLaunch = await createTestStore({ services });
+    expect(Object.keys(nextLaunch.store.getState().links)).toEqual([createLink.mock.lastCall[2]]);
   });
 
   it('uploads nothing if the edit secret cannot be stored', async () => {

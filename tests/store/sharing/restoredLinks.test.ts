@@ -6,7 +6,7 @@ import { publishLink } from '@/store/sharing/publishLink';
 import { hideLinkNames } from '@/store/sharing/rewriteLinks';
 import { stopLinks } from '@/store/sharing/stopLinks';
 import { buildBackupCode } from '@/tests/support/apiBuilders';
-import { createSecondPhone, downloadAndRestoreBackup } from '@/tests/support/backupPhones';
+import { createSecondDevice, downloadAndRestoreBackup } from '@/tests/support/backupDevices';
 import { getPublishedLabels } from '@/tests/support/sharingBuilders';
 import {
   createPublishedDevice,
@@ -49,7 +49,7 @@ describe.each(LINK_KINDS)("after a restore, a %s's link", (kind) => {
 
   it('is updated in place from a second device', async () => {
     const device = await createPublishedDevice(kind);
-    const { store } = await createSecondPhone(device.api);
+    const { store } = await createSecondDevice(device.api);
     await downloadAndRestoreBackup(store, storeBackup(device));
 
     const result = await store.dispatch(publishLink(device.subject));
@@ -59,7 +59,7 @@ describe.each(LINK_KINDS)("after a restore, a %s's link", (kind) => {
 
   it('keeps working when a colleague then restores their own backup', async () => {
     const device = await createPublishedDevice(kind);
-    const colleague = await createSecondPhone(device.api);
+    const colleague = await createSecondDevice(device.api);
     const colleagueCode = storeBackup(colleague);
     await downloadAndRestoreBackup(colleague.store, storeBackup(device));
 

@@ -34,9 +34,9 @@ describe.each(LINK_KINDS)("stopping a %s's link", (kind) => {
     await store.dispatch(stopLinks([getLink()]));
     await store.dispatch(flushAutosave());
     api.failure = null;
-    const relaunched = await createTestStore({ services });
+    const nextLaunch = await createTestStore({ services });
 
-    await relaunched.store.dispatch(retryPendingStops());
+    await nextLaunch.store.dispatch(retryPendingStops());
 
     expect(api.links.size).toBe(0);
   });
@@ -76,9 +76,9 @@ describe.each(LINK_KINDS)('deleting a %s leaves no copy', (kind) => {
 
   it('when the app was killed before it stored the public id', async () => {
     const { services, api, deletion } = await createPublishedDevice(kind);
-    const relaunched = await createTestStore({ services });
+    const nextLaunch = await createTestStore({ services });
 
-    await relaunched.store.dispatch(deletion);
+    await nextLaunch.store.dispatch(deletion);
 
     expect(api.links.size).toBe(0);
   });

@@ -9,21 +9,25 @@ import { createTestStore } from './createTestStore';
 import type { SeedOptions } from './seedServices';
 
 /** Creates a store that has made its first backup. */
-export async function createBackedUpPhone(seed: SeedOptions) {
+export async function createBackedUpDevice(seed: SeedOptions) {
   const { store, services } = await createTestStore(seed);
-  const outcome = await store.dispatch(backUpLibrary());
-  if (outcome.kind !== 'uploaded') throw new Error(`Expected an upload, got "${outcome.kind}"`);
-  return { store, services, api: services.api, backupCode: outcome.backupCode };
+  const result = await store.dispatch(backUpLibrary());
+  if (!result.ok) throw new Error(`Expected an upload, got ${JSON.stringify(result.failure)}`);
+  return { store, services, api: services.api, backupCode: result.value.backupCode };
 }
 
 /** Creates a store with its own storage, on the server of `api`. */
-export function createSecondPhone(api: FakeApiClient, seed: SeedOptions = {}) {
+export function createSecondDevice(api: FakeApiClient, seed: SeedOptions = {}) {
   return createTestStore({ ...seed, services: { ...createFakeServices(), api } });
 }
 
 export async function downloadAndRestoreBackup(store: AppStore, backupCode: string) {
   const download = await store.dispatch(downloadBackup(backupCode));
-  return download.ok ? store.dispatch(restoreBackup(download.backup)) : download;
+  if (!download.ok) return download;
+  const { content } = download.value;
+  return content.ok
+    ? store.dispatch(restoreBackup(download.value, content.value.library))
+    : content;
 }
 
 export function getLibrary(store: AppStore) {

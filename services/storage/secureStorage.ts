@@ -1,5 +1,0 @@
-/** The subset of expo-secure-store that the app uses. */
-export interface SecureStorage {
-  getItemAsync(key: string): Promise<string | null>;
-  setItemAsync(key: string, value: string): Promise<void>;
-}
