@@ -24,6 +24,8 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { useAppFonts } from './useAppFonts';
 import { useAppLifecycle } from './useAppLifecycle';
 
+const MAX_SPLASH_LOAD_MS = 1000;
+
 void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: Services }): ReactElement {
@@ -46,7 +48,7 @@ export function App({ services }: { services: Services }): ReactElement {
   );
 }
 
-/** Keeps the splash screen up until the fonts and the stored data have loaded or failed to. */
+/** Keeps the splash screen up until the fonts and the stored data load. A slow load shows progress. */
 function AppContent(): ReactElement | null {
   const areFontsSettled = useAppFonts();
   const isLoadingData = useAppSelector((state) => state.persistence.loadStatus === 'loading');
@@ -54,7 +56,9 @@ function AppContent(): ReactElement | null {
   useAppLifecycle();
 
   useEffect(() => {
-    if (areFontsSettled && !isLoadingData) SplashScreen.hide();
+    if (!areFontsSettled) return undefined;
+    const timer = setTimeout(() => SplashScreen.hide(), isLoadingData ? MAX_SPLASH_LOAD_MS : 0);
+    return (): void => clearTimeout(timer);
   }, [areFontsSettled, isLoadingData]);
 
   if (!areFontsSettled) return null;

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { PlayThumbnail } from '@/components/diagram/PlayThumbnail';
+import { RestoreOffer } from '@/components/settings/BackupOffers';
 import { EmptyCard } from '@/components/shared/EmptyPlaceholder';
 import { AddFromLinkSheet } from '@/components/sharing/copy/AddFromLinkSheet';
 import { StarterPlayTile, useTileLayout } from '@/components/starterPlays/StarterPlayTile';
@@ -40,6 +41,7 @@ export function EmptyPlaybook({
         message="Draw your first set on a full court or a 3x3 half court. It stays on this phone."
         action={{ label: 'New play', icon: 'plus', onPress: onCreatePlay }}
       />
+      <RestoreOffer />
       <View className="-mr-2 flex-row items-center justify-between">
         <Text role="heading" variant="overline" colour="foreground-secondary" className="shrink">
           Or start from a classic

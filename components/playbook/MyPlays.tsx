@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
+import { BackupOffer } from '@/components/settings/BackupOffers';
 import type { RowAction } from '@/components/shared/SwipeableRow';
 import { StarterPlayMatches } from '@/components/starterPlays/StarterPlayMatches';
 import { Button } from '@/components/ui/Button';
@@ -47,14 +48,17 @@ export function MyPlays({
   );
 
   const header = (
-    <PlayFilterBar filter={filter} tags={tags} setFilter={setFilter}>
-      {!selectedIds && (
-        <>
-          <Button label="Select" variant="text" onPress={() => setSelectedIds([])} />
-          <PlayListMenu plays={matchingPlays} title={getListTitle(filter)} />
-        </>
-      )}
-    </PlayFilterBar>
+    <>
+      <BackupOffer />
+      <PlayFilterBar filter={filter} tags={tags} setFilter={setFilter}>
+        {!selectedIds && (
+          <>
+            <Button label="Select" variant="text" onPress={() => setSelectedIds([])} />
+            <PlayListMenu plays={matchingPlays} title={getListTitle(filter)} />
+          </>
+        )}
+      </PlayFilterBar>
+    </>
   );
   const modeProps = selectedIds
     ? { onPress: togglePlay }

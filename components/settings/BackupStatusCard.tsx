@@ -1,32 +1,49 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { describeBackupState } from '@/domain/backup/describeBackupState';
+import { describeBackupState } from '@/domain/backup/backupStatus';
 import { formatRecordCounts } from '@/domain/library/recordCounts';
-import { useAppSelector } from '@/hooks/storeHooks';
-import { describeBackupFailure, type BackupFailure } from '@/store/backup/backupFailure';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useServices } from '@/hooks/useServices';
+import { backUpLibrary, type BackupOptions, type BackupResult } from '@/store/backup/backUpLibrary';
 import { selectRecordCounts } from '@/store/backup/backupSelectors';
+
+import { BackupOutcome } from './BackupOutcome';
 
 interface BackupStatusCardProps {
   isBackingUp: boolean;
-  /** The failure of the latest attempt. */
-  failure: BackupFailure | null;
-  onBackUp: () => void;
+  onBackingUpChange: (isBackingUp: boolean) => void;
 }
 
+/** Shows the time of the last backup, and makes the next one. */
 export function BackupStatusCard({
   isBackingUp,
-  failure,
-  onBackUp,
+  onBackingUpChange,
 }: BackupStatusCardProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { notifications } = useServices();
   const backupState = useAppSelector((state) => state.backup);
   const counts = useAppSelector(selectRecordCounts, shallowEqual);
+  const [progress, setProgress] = useState(0);
+  const [result, setResult] = useState<BackupResult | null>(null);
   const { label, value } = describeBackupState(backupState, new Date());
+
+  async function runBackup(options?: BackupOptions): Promise<void> {
+    setResult(null);
+    setProgress(0);
+    onBackingUpChange(true);
+    const nextResult = await dispatch(backUpLibrary({ ...options, onProgress: setProgress }));
+    onBackingUpChange(false);
+    setResult(nextResult);
+    if (nextResult.ok && !nextResult.value.isFirstBackup) {
+      notifications.showNotice({ kind: 'success', title: 'Backed up' });
+    }
+  }
 
   return (
     <Card className="gap-3 p-4">
@@ -37,14 +54,19 @@ export function BackupStatusCard({
         <Text variant="heading-md">{value}</Text>
         <Text colour="foreground-secondary">On this phone: {formatRecordCounts(counts)}</Text>
       </View>
-      {failure && (
-        <Banner tone="danger" title="Can't back up" message={describeBackupFailure(failure)} />
+      {isBackingUp && <ProgressBar label="Backing up" fraction={progress} />}
+      {result && (
+        <BackupOutcome
+          result={result}
+          onBackUp={(options) => void runBackup(options)}
+          onClose={() => setResult(null)}
+        />
       )}
       <Button
         label="Back up now"
         icon="cloud-upload-outline"
         isLoading={isBackingUp}
-        onPress={onBackUp}
+        onPress={() => void runBackup()}
       />
     </Card>
   );

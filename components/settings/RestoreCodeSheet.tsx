@@ -2,29 +2,29 @@ import { useState, type ReactElement } from 'react';
 
 import { FormSheet } from '@/components/shared/FormSheet';
 import { Button } from '@/components/ui/Button';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { TextField } from '@/components/ui/TextField';
 import { formatBackupCode, parseBackupCode } from '@/domain/backup/backupCode';
 import { useAppDispatch } from '@/hooks/storeHooks';
 import { describeBackupFailure } from '@/store/backup/backupFailure';
-import { downloadBackup, type DownloadedBackup } from '@/store/backup/downloadBackup';
+import { downloadBackup, type CloudBackup } from '@/store/backup/downloadBackup';
 
 interface RestoreCodeSheetProps {
-  initialText: string;
   currentCode: string | null;
-  onDownloaded: (backup: DownloadedBackup) => void;
+  onDownloaded: (backup: CloudBackup) => void;
   onClose: () => void;
 }
 
 export function RestoreCodeSheet({
-  initialText,
   currentCode,
   onDownloaded,
   onClose,
 }: RestoreCodeSheetProps): ReactElement {
   const dispatch = useAppDispatch();
-  const [text, setText] = useState(initialText);
+  const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
   const [isDownloading, setIsDownloading] = useState(false);
+  const [progress, setProgress] = useState(0);
   const currentCodeText = currentCode === null ? null : formatBackupCode(currentCode);
 
   function handleChangeText(nextText: string): void {
@@ -35,14 +35,17 @@ export function RestoreCodeSheet({
   async function handleSubmit(): Promise<void> {
     if (isDownloading) return;
     const parsed = parseBackupCode(text);
-    setError(parsed.ok ? null : parsed.message);
+    setError(parsed.ok ? null : parsed.failure.message);
     if (!parsed.ok) return;
 
+    setProgress(0);
     setIsDownloading(true);
-    const result = await dispatch(downloadBackup(parsed.backupCode));
+    const result = await dispatch(downloadBackup(parsed.value, setProgress));
     setIsDownloading(false);
-    if (result.ok) onDownloaded(result.backup);
-    else setError(describeBackupFailure(result.failure));
+    if (!result.ok) setError(describeBackupFailure(result.failure));
+    else if (!result.value.content.ok) {
+      setError(describeBackupFailure(result.value.content.failure));
+    } else onDownloaded(result.value);
   }
 
   return (
@@ -62,13 +65,14 @@ export function RestoreCodeSheet({
         error={error}
         hint="It is in Settings on the phone that made the backup. Nothing changes here until you confirm."
         placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
-        autoFocus={initialText === ''}
+        autoFocus
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         keyboardType="ascii-capable"
         returnKeyType="go"
       />
+      {isDownloading && <ProgressBar label="Downloading" fraction={progress} />}
       {currentCodeText !== null && text === '' && (
         <Button
           label="Use this phone's code"

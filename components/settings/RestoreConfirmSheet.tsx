@@ -3,33 +3,30 @@ import { useState, type ReactElement } from 'react';
 import { ButtonRow } from '@/components/layout/ButtonRow';
 import { Banner } from '@/components/shared/Banner';
 import { BottomSheet } from '@/components/shared/BottomSheet';
-import { ListItem } from '@/components/shared/ListItem';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { describeRestoreEffects } from '@/domain/backup/describeRestoreEffects';
-import { countRecords, formatRecordCounts, hasRecords } from '@/domain/library/recordCounts';
+import type { BackupContent } from '@/domain/backup/parseBackupDocument';
+import { countRecords, hasRecords } from '@/domain/library/recordCounts';
 import { useAppDispatch, useAppStore } from '@/hooks/storeHooks';
 import { useServices } from '@/hooks/useServices';
-import type { Notice } from '@/services/notifications/notifications';
 import { describeBackupFailure, type BackupFailure } from '@/store/backup/backupFailure';
-import type { DownloadedBackup } from '@/store/backup/downloadBackup';
+import type { CloudBackup } from '@/store/backup/downloadBackup';
 import { restoreBackup } from '@/store/backup/restoreBackup';
+import { selectUnreadableItemCount } from '@/store/persistence/persistenceSlice';
+
+import { CloudBackupSummary, DeviceSummary } from './LibrarySummaries';
 
 interface RestoreConfirmSheetProps {
-  backup: DownloadedBackup;
+  backup: CloudBackup;
+  content: BackupContent;
   currentCode: string | null;
   onClose: () => void;
 }
 
-const RESTORED_NOTICE: Notice = { kind: 'success', title: 'Backup restored' };
-const CODE_NOT_STORED_NOTICE: Notice = {
-  kind: 'warning',
-  title: "Restored, but the code wasn't saved",
-  message: 'Restore again to back up with this code.',
-};
-
 export function RestoreConfirmSheet({
   backup,
+  content,
   currentCode,
   onClose,
 }: RestoreConfirmSheetProps): ReactElement {
@@ -39,21 +36,29 @@ export function RestoreConfirmSheet({
   // Read once, so that the sheet does not change while the restore replaces the state.
   const [currentState] = useState(() => store.getState());
   const [isRestoring, setIsRestoring] = useState(false);
+  const [progress, setProgress] = useState(0);
   const [failure, setFailure] = useState<BackupFailure | null>(null);
 
   const currentCounts = countRecords(currentState);
-  const effects = describeRestoreEffects(
-    { library: currentState, backupCode: currentCode },
-    backup,
+  const [effects] = useState(() =>
+    describeRestoreEffects(
+      {
+        library: currentState,
+        backupCode: currentCode,
+        unreadableItemCount: selectUnreadableItemCount(currentState),
+      },
+      { backupCode: backup.backupCode, repairs: content.repairs },
+    ),
   );
 
   async function handleConfirm(): Promise<void> {
     setFailure(null);
+    setProgress(0);
     setIsRestoring(true);
-    const result = await dispatch(restoreBackup(backup));
+    const result = await dispatch(restoreBackup(backup, content.library, setProgress));
     setIsRestoring(false);
     if (result.ok) {
-      notifications.showNotice(result.isCodeStored ? RESTORED_NOTICE : CODE_NOT_STORED_NOTICE);
+      notifications.showNotice({ kind: 'success', title: 'Backup restored' });
       onClose();
     } else {
       setFailure(result.failure);
@@ -65,22 +70,25 @@ export function RestoreConfirmSheet({
   }
 
   const footer = (
-    <ButtonRow>
-      <Button
-        label="Cancel"
-        variant="secondary"
-        isDisabled={isRestoring}
-        onPress={onClose}
-        className="grow"
-      />
-      <Button
-        label={hasRecords(currentCounts) ? 'Replace and restore' : 'Restore'}
-        variant={hasRecords(currentCounts) ? 'danger' : 'primary'}
-        isLoading={isRestoring}
-        onPress={() => void handleConfirm()}
-        className="grow"
-      />
-    </ButtonRow>
+    <>
+      {isRestoring && <ProgressBar label="Restoring" fraction={progress} />}
+      <ButtonRow>
+        <Button
+          label="Cancel"
+          variant="secondary"
+          isDisabled={isRestoring}
+          onPress={onClose}
+          className="grow"
+        />
+        <Button
+          label={hasRecords(currentCounts) ? 'Replace and restore' : 'Restore'}
+          variant={hasRecords(currentCounts) ? 'danger' : 'primary'}
+          isLoading={isRestoring}
+          onPress={() => void handleConfirm()}
+          className="grow"
+        />
+      </ButtonRow>
+    </>
   );
 
   return (
@@ -88,18 +96,12 @@ export function RestoreConfirmSheet({
       {failure && (
         <Banner tone="danger" title="Can't restore" message={describeBackupFailure(failure)} />
       )}
-      <Card hasDividers>
-        <ListItem
-          icon="cloud-outline"
-          title="In the backup"
-          subtitle={formatRecordCounts(countRecords(backup.library))}
-        />
-        <ListItem
-          icon="cellphone"
-          title="On this phone now"
-          subtitle={formatRecordCounts(currentCounts)}
-        />
-      </Card>
+      <CloudBackupSummary backup={backup} deviceLibrary={currentState} />
+      <DeviceSummary
+        backup={backup}
+        deviceLibrary={currentState}
+        actionName={hasRecords(currentCounts) ? 'Restore' : undefined}
+      />
       {effects.length > 0 && <Banner message={effects.join('\n\n')} />}
     </BottomSheet>
   );

@@ -1,29 +1,24 @@
 import { useState, type ReactElement } from 'react';
 
-import type { DownloadedBackup } from '@/store/backup/downloadBackup';
+import type { CloudBackup } from '@/store/backup/downloadBackup';
 
 import { RestoreCodeSheet } from './RestoreCodeSheet';
 import { RestoreConfirmSheet } from './RestoreConfirmSheet';
-
-interface RestoreFlowProps {
-  initialText: string;
-  /** This phone's backup code, if it has one. */
-  currentCode: string | null;
-  onClose: () => void;
-}
+import { useBackupCode } from './useBackupCode';
 
 /** Asks for a code and downloads its backup, then asks for confirmation and restores it. */
-export function RestoreFlow({ initialText, currentCode, onClose }: RestoreFlowProps): ReactElement {
-  const [backup, setBackup] = useState<DownloadedBackup | null>(null);
+export function RestoreFlow({ onClose }: { onClose: () => void }): ReactElement {
+  const { backupCode } = useBackupCode();
+  const [backup, setBackup] = useState<CloudBackup | null>(null);
 
-  if (backup) {
-    return <RestoreConfirmSheet backup={backup} currentCode={currentCode} onClose={onClose} />;
+  if (!backup?.content.ok) {
+    return <RestoreCodeSheet currentCode={backupCode} onDownloaded={setBackup} onClose={onClose} />;
   }
   return (
-    <RestoreCodeSheet
-      initialText={initialText}
-      currentCode={currentCode}
-      onDownloaded={setBackup}
+    <RestoreConfirmSheet
+      backup={backup}
+      content={backup.content.value}
+      currentCode={backupCode}
       onClose={onClose}
     />
   );

@@ -1,29 +1,35 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { useServices } from '@/hooks/useServices';
-import { readBackupCode } from '@/services/storage/backupCodeStorage';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import type { SecureStorageResult } from '@/services/storage/backupCodeStorage';
+import { loadBackupCode } from '@/store/backup/loadBackupCode';
 
 interface BackupCodeState {
-  /** Null before the first backup, and until the code has been read. */
+  /** Null until a backup has succeeded, and until the code has been read. */
   backupCode: string | null;
   hasReadFailed: boolean;
   reloadBackupCode: () => void;
 }
 
-/** Reads this phone's backup code. The store never holds it, so autosave cannot write it. */
+/** Reads the device's backup code, and again after each backup or restore. */
 export function useBackupCode(): BackupCodeState {
-  const { secureStorage } = useServices();
-  const [backupCode, setBackupCode] = useState<string | null>(null);
-  const [hasReadFailed, setHasReadFailed] = useState(false);
+  const dispatch = useAppDispatch();
+  const { etag, unconfirmedUploadId } = useAppSelector((state) => state.backup);
+  const [result, setResult] = useState<SecureStorageResult<string | null>>({
+    ok: true,
+    value: null,
+  });
 
   const reloadBackupCode = useCallback(() => {
-    void readBackupCode(secureStorage).then((result) => {
-      setHasReadFailed(!result.ok);
-      setBackupCode(result.ok ? result.backupCode : null);
-    });
-  }, [secureStorage]);
+    void dispatch(loadBackupCode()).then(setResult);
+  }, [dispatch]);
 
-  useEffect(reloadBackupCode, [reloadBackupCode]);
+  useEffect(reloadBackupCode, [reloadBackupCode, etag]);
 
-  return { backupCode, hasReadFailed, reloadBackupCode };
+  const isFirstUploadUnconfirmed = etag === null && unconfirmedUploadId !== undefined;
+  return {
+    backupCode: result.ok && !isFirstUploadUnconfirmed ? result.value : null,
+    hasReadFailed: !result.ok,
+    reloadBackupCode,
+  };
 }

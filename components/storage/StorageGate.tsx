@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { Banner } from '@/components/shared/Banner';
 import { EmptyPlaceholder } from '@/components/shared/EmptyPlaceholder';
-import { colours } from '@/constants/theme';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { flushAutosave } from '@/store/persistence/flushAutosave';
 import { loadStoredData } from '@/store/persistence/loadStoredData';
@@ -15,15 +15,17 @@ import { BannerLayout } from './BannerLayout';
 /** Renders `children` once the stored data has loaded, and reports storage problems above them. */
 export function StorageGate({ children }: { children: ReactNode }): ReactElement {
   const dispatch = useAppDispatch();
-  const { loadStatus, hasSaveFailed, unreadableRecords } = useAppSelector(
+  const { loadStatus, loadProgress, hasSaveFailed, unreadableRecords } = useAppSelector(
     (state) => state.persistence,
   );
   const [isReportDismissed, setIsReportDismissed] = useState(false);
 
   if (loadStatus === 'loading') {
     return (
-      <View className="flex-1 justify-center bg-background">
-        <ActivityIndicator aria-label="Opening your playbook" size="large" color={colours.brand} />
+      <View className="flex-1 items-center justify-center bg-background px-8">
+        <View className="w-full max-w-dialog">
+          <ProgressBar label="Opening your playbook" fraction={loadProgress} />
+        </View>
       </View>
     );
   }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { formatBackupCode } from '@/domain/backup/backupCode';
-import { pressButton } from '@/tests/support/appActions';
+import { openTab, pressButton } from '@/tests/support/appActions';
 import { buildGame, buildPlay, buildSquad } from '@/tests/support/builders';
 import { renderBackedUpSettings, renderSettings } from '@/tests/support/settingsActions';
 
@@ -13,7 +13,7 @@ beforeEach(() => {
 });
 
 describe('Settings', () => {
-  it('counts what is on the phone', async () => {
+  it('counts what is on the device', async () => {
     const squad = buildSquad();
 
     await renderSettings({
@@ -51,6 +51,31 @@ describe('Back up now', () => {
     const [backupCode] = app.services.api.backups.keys();
     expect(screen.getByRole('heading', { name: 'Save your backup code' })).toBeOnTheScreen();
     expect(screen.getByText(formatBackupCode(backupCode))).toBeOnTheScreen();
+  });
+
+  it('shows no code after a failed first backup', async () => {
+    const app = await renderSettings(seed);
+    app.services.api.failure = { kind: 'offline' };
+    await pressButton('Back up now');
+
+    await app.relaunchApp();
+    await openTab('Settings');
+
+    expect(screen.getByText('Created with your first backup')).toBeOnTheScreen();
+  });
+
+  it('shows the progress of the upload', async () => {
+    const { api } = await renderBackedUpSettings(seed);
+    jest
+      .spyOn(api, 'uploadBackup')
+      .mockImplementation((_code, _document, _precondition, onProgress) => {
+        onProgress(0.5);
+        return new Promise(() => {});
+      });
+
+    await pressButton('Back up now');
+
+    expect(screen.getByRole('progressbar', { name: 'Backing up' })).toHaveTextContent(/5\d%/);
   });
 
   it('offers to send the code of the first backup', async () => {
@@ -120,7 +145,7 @@ describe('Back up now', () => {
     expect(uploadBackup).toHaveBeenCalledTimes(uploadCount);
   });
 
-  it('offers to start a new backup when another phone has deleted it', async () => {
+  it('offers to start a new backup when another device has deleted it', async () => {
     const { api, backupCode } = await renderBackedUpSettings(seed);
     api.backups.clear();
     await pressButton('Back up now');
@@ -128,42 +153,6 @@ describe('Back up now', () => {
     await pressButton('Start a new backup');
 
     expect(api.backups.get(backupCode)?.document).toMatchObject({ plays: [play] });
-  });
-});
-
-describe('when the cloud holds a different backup', () => {
-  const otherPlay = buildPlay({ name: 'Spain' });
-
-  async function causeConflict() {
-    const { app, api, backupCode } = await renderBackedUpSettings(seed);
-    const { document } = api.backups.get(backupCode);
-    api.backups.set(backupCode, { document: { ...document, plays: [otherPlay] }, etag: '"other"' });
-    await pressButton('Back up now');
-    return { app, api, backupCode };
-  }
-
-  it('says so', async () => {
-    await causeConflict();
-
-    expect(screen.getByText('The cloud holds a different backup')).toBeOnTheScreen();
-  });
-
-  it("uploads this phone's library on Replace", async () => {
-    const { api, backupCode } = await causeConflict();
-
-    await pressButton('Replace');
-
-    expect(api.backups.get(backupCode)?.document).toMatchObject({ plays: [play] });
-  });
-
-  it('restores the other backup without asking for the code on Restore', async () => {
-    const { app } = await causeConflict();
-
-    await pressButton('Restore');
-    await pressButton('Find backup');
-    await pressButton('Replace and restore');
-
-    expect(app.getState().plays).toEqual({ [otherPlay.id]: otherPlay });
   });
 });
 

@@ -5,18 +5,19 @@ import { formatBackupCode } from '@/domain/backup/backupCode';
 import { createBackupDocument } from '@/domain/backup/backupDocument';
 import { EMPTY_LIBRARY } from '@/domain/schemas/library';
 import { fillField, pressButton } from '@/tests/support/appActions';
-import { createBackedUpPhone } from '@/tests/support/backupPhones';
+import { createBackedUpDevice } from '@/tests/support/backupDevices';
 import { buildPlay } from '@/tests/support/builders';
 import type { SeedOptions } from '@/tests/support/seedServices';
 import { renderSettings } from '@/tests/support/settingsActions';
 
 const BACKUP_CODE = '7KQ4M2XD9HTBW5RC3F01';
+const UPLOADED_AT = '2027-01-06T08:00:00.000Z';
 const backedUpPlay = buildPlay({ name: 'Spain' });
 const backedUpPlays = { [backedUpPlay.id]: backedUpPlay };
 const document = createBackupDocument({ ...EMPTY_LIBRARY, plays: backedUpPlays });
 
 async function openRestoreSheet({ services = createFakeServices(), ...seed }: SeedOptions = {}) {
-  services.api.backups.set(BACKUP_CODE, { document, etag: '"other"' });
+  services.api.backups.set(BACKUP_CODE, { document, etag: '"other"', uploadedAt: UPLOADED_AT });
   const app = await renderSettings({ services, ...seed });
   await pressButton('Restore from backup');
   return app;
@@ -27,7 +28,7 @@ async function findBackup(text = BACKUP_CODE) {
   await pressButton('Find backup');
 }
 
-describe('on a new phone', () => {
+describe('on a new device', () => {
   it('keeps the restored library after a relaunch', async () => {
     const app = await openRestoreSheet();
     await findBackup();
@@ -59,7 +60,7 @@ describe('the confirmation', () => {
   });
 
   it('shows the code that the entered code replaces', async () => {
-    const { services, backupCode } = await createBackedUpPhone({ plays: [buildPlay()] });
+    const { services, backupCode } = await createBackedUpDevice({ plays: [buildPlay()] });
     await openRestoreSheet({ services });
 
     await findBackup();
@@ -107,7 +108,11 @@ describe('failures', () => {
     ['a backup from a newer app', { version: 3 }, /newer version of Pindown/],
   ])('reports %s', async (_description, overrides, message) => {
     const { services } = await openRestoreSheet();
-    services.api.backups.set(BACKUP_CODE, { document: { ...document, ...overrides }, etag: '"2"' });
+    services.api.backups.set(BACKUP_CODE, {
+      document: { ...document, ...overrides },
+      etag: '"2"',
+      uploadedAt: UPLOADED_AT,
+    });
 
     await findBackup();
 

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { readStoredData } from '@/services/storage/readStoredData';
 import { playAdded } from '@/store/plays/playsSlice';
 import { advanceTime, pressButton, setAppState } from '@/tests/support/appActions';
 import { buildPlay } from '@/tests/support/builders';
@@ -19,7 +20,8 @@ it('saves a change when the app goes to the background inside the 500 ms', async
 
   await setAppState('background');
 
-  expect(app.services.storage.writtenKeys).toContain(`records/0/plays/${play.id}`);
+  const { library } = await readStoredData(app.services.storage);
+  expect(library.plays).toEqual({ [play.id]: play });
 });
 
 describe('a failed read', () => {

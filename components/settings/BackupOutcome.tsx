@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 
+import { Banner } from '@/components/shared/Banner';
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
-import type { BackupOptions, BackupOutcome, DataLossRisk } from '@/store/backup/backUpLibrary';
+import { describeBackupFailure } from '@/store/backup/backupFailure';
+import type { BackupOptions, BackupResult, DataLossRisk } from '@/store/backup/backUpLibrary';
 
+import { BackupConflictSheet } from './BackupConflictSheet';
 import { SaveCodeSheet } from './SaveCodeSheet';
 
-interface BackupPromptProps {
-  outcome: BackupOutcome;
+interface BackupOutcomeProps {
+  result: BackupResult;
   onBackUp: (options: BackupOptions) => void;
-  onRestore: (backupCode: string) => void;
   onClose: () => void;
 }
 
@@ -25,44 +27,43 @@ const RISK_TEXTS: Record<DataLossRisk, { title: string; message: string }> = {
   },
 };
 
-/** Asks the question that the `outcome` of a backup attempt raises, if there is one. */
-export function BackupPrompt({
-  outcome,
+/** Shows what a backup attempt leaves for the coach: a code to save, a question or a failure. */
+export function BackupOutcome({
+  result,
   onBackUp,
-  onRestore,
   onClose,
-}: BackupPromptProps): ReactElement | null {
-  switch (outcome.kind) {
-    case 'uploaded':
-      if (!outcome.isFirstBackup) return null;
-      return <SaveCodeSheet backupCode={outcome.backupCode} onClose={onClose} />;
-    case 'confirmationRequired':
+}: BackupOutcomeProps): ReactElement | null {
+  if (result.ok) {
+    const { backupCode, isFirstBackup } = result.value;
+    return isFirstBackup ? <SaveCodeSheet backupCode={backupCode} onClose={onClose} /> : null;
+  }
+
+  const { failure } = result;
+  switch (failure.kind) {
+    case 'dataLossRisk':
       return (
         <ConfirmDialog
           isOpen
-          {...RISK_TEXTS[outcome.risk]}
+          {...RISK_TEXTS[failure.risk]}
           confirmLabel="Back up anyway"
           isDestructive
           onConfirm={() =>
-            onBackUp({ precondition: outcome.precondition, isDataLossConfirmed: true })
+            onBackUp({ precondition: failure.precondition, isDataLossConfirmed: true })
           }
           onCancel={onClose}
         />
       );
     case 'conflict':
       return (
-        <ConfirmDialog
-          isOpen
-          title="The cloud holds a different backup"
-          message="Another phone backed up with this code, or a backup that timed out got through. Restore shows you that backup first. Replace erases it and keeps what is on this phone."
-          confirmLabel="Restore"
-          onConfirm={() => onRestore(outcome.backupCode)}
-          secondaryAction={{
-            label: 'Replace',
-            isDestructive: true,
-            onPress: () => onBackUp({ precondition: { kind: 'replace' } }),
-          }}
-          onCancel={onClose}
+        <BackupConflictSheet
+          backup={failure.backup}
+          onReplace={() =>
+            onBackUp({
+              precondition: { kind: 'match', etag: failure.backup.etag },
+              isDataLossConfirmed: true,
+            })
+          }
+          onClose={onClose}
         />
       );
     case 'backupMissing':
@@ -76,7 +77,9 @@ export function BackupPrompt({
           onCancel={onClose}
         />
       );
-    case 'failed':
-      return null;
+    default:
+      return (
+        <Banner tone="danger" title="Can't back up" message={describeBackupFailure(failure)} />
+      );
   }
 }
