@@ -20,6 +20,8 @@ export function createDeepLinkProps(): DeepLinkProps {
     onReady(): void {
       isReady = true;
       openHeldLink?.();
+      // Android keeps the last link while the process lives, and the next launch would reopen it.
+      Linking.clearInitialURL();
     },
     linking: {
       prefixes: ['pindown://'],
@@ -28,6 +30,7 @@ export function createDeepLinkProps(): DeepLinkProps {
       getInitialURL: () => Linking.getLinkingURL(),
       subscribe(openLink): () => void {
         const subscription = Linking.addEventListener('url', ({ url }) => {
+          Linking.clearInitialURL();
           if (isReady) openLink(url);
           else openHeldLink = (): void => openLink(url);
         });

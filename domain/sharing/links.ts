@@ -1,8 +1,5 @@
-import { createId } from '@/domain/ids';
 import type { Library } from '@/domain/schemas/library';
 import type { Link, LinkSubject } from '@/domain/schemas/link';
-
-import { listSnapshotPlays, type LinkSnapshot } from './linkSnapshot';
 
 export type PublishedLink = Link & { publicId: string };
 
@@ -40,26 +37,6 @@ export function findPublishedLink(
 ): PublishedLink | undefined {
   const link = findCurrentLink(links, subject);
   return link && hasPublicId(link) ? link : undefined;
-}
-
-/** Returns the record to store before `snapshot` is uploaded to `link`, or to a new link. */
-export function prepareLink(
-  link: Link | undefined,
-  subject: LinkSubject,
-  snapshot: LinkSnapshot,
-): Link {
-  const playIds = listSnapshotPlays(snapshot).flatMap((play) => play.playId ?? []);
-  return {
-    // A version 4 UUID holds 122 bits from the system's secure random source.
-    editSecret: link?.editSecret ?? createId(),
-    kind: subject.kind,
-    subjectId: subject.id,
-    title: snapshot.name,
-    publicId: link?.publicId ?? null,
-    isStopPending: false,
-    playIds: [...new Set([...(link?.playIds ?? []), ...playIds])],
-    createdAt: link?.publicId ? link.createdAt : new Date().toISOString(),
-  };
 }
 
 /**

@@ -1,10 +1,6 @@
-import {
-  findSnapshotNames,
-  hasSameContent,
-  removeSnapshotNames,
-  type DeviceCopy,
-  type LinkSnapshot,
-} from './linkSnapshot';
+import type { DeviceCopy } from './deviceCopy';
+import { hasSameContent } from './hasSameContent';
+import { findSnapshotNames, removeSnapshotNames, type LinkSnapshot } from './linkSnapshot';
 
 export type NamesChoice = 'showNames' | 'numbersOnly';
 

@@ -1,7 +1,3 @@
-export interface NamedPlayer {
-  name: string;
-}
-
 /** Consecutive words of a text that all belong to one player's name. */
 export interface NameMention<Player> {
   startIndex: number;
@@ -11,12 +7,8 @@ export interface NameMention<Player> {
   players: Player[];
 }
 
-/** Chinese, Japanese and Korean put no space after a name, so each character counts as a word. */
-const UNSPACED_CHARACTER = '[\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af]';
-const WORD_PATTERN = new RegExp(
-  `${UNSPACED_CHARACTER}|(?:(?!${UNSPACED_CHARACTER})\\p{L}\\p{M}*)+`,
-  'gu',
-);
+/** Chinese, Japanese and Korean (U+3040 on) put no space after a name: each character is a word. */
+const WORD_PATTERN = /[\u3040-\ud7af]|(?:(?![\u3040-\ud7af])\p{L}\p{M}*)+/gu;
 /** What can stand between two words of one name: "Sam Lee", "Mary-Jo", "O'Neil", "A.J.". */
 const NAME_SEPARATOR_PATTERN = /^[ \u00a0.'’-]?$/;
 
@@ -30,15 +22,25 @@ export function listWordKeys(text: string): string[] {
   return (text.match(WORD_PATTERN) ?? []).map(getWordKey);
 }
 
+/** A collection indexes the same players once for each of its plays. */
+const nameKeysByPlayer = new WeakMap<object, Set<string>>();
+
+function getNameKeys(player: { name: string }): Set<string> {
+  // "O'Neil" and "A.J." are also typed as "ONeil" and "AJ".
+  const keys =
+    nameKeysByPlayer.get(player) ??
+    new Set(listWordKeys(`${player.name} ${player.name.replace(/[.'’-]/g, '')}`));
+  nameKeysByPlayer.set(player, keys);
+  return keys;
+}
+
 /** Maps each word of a name to the players who have it. */
-export function indexByNameWord<Player extends NamedPlayer>(
+export function indexByNameWord<Player extends { name: string }>(
   players: readonly Player[],
 ): Map<string, Player[]> {
   const index = new Map<string, Player[]>();
   for (const player of players) {
-    // "O'Neil" and "A.J." are also typed as "ONeil" and "AJ".
-    const keys = new Set(listWordKeys(`${player.name} ${player.name.replace(/[.'’-]/g, '')}`));
-    for (const key of keys) index.set(key, [...(index.get(key) ?? []), player]);
+    for (const key of getNameKeys(player)) index.set(key, [...(index.get(key) ?? []), player]);
   }
   // They name nobody, and "a player" is what replaces a name.
   index.delete('a');

@@ -7,7 +7,7 @@ import {
 import type { PlayContent } from '@/domain/schemas/play';
 import type { SquadRecord } from '@/domain/schemas/squad';
 
-import { findNameMentions, indexByNameWord, listWordKeys } from './nameMentions';
+import { findNameMentions, indexByNameWord, listWordKeys, type NameMention } from './nameMentions';
 
 /** A player whose name a text can hold. */
 export interface KnownPlayer {
@@ -20,9 +20,10 @@ export interface KnownPlayer {
 
 const UNKNOWN_PLAYER_TEXT = 'a player';
 
-function listTokenPlayers(play: PlayContent): KnownPlayer[] {
+function listTokenPlayers(plays: readonly PlayContent[]): KnownPlayer[] {
   const players = new Map<string, KnownPlayer>();
-  for (const { kind, label, number } of play.scenes.flatMap((scene) => scene.tokens)) {
+  const tokens = plays.flatMap((play) => play.scenes).flatMap((scene) => scene.tokens);
+  for (const { kind, label, number } of tokens) {
     if (label === '') continue;
     const numberText = number === null ? null : `${kind === 'DEFENCE' ? 'x' : ''}${number}`;
     players.set(`${numberText} ${label}`, { name: label, numberText });
@@ -38,7 +39,7 @@ export function listKnownPlayers(
   const squadPlayers = squads
     .flatMap((squad) => squad.players)
     .map(({ name, number }) => ({ name, numberText: String(number) }));
-  return [...squadPlayers, ...plays.flatMap(listTokenPlayers)];
+  return [...squadPlayers, ...listTokenPlayers(plays)];
 }
 
 /** A name that several players share means the one in the play, if there is exactly one. */
@@ -79,7 +80,7 @@ export function removePlayerNames<Content extends PlayContent>(
   play: Content,
   knownPlayers: readonly KnownPlayer[],
 ): Content {
-  const playersInPlay = listTokenPlayers(play).map((player) => ({ ...player, isInPlay: true }));
+  const playersInPlay = listTokenPlayers([play]).map((player) => ({ ...player, isInPlay: true }));
   const replaceNames = createNameReplacer([...playersInPlay, ...knownPlayers]);
   return {
     ...play,
@@ -108,20 +109,35 @@ function listTexts(play: PlayContent): string[] {
   ];
 }
 
+function findMentions(
+  title: string,
+  plays: readonly PlayContent[],
+  players: readonly KnownPlayer[],
+): NameMention<KnownPlayer>[] {
+  const nameIndex = indexByNameWord(players);
+  return [title, ...plays.flatMap(listTexts)].flatMap((text) => findNameMentions(text, nameIndex));
+}
+
+/** Returns those of `players` whom a text of `plays`, or their common `title`, names. */
+export function findMentionedPlayers(
+  title: string,
+  plays: readonly PlayContent[],
+  players: readonly KnownPlayer[],
+): KnownPlayer[] {
+  return [...new Set(findMentions(title, plays, players).flatMap((mention) => mention.players))];
+}
+
 /** Returns a key for each word of a name that `plays` or their common `title` show. */
 export function findShownNames(
   title: string,
   plays: readonly PlayContent[],
   knownPlayers: readonly KnownPlayer[],
 ): Set<string> {
-  const tokenPlayers = plays.flatMap(listTokenPlayers);
+  const tokenPlayers = listTokenPlayers(plays);
   const labelKeys = tokenPlayers.flatMap(({ name }) => {
     const wordKeys = listWordKeys(name);
     return wordKeys.length > 0 ? wordKeys : [name];
   });
-  const nameIndex = indexByNameWord([...tokenPlayers, ...knownPlayers]);
-  const mentions = [title, ...plays.flatMap(listTexts)].flatMap((text) =>
-    findNameMentions(text, nameIndex),
-  );
+  const mentions = findMentions(title, plays, [...tokenPlayers, ...knownPlayers]);
   return new Set([...labelKeys, ...mentions.flatMap((mention) => mention.wordKeys)]);
 }

@@ -1,9 +1,9 @@
 import type { Result } from '@/domain/result';
 import type { Link } from '@/domain/schemas/link';
+import { createDeviceCopy } from '@/domain/sharing/deviceCopy';
 import type { LinkAddress } from '@/domain/sharing/linkAddress';
 import { hasPublicId, type PublishedLink } from '@/domain/sharing/links';
 import {
-  createDeviceCopy,
   parseLinkSnapshot,
   type LinkSnapshot,
   type SnapshotFailure,

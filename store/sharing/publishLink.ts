@@ -1,7 +1,8 @@
 import type { Result } from '@/domain/result';
 import type { Link, LinkSubject } from '@/domain/schemas/link';
-import { findCurrentLink, findPublishedLink, prepareLink } from '@/domain/sharing/links';
-import { createDeviceCopy, type LinkSnapshot } from '@/domain/sharing/linkSnapshot';
+import { createDeviceCopy, prepareLink } from '@/domain/sharing/deviceCopy';
+import { findCurrentLink, findPublishedLink } from '@/domain/sharing/links';
+import type { LinkSnapshot } from '@/domain/sharing/linkSnapshot';
 import { applyNamesChoice, inferNamesChoice, type NamesChoice } from '@/domain/sharing/liveCopy';
 import { flushAutosave } from '@/store/persistence/flushAutosave';
 import { publicationChanged } from '@/store/plays/playsSlice';
@@ -37,7 +38,7 @@ export function publishLink(
     if (!choice) return { ok: false, failure: { kind: 'namesChoiceRequired' } };
 
     const publishedAt = new Date().toISOString();
-    const link = prepareLink(getCurrentLink(), subject, deviceCopy.snapshot);
+    const link = prepareLink(getCurrentLink(), subject, deviceCopy);
     dispatch(linkPrepared(link));
     // A link whose edit secret is lost can never be updated or stopped.
     if (link.publicId === null && !(await dispatch(flushAutosave()))) {

@@ -1,14 +1,14 @@
 import type { Result } from '@/domain/result';
 import type { Library } from '@/domain/schemas/library';
+import { createDeviceCopy, listSubjectPlayers } from '@/domain/sharing/deviceCopy';
 import { hasPublicId, type PublishedLink } from '@/domain/sharing/links';
 import {
-  createDeviceCopy,
   findSnapshotNames,
   listSnapshotPlays,
   removeSnapshotNames,
   type LinkSnapshot,
 } from '@/domain/sharing/linkSnapshot';
-import { listKnownPlayers, type KnownPlayer } from '@/domain/sharing/playerNames';
+import type { KnownPlayer } from '@/domain/sharing/playerNames';
 import type { AppThunk } from '@/store/store';
 
 import { readLiveCopy, runLinkUpdate, writeLiveCopy, type LinkFailure } from './linkRequests';
@@ -28,8 +28,10 @@ function rewriteLink(
 }
 
 function listLinkPlayers(library: Library, { kind, subjectId }: PublishedLink): KnownPlayer[] {
-  const deviceCopy = createDeviceCopy(library, { kind, id: subjectId });
-  return deviceCopy?.knownPlayers ?? listKnownPlayers(Object.values(library.squads), []);
+  const subject = { kind, id: subjectId };
+  return (
+    createDeviceCopy(library, subject)?.knownPlayers ?? listSubjectPlayers(library, subject, [])
+  );
 }
 
 export function hideLinkNames(link: PublishedLink): AppThunk<Promise<RewriteResult>> {

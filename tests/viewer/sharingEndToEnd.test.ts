@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
+import { MAX_COLLECTION_PLAY_COUNT } from '@/domain/limits';
 import type { LinkKind } from '@/domain/schemas/link';
 import { findLinkAddress } from '@/domain/sharing/linkAddress';
 import { findPublishedLink } from '@/domain/sharing/links';
@@ -22,7 +23,8 @@ import { readHeading, setUpViewer } from '@/tests/support/viewerPage';
 const { server, createPage } = setUpViewer();
 
 const play = buildPlay({ name: 'Lob to Sam', tokens: [buildToken({ number: 4, label: 'Sam' })] });
-const plays = [play, ...listStarterPlays().map((starterPlay) => starterPlay.createPlay())];
+const starterPlays = listStarterPlays().slice(0, MAX_COLLECTION_PLAY_COUNT - 1);
+const plays = [play, ...starterPlays.map((starterPlay) => starterPlay.createPlay())];
 const collection = buildCollection(plays);
 
 /** Creates the app's store on the HTTP client and the real server. */

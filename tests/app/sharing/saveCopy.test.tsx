@@ -9,8 +9,10 @@ import { buildDrawing, buildPlay, buildScene } from '@/tests/support/builders';
 import { renderApp } from '@/tests/support/renderApp';
 import { COLLECTION_PUBLIC_ID, EDIT_SECRET, PUBLIC_ID } from '@/tests/support/sharingBuilders';
 
+let mockLastUrl: string | null = null;
 jest.mock('expo-linking', () => ({
-  getLinkingURL: jest.fn(),
+  getLinkingURL: () => mockLastUrl,
+  clearInitialURL: () => (mockLastUrl = null),
   addEventListener: jest.fn(() => ({ remove: () => {} })),
 }));
 
@@ -48,6 +50,7 @@ async function pasteLink(text: string) {
 
 async function receiveDeepLink(url: string) {
   const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  mockLastUrl = url;
   await act(async () => listener({ url }));
 }
 
@@ -170,7 +173,7 @@ describe.each([
 
 describe('a deep link', () => {
   it('that launches the app shows its play', async () => {
-    jest.mocked(Linking.getLinkingURL).mockReturnValueOnce(`pindown://p/${PUBLIC_ID}`);
+    mockLastUrl = `pindown://p/${PUBLIC_ID}`;
 
     await renderApp({ services: createServices() });
 
@@ -178,10 +181,19 @@ describe('a deep link', () => {
   });
 
   it('that launches the app has the Playbook behind it', async () => {
-    jest.mocked(Linking.getLinkingURL).mockReturnValueOnce(`pindown://p/${PUBLIC_ID}`);
+    mockLastUrl = `pindown://p/${PUBLIC_ID}`;
     await renderApp({ services: createServices() });
 
     await pressButton('Back');
+
+    expect(screen.getByText('No plays yet')).toBeOnTheScreen();
+  });
+
+  it('is not opened again at the next launch', async () => {
+    const app = await renderApp({ services: createServices() });
+    await receiveDeepLink(`pindown://p/${PUBLIC_ID}`);
+
+    await app.relaunchApp();
 
     expect(screen.getByText('No plays yet')).toBeOnTheScreen();
   });

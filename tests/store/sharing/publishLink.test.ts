@@ -134,6 +134,17 @@ describe.each(LINK_KINDS)("an update of a %s's link", (kind) => {
     expect(await publishSubject()).toEqual(NAMES_QUESTION);
   });
 
+  it('keeps a name out of a note after its player has gone', async () => {
+    const { api, play, changePlay, publishSubject } = await createSharingDevice(kind);
+    changePlay({ scenes: [{ ...play.scenes[0], note: 'Sam cuts' }] });
+    await publishSubject('numbersOnly');
+    changePlay({ scenes: [buildScene({ note: 'Sam cuts' })] });
+
+    await publishSubject();
+
+    expect(listPublishedPlays(api)[0].scenes[0].note).toBe('4 cuts');
+  });
+
   it('uploads nothing if the live copy cannot be read', async () => {
     const { api, changePlay, publishSubject } = await createPublishedDevice(kind);
     vi.spyOn(api, 'downloadLink').mockResolvedValue({ ok: false, failure: { kind: 'timeout' } });
