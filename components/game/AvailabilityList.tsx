@@ -13,14 +13,14 @@ import { colours } from '@/constants/theme';
 import { LINEUP_SIZES } from '@/domain/format';
 import { canToggleStarter, toggleAvailability, toggleStarter } from '@/domain/game/planEdits';
 import { describeRange, getPlayerRange } from '@/domain/rotation/columns';
-import type { GameRecord } from '@/domain/schemas/game';
+import type { Game } from '@/domain/schemas/game';
 import type { Player, SquadRecord } from '@/domain/schemas/squad';
 import { sortPlayersByNumber } from '@/domain/squad/players';
 import { useAppDispatch } from '@/hooks/storeHooks';
 import { editGame } from '@/store/games/gameThunks';
 
 interface AvailabilityListProps {
-  game: GameRecord;
+  game: Game;
   squad: SquadRecord;
   onSelectPlayer: (player: Player) => void;
 }

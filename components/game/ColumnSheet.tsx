@@ -3,26 +3,32 @@ import type { ReactElement } from 'react';
 import { OptionsSheet } from '@/components/shared/OptionsSheet';
 import { balanceGame, describeKeptColumns } from '@/domain/game/planLineups';
 import { getColumnLabel } from '@/domain/rotation/columns';
-import type { GameRecord } from '@/domain/schemas/game';
-import { useAppDispatch } from '@/hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { editGame } from '@/store/games/gameThunks';
 
 import { canSendToBoard, useSendToBoard } from './useSendToBoard';
 
 interface ColumnSheetProps {
-  game: GameRecord;
+  gameId: string;
   columnIndex: number;
   onClose: () => void;
 }
 
 /** The actions of one grid column. */
-export function ColumnSheet({ game, columnIndex, onClose }: ColumnSheetProps): ReactElement {
+export function ColumnSheet({
+  gameId,
+  columnIndex,
+  onClose,
+}: ColumnSheetProps): ReactElement | null {
   const dispatch = useAppDispatch();
-  const sendToBoard = useSendToBoard(game.id, columnIndex);
+  const game = useAppSelector((state) => state.games[gameId]);
+  const sendToBoard = useSendToBoard(gameId, columnIndex);
+  if (!game) return null;
+
   const columnLabel = getColumnLabel(game, columnIndex);
 
   function handleRebalance(): void {
-    dispatch(editGame(game.id, (current, context) => balanceGame(current, context, columnIndex)));
+    dispatch(editGame(gameId, (current, context) => balanceGame(current, context, columnIndex)));
   }
 
   return (
@@ -41,7 +47,7 @@ export function ColumnSheet({ game, columnIndex, onClose }: ColumnSheetProps): R
           icon: 'strategy',
           label: 'Send to board',
           description: 'A new play with this lineup',
-          isDisabled: !canSendToBoard(game, columnIndex),
+          isDisabled: !canSendToBoard(game.lineups[columnIndex] ?? []),
           onPress: sendToBoard,
         },
       ]}

@@ -7,9 +7,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { applyGameSettings, getGameSettings, type GameSettings } from '@/domain/game/gameSettings';
 import { formatRotationText } from '@/domain/game/rotationText';
 import { getPlanState } from '@/domain/rotation/planState';
-import type { GameRecord } from '@/domain/schemas/game';
 import type { SquadRecord } from '@/domain/schemas/squad';
-import { useAppDispatch } from '@/hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { gameRemoved } from '@/store/games/gamesSlice';
 import { editGame } from '@/store/games/gameThunks';
 
@@ -17,16 +16,19 @@ import { GameFormSheet } from './GameFormSheet';
 import { useCopyText } from './useCopyText';
 
 interface GameMenuProps {
-  game: GameRecord;
+  gameId: string;
   squad: SquadRecord;
 }
 
 /** The "⋯" button of a game, with the overlays that it opens. */
-export function GameMenu({ game, squad }: GameMenuProps): ReactElement {
+export function GameMenu({ gameId, squad }: GameMenuProps): ReactElement | null {
   const dispatch = useAppDispatch();
+  const game = useAppSelector((state) => state.games[gameId]);
   const navigation = useNavigation();
   const copyText = useCopyText('Rotation');
   const [overlay, setOverlay] = useState<'options' | 'edit' | 'delete' | null>(null);
+  if (!game) return null;
+
   const { opponent } = game;
   const planType = getPlanState(game).type;
 
@@ -35,12 +37,12 @@ export function GameMenu({ game, squad }: GameMenuProps): ReactElement {
   }
 
   function handleEdit(nextSquad: SquadRecord, settings: GameSettings): void {
-    dispatch(editGame(game.id, (current) => applyGameSettings(current, nextSquad, settings)));
+    dispatch(editGame(gameId, (current) => applyGameSettings(current, nextSquad, settings)));
   }
 
   function handleDelete(): void {
     navigation.goBack();
-    dispatch(gameRemoved(game.id));
+    dispatch(gameRemoved(gameId));
   }
 
   return (

@@ -6,9 +6,8 @@ import { isUpcomingGame, serializeGameDate } from '@/domain/game/gameDate';
 import { applyGameSettings, getGameSettings } from '@/domain/game/gameSettings';
 import { getAvailablePlayers } from '@/domain/game/planEdits';
 import { balanceGame, findPlanFix, shouldOfferSeasonBalance } from '@/domain/game/planLineups';
-import { BLOCKED_PLAN_MESSAGE, getPlanState } from '@/domain/rotation/planState';
+import { BLOCKED_PLAN_MESSAGE, isPlanBlocked } from '@/domain/rotation/planState';
 import { getPlanWarning } from '@/domain/rotation/planWarning';
-import type { GameRecord } from '@/domain/schemas/game';
 import type { SquadRecord } from '@/domain/schemas/squad';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useToday } from '@/hooks/useToday';
@@ -17,18 +16,21 @@ import { editGame, enableSeasonBalance } from '@/store/games/gameThunks';
 import type { AppThunk } from '@/store/store';
 
 interface PlanNoticeProps {
-  game: GameRecord;
+  gameId: string;
   squad: SquadRecord;
   /** Called after the notice's action has changed the plan. */
   onPlanned: () => void;
 }
 
 /** The most important thing to know about a plan, with the action that mends it. */
-export function PlanNotice({ game, squad, onPlanned }: PlanNoticeProps): ReactElement | null {
+export function PlanNotice({ gameId, squad, onPlanned }: PlanNoticeProps): ReactElement | null {
   const dispatch = useAppDispatch();
+  const game = useAppSelector((state) => state.games[gameId]);
   const allGames = useAppSelector(selectAllGames);
   const { spreadMinutes } = useAppSelector((state) => selectSeasonTable(state, squad));
   const today = useToday();
+
+  if (!game) return null;
 
   function createAction(label: string, thunk: AppThunk): ComponentProps<typeof Banner>['action'] {
     return {
@@ -40,12 +42,12 @@ export function PlanNotice({ game, squad, onPlanned }: PlanNoticeProps): ReactEl
     };
   }
 
-  if (getPlanState(game).type === 'blocked') return <Notice message={BLOCKED_PLAN_MESSAGE} />;
+  if (isPlanBlocked(game)) return <Notice message={BLOCKED_PLAN_MESSAGE} />;
 
   const warning = getPlanWarning(game, getAvailablePlayers(game, squad));
   if (warning?.suggestedBlockCount) {
     const settings = { ...getGameSettings(game), blockCount: warning.suggestedBlockCount };
-    const thunk = editGame(game.id, (current, context) =>
+    const thunk = editGame(gameId, (current, context) =>
       balanceGame(applyGameSettings(current, squad, settings), context),
     );
     return (
@@ -59,7 +61,7 @@ export function PlanNotice({ game, squad, onPlanned }: PlanNoticeProps): ReactEl
 
   const fix = findPlanFix(game, { squad, allGames });
   if (fix) {
-    const thunk = editGame(game.id, () => fix.fixedGame);
+    const thunk = editGame(gameId, () => fix.fixedGame);
     return <Notice message={fix.message} action={createAction('Fix', thunk)} />;
   }
 

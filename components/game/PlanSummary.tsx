@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { MessageCard } from '@/components/shared/MessageCard';
@@ -7,23 +7,29 @@ import { Text } from '@/components/ui/Text';
 import { FORMAT_LABELS, LINEUP_SIZES } from '@/domain/format';
 import { formatMinuteRange, formatMinutes, getFairShareMinutes } from '@/domain/rotation/minutes';
 import { BLOCKED_PLAN_MESSAGE, getPlanState } from '@/domain/rotation/planState';
-import type { GameRecord } from '@/domain/schemas/game';
 import type { SquadRecord } from '@/domain/schemas/squad';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { selectSeasonTable } from '@/store/games/gameSelectors';
 
 interface PlanSummaryProps {
-  game: GameRecord;
+  gameId: string;
   squad: SquadRecord;
   onShowPlayers: () => void;
 }
 
 /** The figures above the grid, or the reason that there is no grid. */
-export function PlanSummary({ game, squad, onShowPlayers }: PlanSummaryProps): ReactElement {
+export function PlanSummary({
+  gameId,
+  squad,
+  onShowPlayers,
+}: PlanSummaryProps): ReactElement | null {
+  const game = useAppSelector((state) => state.games[gameId]);
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const season = useAppSelector((state) => selectSeasonTable(state, squad));
+  if (!game) return null;
+
   const planType = getPlanState(game).type;
   const lineupSize = LINEUP_SIZES[game.format];
 
@@ -81,7 +87,12 @@ interface MetricCardProps {
 }
 
 /** Each text keeps to one line, so a new value never moves the grid below it. */
-function MetricCard({ label, value, caption, onPress }: MetricCardProps): ReactElement {
+const MetricCard = memo(function MetricCard({
+  label,
+  value,
+  caption,
+  onPress,
+}: MetricCardProps): ReactElement {
   const isLargeText = useIsLargeText();
   const className = `rounded-card border border-divider bg-card px-3 py-2.5 ${isLargeText ? '' : 'flex-1'}`;
   const content = (
@@ -117,4 +128,4 @@ function MetricCard({ label, value, caption, onPress }: MetricCardProps): ReactE
       {content}
     </View>
   );
-}
+});

@@ -10,14 +10,14 @@ import { ToggleGroup } from '@/components/ui/ToggleGroup';
 import { findFirstAffectedColumn, setPlayerRange } from '@/domain/game/planEdits';
 import { balanceGame, describeKeptColumns } from '@/domain/game/planLineups';
 import { getColumnLabel, getPlayerRange } from '@/domain/rotation/columns';
-import { getPlanState, hasLineups } from '@/domain/rotation/planState';
-import type { GameRecord } from '@/domain/schemas/game';
+import { hasLineups, isPlanBlocked } from '@/domain/rotation/planState';
+import type { ColumnRange, GameRecord } from '@/domain/schemas/game';
 import type { Player } from '@/domain/schemas/squad';
-import { useAppDispatch } from '@/hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { editGame } from '@/store/games/gameThunks';
 
 interface PlayerRangeSheetProps {
-  game: GameRecord;
+  gameId: string;
   player: Player;
   onRebalanced: () => void;
   onClose: () => void;
@@ -25,14 +25,18 @@ interface PlayerRangeSheetProps {
 
 /** Sets the columns in which a player is present. */
 export function PlayerRangeSheet({
-  game,
+  gameId,
   player,
   onRebalanced,
   onClose,
-}: PlayerRangeSheetProps): ReactElement {
+}: PlayerRangeSheetProps): ReactElement | null {
   const dispatch = useAppDispatch();
+  const game = useAppSelector((state) => state.games[gameId]);
+  const [editedRange, setEditedRange] = useState<ColumnRange | null>(null);
+  if (!game) return null;
+
   const savedRange = getPlayerRange(game, player.id);
-  const [range, setRange] = useState(savedRange);
+  const range = editedRange ?? savedRange;
   const { firstColumnIndex, lastColumnIndex } = range;
   const editedGame = setPlayerRange(game, player.id, range);
   const affectedIndex = findFirstAffectedColumn(game, player.id, range);
@@ -40,23 +44,23 @@ export function PlayerRangeSheet({
   const rebalanceIndex = hasLineups(game) ? (affectedIndex ?? 0) : 0;
 
   function handleChangeFirst(index: number): void {
-    setRange({ firstColumnIndex: index, lastColumnIndex: Math.max(index, lastColumnIndex) });
+    setEditedRange({ firstColumnIndex: index, lastColumnIndex: Math.max(index, lastColumnIndex) });
   }
 
   function handleChangeLast(index: number): void {
-    setRange({ firstColumnIndex: Math.min(index, firstColumnIndex), lastColumnIndex: index });
+    setEditedRange({ firstColumnIndex: Math.min(index, firstColumnIndex), lastColumnIndex: index });
   }
 
   function handleRebalance(): void {
     dispatch(
-      editGame(game.id, (_game, context) => balanceGame(editedGame, context, rebalanceIndex)),
+      editGame(gameId, (_game, context) => balanceGame(editedGame, context, rebalanceIndex)),
     );
     onRebalanced();
     onClose();
   }
 
   function handleSave(): void {
-    dispatch(editGame(game.id, () => editedGame));
+    dispatch(editGame(gameId, () => editedGame));
     onClose();
   }
 
@@ -73,7 +77,7 @@ export function PlayerRangeSheet({
                 ? 'Rebalance'
                 : `Rebalance from ${getColumnLabel(game, rebalanceIndex)}`
             }
-            isDisabled={affectedIndex === null || getPlanState(editedGame).type === 'blocked'}
+            isDisabled={affectedIndex === null || isPlanBlocked(editedGame)}
             onPress={handleRebalance}
             className="grow basis-64"
           />

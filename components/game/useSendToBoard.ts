@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { MAX_TOKEN_COUNT } from '@/domain/limits';
-import type { GameRecord } from '@/domain/schemas/game';
+import type { PlayerId } from '@/domain/schemas/squad';
 import { useAppDispatch } from '@/hooks/storeHooks';
 import { addLineupPlay } from '@/store/games/gameThunks';
 
 /** The ball is one of the play's tokens. */
-export function canSendToBoard(game: GameRecord, columnIndex: number): boolean {
-  const playerCount = game.lineups[columnIndex]?.length ?? 0;
-  return playerCount > 0 && playerCount < MAX_TOKEN_COUNT;
+export function canSendToBoard(lineup: PlayerId[]): boolean {
+  return lineup.length > 0 && lineup.length < MAX_TOKEN_COUNT;
 }
 
 /** Returns a function that creates a play from one grid column and opens it. */

@@ -129,8 +129,9 @@ export function buildRosterPreview(
     const doubt = decision ? null : describeDoubt(line, previewLine, listedNames.has(nameKey));
     if (doubt) row.errors.push({ field: 'name', kind: 'unconfirmed', message: doubt });
     // One row shows the order of the names in all of them.
-    if (layout.isNameOrderUncertain && !decision && preview.playerLines.length === 0)
+    if (layout.isNameOrderUncertain && !decision && preview.playerLines.length === 0) {
       row.errors.push(NAME_ORDER_ERROR);
+    }
     if (layout.numberCandidateIndexes.length > 0 && !line.typedLine) {
       row.errors = [NUMBER_COLUMN_ERROR, ...row.errors.filter(({ field }) => field !== 'number')];
     }

@@ -9,6 +9,10 @@ export function getColumnCount({ periods, blockCount }: ColumnLayout): number {
   return periods * blockCount;
 }
 
+export function listColumnIndexes(layout: ColumnLayout): number[] {
+  return Array.from({ length: getColumnCount(layout) }, (_, columnIndex) => columnIndex);
+}
+
 /** Returns "P2" for a whole period, and "P2a" for its first block. */
 export function getColumnLabel({ blockCount }: ColumnLayout, columnIndex: number): string {
   const blockLetter = blockCount === 1 ? '' : BLOCK_LETTERS.charAt(columnIndex % blockCount);
@@ -16,7 +20,7 @@ export function getColumnLabel({ blockCount }: ColumnLayout, columnIndex: number
 }
 
 export function createEmptyLineups(layout: ColumnLayout): PlayerId[][] {
-  return Array.from({ length: getColumnCount(layout) }, () => []);
+  return listColumnIndexes(layout).map(() => []);
 }
 
 /** Gives each `target` column the lineup that is on court at its start. New periods are empty. */
@@ -25,14 +29,13 @@ export function resampleLineups(
   source: ColumnLayout,
   target: ColumnLayout,
 ): PlayerId[][] {
-  return Array.from(
-    { length: getColumnCount(target) },
-    (_, columnIndex) =>
+  return listColumnIndexes(target).map(
+    (columnIndex) =>
       lineups[Math.floor((columnIndex * source.blockCount) / target.blockCount)] ?? [],
   );
 }
 
-export function getFullRange(layout: ColumnLayout): ColumnRange {
+function getFullRange(layout: ColumnLayout): ColumnRange {
   return { firstColumnIndex: 0, lastColumnIndex: getColumnCount(layout) - 1 };
 }
 

@@ -1,15 +1,19 @@
 import { LINEUP_SIZES } from '@/domain/format';
-import type { GameRecord } from '@/domain/schemas/game';
+import type { Game, GameRecord } from '@/domain/schemas/game';
 
 export const BLOCKED_PLAN_MESSAGE = 'Not enough available players';
 
 type PlanState =
-  /** Fewer players are available than one lineup needs. */
   | { type: 'blocked' }
   | { type: 'empty' }
   /** `columnIndexes` lists the columns with too few or too many players. */
   | { type: 'invalid'; columnIndexes: number[] }
   | { type: 'complete' };
+
+/** Whether fewer players are available than one lineup needs. */
+export function isPlanBlocked(game: Game): boolean {
+  return game.availableIds.length < LINEUP_SIZES[game.format];
+}
 
 /** Whether any cell of the grid is set. */
 export function hasLineups(game: GameRecord): boolean {
@@ -18,7 +22,7 @@ export function hasLineups(game: GameRecord): boolean {
 
 export function getPlanState(game: GameRecord): PlanState {
   const lineupSize = LINEUP_SIZES[game.format];
-  if (game.availableIds.length < lineupSize) return { type: 'blocked' };
+  if (isPlanBlocked(game)) return { type: 'blocked' };
   if (!hasLineups(game)) return { type: 'empty' };
 
   const columnIndexes = game.lineups.flatMap((lineup, columnIndex) =>

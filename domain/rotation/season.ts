@@ -22,7 +22,7 @@ export interface SeasonRow extends SeasonTotals {
   player: Player;
 }
 
-export interface SeasonTable {
+interface SeasonTable {
   gameCount: number;
   /** Furthest ahead first. */
   rows: SeasonRow[];

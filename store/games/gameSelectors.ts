@@ -1,16 +1,42 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { getPlayerMinutes } from '@/domain/rotation/minutes';
+import { hasLineups } from '@/domain/rotation/planState';
 import { buildSeasonTable, getSeasonMinuteDeltas } from '@/domain/rotation/season';
 import type { Format } from '@/domain/schemas/common';
-import type { GameRecord } from '@/domain/schemas/game';
-import type { SquadRecord } from '@/domain/schemas/squad';
+import type { Game, GameRecord } from '@/domain/schemas/game';
+import type { PlayerId, SquadRecord } from '@/domain/schemas/squad';
 import type { RootState } from '@/store/rootReducer';
 import { selectSortedSquads } from '@/store/squads/squadSelectors';
+
+const EMPTY_LINEUP: PlayerId[] = [];
 
 export const selectAllGames = createSelector(
   [(state: RootState): RootState['games'] => state.games],
   (games) => Object.values(games),
 );
+
+/** Compared with `shallowEqual`, it stays the same through Balance minutes and cell edits. */
+export function selectGameWithoutLineups(state: RootState, gameId: string): Game | undefined {
+  const record = state.games[gameId];
+  if (!record) return undefined;
+  const { lineups: _lineups, firstBalancedColumnIndex: _index, ...game } = record;
+  return game;
+}
+
+export function selectLineup(state: RootState, gameId: string, columnIndex: number): PlayerId[] {
+  return state.games[gameId]?.lineups[columnIndex] ?? EMPTY_LINEUP;
+}
+
+export function selectHasLineups(state: RootState, gameId: string): boolean {
+  const game = state.games[gameId];
+  return game !== undefined && hasLineups(game);
+}
+
+export function selectPlayerMinutes(state: RootState, gameId: string, playerId: PlayerId): number {
+  const game = state.games[gameId];
+  return game ? getPlayerMinutes(game, playerId) : 0;
+}
 
 export function selectSquadGameCount(state: RootState, squadId: string): number {
   return selectAllGames(state).filter((game) => game.squadId === squadId).length;
@@ -29,8 +55,8 @@ export function selectCanUndoGameEdit(state: RootState, gameId: string): boolean
 export const selectSeasonMinuteDeltas = createSelector(
   [
     selectAllGames,
-    (_state: RootState, game: GameRecord): GameRecord => game,
-    (state: RootState, game: GameRecord): boolean =>
+    (_state: RootState, game: Game): Game => game,
+    (state: RootState, game: Game): boolean =>
       state.squads[game.squadId]?.isSeasonBalanced ?? false,
   ],
   (games, game, isSeasonBalanced) => (isSeasonBalanced ? getSeasonMinuteDeltas(game, games) : null),

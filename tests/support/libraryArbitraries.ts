@@ -24,12 +24,21 @@ function createGameArbitrary(squad: SquadRecord) {
     .chain((settings) => {
       const { periods, blockCount, availableIds } = settings;
       const columnCount = periods * blockCount;
+      const columnIndex = fc.nat(columnCount - 1);
       const lineup = fc.shuffledSubarray(availableIds, {
         maxLength: Math.min(5, availableIds.length),
       });
       return fc
         .record({
           starterIds: lineup,
+          playerRanges: fc
+            .tuple(lineup, columnIndex)
+            .map(([ids, firstColumnIndex]) =>
+              Object.fromEntries(
+                ids.map((id) => [id, { firstColumnIndex, lastColumnIndex: columnCount - 1 }]),
+              ),
+            ),
+          firstBalancedColumnIndex: columnIndex,
           lineups: fc.array(lineup, { minLength: columnCount, maxLength: columnCount }),
         })
         .map((plan) => buildGame(squad, { ...settings, ...plan }));

@@ -1,11 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, type SharedValue } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
 
 import { getAvailablePlayers } from '@/domain/game/planEdits';
-import { getPlayerMinutes } from '@/domain/rotation/minutes';
+import { listColumnIndexes } from '@/domain/rotation/columns';
 import { describeSeasonDelta } from '@/domain/rotation/season';
-import type { GameRecord } from '@/domain/schemas/game';
+import type { Game } from '@/domain/schemas/game';
 import type { Player, SquadRecord } from '@/domain/schemas/squad';
 import { getShortNames } from '@/domain/squad/players';
 import { useAppSelector } from '@/hooks/storeHooks';
@@ -20,7 +21,7 @@ import { MinutesCell, NameCell } from './PlayerCells';
 const RENDERED_WINDOW_SIZE = 2;
 
 interface GridBodyProps {
-  game: GameRecord;
+  game: Game;
   squad: SquadRecord;
   layout: GridLayout;
   /** Receives the horizontal scroll offset of the lineup columns. */
@@ -29,14 +30,17 @@ interface GridBodyProps {
 }
 
 /** The lineup columns scroll sideways between the fixed names and minutes. */
-export function GridBody({
+export const GridBody = memo(function GridBody({
   game,
   squad,
   layout,
   scrollX,
   onSelectPlayer,
 }: GridBodyProps): ReactElement {
-  const seasonDeltas = useAppSelector((state) => selectSeasonMinuteDeltas(state, game));
+  const seasonDeltas = useAppSelector(
+    (state) => selectSeasonMinuteDeltas(state, game),
+    shallowEqual,
+  );
   const players = getAvailablePlayers(game, squad);
   const shortNames = getShortNames(players);
   const { columnWidth, rowHeight, viewportWidth, isScrollable } = layout;
@@ -73,11 +77,11 @@ export function GridBody({
       <View style={{ width: viewportWidth }}>
         <Animated.FlatList
           horizontal
-          data={game.lineups}
+          data={listColumnIndexes(game)}
           renderItem={({ index }) => (
             <LineupColumn game={game} columnIndex={index} players={players} layout={layout} />
           )}
-          getItemLayout={(_lineups, index) => ({
+          getItemLayout={(_data, index) => ({
             index,
             length: columnWidth,
             offset: index * columnWidth,
@@ -92,16 +96,16 @@ export function GridBody({
         className={`border-divider pt-1 ${isScrollable ? 'border-l' : ''}`}
         style={{ width: layout.minutesWidth }}
       >
-        {players.map(({ id, name }) => (
-          <MinutesCell
-            key={id}
-            playerName={name}
-            minutes={getPlayerMinutes(game, id)}
-            height={rowHeight}
-          />
-        ))}
+        <View
+          className="items-end justify-around pr-2.5"
+          style={{ height: players.length * rowHeight }}
+        >
+          {players.map((player) => (
+            <MinutesCell key={player.id} gameId={game.id} player={player} />
+          ))}
+        </View>
         <View className="mt-1 h-px bg-divider" />
       </View>
     </View>
   );
-}
+});

@@ -4,28 +4,30 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { Icon } from '@/components/ui/Icon';
 import { LINEUP_SIZES } from '@/domain/format';
-import { getColumnLabel } from '@/domain/rotation/columns';
-import type { GameRecord } from '@/domain/schemas/game';
+import { getColumnCount, getColumnLabel, listColumnIndexes } from '@/domain/rotation/columns';
+import type { Game } from '@/domain/schemas/game';
+import { useAppSelector } from '@/hooks/storeHooks';
+import { selectHasLineups, selectLineup } from '@/store/games/gameSelectors';
 
 import type { GridLayout } from './gridLayout';
 import { GridText } from './GridText';
 
 interface GridHeaderProps {
-  game: GameRecord;
+  game: Game;
   layout: GridLayout;
   /** The horizontal scroll offset of the grid's body, which the column headings follow. */
   scrollX: SharedValue<number>;
   onSelectColumn: (columnIndex: number) => void;
 }
 
-export function GridHeader({
+export const GridHeader = memo(function GridHeader({
   game,
   layout,
   scrollX,
   onSelectColumn,
 }: GridHeaderProps): ReactElement {
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
-  const columnsWidth = game.lineups.length * layout.columnWidth;
+  const columnsWidth = getColumnCount(game) * layout.columnWidth;
   return (
     // The opaque background hides the rows that pass behind the rounded corners.
     <View className="bg-background">
@@ -45,14 +47,12 @@ export function GridHeader({
           <Animated.View
             style={[{ flex: 1, flexDirection: 'row', width: columnsWidth }, scrollStyle]}
           >
-            {game.lineups.map((lineup, columnIndex) => (
+            {listColumnIndexes(game).map((columnIndex) => (
               <ColumnHeading
                 key={columnIndex}
+                game={game}
                 columnIndex={columnIndex}
-                label={getColumnLabel(game, columnIndex)}
-                playerCount={lineup.length}
-                lineupSize={LINEUP_SIZES[game.format]}
-                onPress={onSelectColumn}
+                onPress={() => onSelectColumn(columnIndex)}
               />
             ))}
           </Animated.View>
@@ -69,42 +69,52 @@ export function GridHeader({
       </View>
     </View>
   );
-}
+});
 
 interface ColumnHeadingProps {
+  game: Game;
   columnIndex: number;
-  label: string;
-  playerCount: number;
-  lineupSize: number;
-  onPress: (columnIndex: number) => void;
+  onPress: () => void;
 }
 
-const ColumnHeading = memo(function ColumnHeading({
-  columnIndex,
-  label,
-  playerCount,
-  lineupSize,
-  onPress,
-}: ColumnHeadingProps): ReactElement {
-  const isInvalid = playerCount !== lineupSize;
+function ColumnHeading({ game, columnIndex, onPress }: ColumnHeadingProps): ReactElement {
+  const playerCount = useAppSelector((state) => selectLineup(state, game.id, columnIndex).length);
+  const isPlanStarted = useAppSelector((state) => selectHasLineups(state, game.id));
+  const label = getColumnLabel(game, columnIndex);
+  const lineupSize = LINEUP_SIZES[game.format];
+  const isInvalid = isPlanStarted && playerCount !== lineupSize;
   return (
     <Pressable
       role="button"
       aria-label={`${isInvalid ? 'Warning: ' : ''}${label} has ${playerCount} of ${lineupSize} players`}
       accessibilityHint="Rebalance from here, or send to the board"
-      onPress={() => onPress(columnIndex)}
+      onPress={onPress}
       className={`flex-1 items-center justify-center rounded-control active:opacity-60 ${isInvalid ? 'bg-warning-soft' : 'flex-row'}`}
     >
-      <GridText variant="footnote" weight="semibold" colour={isInvalid ? 'warning' : 'brand'}>
+      <ColumnTitle label={label} warningText={isInvalid ? `${playerCount}/${lineupSize}` : null} />
+    </Pressable>
+  );
+}
+
+const ColumnTitle = memo(function ColumnTitle({
+  label,
+  warningText,
+}: {
+  label: string;
+  warningText: string | null;
+}): ReactElement {
+  return (
+    <>
+      <GridText variant="footnote" weight="semibold" colour={warningText ? 'warning' : 'brand'}>
         {label}
       </GridText>
-      {isInvalid ? (
+      {warningText ? (
         <GridText variant="caption" colour="warning">
-          {playerCount}/{lineupSize}
+          {warningText}
         </GridText>
       ) : (
         <Icon name="menu-down" size={14} colour="brand" />
       )}
-    </Pressable>
+    </>
   );
 });

@@ -5,16 +5,20 @@ import { canSendToBoard, useSendToBoard } from '@/components/game/useSendToBoard
 import { IconButton } from '@/components/ui/IconButton';
 import { toggleLineupCell } from '@/domain/game/planEdits';
 import { getColumnLabel, isInRange } from '@/domain/rotation/columns';
-import type { GameRecord } from '@/domain/schemas/game';
+import type { Game } from '@/domain/schemas/game';
 import type { Player } from '@/domain/schemas/squad';
-import { useAppDispatch } from '@/hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { selectLineup } from '@/store/games/gameSelectors';
 import { editGame } from '@/store/games/gameThunks';
 
 import type { GridLayout } from './gridLayout';
 import { LineupCell, type CellState } from './LineupCell';
 
+/** In points, above and below the players' cells. The Send to board row follows them. */
+const CELLS_MARGIN = 4;
+
 interface LineupColumnProps {
-  game: GameRecord;
+  game: Game;
   columnIndex: number;
   /** The players of the grid's rows. */
   players: Player[];
@@ -28,13 +32,14 @@ export function LineupColumn({
   layout,
 }: LineupColumnProps): ReactElement {
   const dispatch = useAppDispatch();
-  const lineup = game.lineups[columnIndex] ?? [];
+  const lineup = useAppSelector((state) => selectLineup(state, game.id, columnIndex));
   const columnLabel = getColumnLabel(game, columnIndex);
   const toggleCell = useCallback(
     (playerId: string) =>
       dispatch(editGame(game.id, (current) => toggleLineupCell(current, columnIndex, playerId))),
     [dispatch, game.id, columnIndex],
   );
+  const height = (players.length + 1) * layout.rowHeight + 2 * CELLS_MARGIN;
 
   function getCellState(playerId: string): CellState {
     if (lineup.includes(playerId)) return 'onCourt';
@@ -42,24 +47,22 @@ export function LineupColumn({
   }
 
   return (
-    <View className="pt-1" style={{ width: layout.columnWidth }}>
-      <View style={{ height: players.length * layout.rowHeight }}>
-        {players.map((player) => (
-          <LineupCell
-            key={player.id}
-            playerId={player.id}
-            label={`${player.name} in ${columnLabel}`}
-            state={getCellState(player.id)}
-            height={layout.rowHeight}
-            onToggle={toggleCell}
-          />
-        ))}
-      </View>
+    <View className="pt-1" style={{ width: layout.columnWidth, height }}>
+      {players.map((player) => (
+        <LineupCell
+          key={player.id}
+          playerId={player.id}
+          label={`${player.name} in ${columnLabel}`}
+          state={getCellState(player.id)}
+          height={layout.rowHeight}
+          onToggle={toggleCell}
+        />
+      ))}
       <SendToBoardCell
         gameId={game.id}
         columnIndex={columnIndex}
         columnLabel={columnLabel}
-        isDisabled={!canSendToBoard(game, columnIndex)}
+        isDisabled={!canSendToBoard(lineup)}
         height={layout.rowHeight}
       />
     </View>

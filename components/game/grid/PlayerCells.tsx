@@ -4,6 +4,8 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { formatMinutes } from '@/domain/rotation/minutes';
 import type { Player } from '@/domain/schemas/squad';
+import { useAppSelector } from '@/hooks/storeHooks';
+import { selectPlayerMinutes } from '@/store/games/gameSelectors';
 
 import { GridText } from './GridText';
 
@@ -63,26 +65,15 @@ export const NameCell = memo(function NameCell({
   );
 });
 
-interface MinutesCellProps {
-  playerName: string;
-  minutes: number;
-  height: number;
-}
-
-export const MinutesCell = memo(function MinutesCell({
-  playerName,
-  minutes,
-  height,
-}: MinutesCellProps): ReactElement {
+export function MinutesCell({ gameId, player }: { gameId: string; player: Player }): ReactElement {
+  const minutes = useAppSelector((state) => selectPlayerMinutes(state, gameId, player.id));
   return (
-    <View className="items-end justify-center pr-2.5" style={{ height }}>
-      <GridText
-        aria-label={`${playerName} plays ${formatMinutes(minutes)} minutes`}
-        variant="label"
-        colour={minutes === 0 ? 'warning' : 'foreground'}
-      >
-        {formatMinutes(minutes)}
-      </GridText>
-    </View>
+    <GridText
+      aria-label={`${player.name} plays ${formatMinutes(minutes)} minutes`}
+      variant="label"
+      colour={minutes === 0 ? 'warning' : 'foreground'}
+    >
+      {formatMinutes(minutes)}
+    </GridText>
   );
-});
+}
