@@ -20,6 +20,8 @@ const LINE_MARGIN = 0.3;
 
 /** In radians. */
 const SEARCH_ANGLE_STEP = Math.PI / 18;
+/** Bounds the search in a crowd that has no room anyway. */
+const MAX_NEIGHBOUR_COUNT = 10;
 
 /** Returns the area in which the centre of a reacting defender stays. */
 export function getDefenderBounds(format: Format): Bounds {
@@ -46,7 +48,9 @@ export function findClearPoint(target: Point, players: Point[], bounds: Bounds):
 
   // The result is on the circle round one of the players. Walk each circle outwards from its point
   // nearest to `origin`, in an order that is mirrored when the play is.
-  const neighbours = players.filter((player) => getDistance(player, origin) < 2 * PLAYER_SPACING);
+  const neighbours = players
+    .filter((player) => getDistance(player, origin) < 2 * PLAYER_SPACING)
+    .slice(0, MAX_NEIGHBOUR_COUNT);
   const turnSigns = origin[1] < CENTRE_Y ? [1, -1] : [-1, 1];
   let nearestPoint = origin;
   let nearestDistance = Infinity;

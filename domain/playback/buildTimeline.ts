@@ -55,13 +55,14 @@ function getMinimumDurationMs({ scene }: ResolvedScene, actionsEndMs: number): n
 function buildSceneTimeline(
   resolved: ResolvedScene,
   next: ResolvedScene | undefined,
+  sceneCount: number,
 ): Omit<SceneTimeline, 'sceneIndex' | 'startMs'> {
   const schedule = scheduleActions(resolved);
   const actionsEndMs = Math.max(0, ...schedule.map(({ endMs }) => endMs));
   const tokenTracks = buildActionTracks(resolved.start, schedule);
   const nextStart = next?.scene.startsWithFade ? undefined : next?.start;
   if (nextStart) moveToNextStart(tokenTracks, resolved, nextStart, actionsEndMs);
-  simulateDefenders(tokenTracks, resolved, schedule, nextStart);
+  simulateDefenders(tokenTracks, resolved, schedule, nextStart, sceneCount);
 
   let durationMs = Math.max(
     next ? getMinimumDurationMs(resolved, actionsEndMs) : 0,
@@ -93,7 +94,8 @@ export function buildTimeline(play: PlayContent, optionId?: string | null): Time
   let durationMs = 0;
   const scenes = sceneIndices.map((sceneIndex, index): SceneTimeline => {
     const next = resolvedScenes[sceneIndices[index + 1] ?? -1];
-    const sceneTimeline = buildSceneTimeline(getItem(resolvedScenes, sceneIndex), next);
+    const resolved = getItem(resolvedScenes, sceneIndex);
+    const sceneTimeline = buildSceneTimeline(resolved, next, sceneIndices.length);
     const startMs = durationMs;
     durationMs += sceneTimeline.durationMs;
     return { ...sceneTimeline, sceneIndex, startMs };

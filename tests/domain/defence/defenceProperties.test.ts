@@ -3,11 +3,12 @@ import { describe, expect, it } from 'vitest';
 
 import { getCourtBounds } from '@/domain/court/dimensions';
 import { getDistance, getDotProduct, getOffset, isInsideBounds } from '@/domain/geometry/points';
-import { MAX_DRAWING_COUNT } from '@/domain/limits';
+import { MAX_DRAWING_COUNT, MAX_SCENE_COUNT, MAX_TOKEN_COUNT } from '@/domain/limits';
 import { sampleTrack } from '@/domain/motion/track';
 import { setDefence, setSwitching } from '@/domain/play/defenceEdits';
 import { DEFENCES } from '@/domain/play/defences';
 import { updateScene } from '@/domain/play/sceneStarts';
+import { addToken } from '@/domain/play/tokenEdits';
 import { buildTimeline } from '@/domain/playback/buildTimeline';
 import type { Play, Point } from '@/domain/schemas/play';
 import { BASKETBALL_SETS, drawSet, type SetName } from '@/tests/support/basketballSets';
@@ -157,4 +158,18 @@ it('bounds the keyframes of a scene that lasts twenty minutes', () => {
 
   expect(actionsEndMs).toBeGreaterThan(1_100_000);
   expect(timesMs.length).toBeLessThan(600);
+});
+
+it('bounds the keyframes of a play with the most scenes and tokens', () => {
+  let play = buildDefendedPlay('man', [[[1, 'dribbles to', [27, 0]]]]);
+  while (play.scenes[0].tokens.length < MAX_TOKEN_COUNT) {
+    play = addToken(play, 0, 'OFFENCE', [16, 2]);
+  }
+  const scenes = Array.from({ length: MAX_SCENE_COUNT }, () => play.scenes[0]);
+
+  const keyframeCounts = listDefenderMotions({ ...play, scenes }).map(
+    ({ timesMs }) => timesMs.length,
+  );
+
+  expect(Math.max(...keyframeCounts)).toBeLessThan(20);
 });
