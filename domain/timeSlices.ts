@@ -17,7 +17,8 @@ export async function mapInTimeSlices<Item, Output>(
   onProgress?: ProgressListener,
 ): Promise<Output[]> {
   const outputs: Output[] = [];
-  let sliceStartMs = Date.now();
+  const startMs = Date.now();
+  let sliceStartMs = startMs;
   for (const [index, item] of items.entries()) {
     if (Date.now() - sliceStartMs >= SLICE_DURATION_MS) {
       onProgress?.(index / items.length);
@@ -26,6 +27,8 @@ export async function mapInTimeSlices<Item, Output>(
     }
     outputs.push(mapItem(item, index));
   }
+  // Otherwise the last slice and the caller's next step would form one block.
+  if (Date.now() - startMs >= SLICE_DURATION_MS) await yieldToEventLoop();
   return outputs;
 }
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { publicIdSchema } from '@/domain/schemas/play';
 import { formatLinkPath } from '@/domain/sharing/linkAddress';
 import { isSnapshotTooLarge } from '@/domain/sharing/linkSnapshot';
-import { scaleProgress } from '@/domain/timeSlices';
+import { scaleProgress, yieldToEventLoop } from '@/domain/timeSlices';
 
 import type { ApiClient, ApiResult, BackupDownload, BackupPrecondition } from './apiClient';
 import { encodeBackup } from './encodeBackup';
@@ -89,13 +89,12 @@ export function createHttpApiClient(baseUrl: string): ApiClient {
       );
     },
 
-    downloadBackup(backupCode, onProgress): Promise<ApiResult<BackupDownload>> {
-      const headers = buildBearerHeader(backupCode);
-      return sendTransfer(
-        { method: 'GET', url: backupUrl, headers },
-        downloadResponseSchema,
-        onProgress,
-      );
+    async downloadBackup(backupCode, onProgress): Promise<ApiResult<BackupDownload>> {
+      const config = { method: 'GET', url: backupUrl, headers: buildBearerHeader(backupCode) };
+      const result = await sendTransfer(config, downloadResponseSchema, onProgress);
+      // Parsing a large response's JSON fills a time slice.
+      await yieldToEventLoop();
+      return result;
     },
 
     deleteBackup(backupCode, etag): Promise<ApiResult<null>> {
