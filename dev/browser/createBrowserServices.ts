@@ -7,6 +7,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createDevApiClient } from '@/dev/createDevApiClient';
 import { createDevBilling } from '@/dev/createDevBilling';
+import { ConflictingApiClient } from '@/dev/fakes/conflictingApiClient';
 import { FakeApiClient } from '@/dev/fakes/fakeApiClient';
 import { FakeDevice } from '@/dev/fakes/fakeDevice';
 import { seedSampleData } from '@/dev/sampleData/seedSampleData';
@@ -18,6 +19,7 @@ import { browserSharing } from './browserSharing';
 function createApiClient(parameters: URLSearchParams): ApiClient {
   const mode = parameters.get('api');
   if (mode === null) return createDevApiClient(window.location.hostname);
+  if (mode === 'conflict') return new ConflictingApiClient();
 
   const api = new FakeApiClient();
   if (mode === 'offline' || mode === 'timeout') api.failure = { kind: mode };

@@ -1,6 +1,41 @@
 import type { Phone } from '@/dev/screenshots/phone';
 
+async function captureBackupOffers(phone: Phone): Promise<void> {
+  await phone.openApp('api=fake');
+  await phone.saveScreenshot('restore-offer');
+
+  await phone.openApp('sample&api=fake');
+  for (let addedCount = 0; addedCount < 3; addedCount += 1) {
+    await phone.tap('New play');
+    await phone.tap('Open board');
+    await phone.tap('Back');
+  }
+  await phone.saveScreenshot('backup-offer');
+}
+
+async function captureBackupConflict(phone: Phone): Promise<void> {
+  await phone.openApp('sample&api=conflict');
+  await phone.tap('Settings');
+  await phone.tap('Back up now');
+  await phone.tap("I've saved it");
+  await phone.tap('Back up now');
+  await phone.saveScreenshot('conflict');
+  await phone.tap('Replace');
+  await phone.saveScreenshot('conflict-replace');
+  await phone.tap('Cancel');
+  await phone.tap('Restore');
+  await phone.saveScreenshot('conflict-restore');
+  await phone.tap('Cancel');
+
+  await phone.tap('Delete cloud backup');
+  await phone.tap('Delete');
+  await phone.saveScreenshot('conflict-delete');
+}
+
 export async function captureSettings(phone: Phone): Promise<void> {
+  await captureBackupConflict(phone);
+  await captureBackupOffers(phone);
+
   await phone.openApp('sample&api=offline');
   await phone.tap('Settings');
   await phone.tap('Back up now');
