@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import type { LinkingOptions, NavigationState, PartialState } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 
 import { findLinkAddress } from '@/domain/sharing/linkAddress';
@@ -36,7 +36,7 @@ export function createDeepLinkProps(): DeepLinkProps {
         });
         return () => subscription.remove();
       },
-      getStateFromPath: (path) => {
+      getStateFromPath(path): PartialState<NavigationState> | undefined {
         const params = findLinkAddress(path);
         return params ? { routes: [{ name: 'Tabs' }, { name: 'SaveCopy', params }] } : undefined;
       },
