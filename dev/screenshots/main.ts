@@ -12,6 +12,7 @@ import { findChromium } from '@/dev/findChromium';
 
 import { captureBoard } from './flows/board';
 import { captureGames } from './flows/games';
+import { captureHuddle } from './flows/huddle';
 import { capturePlaybook } from './flows/playbook';
 import { capturePro } from './flows/pro';
 import { captureSettings } from './flows/settings';
@@ -26,6 +27,7 @@ const ACTION_TIMEOUT_MS = 15_000;
 const FLOWS: Record<string, (phone: Phone) => Promise<void>> = {
   playbook: capturePlaybook,
   board: captureBoard,
+  huddle: captureHuddle,
   squads: captureSquads,
   games: captureGames,
   pro: capturePro,
