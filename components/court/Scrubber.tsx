@@ -48,7 +48,7 @@ export function Scrubber({ play, playback, tone = 'light' }: ScrubberProps): Rea
     }
     return Gesture.Race(
       Gesture.Pan().withTestId('scrubber-drag').activeOffsetX([-4, 4]).onUpdate(seekToPointer),
-      Gesture.Tap().withTestId('scrubber-tap').onStart(seekToPointer),
+      Gesture.Tap().withTestId('scrubber-tap').onEnd(seekToPointer),
     );
   }, [liveClock, sceneBoundariesMs, setLiveClock, width]);
 

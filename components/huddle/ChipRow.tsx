@@ -19,10 +19,53 @@ interface ChipRowProps {
   /** A row with no icon stretches its chips to its width. */
   icon?: IconName;
   isNarrow: boolean;
+  /** Arranges each six chips in two rows. */
+  isGrid?: boolean;
+}
+
+const GRID_CELL_COUNT = 6;
+
+function DarkChip({ choice, className }: { choice: Choice; className: string }): ReactElement {
+  const { label, accessibilityLabel = label, isSelected, onPress } = choice;
+  return (
+    <Pressable
+      role="radio"
+      aria-label={accessibilityLabel}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      className={`h-11 min-w-12 max-w-48 px-0.5 py-1 active:opacity-60 ${className}`}
+    >
+      <View
+        className={`flex-1 items-center justify-center rounded-full px-3 ${isSelected ? 'bg-card' : 'bg-dark-control'}`}
+      >
+        <Text
+          variant="label"
+          colour={isSelected ? 'foreground' : 'card'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+/** A grid is narrower than the side panel, so that the edge of the next one shows. */
+function ChipGrids({ choices }: { choices: Choice[] }): ReactElement[] {
+  return Array.from({ length: Math.ceil(choices.length / GRID_CELL_COUNT) }, (_, gridIndex) => (
+    <View key={gridIndex} className="w-[212px] flex-row flex-wrap self-start">
+      {choices
+        .slice(gridIndex * GRID_CELL_COUNT, (gridIndex + 1) * GRID_CELL_COUNT)
+        .map((choice, index) => (
+          <DarkChip key={index} choice={choice} className="w-[70px]" />
+        ))}
+    </View>
+  ));
 }
 
 /** One choice of several, in a row that scrolls. */
-export function ChipRow({ label, choices, icon, isNarrow }: ChipRowProps): ReactElement {
+export function ChipRow({ label, choices, icon, isNarrow, isGrid }: ChipRowProps): ReactElement {
   return (
     <ScrollView
       horizontal
@@ -30,37 +73,21 @@ export function ChipRow({ label, choices, icon, isNarrow }: ChipRowProps): React
       aria-label={label}
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
-      className="h-11 grow-0"
-      contentContainerClassName={`grow items-center ${isNarrow ? 'pl-1.5' : 'px-3.5'}`}
+      className={`grow-0 ${isNarrow ? 'ml-2' : ''}`}
+      contentContainerClassName={`grow items-center ${isNarrow ? '' : 'px-3.5'}`}
     >
       {icon && (
         <View className="mr-1">
           <Icon name={icon} size={20} colour="dark-foreground-secondary" />
         </View>
       )}
-      {choices.map((choice, index) => (
-        <Pressable
-          key={index}
-          role="radio"
-          aria-label={choice.accessibilityLabel ?? choice.label}
-          aria-checked={choice.isSelected}
-          onPress={() => choice.onPress()}
-          className={`h-11 max-w-48 px-0.5 py-1 active:opacity-60 ${icon ? '' : 'grow'} ${isNarrow ? 'min-w-11' : 'min-w-14'}`}
-        >
-          <View
-            className={`flex-1 items-center justify-center rounded-full px-3 ${choice.isSelected ? 'bg-card' : 'bg-dark-control'}`}
-          >
-            <Text
-              variant="label"
-              colour={choice.isSelected ? 'foreground' : 'card'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            >
-              {choice.label}
-            </Text>
-          </View>
-        </Pressable>
-      ))}
+      {isGrid ? (
+        <ChipGrids choices={choices} />
+      ) : (
+        choices.map((choice, index) => (
+          <DarkChip key={index} choice={choice} className={icon ? '' : 'grow'} />
+        ))
+      )}
     </ScrollView>
   );
 }

@@ -7,13 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PlaybackControls } from '@/components/court/PlaybackControls';
 import { Scrubber } from '@/components/court/Scrubber';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
-import { resolvePlay } from '@/domain/actions/resolvePlay';
 import { getItem } from '@/domain/arrays';
-import { createFittedView } from '@/domain/diagram/fittedView';
 import type { Play } from '@/domain/schemas/play';
 
 import { HuddleCaption } from './HuddleCaption';
-import { countChoiceRows, HuddleChoices } from './HuddleChoices';
+import { HuddleChoices } from './HuddleChoices';
 import { EMPTY_INK, HuddleCourt } from './HuddleCourt';
 import { HuddleHeader } from './HuddleHeader';
 import { layOutHuddle } from './huddleLayout';
@@ -38,17 +36,13 @@ export function Huddle({ plays, start, onClose }: HuddleProps): ReactElement {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, MIN_BOTTOM_PADDING);
-  const area = {
-    width: window.width - insets.left - insets.right,
-    height: window.height - insets.top - paddingBottom,
-    fontScale: Math.min(window.fontScale, MAX_COMPACT_FONT_SCALE),
-  };
-  const orientation = area.width > area.height ? 'landscape' : 'portrait';
-  const view = useMemo(
-    () => createFittedView(play, resolvePlay(play), { orientation, isCropped: true }),
-    [orientation, play],
+  const width = window.width - insets.left - insets.right;
+  const height = window.height - insets.top - paddingBottom;
+  const fontScale = Math.min(window.fontScale, MAX_COMPACT_FONT_SCALE);
+  const layout = useMemo(
+    () => layOutHuddle(play, { width, height, fontScale }, plays.length > 1),
+    [fontScale, height, play, plays, width],
   );
-  const layout = layOutHuddle(area, view, countChoiceRows(plays, play));
   const hasSidePanel = layout.kind === 'side';
 
   const header = (
@@ -72,7 +66,7 @@ export function Huddle({ plays, start, onClose }: HuddleProps): ReactElement {
       <StatusBar style="light" />
       {!hasSidePanel && header}
       <View className="items-center justify-center">
-        <HuddleCourt huddle={huddle} ink={ink} view={view} scale={layout.scale} />
+        <HuddleCourt huddle={huddle} ink={ink} view={layout.view} scale={layout.scale} />
       </View>
       <View className="flex-1">
         {hasSidePanel && header}

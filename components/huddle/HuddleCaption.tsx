@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { CaptionText } from '@/components/court/CaptionText';
 import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
+import type { typeScale } from '@/constants/theme';
 import { getItem } from '@/domain/arrays';
 import { getPlayerName } from '@/domain/captions/caption';
 import {
@@ -21,13 +22,19 @@ interface HuddleCaptionProps {
   layout: HuddleLayout;
 }
 
-const CAPTION_VARIANTS = { regular: 'heading-md', side: 'title', compact: 'label' } as const;
+function getCaptionVariant({
+  kind,
+  isTablet,
+  fitsWholeCaption,
+}: HuddleLayout): keyof typeof typeScale {
+  if (isTablet) return 'heading-lg';
+  if (fitsWholeCaption) return 'heading-md';
+  return kind === 'compact' ? 'label' : 'heading-sm';
+}
 
 /** The scene's caption or the followed player's job, then the scene's note. */
-export function HuddleCaption({
-  huddle,
-  layout: { kind, isTablet },
-}: HuddleCaptionProps): ReactElement {
+export function HuddleCaption({ huddle, layout }: HuddleCaptionProps): ReactElement {
+  const { kind, isTablet, fitsWholeCaption } = layout;
   const { play, focus, playback } = huddle;
   const { timeline } = playback;
   const { timeMs } = playback.clock;
@@ -52,11 +59,11 @@ export function HuddleCaption({
       alwaysBounceVertical={false}
       indicatorStyle="white"
       className="flex-1"
-      contentContainerClassName={`${kind === 'side' && !isTablet ? 'pl-2.5' : 'px-4'} ${kind === 'regular' ? 'gap-1 pt-3' : ''}`}
+      contentContainerClassName={`${kind === 'side' && !isTablet ? 'pl-2.5' : 'px-4'} ${fitsWholeCaption ? 'gap-1 pt-3' : ''}`}
     >
       {kind !== 'compact' && heading !== '' && (
         <Text
-          variant="footnote"
+          variant={isTablet ? 'body' : 'footnote'}
           colour="dark-foreground-secondary"
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
@@ -66,16 +73,13 @@ export function HuddleCaption({
       {caption.length > 0 && (
         <CaptionText
           tone="dark"
-          variant={isTablet ? 'heading-lg' : CAPTION_VARIANTS[kind]}
+          variant={getCaptionVariant(layout)}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          caption={kind === 'regular' ? caption : dropFinishedSentences(caption)}
+          caption={fitsWholeCaption ? caption : dropFinishedSentences(caption)}
         />
       )}
       {note !== '' && (
-        <Text
-          variant={kind === 'regular' ? 'body' : 'paragraph'}
-          colour="dark-foreground-secondary"
-        >
+        <Text variant={fitsWholeCaption ? 'body' : 'paragraph'} colour="dark-foreground-secondary">
           {note}
         </Text>
       )}

@@ -15,10 +15,6 @@ interface HuddleChoicesProps {
   layout: HuddleLayout;
 }
 
-export function countChoiceRows(plays: Play[], { options }: Play): number {
-  return Number(plays.length > 1) + Number(options.length > 0);
-}
-
 /** The chips of a collection's plays, of the play's options, and of the players. */
 export function HuddleChoices({ plays, huddle, layout }: HuddleChoicesProps): ReactElement {
   const { play, optionId, focus, selectPlay, selectOption, toggleFollowing } = huddle;
@@ -56,9 +52,10 @@ export function HuddleChoices({ plays, huddle, layout }: HuddleChoicesProps): Re
           />
         </View>
       )}
-      {!isCompact && players.length > 0 && (
+      {layout.playerRowCount > 0 && players.length > 0 && (
         <ChipRow
           label="Player to follow"
+          isGrid={layout.playerRowCount > 1}
           isNarrow={isNarrow}
           choices={[
             {

@@ -42,9 +42,13 @@ function isTowardsBasket({ end, approach }: Movement): boolean {
   return end.ringDistance <= INSIDE_RADIUS && approach >= MIN_DISPLACEMENT;
 }
 
+function isUpCourt({ end, approach }: Movement): boolean {
+  return end.isBeyondAttack && approach >= MIN_DISPLACEMENT;
+}
+
 function getScreenPhrase(screen: ResolvedAction, context: CaptionContext): Phrase {
   const { targetIndex, before } = screen;
-  const { start, end, approach } = getMovement(screen, context);
+  const { start, end } = getMovement(screen, context);
   if (targetIndex === null) return ['set', ' a screen', describePosition(end)];
   if (isHolder(before, targetIndex)) return ['set', ' a ball screen for ', targetIndex];
 
@@ -58,10 +62,14 @@ function getScreenPhrase(screen: ResolvedAction, context: CaptionContext): Phras
     start.lateralOffset * target.lateralOffset < 0 &&
     Math.max(start.ringDistance, target.ringDistance) < PERIMETER_RADIUS &&
     lateralDistance > 2 * Math.abs(descent);
-  if (isAcrossKey) return ['set', ' a cross screen for ', targetIndex];
-  if (cut && isTowardsBasket(getMovement(cut, context))) {
-    if (approach < MIN_DISPLACEMENT) return ['set', ' a back screen for ', targetIndex];
-  } else if (descent >= Math.max(MIN_DISPLACEMENT, lateralDistance / 2)) {
+  const cutMovement = cut && getMovement(cut, context);
+  const cutsOutside = cutMovement && cutMovement.end.ringDistance > INSIDE_RADIUS;
+  if (isAcrossKey && !cutsOutside) return ['set', ' a cross screen for ', targetIndex];
+  const comesFromBehind = start.ringDistance < target.ringDistance;
+  if (comesFromBehind && cutMovement && isTowardsBasket(cutMovement)) {
+    return ['set', ' a back screen for ', targetIndex];
+  }
+  if (descent >= Math.max(MIN_DISPLACEMENT, lateralDistance / 2)) {
     return ['screen', ' down for ', targetIndex];
   }
   return ['screen', ' for ', targetIndex];
@@ -82,11 +90,14 @@ function getCutPhrase(cut: ResolvedAction, context: CaptionContext): Phrase {
   if (usedScreens.length > 0) return ['cut', destination];
   const isPop = end.ringDistance >= PERIMETER_RADIUS && approach < 0 && length <= MAX_POP_LENGTH;
   if (followsScreen && isPop) return ['pop', destination];
-  if (start.area === end.area && length <= MAX_STEP_LENGTH) {
-    return ['step', approach > 0 ? ' in' : ' out', describePosition(end)];
+  const staysInArea = start.area === end.area;
+  if (end.isOutOfBounds) return ['run', destination];
+  if (start.isBeyondAttack || end.isBeyondAttack) {
+    if (!staysInArea) return ['run', destination];
+    return isUpCourt(movement) ? ['run', ' up the court'] : ['get', ' open'];
   }
-  if (end.isOutOfBounds || [start, end].some(({ area }) => area.endsWith('court'))) {
-    return ['run', destination];
+  if (staysInArea && length <= MAX_STEP_LENGTH) {
+    return ['step', approach > 0 ? ' in' : ' out', describePosition(end)];
   }
   const followsStepOut =
     previous?.type === 'ARROW_SOLID' &&
@@ -100,12 +111,12 @@ function getShotPhrase({ path, aim }: ResolvedAction, context: CaptionContext): 
   const origin = getItem(path, 0);
   // A full-court drill can shoot at both baskets in one scene.
   const distance = getDistance(origin, getNearestBasket(aim, format));
-  const { lateralOffset, area } = locatePoint(origin, context);
+  const { lateralOffset, area, isBeyondAttack } = locatePoint(origin, context);
   if (distance <= LAY_UP_RADIUS) return ['shoot', ' a lay-up'];
   if (distance > THREE_POINT_RADIUS || Math.abs(lateralOffset) > THREE_POINT_HALF_WIDTH) {
     return ['shoot', format === 'THREE' ? ' a two' : ' a three'];
   }
-  return area.endsWith('court') ? ['shoot'] : ['shoot', ` from ${area}`];
+  return isBeyondAttack ? ['shoot'] : ['shoot', ` from ${area}`];
 }
 
 /** Names an action where its geometry is clear, and otherwise uses the plain verb. */
@@ -132,7 +143,8 @@ export function getActionPhrase(action: ResolvedAction, context: CaptionContext)
   }
   if (type === 'DRIBBLE') {
     if (isTowardsBasket(movement)) return ['drive', destination];
-    return ['dribble', start.area === end.area ? describePosition(end) : destination];
+    if (start.area !== end.area) return ['dribble', destination];
+    return ['dribble', isUpCourt(movement) ? ' up the court' : describePosition(end)];
   }
   return kind === 'OFFENCE' ? getCutPhrase(action, context) : ['move', destination];
 }

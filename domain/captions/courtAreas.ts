@@ -17,11 +17,15 @@ export interface CourtLocation {
   lateralOffset: number;
   ringDistance: number;
   isOutOfBounds: boolean;
+  /** True at half court and in the back court. */
+  isBeyondAttack: boolean;
   /** With its article: "the left wing", "half court". */
   area: string;
 }
 
+// In metres.
 const BASKET_RADIUS = 2.1;
+const ATTACK_DEPTH = 12;
 
 /** The first row whose maximum depth and lateral distance, in metres, hold a point names it. */
 const AREAS: [maxDepth: number, maxLateralDistance: number, name: string][] = [
@@ -31,9 +35,9 @@ const AREAS: [maxDepth: number, maxLateralDistance: number, name: string][] = [
   [3.5, Infinity, 'the SIDE corner'],
   [7.2, 1.5, 'the high post'],
   [7.2, 3.6, 'the SIDE elbow'],
-  [12, 2, 'the top'],
-  [12, 3.6, 'the top SIDE'],
-  [12, Infinity, 'the SIDE wing'],
+  [ATTACK_DEPTH, 2, 'the top'],
+  [ATTACK_DEPTH, 3.6, 'the top SIDE'],
+  [ATTACK_DEPTH, Infinity, 'the SIDE wing'],
   [16, Infinity, 'half court'],
   [Infinity, 2.5, 'the middle of the back court'],
 ];
@@ -43,7 +47,7 @@ function getAreaName(depth: number, lateralOffset: number): string {
     ([maxDepth, maxLateralDistance]) =>
       depth < maxDepth && Math.abs(lateralOffset) < maxLateralDistance,
   );
-  const name = row?.[2] ?? 'the SIDE of the back court';
+  const name = row?.[2] ?? 'the SIDE side of the back court';
   return name.replace('SIDE', lateralOffset < 0 ? 'left' : 'right');
 }
 
@@ -61,6 +65,7 @@ export function locatePoint(point: Point, { format, attackedHalf }: AttackedEnd)
     lateralOffset,
     ringDistance,
     isOutOfBounds: depth < 0 || depth > courtLength || Math.abs(lateralOffset) > CENTRE_Y,
+    isBeyondAttack: depth >= ATTACK_DEPTH,
     area: ringDistance <= BASKET_RADIUS ? 'the basket' : getAreaName(depth, lateralOffset),
   };
 }

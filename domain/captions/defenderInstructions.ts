@@ -2,10 +2,16 @@ import type { ResolvedAction } from '@/domain/actions/resolveScene';
 import { findTokenIndex, isHolder, type SceneState } from '@/domain/actions/sceneState';
 import { getItem } from '@/domain/arrays';
 import { getDefenderPositions } from '@/domain/defence/defenderPositions';
+import { getDistance } from '@/domain/geometry/points';
+import type { Point } from '@/domain/schemas/play';
 
 import type { Instruction, Phrase } from './caption';
 import type { CaptionContext } from './captionContext';
-import { describeDestination, locatePoint } from './courtAreas';
+import { type CourtLocation, describeDestination, locatePoint } from './courtAreas';
+
+/** In metres. Two zone defenders who share the ball stand just inside this. */
+const ON_BALL_RADIUS = 2;
+const GUARD_BALL: Phrase = ['guard', ' the ball'];
 
 function findGuardedAttacker(state: SceneState, defenderIndex: number): number | null {
   const assignment = state.assignments[defenderIndex];
@@ -47,20 +53,36 @@ function listManInstructions(
   return instructions;
 }
 
+/** Returns null for a defender who is on the ball. */
+function findZoneLocation(
+  position: Point,
+  state: SceneState,
+  context: CaptionContext,
+): CourtLocation | null {
+  const isOnBall = state.possessions.some(
+    ({ ballIndex, holderIndex }) =>
+      holderIndex !== null &&
+      getDistance(position, getItem(state.positions, ballIndex)) <= ON_BALL_RADIUS,
+  );
+  return isOnBall ? null : locatePoint(position, context);
+}
+
 function listZoneInstructions(defenderIndex: number, context: CaptionContext): Instruction[] {
   const { start, actions } = context.resolved;
-  let { area } = locatePoint(getItem(start.positions, defenderIndex), context);
-  const instructions: Instruction[] = [{ phrase: ['cover', ` ${area}`], drawingIndices: [] }];
+  let location = findZoneLocation(getItem(start.positions, defenderIndex), start, context);
+  const instructions: Instruction[] = [
+    { phrase: location ? ['cover', ` ${location.area}`] : GUARD_BALL, drawingIndices: [] },
+  ];
   for (const { actorIndex, receiverIndex, drawingIndex, after } of actions) {
     const holderIndex = receiverIndex ?? actorIndex;
     const position = isHolder(after, holderIndex) && getDefenderPositions(after)[defenderIndex];
     if (!position) continue;
-    const location = locatePoint(position, context);
-    if (location.area === area) continue;
-    area = location.area;
-    const cue = [' as ', holderIndex, receiverIndex === null ? ' dribbles' : ' catches'];
+    const previousArea = location?.area;
+    location = findZoneLocation(position, after, context);
+    if (location?.area === previousArea) continue;
+    const reaction: Phrase = location ? ['shift', describeDestination(location)] : GUARD_BALL;
     instructions.push({
-      phrase: ['shift', describeDestination(location), ...cue],
+      phrase: [...reaction, ' as ', holderIndex, receiverIndex === null ? ' dribbles' : ' catches'],
       drawingIndices: [drawingIndex],
     });
   }

@@ -1,6 +1,6 @@
 import type { ResolvedAction } from '@/domain/actions/resolveScene';
 import { isHolder } from '@/domain/actions/sceneState';
-import { getItem } from '@/domain/arrays';
+import { getItem, getLastItem } from '@/domain/arrays';
 import type { PlayContent, Token } from '@/domain/schemas/play';
 
 import { getActionPhrase, getRepositionPhrase } from './actionPhrases';
@@ -23,13 +23,22 @@ function describeScreens(screens: { screenerIndex: number }[]): PhrasePart[] {
     : [' ', ...screeners, "'s screen"];
 }
 
-function getStayInstruction(tokenIndex: number, context: CaptionContext): Instruction {
+function getStayPhrase(tokenIndex: number, context: CaptionContext): Phrase {
   const { start } = context.resolved;
-  const position = describePosition(locatePoint(getItem(start.positions, tokenIndex), context));
-  return {
-    phrase: isHolder(start, tokenIndex) ? ['keep', ' the ball', position] : ['stay', position],
-    drawingIndices: [],
-  };
+  const location = locatePoint(getItem(start.positions, tokenIndex), context);
+  if (!isHolder(start, tokenIndex)) return ['stay', describePosition(location)];
+  return [
+    'hold',
+    ' the ball',
+    location.isOutOfBounds ? ' for the inbound' : describePosition(location),
+  ];
+}
+
+/** A screen with no name of its own does not say where it is set, which the screener must know. */
+function getOwnActionPhrase(action: ResolvedAction, context: CaptionContext): Phrase {
+  const phrase = getActionPhrase(action, context);
+  if (phrase[1] !== ' for ') return phrase;
+  return [...phrase, describePosition(locatePoint(getLastItem(action.path), context))];
 }
 
 function getCatchPhrase({ type, actorIndex, ballIndex }: ResolvedAction): Phrase {
@@ -50,16 +59,16 @@ function listActionInstructions(tokenIndex: number, context: CaptionContext): In
       if (screens.length > 0) {
         instructions.push({ phrase: ['use', ...describeScreens(screens)], drawingIndices });
       }
-      const joinsPrevious = followsCatch || screens.length > 0;
-      instructions.push({
-        phrase: getActionPhrase(action, context),
-        drawingIndices,
-        joinsPrevious,
-      });
+      const phrase = getOwnActionPhrase(action, context);
+      const continuesCut = phrase[0] === 'cut' && instructions.at(-1)?.phrase[0] === 'cut';
+      if (continuesCut) phrase[0] = 'continue';
+      const joinsPrevious =
+        followsCatch || continuesCut || screens.length > 0 || action.type === 'ARROW_DOTTED';
+      instructions.push({ phrase, drawingIndices, joinsPrevious });
       followsCatch = false;
     } else if (action.receiverIndex === tokenIndex) {
       if (instructions.length === 0) {
-        instructions.push({ ...getStayInstruction(tokenIndex, context), drawingIndices });
+        instructions.push({ phrase: getStayPhrase(tokenIndex, context), drawingIndices });
       }
       instructions.push({ phrase: getCatchPhrase(action), drawingIndices, joinsPrevious: true });
       followsCatch = true;
@@ -76,7 +85,9 @@ function listInstructions(tokenIndex: number, context: CaptionContext): Instruct
 
   const reposition = getRepositionPhrase(tokenIndex, context);
   if (reposition) return [...instructions, { phrase: reposition, drawingIndices: [] }];
-  if (instructions.length === 0) instructions.push(getStayInstruction(tokenIndex, context));
+  if (instructions.length === 0) {
+    instructions.push({ phrase: getStayPhrase(tokenIndex, context), drawingIndices: [] });
+  }
   const unusedScreens = context.resolved.end.pendingScreens.filter(
     ({ targetIndex, isHandoff, drawingIndex }) =>
       targetIndex === tokenIndex &&

@@ -43,9 +43,11 @@ function listClauses(context: CaptionContext): Clause[] {
     if (
       previous?.phrase.join() === phrase.join() &&
       !previous.actorIndices.includes(actorIndex) &&
+      previous.actorIndices.join() !== clauses.at(-2)?.actorIndices.join() &&
       startMs < previousEndMs
     ) {
       previous.actorIndices.push(actorIndex);
+      previous.actorIndices.sort((first, second) => first - second);
       previous.drawingIndices.push(drawingIndex);
     } else {
       // A hand-off or a rebound happens at the end of its run.
@@ -73,7 +75,10 @@ function getConnector(clause: Clause, previous: Clause, sentence: string[]): str
   const actors = clause.actorIndices.join();
   const lastPart = getLastItem(previous.phrase);
   const isSameActor = actors === previous.actorIndices.join();
-  const isSimultaneous = !isSameActor && clause.timeMs < previous.timeMs + SIMULTANEOUS_MS;
+  const involvesPreviousActor =
+    isSameActor || previous.actorIndices.some((index) => clause.phrase.includes(index));
+  const isSimultaneous =
+    !involvesPreviousActor && clause.timeMs < previous.timeMs + SIMULTANEOUS_MS;
   if (sentence.length < MAX_CLAUSES_PER_SENTENCE) {
     if (isSameActor && !sentence.includes(SAME_ACTOR)) return SAME_ACTOR;
     if (actors === String(lastPart) && !sentence.includes(RELATIVE)) return RELATIVE;
@@ -87,7 +92,15 @@ function getConnector(clause: Clause, previous: Clause, sentence: string[]): str
   return isSimultaneous ? 'And ' : 'Next ';
 }
 
-function getClauseParts({ actorIndices, phrase }: Clause, connector: string): PhrasePart[] {
+function getClauseParts(
+  { actorIndices, phrase }: Clause,
+  connector: string,
+  previous?: Clause,
+): PhrasePart[] {
+  // "3 cuts to the top, then to the basket"
+  if (connector === SAME_ACTOR && phrase[0] === previous?.phrase[0]) {
+    return [', then', ...phrase.slice(1)];
+  }
   const predicate = [' ', ...(actorIndices.length > 1 ? phrase : conjugatePhrase(phrase))];
   const hasSubject = connector !== SAME_ACTOR && connector !== RELATIVE;
   return [connector, ...(hasSubject ? joinPlayers(actorIndices) : []), ...predicate];
@@ -103,7 +116,7 @@ export function describeScene(
   const clauses = listClauses(context);
   let sentence = [''];
   return clauses.flatMap((clause, index) => {
-    const parts = getClauseParts(clause, getLastItem(sentence));
+    const parts = getClauseParts(clause, getLastItem(sentence), clauses[index - 1]);
     const next = clauses[index + 1];
     const nextConnector = next ? getConnector(next, clause, sentence) : '';
     if (CONJUNCTIONS.includes(nextConnector)) {

@@ -171,7 +171,7 @@ function buildEndLabels(view: CourtView): Shape[] {
     const [x, y] = convertToView(position, view);
     return { kind: 'text', text, x, y, fontSize: END_LABEL_FONT_SIZE, fill: colours.foreground };
   };
-  return [buildLabel('RIGHT', [COURT_LENGTHS.FIVE + 0.5, 0.8]), buildLabel('LEFT', [-0.9, 0.7])];
+  return [buildLabel('RIGHT', [COURT_LENGTHS.FIVE + 0.3, 0.8]), buildLabel('LEFT', [-0.7, 0.7])];
 }
 
 export function buildCourtShapes(view: CourtView): Shape[] {

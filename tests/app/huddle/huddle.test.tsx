@@ -8,6 +8,7 @@ import {
   pressControl,
   runAccessibilityAction,
 } from '@/tests/support/appActions';
+import { openBoard } from '@/tests/support/boardActions';
 import { buildCollection } from '@/tests/support/builders';
 import {
   drawInk,
@@ -30,6 +31,28 @@ it("shows the scene's caption and its note", async () => {
 
   expect(screen.getByText(SCENE_CAPTION)).toBeOnTheScreen();
   expect(screen.getByText('Wait for the screen')).toBeOnTheScreen();
+});
+
+it('opens at the option and the scene that the Board shows', async () => {
+  await openBoard({ plays: [play], isPro: true });
+  await pressButton(/Corner/);
+  await pressButton(/^Scene 2$/);
+
+  await pressButton('Huddle');
+
+  expect(screen.getByRole('radio', { name: 'Corner' })).toBeChecked();
+  expect(screen.getByText('Scene 2 of 2')).toBeOnTheScreen();
+});
+
+it('shows a starter play without adding it to the library', async () => {
+  const app = await renderApp();
+  await pressControl('tab', 'Starter plays');
+  await pressButton('Give-and-go');
+
+  await pressButton('Huddle Give-and-go');
+
+  expect(screen.getByRole('button', { name: 'Close Huddle' })).toBeOnTheScreen();
+  expect(app.getState().plays).toEqual({});
 });
 
 it('keeps the screen awake', async () => {

@@ -1,23 +1,21 @@
 import { type HuddleArea, layOutHuddle } from '@/components/huddle/huddleLayout';
-import { resolvePlay } from '@/domain/actions/resolvePlay';
 import { UNITS_PER_METRE } from '@/domain/court/courtView';
-import { COURT_WIDTH } from '@/domain/court/dimensions';
-import { createFittedView } from '@/domain/diagram/fittedView';
+import { CENTRE_X, COURT_WIDTH } from '@/domain/court/dimensions';
+import { addOption } from '@/domain/play/optionEdits';
 import type { Play } from '@/domain/schemas/play';
-import { buildHornsPlay, buildPressBreak } from '@/tests/support/teachingPlays';
+import { buildHornsPlay, buildPickAndRoll, buildPressBreak } from '@/tests/support/teachingPlays';
 
-// The safe area of a 390 × 844 screen.
+// The safe areas of a 390 × 844 screen, and of a 320 × 568 one.
 const PORTRAIT = { width: 390, height: 844 - 47 - 34, fontScale: 1 };
 const LANDSCAPE = { width: 844 - 2 * 47, height: 390 - 21, fontScale: 1 };
+const SMALL = { width: 320, height: 568 - 20, fontScale: 1 };
 
-function getSidelineDistance(play: Play, area: HuddleArea, choiceRowCount: number) {
-  const orientation = area.width > area.height ? 'landscape' : 'portrait';
-  const view = createFittedView(play, resolvePlay(play), { orientation, isCropped: true });
-  return layOutHuddle(area, view, choiceRowCount).scale * UNITS_PER_METRE * COURT_WIDTH;
+function getSidelineDistance(play: Play, area: HuddleArea) {
+  return layOutHuddle(play, area, true).scale * UNITS_PER_METRE * COURT_WIDTH;
 }
 
-it.each([0, 1, 2])('keeps a full court 270 pt wide with %d rows of choices', (choiceRowCount) => {
-  expect(getSidelineDistance(buildPressBreak(), PORTRAIT, choiceRowCount)).toBeGreaterThanOrEqual(
+it('keeps a full court 270 pt wide, with options and in a collection', () => {
+  expect(getSidelineDistance(addOption(buildPressBreak(), 0), PORTRAIT)).toBeGreaterThanOrEqual(
     270,
   );
 });
@@ -28,5 +26,17 @@ it('keeps a play within 10 m of the baseline 440 pt wide in landscape, with play
     scenes: [],
   });
 
-  expect(getSidelineDistance(play, LANDSCAPE, 2)).toBeGreaterThanOrEqual(440);
+  expect(getSidelineDistance(play, LANDSCAPE)).toBeGreaterThanOrEqual(440);
+});
+
+it('shows the whole half where there is room for it', () => {
+  const { view } = layOutHuddle(buildPickAndRoll(), PORTRAIT, false);
+
+  expect(view.playableBounds.minX).toBe(CENTRE_X);
+});
+
+it('crops the unused floor on a small screen', () => {
+  const { view } = layOutHuddle(buildPickAndRoll(), SMALL, false);
+
+  expect(view.playableBounds.minX).toBeGreaterThan(18);
 });

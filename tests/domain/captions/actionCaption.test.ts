@@ -45,7 +45,9 @@ it('calls a pass from out of bounds an inbound', () => {
 });
 
 it('names the half that a full-court play starts in as the back court', () => {
-  expect(describeAction(buildPressBreak(), 0, 0)).toBe('1 runs to the right of the back court');
+  expect(describeAction(buildPressBreak(), 0, 0)).toBe(
+    '1 runs to the right side of the back court',
+  );
 });
 
 const blockedPlay = buildHornsPlay({ scenes: [{ actions: [[2, 'passes to', 3]] }] });

@@ -27,6 +27,12 @@ describe('an attacker', () => {
       '2',
       'Use the screens from 4 and 5 and cut to the top. Then catch from 1 and shoot a three.',
     ],
+    ['elevator', '4', 'Screen for 2 at the high post.'],
+    [
+      'pass, cut and fill',
+      '1',
+      'Pass to 2. Then cut to the basket and continue to the left corner.',
+    ],
     ['give-and-go', '2', 'Stay on the right wing and catch from 1. Then pass to 1.'],
   ])('in %s, %s is given only their own part', (name, symbol, expected) => {
     expect(getJobText(drawSet(name), symbol)).toBe(expected);
@@ -41,7 +47,7 @@ describe('an attacker', () => {
   });
 
   it('waits for a screen that they do not use in the scene', () => {
-    expect(getJobText(twoScenePlay, '1')).toBe("Keep the ball at the top and wait for 5's screen.");
+    expect(getJobText(twoScenePlay, '1')).toBe("Hold the ball at the top and wait for 5's screen.");
   });
 
   it('uses a screen that was set in the previous scene', () => {
@@ -72,14 +78,18 @@ describe('a defender', () => {
     expect(getJobText(setSwitching(manPlay, true), 'x2')).toBe('Guard 2. Then switch onto 4.');
   });
 
-  it('is told their part of a zone, and how it shifts', () => {
-    const play = setDefence(
-      buildHornsPlay({ scenes: [{ actions: [[1, 'passes to', 3]] }] }),
-      '2-3',
-    );
+  const zonePlay = setDefence(
+    buildHornsPlay({ scenes: [{ actions: [[1, 'passes to', 3]] }] }),
+    '2-3',
+  );
 
-    expect(getJobText(play, 'x5')).toBe(
+  it('is told their part of a zone, and how it shifts', () => {
+    expect(getJobText(zonePlay, 'x5')).toBe(
       'Cover the basket. Then shift to the right block as 3 catches.',
     );
+  });
+
+  it('takes the ball when it comes into their part of a zone', () => {
+    expect(getJobText(zonePlay, 'x4')).toMatch(/Then guard the ball as 3 catches\.$/);
   });
 });
