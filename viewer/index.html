@@ -43,7 +43,7 @@
           <button id="next-play" class="link" hidden>Next play</button>
         </header>
 
-        <div id="court" class="court" role="img">
+        <div id="court" class="court" role="img" aria-label="Court diagram">
           <svg id="court-layer"></svg>
           <svg id="name-layer"></svg>
           <svg id="drawing-layer"></svg>
@@ -52,7 +52,7 @@
 
         <div class="panel">
           <div id="player-choice" role="group" aria-label="Which player are you?">
-            <p class="overline" aria-hidden="true">Which player are you?</p>
+            <p class="overline chips-heading" aria-hidden="true">Which player are you?</p>
             <div id="players" class="chips"></div>
           </div>
           <div id="option-choice" class="option-choice" role="group" aria-label="Options">

@@ -11,7 +11,8 @@ function renderSegment({ text, isBold, isDimmed }: CaptionSegment): string {
   return `<${tagName} class="${isDimmed ? '' : 'current'}">${escapeMarkup(text)}</${tagName}>`;
 }
 
-export function drawCaption({ play, timeline, focus }: Presentation, timeMs: number): void {
+/** Draws the caption's heading and the scene's note. */
+export function drawSceneText({ play, timeline, focus }: Presentation, timeMs: number): void {
   const progress = describeSceneProgress(timeline, timeMs);
   const headingParts = [
     timeline.scenes.length > 1 && progress,
@@ -27,7 +28,9 @@ export function drawCaption({ play, timeline, focus }: Presentation, timeMs: num
       `<p dir="auto" class="${index === sceneIndex ? 'current' : ''}">${escapeMarkup(note)}</p>`,
   );
   setMarkup('notes', notes);
+}
 
+export function drawCaption({ play, timeline, focus }: Presentation, timeMs: number): void {
   setMarkup(
     'caption',
     describeMoment(play, timeline, timeMs, focus.followedIndex).map(renderSegment),

@@ -1,3 +1,4 @@
+import type { ResolvedScene } from '@/domain/actions/resolveScene';
 import { getItem } from '@/domain/arrays';
 import { buildCourtShapes } from '@/domain/diagram/courtShapes';
 import { buildLabelShape, layOutNames, layOutTexts } from '@/domain/diagram/labels';
@@ -8,8 +9,7 @@ import { getTokenRadius } from '@/domain/diagram/tokenLayout';
 import { buildTokenShapes } from '@/domain/diagram/tokenShapes';
 import { findNearestIndex } from '@/domain/geometry/points';
 import { buildHaloShapes, buildPlaybackShapes, getTokenOpacity } from '@/domain/playback/emphasis';
-import { describeSceneProgress } from '@/domain/playback/narration';
-import { getSceneTimelineAt, sampleFrame } from '@/domain/playback/sampleTimeline';
+import { sampleFrame } from '@/domain/playback/sampleTimeline';
 
 import type { Presentation } from './presentation';
 import { getElement, setAttribute, setMarkup } from '../dom';
@@ -25,10 +25,8 @@ export function drawCourt({ view }: Presentation): void {
 }
 
 /** Draws each token and name at the origin, for `moveTokens` to position. */
-export function drawScene(presentation: Presentation, timeMs: number): void {
-  const { resolvedScenes, timeline, view, focus } = presentation;
-  const resolved = getItem(resolvedScenes, getSceneTimelineAt(timeline, timeMs).sceneIndex);
-  const { tokens, drawings } = resolved.scene;
+export function drawTokens({ view, focus }: Presentation, resolved: ResolvedScene): void {
+  const { tokens } = resolved.scene;
 
   function renderMovingGroup(tokenIndex: number, shapes: Shape[]): string {
     const opacity = getTokenOpacity(getItem(tokens, tokenIndex), tokenIndex, focus);
@@ -39,10 +37,6 @@ export function drawScene(presentation: Presentation, timeMs: number): void {
   const names = layOutNames(resolved, view).map((name, tokenIndex) =>
     name ? renderMovingGroup(tokenIndex, [buildLabelShape(name)]) : '',
   );
-  const drawingShapes = [
-    ...layOutTexts(drawings, view).map((label) => buildLabelShape(label)),
-    ...buildPlaybackShapes(resolved, view, timeline, timeMs, focus),
-  ];
   const tokenGroups = getPaintOrder(tokens).map((tokenIndex) =>
     renderMovingGroup(tokenIndex, [
       ...(tokenIndex === focus.followedIndex ? buildHaloShapes(view) : []),
@@ -50,9 +44,19 @@ export function drawScene(presentation: Presentation, timeMs: number): void {
     ]),
   );
   setMarkup('name-layer', names);
-  setMarkup('drawing-layer', renderShapes(drawingShapes));
   setMarkup('token-layer', tokenGroups);
-  setAttribute('court', 'aria-label', `Court diagram. ${describeSceneProgress(timeline, timeMs)}`);
+}
+
+export function drawDrawings(
+  { timeline, view, focus }: Presentation,
+  resolved: ResolvedScene,
+  timeMs: number,
+): void {
+  const shapes = [
+    ...layOutTexts(resolved.scene.drawings, view).map((label) => buildLabelShape(label)),
+    ...buildPlaybackShapes(resolved, view, timeline, timeMs, focus),
+  ];
+  setMarkup('drawing-layer', renderShapes(shapes));
 }
 
 export function moveTokens({ timeline, view }: Presentation, timeMs: number): void {

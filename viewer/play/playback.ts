@@ -1,9 +1,12 @@
+import type { ResolvedScene } from '@/domain/actions/resolveScene';
+import { getItem } from '@/domain/arrays';
 import { advanceClock, type Clock, createClock } from '@/domain/playback/clock';
+import { getSceneTimelineAt } from '@/domain/playback/sampleTimeline';
 import { findBoundaryIndex } from '@/domain/playback/timePoints';
 
-import { drawCaption } from './caption';
+import { drawCaption, drawSceneText } from './caption';
 import { drawScrubber, drawTransport } from './controls';
-import { drawScene, moveTokens } from './court';
+import { drawDrawings, drawTokens, moveTokens } from './court';
 import type { Presentation } from './presentation';
 
 /** Runs the clock on animation frames, and draws what each change of it affects. */
@@ -11,12 +14,12 @@ export class Playback {
   /** Null while no play is on screen. */
   presentation: Presentation | null = null;
   clock = createClock();
-  private drawnBoundaryIndex: number | null = null;
+  private lastFrame: { resolved: ResolvedScene; boundaryIndex: number } | null = null;
   private frameRequestId = 0;
 
   setPresentation(presentation: Presentation | null, clock: Clock): void {
     this.presentation = presentation;
-    this.drawnBoundaryIndex = null;
+    this.lastFrame = null;
     this.setClock(clock);
   }
 
@@ -30,21 +33,32 @@ export class Playback {
     cancelAnimationFrame(this.frameRequestId);
     if (!presentation) return;
 
-    const { timeline, boundariesMs } = presentation;
-    const boundaryIndex = findBoundaryIndex(boundariesMs, clock.timeMs);
-    if (boundaryIndex !== this.drawnBoundaryIndex) {
-      this.drawnBoundaryIndex = boundaryIndex;
-      drawScene(presentation, clock.timeMs);
-      drawCaption(presentation, clock.timeMs);
-    }
-    moveTokens(presentation, clock.timeMs);
-    drawScrubber(timeline, clock.timeMs);
-    drawTransport(timeline, clock);
-
+    this.drawFrame(presentation, clock);
     if (!clock.isPlaying) return;
     this.frameRequestId = requestAnimationFrame((nextFrameMs) => {
       const elapsedMs = nextFrameMs - (frameMs ?? nextFrameMs);
-      this.setClock(advanceClock(clock, timeline.durationMs, elapsedMs), nextFrameMs);
+      this.setClock(advanceClock(clock, presentation.timeline.durationMs, elapsedMs), nextFrameMs);
     });
+  }
+
+  private drawFrame(presentation: Presentation, clock: Clock): void {
+    const { resolvedScenes, timeline, boundariesMs } = presentation;
+    const { timeMs } = clock;
+    const resolved = getItem(resolvedScenes, getSceneTimelineAt(timeline, timeMs).sceneIndex);
+    const boundaryIndex = findBoundaryIndex(boundariesMs, timeMs);
+
+    if (resolved !== this.lastFrame?.resolved) {
+      drawTokens(presentation, resolved);
+      drawSceneText(presentation, timeMs);
+    }
+    moveTokens(presentation, timeMs);
+    drawScrubber(timeline, timeMs);
+    drawTransport(timeline, clock);
+    // The caption is last, because it reads the layout.
+    if (boundaryIndex !== this.lastFrame?.boundaryIndex) {
+      drawDrawings(presentation, resolved, timeMs);
+      drawCaption(presentation, timeMs);
+    }
+    this.lastFrame = { resolved, boundaryIndex };
   }
 }

@@ -90,13 +90,13 @@ footer {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 0 8px;
+  gap: 0 5px;
   width: min(100%, 960px);
   min-height: 56px;
   margin: 0 auto;
   padding: 4px 16px 8px;
   color: var(--foreground-secondary);
-  font: var(--paragraph) var(--font-family);
+  font: var(--overline) var(--font-family);
 }
 
 footer p {
@@ -104,7 +104,7 @@ footer p {
 }
 
 footer span {
-  flex: 1;
+  flex: auto;
 }
 
 .message {

@@ -77,7 +77,9 @@ header bdi {
   font: var(--title) var(--font-family);
 }
 
+/* A stroke makes the text heavier without changing its line breaks. */
 .caption .current {
+  -webkit-text-stroke: 0.4px;
   color: var(--foreground);
 }
 
@@ -124,6 +126,12 @@ header bdi {
   width: 24px;
 }
 
+@media (max-height: 600px) {
+  .chips-heading {
+    display: none;
+  }
+}
+
 @media (min-height: 740px) {
   .play {
     --caption-line-count: 3;
@@ -156,11 +164,8 @@ header bdi {
 
 @media (orientation: landscape) and (min-height: 600px) {
   .play {
-    --court-max-height: min(100svh - 104px, 860px);
+    --court-max-height: min(100svh - 104px, 680px);
     --caption-line-count: 5;
-    align-content: center;
-    grid-template-rows: auto auto;
-    min-height: 100%;
     padding: 24px 16px 0;
   }
 }
