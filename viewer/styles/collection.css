@@ -25,9 +25,10 @@
   background: var(--card);
 }
 
+/* Wider than any cropped court, whose lines would otherwise show beyond its viewBox. */
 .collection svg {
   width: 100%;
-  aspect-ratio: 1.35;
+  aspect-ratio: 1.55;
 }
 
 .collection h2 {

@@ -11,7 +11,7 @@
 }
 
 .chip {
-  min-width: 48px;
+  min-width: 52px;
   min-height: 44px;
   padding: 0 14px;
   border: 1px solid var(--input-outline);

@@ -1,6 +1,7 @@
 /* The script sets --court-aspect-ratio. The court leaves enough height for the controls. */
 .play {
-  --court-max-height: max(100svh - 22rem, 240px);
+  --caption-height: 3rem;
+  --court-max-height: max(100svh - 17rem - var(--caption-height), 240px);
   --court-max-width: calc(var(--court-max-height) * var(--court-aspect-ratio));
   max-width: 960px;
   margin: 0 auto;
@@ -68,10 +69,10 @@ header bdi {
   margin-top: 6px;
 }
 
-/* A fixed number of lines, so the controls stay in position. The script scrolls a longer caption. */
+/* A fixed number of 1.5rem lines, so the controls stay in position. The script scrolls it. */
 .caption {
   position: relative;
-  height: calc(var(--caption-line-count, 2) * 1.5rem);
+  height: var(--caption-height);
   overflow-y: auto;
   color: var(--foreground-secondary);
   font: var(--title) var(--font-family);
@@ -132,9 +133,15 @@ header bdi {
   }
 }
 
-@media (min-height: 740px) {
+@media (min-height: 640px), (orientation: landscape) and (min-height: 360px) {
   .play {
-    --caption-line-count: 3;
+    --caption-height: 4.5rem;
+  }
+}
+
+@media (min-height: 800px) {
+  .play {
+    --caption-height: 6rem;
   }
 }
 
@@ -145,7 +152,7 @@ header bdi {
     grid-template:
       'court header' auto
       'court panel' 1fr
-      / minmax(0, calc(var(--court-max-width) + 8px)) min(22rem, 52vw);
+      / minmax(0, calc(var(--court-max-width) + 8px)) min(23.5rem, 52vw);
     justify-content: center;
     max-width: none;
   }
@@ -165,7 +172,7 @@ header bdi {
 @media (orientation: landscape) and (min-height: 600px) {
   .play {
     --court-max-height: min(100svh - 104px, 680px);
-    --caption-line-count: 5;
+    --caption-height: 7.5rem;
     padding: 24px 16px 0;
   }
 }
