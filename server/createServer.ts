@@ -4,7 +4,7 @@ import { fastify, type FastifyInstance } from 'fastify';
 import type { ServerConfig } from './config';
 import { Database } from './database/database';
 import type { LinkContent } from './database/linkTable';
-import { handleError, handleUnknownRoute } from './http/errorHandlers';
+import { handleError, handleMalformedUrl, handleUnknownRoute } from './http/errorHandlers';
 import { createLogOptions, type LogStream } from './http/logging';
 import { addSecurityHeaders } from './http/securityHeaders';
 import { DailyByteLimit } from './limits/dailyByteLimit';
@@ -35,7 +35,7 @@ export async function createServer(
     connectionTimeout: timeouts.requestMs,
     requestTimeout: timeouts.headersMs + timeouts.backupMs,
     routerOptions: { ignoreTrailingSlash: true },
-    frameworkErrors: (error, request, reply) => void handleError(error, request, reply),
+    frameworkErrors: handleMalformedUrl,
   });
 
   server.addHook('onRequest', addSecurityHeaders);

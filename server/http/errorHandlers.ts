@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { HttpError } from './httpError';
+import { addSecurityHeaders } from './securityHeaders';
 import { sendViewerPage } from './viewerPage';
 import { UPLOAD_CONTENT_TYPES } from '../uploads/requestBody';
 
@@ -23,6 +24,17 @@ export async function handleError(
   const isPageRequest = request.method === 'GET' && request.headers.accept?.includes('text/html');
   if (isPageRequest && statusCode < 500) return sendViewerPage(reply, ERROR_PREVIEW);
   return reply.send({ message, code: details.code });
+}
+
+/** Fastify runs no hook for such a request, and ignores a promise that this function returns. */
+export function handleMalformedUrl(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  addSecurityHeaders(request, reply, () => {
+    handleError(error, request, reply).catch(() => reply.send(error));
+  });
 }
 
 export function handleUnknownRoute(): never {

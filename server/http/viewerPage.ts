@@ -21,15 +21,23 @@ export interface Preview {
   description: string;
 }
 
+/** A constant preview's page is compressed once, so refusing a browser's request costs little. */
+const pagesByPreview = new WeakMap<Preview, Buffer>();
+
 /** Sends the viewer, which chooses what to show from its address. */
 export async function sendViewerPage(reply: FastifyReply, preview: Preview): Promise<FastifyReply> {
-  const template = await readFile(path.join(VIEWER_DIRECTORY, 'index.html'), 'utf8');
-  // A replacement function, because `$&` and `$'` have a meaning in a replacement string.
-  const page = template.replace('{{preview}}', () => renderPreview(preview));
+  const page = pagesByPreview.get(preview) ?? (await renderGzippedPage(preview));
+  pagesByPreview.set(preview, page);
   // The page holds the rest of its policy, with the hashes of its inline script and style.
   reply.header('content-security-policy', "frame-ancestors 'none'");
   reply.header('cache-control', 'no-cache');
-  return reply.send(negotiateBody(reply, 'text/html', await gzipAsync(page)));
+  return reply.send(negotiateBody(reply, 'text/html', page));
+}
+
+async function renderGzippedPage(preview: Preview): Promise<Buffer> {
+  const template = await readFile(path.join(VIEWER_DIRECTORY, 'index.html'), 'utf8');
+  // A replacement function, because `$&` and `$'` have a meaning in a replacement string.
+  return gzipAsync(template.replace('{{preview}}', () => renderPreview(preview)));
 }
 
 function renderPreview(preview: Preview): string {

@@ -1,5 +1,3 @@
-import { finished } from 'node:stream';
-
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { getClientAddress } from './clientAddress';
@@ -34,7 +32,17 @@ export class BufferLimit {
 
   /** Reserves a response's bytes until it has been sent or its connection has closed. */
   reserveResponseBytes(reply: FastifyReply, byteCount: number): void {
-    finished(reply.raw, this.reserveBytes(reply.request, byteCount));
+    const { socket } = reply.request;
+    if (socket.destroyed) return;
+    const releaseBytes = this.reserveBytes(reply.request, byteCount);
+
+    // A pipelined response that is still queued emits no event when its connection closes.
+    socket.once('close', releaseBytes);
+    reply.raw.once('finish', () => {
+      if (socket.destroyed) return;
+      socket.off('close', releaseBytes);
+      releaseBytes();
+    });
   }
 
   private addBytes(address: string, byteCount: number): void {

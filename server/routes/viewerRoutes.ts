@@ -44,7 +44,7 @@ function registerLinkPage(server: FastifyInstance, store: LinkStore): void {
       reply.header('link', `</${resourceName}/${publicId}>; rel=preload; as=fetch; crossorigin`);
       // `Database` has logged a failure. The page is still sent, and offers a retry.
       const name = await store.findName(publicId).catch(() => undefined);
-      return sendViewerPage(reply, { ...preview, title: name ?? preview.title });
+      return sendViewerPage(reply, name ? { ...preview, title: name } : preview);
     },
   );
 }

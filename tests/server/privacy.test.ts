@@ -31,16 +31,19 @@ describe('the request log', () => {
   });
 });
 
-describe.each(['/health', '/plays/0000000000', '/p/0000000000', '/unknown'])('GET %s', (path) => {
-  it('sends the security headers', async () => {
-    const response = await server.sendRequest('GET', path);
+describe.each(['/health', '/plays/0000000000', '/p/0000000000', '/unknown', '/p/%zz'])(
+  'GET %s',
+  (path) => {
+    it('sends the security headers', async () => {
+      const response = await server.sendRequest('GET', path);
 
-    expect(Object.fromEntries(response.headers)).toMatchObject({
-      'content-security-policy': expect.stringContaining("frame-ancestors 'none'"),
-      'referrer-policy': 'no-referrer',
-      'strict-transport-security': expect.stringContaining('max-age='),
-      'x-content-type-options': 'nosniff',
-      'x-robots-tag': 'noindex',
+      expect(Object.fromEntries(response.headers)).toMatchObject({
+        'content-security-policy': expect.stringContaining("frame-ancestors 'none'"),
+        'referrer-policy': 'no-referrer',
+        'strict-transport-security': expect.stringContaining('max-age='),
+        'x-content-type-options': 'nosniff',
+        'x-robots-tag': 'noindex',
+      });
     });
-  });
-});
+  },
+);

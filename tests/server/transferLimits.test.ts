@@ -1,4 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
@@ -139,6 +141,45 @@ describe('bytes in transfer', () => {
     await beginLargestUploads(server, FIRST_ADDRESS);
 
     await expect.poll(async () => (await uploadBackup(server)).status).toBe(201);
+  });
+});
+
+describe('unread backup downloads', () => {
+  /** The backup is larger than the kernel's socket buffers, so no download can finish unread. */
+  async function startServerWithLargeBackup() {
+    const server = await startTestServer();
+    const token = buildBackupCode();
+    const body = { ...buildBackupDocument(), padding: 'a'.repeat(20_000_000) };
+    await server.sendRequest('PUT', '/backup', { token, body, headers: { 'if-none-match': '*' } });
+    return { server, token };
+  }
+
+  async function countAcceptedDownloads(server: TestServer, token: string) {
+    const downloads = Array.from({ length: 70 }, () =>
+      server.beginRequest('GET', '/backup', { token }),
+    );
+    const responses = await Promise.all(downloads.map(({ response }) => response));
+    for (const { request } of downloads) request.destroy();
+    return responses.filter(({ statusCode }) => statusCode === 200).length;
+  }
+
+  it('are limited for each address', async () => {
+    const { server, token } = await startServerWithLargeBackup();
+
+    expect(await countAcceptedDownloads(server, token)).toBe(64);
+  });
+
+  it('are released when a connection closes with pipelined requests', async () => {
+    const { server, token } = await startServerWithLargeBackup();
+    const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+    socket.write(
+      `GET /backup HTTP/1.1\r\nHost: a\r\nAuthorization: Bearer ${token}\r\n\r\n`.repeat(5),
+    );
+    await once(socket, 'data');
+
+    socket.destroy();
+
+    await expect.poll(() => countAcceptedDownloads(server, token)).toBe(64);
   });
 });
 
