@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { refreshEntitlement, watchPurchases } from '@/store/entitlement/entitlementThunks';
-import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { flushAutosave } from '@/store/persistence/autosave';
 import { loadStoredData } from '@/store/persistence/loadStoredData';
 import { retryPendingStops } from '@/store/sharing/stopLinks';
 

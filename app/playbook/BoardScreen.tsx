@@ -9,7 +9,7 @@ import { useServices } from '@/hooks/useServices';
 import { selectOpenPlay } from '@/store/board/boardSelectors';
 import { boardClosed } from '@/store/board/boardSlice';
 import { openBoard } from '@/store/board/openBoard';
-import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { flushAutosave } from '@/store/persistence/autosave';
 
 export function BoardScreen({ route }: RootScreenProps<'Board'>): ReactElement {
   const { playId } = route.params;

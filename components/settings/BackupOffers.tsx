@@ -24,7 +24,7 @@ export function BackupOffer(): ReactElement | null {
   if (playCount === null) return null;
   return (
     <View className="mb-2 flex-row flex-wrap items-center justify-end rounded-card bg-brand-soft pl-3 pr-1.5">
-      <View className="shrink grow basis-72 flex-row gap-2 pr-1.5 pt-3">
+      <View className="shrink grow basis-72 flex-row gap-2 py-2.5 pr-1.5">
         <Icon name="cloud-upload-outline" size={20} colour="brand" />
         <View accessible className="flex-1">
           <Text weight="semibold" colour="brand">

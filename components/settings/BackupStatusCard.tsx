@@ -26,7 +26,7 @@ export function BackupStatusCard({
   onBackingUpChange,
 }: BackupStatusCardProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { notifications } = useServices();
+  const { device, notifications } = useServices();
   const backupState = useAppSelector((state) => state.backup);
   const counts = useAppSelector(selectRecordCounts, shallowEqual);
   const [progress, setProgress] = useState(0);
@@ -37,7 +37,10 @@ export function BackupStatusCard({
     setResult(null);
     setProgress(0);
     onBackingUpChange(true);
+    // A locked screen suspends the app, and its transfer then times out.
+    const releaseScreen = device.keepScreenAwake();
     const nextResult = await dispatch(backUpLibrary({ ...options, onProgress: setProgress }));
+    releaseScreen();
     onBackingUpChange(false);
     setResult(nextResult);
     if (nextResult.ok && !nextResult.value.isFirstBackup) {

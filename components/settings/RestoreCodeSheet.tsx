@@ -6,6 +6,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { TextField } from '@/components/ui/TextField';
 import { formatBackupCode, parseBackupCode } from '@/domain/backup/backupCode';
 import { useAppDispatch } from '@/hooks/storeHooks';
+import { useServices } from '@/hooks/useServices';
 import { describeBackupFailure } from '@/store/backup/backupFailure';
 import { downloadBackup, type CloudBackup } from '@/store/backup/downloadBackup';
 
@@ -21,6 +22,7 @@ export function RestoreCodeSheet({
   onClose,
 }: RestoreCodeSheetProps): ReactElement {
   const dispatch = useAppDispatch();
+  const { device } = useServices();
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
   const [isDownloading, setIsDownloading] = useState(false);
@@ -40,7 +42,9 @@ export function RestoreCodeSheet({
 
     setProgress(0);
     setIsDownloading(true);
+    const releaseScreen = device.keepScreenAwake();
     const result = await dispatch(downloadBackup(parsed.value, setProgress));
+    releaseScreen();
     setIsDownloading(false);
     if (!result.ok) setError(describeBackupFailure(result.failure));
     else if (!result.value.content.ok) {

@@ -6,7 +6,7 @@ import { Banner } from '@/components/shared/Banner';
 import { EmptyPlaceholder } from '@/components/shared/EmptyPlaceholder';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
-import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { flushAutosave } from '@/store/persistence/autosave';
 import { loadStoredData } from '@/store/persistence/loadStoredData';
 import { describeUnreadableRecords } from '@/store/persistence/unreadableRecordText';
 

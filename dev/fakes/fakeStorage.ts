@@ -13,6 +13,13 @@ export class FakeStorage implements KeyValueStorage {
   private areReadsFailing = false;
   private remainingWriteCount = Infinity;
 
+  /** Returns the first key of the record `id`. */
+  getRecordKey(id: string): string {
+    const key = [...this.values.keys()].find((candidate) => candidate.endsWith(id));
+    if (key === undefined) throw new Error(`Expected a stored record with id ${id}`);
+    return key;
+  }
+
   failReads(): void {
     this.areReadsFailing = true;
   }

@@ -7,13 +7,13 @@ import type { Result } from '@/domain/result';
 import { scaleProgress, type ProgressListener } from '@/domain/timeSlices';
 import type { BackupPrecondition } from '@/services/api/apiClient';
 import { writeBackupCode } from '@/services/storage/backupCodeStorage';
-import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { flushAutosave } from '@/store/persistence/autosave';
 import { selectUnreadableItemCount } from '@/store/persistence/persistenceSlice';
 import type { RootState } from '@/store/rootReducer';
 import type { AppThunk } from '@/store/store';
 
 import type { BackupConflict, BackupFailure } from './backupFailure';
-import { backupUploaded, uploadStarted } from './backupSlice';
+import { backupUploaded, conflictFound, uploadStarted } from './backupSlice';
 import { downloadBackup } from './downloadBackup';
 import { loadBackupCode } from './loadBackupCode';
 
@@ -100,7 +100,10 @@ function resolveEtagMismatch(
     if (!download.ok) return download;
 
     const backup = download.value;
-    if (!backup.isUnconfirmedUpload) return { ok: false, failure: { kind: 'conflict', backup } };
+    if (!backup.isUnconfirmedUpload) {
+      dispatch(conflictFound());
+      return { ok: false, failure: { kind: 'conflict', backup } };
+    }
     const precondition = { kind: 'match', etag: backup.etag } as const;
     return dispatch(backUpLibrary({ ...options, precondition }));
   };

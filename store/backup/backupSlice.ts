@@ -12,6 +12,9 @@ export const backupSlice = createSlice({
     uploadStarted(state, action: PayloadAction<{ uploadId: string }>) {
       state.unconfirmedUploadId = action.payload.uploadId;
     },
+    conflictFound(state) {
+      delete state.unconfirmedUploadId;
+    },
     backupUploaded(state, action: PayloadAction<{ etag: string; startedAt: string }>) {
       state.etag = action.payload.etag;
       state.lastBackupAt = action.payload.startedAt;
@@ -27,5 +30,10 @@ export const backupSlice = createSlice({
   },
 });
 
-export const { uploadStarted, backupUploaded, backupOfferDismissed, backupStateCleared } =
-  backupSlice.actions;
+export const {
+  uploadStarted,
+  conflictFound,
+  backupUploaded,
+  backupOfferDismissed,
+  backupStateCleared,
+} = backupSlice.actions;

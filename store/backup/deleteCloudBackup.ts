@@ -1,5 +1,5 @@
 import type { Result } from '@/domain/result';
-import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { flushAutosave } from '@/store/persistence/autosave';
 import type { AppThunk } from '@/store/store';
 
 import type { BackupConflict, BackupFailure } from './backupFailure';

@@ -1,7 +1,7 @@
 import { addDays, isPast, parseISO } from 'date-fns';
 
 import type { BillingResult } from '@/services/billing/billing';
-import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { flushAutosave } from '@/store/persistence/autosave';
 import type { AppThunk } from '@/store/store';
 
 import {

@@ -8,6 +8,7 @@ import {
   type RecordChanges,
 } from '@/services/storage/recordChanges';
 import type { StoredData } from '@/services/storage/recordFormat';
+import type { AppThunk } from '@/store/store';
 
 const SAVE_DELAY_MS = 500;
 const RETRY_DELAY_MS = 5000;
@@ -103,4 +104,9 @@ export class Autosave {
     if (this.timer !== null) clearTimeout(this.timer);
     this.timer = null;
   }
+}
+
+/** Writes every unsaved change now. Resolves to false if a write fails; it is then retried. */
+export function flushAutosave(): AppThunk<Promise<boolean>> {
+  return (_dispatch, _getState, { autosave }) => autosave.flushChanges();
 }

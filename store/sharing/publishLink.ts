@@ -4,7 +4,7 @@ import { createDeviceCopy, prepareLink } from '@/domain/sharing/deviceCopy';
 import { findCurrentLink, findPublishedLink } from '@/domain/sharing/links';
 import type { LinkSnapshot } from '@/domain/sharing/linkSnapshot';
 import { applyNamesChoice, inferNamesChoice, type NamesChoice } from '@/domain/sharing/liveCopy';
-import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { flushAutosave } from '@/store/persistence/autosave';
 import { publicationChanged } from '@/store/plays/playsSlice';
 import type { AppThunk } from '@/store/store';
 

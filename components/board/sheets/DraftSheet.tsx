@@ -5,7 +5,7 @@ import { ButtonRow } from '@/components/layout/ButtonRow';
 import { FormSheet } from '@/components/shared/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { useAppDispatch } from '@/hooks/storeHooks';
-import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { flushAutosave } from '@/store/persistence/autosave';
 
 interface DraftSheetProps {
   title: string;

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createBackupDocument } from '@/domain/backup/backupDocument';
 import { EMPTY_LIBRARY } from '@/domain/schemas/library';
-import { pressButton } from '@/tests/support/appActions';
+import { openTab, pressButton } from '@/tests/support/appActions';
 import { buildPlay } from '@/tests/support/builders';
 import { renderBackedUpSettings } from '@/tests/support/settingsActions';
 
@@ -57,6 +57,18 @@ describe('Back up now', () => {
     await pressButton('Replace and restore');
 
     expect(app.getState().plays).toEqual(otherPlays);
+  });
+
+  it('keeps showing a code that has survived a reinstall', async () => {
+    const { app } = await renderConflict();
+    app.services.storage.values.clear();
+    await app.relaunchApp();
+    await openTab('Settings');
+    await pressButton('Back up now');
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: /^Copy backup code/ })).toBeOnTheScreen();
   });
 
   it('can replace a damaged backup', async () => {

@@ -78,7 +78,7 @@ describe('a failed write', () => {
 describe('an unreadable record', () => {
   async function renderAppWithRecord(text: string) {
     const services = await seedServices({ plays: [play, buildPlay()] });
-    services.storage.values.set(`records/1/plays/${play.id}`, text);
+    services.storage.values.set(services.storage.getRecordKey(play.id), text);
     return renderApp({ services });
   }
 

@@ -135,7 +135,7 @@ describe('a later backup', () => {
 
   it('requires confirmation when a play is unreadable', async () => {
     const { services } = await createBackedUpDevice({ plays: [play, buildPlay()] });
-    services.storage.values.set(`records/1/plays/${play.id}`, '{');
+    services.storage.values.set(services.storage.getRecordKey(play.id), '{');
     const { store } = await createTestStore({ services });
 
     const result = await store.dispatch(backUpLibrary());

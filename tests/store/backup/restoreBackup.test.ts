@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { flushAutosave } from '@/store/persistence/autosave';
 import { playAdded } from '@/store/plays/playsSlice';
 import {
   createBackedUpDevice,

@@ -25,12 +25,8 @@ afterEach(() => {
   vi.restoreAllMocks();
 });
 
-function findKey(storage: FakeStorage, id: string) {
-  return [...storage.values.keys()].find((key) => key.endsWith(id));
-}
-
 function replaceText(storage: FakeStorage, id: string, text: string) {
-  storage.values.set(findKey(storage, id), text);
+  storage.values.set(storage.getRecordKey(id), text);
 }
 
 /** Launches on storage that `changeStorage` has altered, and restores a backup of one play twice. */
@@ -79,7 +75,7 @@ describe.each([
 describe('a restore', () => {
   it('keeps a record whose read fails', async () => {
     const { storedTexts } = await restoreOverStorage((storage) =>
-      storage.unreadableKeys.add(findKey(storage, localPlay.id)),
+      storage.unreadableKeys.add(storage.getRecordKey(localPlay.id)),
     );
 
     expect(storedTexts).toContain(encodeRecord(localPlay));
@@ -87,7 +83,7 @@ describe('a restore', () => {
 
   it('keeps a kind of record that only a newer version has', async () => {
     const { storedTexts } = await restoreOverStorage((storage) =>
-      storage.values.set(findKey(storage, localPlay.id).replace('plays', 'drills'), NEWER_TEXT),
+      storage.values.set(storage.getRecordKey(localPlay.id).replace('plays', 'drills'), NEWER_TEXT),
     );
 
     expect(storedTexts).toContain(NEWER_TEXT);

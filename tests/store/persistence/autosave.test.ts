@@ -2,7 +2,7 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { readStoredData } from '@/services/storage/readStoredData';
-import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { flushAutosave } from '@/store/persistence/autosave';
 import { deletePlays } from '@/store/plays/deleteThunks';
 import { playAdded, playRemoved, publicationChanged } from '@/store/plays/playsSlice';
 import { buildPlay, buildSquad } from '@/tests/support/builders';

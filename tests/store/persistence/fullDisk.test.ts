@@ -2,7 +2,7 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
 import { FakeStorage } from '@/dev/fakes/fakeStorage';
-import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { flushAutosave } from '@/store/persistence/autosave';
 import { deletePlays } from '@/store/plays/deleteThunks';
 import { playAdded } from '@/store/plays/playsSlice';
 import { buildPlay, buildToken } from '@/tests/support/builders';

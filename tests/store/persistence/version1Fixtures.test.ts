@@ -4,7 +4,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
 import { parseSnapshot } from '@/domain/migrations/parseSnapshot';
 import { readStoredData } from '@/services/storage/readStoredData';
-import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { flushAutosave } from '@/store/persistence/autosave';
 import { retryPendingStops, stopLinks } from '@/store/sharing/stopLinks';
 import backupDocument from '@/tests/fixtures/version1/backupDocument.json';
 import deviceRecords from '@/tests/fixtures/version1/deviceRecords.json';

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { flushAutosave } from '@/store/persistence/flushAutosave';
+import { flushAutosave } from '@/store/persistence/autosave';
 import { retryPendingStops, stopLinks } from '@/store/sharing/stopLinks';
 import { createTestStore } from '@/tests/support/createTestStore';
 import {
