@@ -7,14 +7,17 @@ import { splitRosterList } from './rosterList';
 import { buildRosterPreview, type RosterDraft } from './rosterPreview';
 import type { RosterRow } from './rosterRow';
 
-// Larger text is refused unparsed. Both bounds leave room for extra columns and multi-line cells.
+// Larger text is refused unparsed. The bounds leave room for extra columns and multi-line cells.
 const MAX_TEXT_LENGTH = MAX_ROSTER_ROW_COUNT * 500;
+const MAX_LINE_LENGTH = 4000;
 const MAX_FILLED_LINE_COUNT = MAX_ROSTER_ROW_COUNT * 4;
 
 function isTextTooLarge(text: string): boolean {
+  const lines = text.split(LINE_BREAK_PATTERN);
   return (
     text.length > MAX_TEXT_LENGTH ||
-    text.split(LINE_BREAK_PATTERN).filter(hasContent).length > MAX_FILLED_LINE_COUNT
+    lines.some((line) => line.length > MAX_LINE_LENGTH) ||
+    lines.filter(hasContent).length > MAX_FILLED_LINE_COUNT
   );
 }
 

@@ -49,6 +49,10 @@ describe('readPastedRoster', () => {
       'This text is too long. Paste up to 200 rows of number, name and position.',
       'x\n'.repeat(801),
     ],
+    [
+      'This text is too long. Paste up to 200 rows of number, name and position.',
+      'x,'.repeat(2001),
+    ],
     ['Paste or type one player a line', ' \n,,\n'],
   ])('refuses with "%s"', (failure, text) => {
     expect(readPastedRoster(text)).toEqual({ ok: false, failure });
