@@ -51,6 +51,7 @@ export function PlanBody({ game, squad }: PlanBodyProps): ReactElement {
   const [selectedPlayer, setSelectedPlayer] = useState<Player | null>(null);
   const [selectedColumnIndex, setSelectedColumnIndex] = useState<number | null>(null);
   const gridScrollX = useSharedValue(0);
+  const [gridResetCount, setGridResetCount] = useState(0);
 
   const layout = useMemo(
     () => getGridLayout({ game, screenWidth, fontScale }),
@@ -67,6 +68,12 @@ export function PlanBody({ game, squad }: PlanBodyProps): ReactElement {
     FORMAT_LABELS[game.format],
     formatPeriods(game),
   ];
+
+  function handleChangeTab(nextTab: PlanTab): void {
+    // A hidden native scroll view can lose its offset without an event, which the headings need.
+    if (gridScrollX.get() !== 0) setGridResetCount(gridResetCount + 1);
+    setTab(nextTab);
+  }
 
   return (
     <>
@@ -92,7 +99,7 @@ export function PlanBody({ game, squad }: PlanBodyProps): ReactElement {
                 { value: 'rotation', label: 'Rotation' },
               ]}
               value={tab}
-              onChange={setTab}
+              onChange={handleChangeTab}
             />
             {isListVisible ? (
               <AvailabilityList game={game} squad={squad} onSelectPlayer={setSelectedPlayer} />
@@ -116,7 +123,7 @@ export function PlanBody({ game, squad }: PlanBodyProps): ReactElement {
             <View className={isGridVisible ? 'gap-2' : 'hidden'}>
               <GridBody
                 // A native scroll view keeps an offset that its new size no longer allows.
-                key={`${getColumnCount(game)} columns in ${layout.viewportWidth}`}
+                key={`${getColumnCount(game)} columns in ${layout.viewportWidth}, reset ${gridResetCount}`}
                 game={game}
                 squad={squad}
                 layout={layout}
