@@ -8,7 +8,7 @@ import { NewSquadSheet } from '@/components/squad/NewSquadSheet';
 import { SquadCard } from '@/components/squad/SquadCard';
 import { Button } from '@/components/ui/Button';
 import { useAppSelector } from '@/hooks/storeHooks';
-import { selectSortedSquads } from '@/store/squads/squadSelectors';
+import { selectSortedSquads } from '@/store/squads/squadsSlice';
 
 export function SquadsScreen(): ReactElement {
   const squads = useAppSelector(selectSortedSquads);

@@ -19,7 +19,7 @@ import type { SquadRecord } from '@/domain/schemas/squad';
 import { parseOpponentName } from '@/domain/squad/names';
 import { formatCount } from '@/domain/text';
 import { useAppSelector } from '@/hooks/storeHooks';
-import { selectSortedSquads } from '@/store/squads/squadSelectors';
+import { selectSortedSquads } from '@/store/squads/squadsSlice';
 
 import { GameDateField } from './GameDateField';
 import { PeriodFields } from './PeriodFields';

@@ -7,7 +7,7 @@ import type { Format } from '@/domain/schemas/common';
 import type { Game, GameRecord } from '@/domain/schemas/game';
 import type { PlayerId, SquadRecord } from '@/domain/schemas/squad';
 import type { RootState } from '@/store/rootReducer';
-import { selectSortedSquads } from '@/store/squads/squadSelectors';
+import { selectSortedSquads } from '@/store/squads/squadsSlice';
 
 const EMPTY_LINEUP: PlayerId[] = [];
 

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Library } from '@/domain/schemas/library';
 import type { Player, Squad, SquadRecord } from '@/domain/schemas/squad';
@@ -69,3 +69,7 @@ export const {
   playerChanged,
   playerRemoved,
 } = squadsSlice.actions;
+
+export const selectSortedSquads = createSelector([squadsSlice.selectSlice], (squads) =>
+  Object.values(squads).sort((first, second) => first.name.localeCompare(second.name)),
+);

@@ -16,7 +16,7 @@ import type { Player, SquadRecord } from '@/domain/schemas/squad';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { editPlay } from '@/store/board/editThunks';
 import { selectAllGames } from '@/store/games/gameSelectors';
-import { selectSortedSquads } from '@/store/squads/squadSelectors';
+import { selectSortedSquads } from '@/store/squads/squadsSlice';
 
 /** A lineup is for a game to come, so of a season of past games only the latest are offered. */
 const PAST_GAME_COUNT = 3;
