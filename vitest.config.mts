@@ -16,7 +16,7 @@ export default defineConfig({
         // These need PostgreSQL and Chromium.
         test: {
           name: 'integration',
-          include: ['tests/{server,api,viewer,pdf}/**/*.test.ts'],
+          include: ['tests/{server,api,viewer,files}/**/*.test.ts'],
           globalSetup: 'tests/support/viewerSetup.ts',
         },
       },

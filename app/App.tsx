@@ -9,6 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { PictureView } from '@/components/export/PictureView';
 import { ErrorBoundary } from '@/components/shared/ErrorBoundary';
 import { CollectionLinksDialog } from '@/components/sharing/CollectionLinksDialog';
 import { StorageGate } from '@/components/storage/StorageGate';
@@ -34,6 +35,7 @@ export function App({ services }: { services: Services }): ReactElement {
     <ServicesContext value={services}>
       <StoreProvider store={store}>
         <GestureHandlerRootView>
+          <services.capture.Host PictureView={PictureView} />
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <StatusBar style="dark" />

@@ -38,6 +38,7 @@ export const noticeColours = {
 export const courtColours = {
   FIVE: { margin: '#e3c291', floor: '#f3dcb6', key: '#e6c28a', lines: '#9a6d38' },
   THREE: { margin: '#bccfe2', floor: '#d8e5f1', key: '#bcd2e8', lines: '#5f83a8' },
+  PRINTED: { margin: 'none', floor: 'none', key: 'none', lines: '#8b95a3' },
 } as const;
 
 /** The colours that a coach can give to a squad, a token or a drawing. */

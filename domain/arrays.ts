@@ -49,3 +49,13 @@ export function listFractions(stepCount: number): number[] {
   for (let step = 1; step < stepCount; step += 1) fractions.push(step / stepCount);
   return [...fractions, 1];
 }
+
+export function listIndices(count: number): number[] {
+  return Array.from({ length: count }, (_, index) => index);
+}
+
+export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][] {
+  return listIndices(Math.ceil(items.length / chunkSize)).map((chunkIndex) =>
+    items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
+  );
+}

@@ -31,4 +31,6 @@ export const MAX_COLLECTION_PLAY_COUNT = 60;
 export const MAX_COLLECTION_BYTES = 2_000_000;
 export const MAX_LINK_BYTES = { play: MAX_PLAY_BYTES, collection: MAX_COLLECTION_BYTES };
 
+export const MAX_GIF_DURATION_MS = 60_000;
+
 export const MAX_BACKUP_BYTES = 32_000_000;

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
+import { viewShotCapture } from './capture/viewShotCapture';
 import { NativeDatePicker } from './datePicker/NativeDatePicker';
 import { nativeDevice } from './device/nativeDevice';
 import { toastNotifications } from './notifications/toastNotifications';
@@ -14,6 +15,7 @@ export const nativeServices: PlatformServices = {
   storage: AsyncStorage,
   secureStorage: SecureStore,
   sharing: nativeSharing,
+  capture: viewShotCapture,
   notifications: toastNotifications,
   device: nativeDevice,
   DatePicker: NativeDatePicker,

@@ -1,5 +1,6 @@
 import type { ApiClient } from './api/apiClient';
 import type { Billing } from './billing/billing';
+import type { Capture } from './capture/capture';
 import type { DatePicker } from './datePicker/datePicker';
 import type { Device } from './device/device';
 import type { Notifications } from './notifications/notifications';
@@ -14,6 +15,7 @@ export interface Services {
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   sharing: Sharing;
+  capture: Capture;
   notifications: Notifications;
   device: Device;
   DatePicker: DatePicker;

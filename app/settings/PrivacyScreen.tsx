@@ -30,7 +30,7 @@ const TOPICS: { icon: IconName; title: string; paragraphs: string[] }[] = [
   },
   {
     icon: 'file-pdf-box',
-    title: 'When you export a PDF',
+    title: 'When you send a picture, GIF or PDF',
     paragraphs: ['It is made on this phone, and goes only where you send it.'],
   },
   {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { ExportSheet } from '@/components/export/ExportSheet';
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
 import { OptionsSheet, type SheetOption } from '@/components/shared/OptionsSheet';
 import { LinkSheet } from '@/components/sharing/LinkSheet';
@@ -9,7 +10,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import type { Collection } from '@/domain/schemas/collection';
 import type { Play } from '@/domain/schemas/play';
 import { useAppDispatch } from '@/hooks/storeHooks';
-import { usePdfExport } from '@/hooks/usePdfExport';
 import { collectionChanged } from '@/store/collections/collectionsSlice';
 import { deleteCollection } from '@/store/plays/deleteThunks';
 
@@ -26,11 +26,10 @@ export function CollectionMenu({
 }: CollectionMenuProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { exportPdf, isExporting } = usePdfExport();
   const isShared = useIsCollectionShared(id);
-  const [openOverlay, setOpenOverlay] = useState<'options' | 'rename' | 'link' | 'delete' | null>(
-    null,
-  );
+  const [openOverlay, setOpenOverlay] = useState<
+    'options' | 'rename' | 'link' | 'export' | 'delete' | null
+  >(null);
   const closeOverlay = (): void => setOpenOverlay(null);
   const linkWarning = isShared ? ', and its shared link will stop working' : '';
   const linkOption: SheetOption = {
@@ -49,7 +48,6 @@ export function CollectionMenu({
       <IconButton
         icon="dots-horizontal"
         label="Collection options"
-        isLoading={isExporting}
         onPress={() => setOpenOverlay('options')}
       />
       <OptionsSheet
@@ -67,8 +65,9 @@ export function CollectionMenu({
           {
             icon: 'file-pdf-box',
             label: 'Export PDF',
+            description: 'A playbook or a call sheet',
             isDisabled: plays.length === 0,
-            onPress: () => exportPdf(plays, name),
+            onPress: () => setOpenOverlay('export'),
           },
           {
             icon: 'trash-can-outline',
@@ -87,6 +86,9 @@ export function CollectionMenu({
       )}
       {openOverlay === 'link' && (
         <LinkSheet subject={{ kind: 'collection', id }} onClose={closeOverlay} />
+      )}
+      {openOverlay === 'export' && (
+        <ExportSheet plays={plays} title={name} onClose={closeOverlay} />
       )}
       <ConfirmDialog
         isOpen={openOverlay === 'delete'}

@@ -47,8 +47,9 @@ function renderShape(shape: Shape, index: number): ReactElement {
 
 interface DiagramViewProps {
   diagram: Diagram;
-  width: number;
-  height: number;
+  /** react-native-svg truncates a number to whole points. */
+  width: number | '100%';
+  height: number | '100%';
 }
 
 /** Draws `diagram`, scaled to fit and centred in `width` × `height` points. */

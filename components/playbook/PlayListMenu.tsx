@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
+import { ExportSheet } from '@/components/export/ExportSheet';
 import { OptionsSheet } from '@/components/shared/OptionsSheet';
 import { AddFromLinkSheet } from '@/components/sharing/copy/AddFromLinkSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Play } from '@/domain/schemas/play';
 import { formatCount } from '@/domain/text';
-import { usePdfExport } from '@/hooks/usePdfExport';
 
 interface PlayListMenuProps {
   /** The plays that the filter leaves, and the title of their PDF. */
@@ -14,15 +14,13 @@ interface PlayListMenuProps {
 }
 
 export function PlayListMenu({ plays, title }: PlayListMenuProps): ReactElement {
-  const [openSheet, setOpenSheet] = useState<'options' | 'addFromLink' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'options' | 'addFromLink' | 'export' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const { exportPdf, isExporting } = usePdfExport();
   return (
     <>
       <IconButton
         icon="dots-horizontal"
         label="Playbook options"
-        isLoading={isExporting}
         onPress={() => setOpenSheet('options')}
       />
       <OptionsSheet
@@ -41,11 +39,12 @@ export function PlayListMenu({ plays, title }: PlayListMenuProps): ReactElement 
             label: 'Export PDF',
             description: `${formatCount(plays.length, 'play')} in this list`,
             isDisabled: plays.length === 0,
-            onPress: () => exportPdf(plays, title),
+            onPress: () => setOpenSheet('export'),
           },
         ]}
       />
       {openSheet === 'addFromLink' && <AddFromLinkSheet onClose={closeSheet} />}
+      {openSheet === 'export' && <ExportSheet plays={plays} title={title} onClose={closeSheet} />}
     </>
   );
 }

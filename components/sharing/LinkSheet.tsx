@@ -1,13 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 
+import { ExportSheet } from '@/components/export/ExportSheet';
+import { FileButtons } from '@/components/export/FileButtons';
 import { Banner } from '@/components/shared/Banner';
 import { BottomSheet } from '@/components/shared/BottomSheet';
 import { MessageCard } from '@/components/shared/MessageCard';
 import { Button } from '@/components/ui/Button';
+import type { FileFormat } from '@/domain/export/exportRequest';
 import type { LinkSubject } from '@/domain/schemas/link';
+import type { Play } from '@/domain/schemas/play';
 import { findPublishedLink, listSubjectLinks } from '@/domain/sharing/links';
 import { useAppSelector } from '@/hooks/storeHooks';
+import { selectCollectionPlays } from '@/store/collections/collectionSelectors';
+import type { RootState } from '@/store/rootReducer';
 import { selectIsLinkUpdating } from '@/store/sharing/sharingSlice';
 
 import { LinkDetails } from './LinkDetails';
@@ -19,6 +26,12 @@ interface LinkSheetProps {
   /** True if the publish that opened the sheet had to create a new link. */
   isLinkReplaced?: boolean;
   onClose: () => void;
+}
+
+function selectSubjectPlays(state: RootState, { kind, id }: LinkSubject): Play[] {
+  if (kind === 'collection') return selectCollectionPlays(state, id);
+  const play = state.plays[id];
+  return play ? [play] : [];
 }
 
 /** Shows the link of a shared play or collection while it is mounted. Opening it publishes nothing. */
@@ -37,6 +50,15 @@ export function LinkSheet({
     if (outcome.isLinkReplaced) setIsLinkReplaced(true);
   });
   const link = findPublishedLink(links, subject);
+  const plays = useAppSelector((state) => selectSubjectPlays(state, subject), shallowEqual);
+  const title = useAppSelector(
+    (state) => (state.collections[subject.id] ?? state.plays[subject.id])?.name ?? '',
+  );
+  const [fileFormat, setFileFormat] = useState<FileFormat | null>(null);
+
+  if (fileFormat) {
+    return <ExportSheet plays={plays} title={title} initialFormat={fileFormat} onClose={onClose} />;
+  }
 
   return (
     <>
@@ -64,6 +86,7 @@ export function LinkSheet({
             />
           </>
         )}
+        {plays.length > 0 && <FileButtons playCount={plays.length} onSelect={setFileFormat} />}
         {link && (
           <Button
             label="Stop sharing"

@@ -1,9 +1,15 @@
-import type { Sharing } from '@/services/sharing/sharing';
+import type { FileContent, Sharing } from '@/services/sharing/sharing';
 import { setStringAsync } from 'expo-clipboard';
 
 import { browserNotifications } from './browserNotifications';
 
-/** Shows shared text as a notice, and opens a PDF's HTML in a new tab. */
+function getContentUrl(content: FileContent): string {
+  if ('uri' in content) return content.uri;
+  if ('bytes' in content) return URL.createObjectURL(new Blob([content.bytes]));
+  return `data:application/octet-stream;base64,${content.base64}`;
+}
+
+/** Shows shared text as a notice, and downloads a shared file. A PDF stays HTML. */
 export const browserSharing: Sharing = {
   async copyText(text) {
     await setStringAsync(text);
@@ -11,7 +17,13 @@ export const browserSharing: Sharing = {
   async shareText(message) {
     browserNotifications.showNotice({ kind: 'info', title: 'Share sheet', message });
   },
-  async sharePdf(html) {
-    window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+  async shareFile({ name, type, content }) {
+    const link = document.createElement('a');
+    link.href = getContentUrl(content);
+    link.download = type.extension === 'pdf' ? `${name}.html` : name;
+    link.click();
+  },
+  async printPdf(html) {
+    return { uri: URL.createObjectURL(new Blob([html])) };
   },
 };

@@ -15,6 +15,7 @@ import { seedSampleData } from '@/dev/sampleData/seedSampleData';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserNotifications } from './browserNotifications';
 import { browserSharing } from './browserSharing';
+import { canvasCapture } from './canvasCapture';
 
 function createApiClient(parameters: URLSearchParams): ApiClient {
   const mode = parameters.get('api');
@@ -53,6 +54,7 @@ export async function createBrowserServices(): Promise<Services> {
       setItemAsync: (key, value) => AsyncStorage.setItem(`secure/${key}`, value),
     },
     sharing: browserSharing,
+    capture: canvasCapture,
     notifications: browserNotifications,
     device: new FakeDevice(),
     DatePicker: BrowserDatePicker,

@@ -2,6 +2,7 @@ import type { Services } from '@/services/services';
 
 import { FakeApiClient } from './fakeApiClient';
 import { FakeBilling } from './fakeBilling';
+import { FakeCapture } from './fakeCapture';
 import { FakeDevice } from './fakeDevice';
 import { FakeNotifications } from './fakeNotifications';
 import { FakeSecureStorage } from './fakeSecureStorage';
@@ -14,6 +15,7 @@ export interface FakeServices extends Services {
   storage: FakeStorage;
   secureStorage: FakeSecureStorage;
   sharing: FakeSharing;
+  capture: FakeCapture;
   notifications: FakeNotifications;
   device: FakeDevice;
 }
@@ -26,6 +28,7 @@ export function createFakeServices(): FakeServices {
     storage: new FakeStorage(),
     secureStorage: new FakeSecureStorage(),
     sharing: new FakeSharing(),
+    capture: new FakeCapture(),
     notifications: new FakeNotifications(),
     device: new FakeDevice(),
     DatePicker: () => null,

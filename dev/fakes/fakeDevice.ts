@@ -2,6 +2,7 @@ import type { Device } from '@/services/device/device';
 
 export class FakeDevice implements Device {
   hapticCount = 0;
+  regionCode: string | null = 'GB';
   private keepAwakeCount = 0;
 
   get isScreenKeptAwake(): boolean {
@@ -11,6 +12,8 @@ export class FakeDevice implements Device {
   readonly playLightHaptic = (): void => {
     this.hapticCount += 1;
   };
+
+  readonly getRegionCode = (): string | null => this.regionCode;
 
   readonly keepScreenAwake = (): (() => void) => {
     this.keepAwakeCount += 1;

@@ -1,10 +1,12 @@
-import type { Sharing } from '@/services/sharing/sharing';
+import type { Paper } from '@/domain/pdf/paper';
+import type { FileContent, SharedFile, Sharing } from '@/services/sharing/sharing';
 
-/** Records what the app hands to the clipboard and the share sheet. */
+/** Records what the app hands to the clipboard, the printer and the share sheet. */
 export class FakeSharing implements Sharing {
   readonly copiedTexts: string[] = [];
   readonly sharedTexts: string[] = [];
-  readonly sharedPdfs: { html: string; fileName: string }[] = [];
+  readonly sharedFiles: SharedFile[] = [];
+  readonly printedDocuments: { html: string; paper: Paper }[] = [];
   /** While true, every call rejects. */
   isFailing = false;
 
@@ -18,9 +20,15 @@ export class FakeSharing implements Sharing {
     this.sharedTexts.push(message);
   }
 
-  async sharePdf(html: string, fileName: string): Promise<void> {
+  async shareFile(file: SharedFile): Promise<void> {
     this.assertWorking();
-    this.sharedPdfs.push({ html, fileName });
+    this.sharedFiles.push(file);
+  }
+
+  async printPdf(html: string, paper: Paper): Promise<FileContent> {
+    this.assertWorking();
+    this.printedDocuments.push({ html, paper });
+    return { uri: 'file:///printed.pdf' };
   }
 
   private assertWorking(): void {

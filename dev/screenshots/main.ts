@@ -11,6 +11,7 @@ import { chromium, type Browser } from 'playwright-core';
 import { findChromium } from '@/dev/findChromium';
 
 import { captureBoard } from './flows/board';
+import { captureFiles } from './flows/files';
 import { captureGames } from './flows/games';
 import { captureHuddle } from './flows/huddle';
 import { capturePlaybook } from './flows/playbook';
@@ -32,6 +33,7 @@ const FLOWS: Record<string, (phone: Phone) => Promise<void>> = {
   games: captureGames,
   pro: capturePro,
   sharing: captureSharing,
+  files: captureFiles,
   settings: captureSettings,
 };
 

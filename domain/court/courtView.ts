@@ -19,6 +19,10 @@ export interface CourtViewOptions {
   orientation?: 'portrait' | 'landscape';
   /** A thumbnail has larger symbols and no text. */
   isThumbnail?: boolean;
+  /** A printed court has no fill, to save ink. */
+  isPrinted?: boolean;
+  /** Enlarges the symbols of a court that is shown small. */
+  symbolRatio?: number;
   /** In metres. Crops a half court's far end, and any court's surround, to this area. */
   contentBounds?: Bounds;
 }
@@ -38,6 +42,7 @@ export interface CourtView {
   /** Multiplies the size of tokens, arrowheads and line widths. */
   symbolScale: number;
   isThumbnail: boolean;
+  isPrinted: boolean;
 }
 
 /** Keeps the court centred, and keeps the whole three-point arc. */
@@ -56,13 +61,19 @@ function getCroppedBounds(format: Format, courtSide: CourtSide, content: Bounds)
 
 export function createCourtView(
   court: { format: Format; courtSide: CourtSide },
-  { orientation = 'landscape', isThumbnail = false, contentBounds }: CourtViewOptions = {},
+  {
+    orientation = 'landscape',
+    isThumbnail = false,
+    isPrinted = false,
+    symbolRatio = isThumbnail ? THUMBNAIL_SYMBOL_SCALE : 1,
+    contentBounds,
+  }: CourtViewOptions = {},
 ): CourtView {
   const { format } = court;
   const courtSide = format === 'THREE' ? 'RIGHT' : court.courtSide;
   const isHorizontal = courtSide === 'FULL' && orientation === 'landscape';
   const courtScale = courtSide === 'FULL' ? FULL_COURT_SYMBOL_SCALE : 1;
-  const symbolScale = courtScale * (isThumbnail ? THUMBNAIL_SYMBOL_SCALE : 1);
+  const symbolScale = courtScale * symbolRatio;
   const margin = SYMBOL_RADIUS_METRES * symbolScale;
   const playableBounds = contentBounds
     ? getCroppedBounds(format, courtSide, contentBounds)
@@ -80,6 +91,7 @@ export function createCourtView(
     playableBounds,
     symbolScale,
     isThumbnail,
+    isPrinted,
   };
 }
 

@@ -36,6 +36,11 @@ function buildZigzag(points: Point[], spacing: number): Point[] {
   });
 }
 
+/** No head, bar or zigzag extends further than this from an arrow's outline. */
+export function getHeadLength(strokeWidth: number): number {
+  return 4 + 2.25 * strokeWidth;
+}
+
 /** Returns the line and the head of an arrow along `points`. Every size follows `strokeWidth`. */
 export function buildArrowShapes(
   type: ArrowType,
@@ -44,7 +49,7 @@ export function buildArrowShapes(
   strokeWidth: number,
 ): PathShape[] {
   const length = getPolylineLength(points);
-  const headLength = 4 + 2.25 * strokeWidth;
+  const headLength = getHeadLength(strokeWidth);
   const shaft = truncatePolyline(points, length - headLength);
   const tip = getLastItem(points);
   const direction = getDirection(getLastItem(shaft), tip);

@@ -52,9 +52,13 @@ const THUMBNAIL_LINE_SCALE = 2.5;
 /** Converts a depth and a signed distance from the court's long axis, in metres, to view units. */
 type EndProjection = (depth: number, lateralOffset: number) => Point;
 
+function getPalette(view: CourtView): (typeof courtColours)[keyof typeof courtColours] {
+  return courtColours[view.isPrinted ? 'PRINTED' : view.format];
+}
+
 function buildLineShape(pathData: string, view: CourtView): PathShape & { strokeWidth: number } {
   const strokeWidth = LINE_WIDTH * UNITS_PER_METRE * (view.isThumbnail ? THUMBNAIL_LINE_SCALE : 1);
-  return { kind: 'path', pathData, stroke: courtColours[view.format].lines, strokeWidth };
+  return { kind: 'path', pathData, stroke: getPalette(view).lines, strokeWidth };
 }
 
 /** Formats two lines, `halfWidth` either side of the long axis, joined at `arcDepth` by an arc. */
@@ -91,7 +95,7 @@ function formatBox(
 }
 
 function buildEndShapes(half: CourtHalf, view: CourtView): PathShape[] {
-  const palette = courtColours[view.format];
+  const palette = getPalette(view);
   const projectPoint: EndProjection = (depth, lateralOffset) => {
     const leftPoint: Point = [depth, CENTRE_Y + lateralOffset];
     return convertToView(
@@ -175,7 +179,7 @@ function buildEndLabels(view: CourtView): Shape[] {
 }
 
 export function buildCourtShapes(view: CourtView): Shape[] {
-  const palette = courtColours[view.format];
+  const palette = getPalette(view);
   const { minX, maxX } = getCourtBounds(view.format, view.courtSide);
   const corners: Point[] = [
     [minX, 0],

@@ -10,6 +10,7 @@ import { getFirstName } from '@/domain/text';
 import { layOutDrawings } from './drawingLayout';
 import { layOutOrderLetters } from './orderLetters';
 import { buildTextShape, type TextShape } from './shapes';
+import { estimateTextWidth } from './textLayout';
 import { getTokenRadius, getViewPositions } from './tokenLayout';
 
 const MAX_NAME_LENGTH = 12;
@@ -38,19 +39,8 @@ interface Obstacle {
   height: number;
 }
 
-/** Estimates a character's width as a fraction of the font size. Diagrams cannot measure text. */
-function estimateCharacterWidth(character: string): number {
-  if (character >= '\u2e80') return 1.1;
-  if (" ·.,'iljI".includes(character)) return 0.26;
-  if ('mwMW…'.includes(character)) return 0.82;
-  return character === character.toLowerCase() && character < '\u0370' ? 0.54 : 0.64;
-}
-
 function createLabel(text: string, colour: string, fontSize: number): Omit<Label, 'centre'> {
-  const width = Array.from(text).reduce(
-    (total, character) => total + estimateCharacterWidth(character) * fontSize,
-    fontSize / 2,
-  );
+  const width = (estimateTextWidth(text) + 0.5) * fontSize;
   return { text, colour, fontSize, width, height: LINE_HEIGHT_RATIO * fontSize };
 }
 
@@ -161,8 +151,6 @@ export function layOutNames(resolved: ResolvedScene, view: CourtView): (Label | 
   });
 }
 
-/** `origin` is the position of the token that a name belongs to. */
-export function buildLabelShape(label: Label, origin: Point = [0, 0]): TextShape {
-  const { text, centre, fontSize, colour } = label;
-  return buildTextShape(text, translatePoint(origin, centre), fontSize, colour);
+export function buildLabelShape({ text, centre, fontSize, colour }: Label): TextShape {
+  return buildTextShape(text, centre, fontSize, colour);
 }

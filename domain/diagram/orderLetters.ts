@@ -8,6 +8,7 @@ import {
   getDirection,
   getDistance,
   getPerpendicular,
+  isInsideBounds,
   translatePoint,
 } from '@/domain/geometry/points';
 import { samplePolyline } from '@/domain/geometry/polylines';
@@ -42,14 +43,18 @@ export function getOrderLetter(actionIndex: number): string {
 }
 
 /** Returns the free point nearest the middle of an arrow, or a point beside an arrow that has none. */
-function findLetterCentre(outline: Point[], obstacles: Point[], symbolScale: number): Point {
+function findLetterCentre(outline: Point[], obstacles: Point[], view: CourtView): Point {
+  const { symbolScale, playableBounds } = view;
   const linePoints = samplePolyline(outline, CANDIDATE_FRACTIONS);
   const middle = getItem(linePoints, MIDDLE_CANDIDATE_INDEX);
   const normal = getPerpendicular(getDirection(getItem(outline, 0), getLastItem(outline)));
   const sidePoints = [1, -1].map((side) =>
     translatePoint(middle, normal, side * SIDE_OFFSET_METRES * symbolScale),
   );
-  const candidates = [...linePoints, ...sidePoints];
+  const candidates = [
+    ...linePoints,
+    ...sidePoints.filter((point) => isInsideBounds(point, playableBounds)),
+  ];
   const index = findMinimumIndex(candidates, (candidate, candidateIndex) => {
     const overlap = obstacles.reduce(
       (total, obstacle) =>
@@ -71,7 +76,7 @@ export function layOutOrderLetters(resolved: ResolvedScene, view: CourtView): Or
     ...layouts.map(({ outline }) => getLastItem(outline)),
   ];
   return layouts.map(({ action, outline }, actionIndex) => {
-    const centre = findLetterCentre(outline, obstacles, view.symbolScale);
+    const centre = findLetterCentre(outline, obstacles, view);
     obstacles.push(centre);
     return { text: getOrderLetter(actionIndex), centre, isBlocked: action?.isBlocked === true };
   });

@@ -1,11 +1,12 @@
 import type { ResolvedScene } from '@/domain/actions/resolveScene';
 import { getItem } from '@/domain/arrays';
 import type { CourtView } from '@/domain/court/courtView';
+import { translatePoint } from '@/domain/geometry/points';
 import type { Token, TokenKind } from '@/domain/schemas/play';
 
 import { buildCourtShapes } from './courtShapes';
 import { buildDrawingShapes } from './drawingShapes';
-import { buildLabelShape, layOutNames, layOutTexts } from './labels';
+import { buildLabelShape, type Label, layOutNames, layOutTexts } from './labels';
 import { buildOrderLetterShapes } from './orderLetters';
 import { type Diagram, mergePaths, type Shape } from './shapes';
 import { getViewPositions, isTokenVisible } from './tokenLayout';
@@ -27,8 +28,20 @@ export function getPaintOrder(tokens: readonly Token[]): number[] {
     .sort((first, second) => getLayer(first) - getLayer(second) || first - second);
 }
 
-function buildSceneShapes(resolved: ResolvedScene, view: CourtView): Shape[] {
+/** Returns the names and the text labels at the start of a scene, in view coordinates. */
+export function layOutLabels(resolved: ResolvedScene, view: CourtView): Label[] {
   const { tokens, drawings } = resolved.scene;
+  const viewPositions = getViewPositions(resolved.start, view);
+  const names = layOutNames(resolved, view).flatMap((name, index) => {
+    const origin = getItem(viewPositions, index);
+    if (!name || !isTokenVisible(getItem(tokens, index).kind, origin, view)) return [];
+    return [{ ...name, centre: translatePoint(origin, name.centre) }];
+  });
+  return [...names, ...layOutTexts(drawings, view)];
+}
+
+function buildSceneShapes(resolved: ResolvedScene, view: CourtView): Shape[] {
+  const { tokens } = resolved.scene;
   const viewPositions = getViewPositions(resolved.start, view);
   const visibleTokens = getPaintOrder(tokens)
     .map((index) => ({
@@ -42,13 +55,7 @@ function buildSceneShapes(resolved: ResolvedScene, view: CourtView): Shape[] {
     return [...buildDrawingShapes(resolved, view), ...mergePaths(bodies)];
   }
 
-  const names = layOutNames(resolved, view);
   return [
-    ...visibleTokens.flatMap(({ index, origin }) => {
-      const name = names[index];
-      return name ? [buildLabelShape(name, origin)] : [];
-    }),
-    ...layOutTexts(drawings, view).map((label) => buildLabelShape(label)),
     ...buildDrawingShapes(resolved, view),
     ...buildOrderLetterShapes(resolved, view),
     ...visibleTokens.map(({ token, origin }): Shape => ({
@@ -60,10 +67,15 @@ function buildSceneShapes(resolved: ResolvedScene, view: CourtView): Shape[] {
 }
 
 /** Returns a still picture of a scene. A thumbnail has no text, and one shape for each style. */
-export function buildSceneDiagram(resolved: ResolvedScene, view: CourtView): Diagram {
+export function buildSceneDiagram(
+  resolved: ResolvedScene,
+  view: CourtView,
+  { hasLabels = !view.isThumbnail } = {},
+): Diagram {
+  const labelShapes = hasLabels ? layOutLabels(resolved, view).map(buildLabelShape) : [];
   return {
     width: view.width,
     height: view.height,
-    shapes: [...buildCourtShapes(view), ...buildSceneShapes(resolved, view)],
+    shapes: [...buildCourtShapes(view), ...labelShapes, ...buildSceneShapes(resolved, view)],
   };
 }

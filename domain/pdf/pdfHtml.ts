@@ -1,100 +1,112 @@
-import { colours } from '@/constants/theme';
-import { ARROW_LEGEND } from '@/domain/actions/drawingTypes';
-import { getResolvedScene, resolvePlay } from '@/domain/actions/resolvePlay';
 import { getItem } from '@/domain/arrays';
-import type { CourtView } from '@/domain/court/courtView';
-import { buildArrowIcon } from '@/domain/diagram/arrowShapes';
-import { createFittedView } from '@/domain/diagram/fittedView';
-import { buildSceneDiagram } from '@/domain/diagram/sceneDiagram';
-import { escapeMarkup, renderDiagram } from '@/domain/diagram/svgMarkup';
-import { FORMAT_LABELS } from '@/domain/format';
-import type { Play } from '@/domain/schemas/play';
-import { formatCount } from '@/domain/text';
+import { escapeMarkup } from '@/domain/diagram/svgMarkup';
+import { getThumbnailSceneIndex } from '@/domain/playbook/playList';
+import type { Result } from '@/domain/result';
+import type { Play, Scene } from '@/domain/schemas/play';
+import {
+  mapInTimeSlices,
+  type ProgressListener,
+  scaleProgress,
+  yieldToEventLoop,
+} from '@/domain/timeSlices';
 
-import { paginateScenes } from './pagination';
-import { PDF_STYLES } from './pdfStyles';
+import { renderCall, renderCallSheetPages } from './callSheetPages';
+import { renderLegendSymbols } from './pageMarkup';
+import type { Paper } from './paper';
+import { buildPdfStyles } from './pdfStyles';
+import { listPlayPages, renderContents } from './playbookPages';
+
+export type PdfLayout = 'playbook' | 'callSheet';
+
+interface PdfDocument {
+  plays: readonly Play[];
+  title: string;
+  layout: PdfLayout;
+  paper: Paper;
+}
 
 /** Android's WebView loads HTML as a base64 URL of at most 20 MiB, and ignores a longer one. */
 const MAX_HTML_BYTES = 15_700_000;
+/** Typical sizes of the markup. */
+const ESTIMATED_BYTES = { scene: 2400, token: 230, drawing: 250, drawingPoint: 14 };
 
-export function isPdfHtmlTooLarge(html: string): boolean {
-  return new TextEncoder().encode(html).length > MAX_HTML_BYTES;
+function estimateSceneBytes({ tokens, drawings }: Scene): number {
+  return drawings.reduce(
+    (total, { points }) =>
+      total + ESTIMATED_BYTES.drawing + points.length * ESTIMATED_BYTES.drawingPoint,
+    ESTIMATED_BYTES.scene + tokens.length * ESTIMATED_BYTES.token,
+  );
 }
 
-/**
- * Builds the printable document of `plays`. Each play starts a new page. Two or more plays are
- * numbered, and follow a contents page headed `title`.
- */
-export function buildPdfHtml(plays: readonly Play[], title: string): string {
+/** Estimates how many of the first `plays` one PDF can hold, without building anything. */
+export function countFittingPlays(plays: readonly Play[], layout: PdfLayout): number {
+  let byteCount = 0;
+  for (const [playIndex, play] of plays.entries()) {
+    const scenes =
+      layout === 'playbook' ? play.scenes : [getItem(play.scenes, getThumbnailSceneIndex(play))];
+    for (const scene of scenes) byteCount += estimateSceneBytes(scene);
+    if (byteCount > MAX_HTML_BYTES) return playIndex;
+  }
+  return plays.length;
+}
+
+/** Each play starts a new page. Two or more plays are numbered, and follow a contents page. */
+async function renderPlaybook(
+  { plays, title }: PdfDocument,
+  onProgress?: ProgressListener,
+): Promise<string[]> {
   const hasContents = plays.length > 1;
-  const footer = renderFooter();
-  const playPages = plays.map((play, index) =>
-    renderPlayPages(play, hasContents ? index + 1 : null, footer),
+  const contents = hasContents ? [renderContents(plays, title)] : [];
+  const pagesByPlay = await mapInTimeSlices(
+    plays,
+    (play, index) => listPlayPages(play, hasContents ? index + 1 : null),
+    scaleProgress(onProgress, 0, 0.3),
   );
-  return `<!doctype html>
+  await yieldToEventLoop();
+  const pages = await mapInTimeSlices(
+    pagesByPlay.flat(),
+    (renderPlayPage) => renderPlayPage(),
+    scaleProgress(onProgress, 0.3, 1),
+  );
+  return [...contents, ...pages];
+}
+
+async function renderCallSheet(
+  { plays, title }: PdfDocument,
+  onProgress?: ProgressListener,
+): Promise<string[]> {
+  const calls = await mapInTimeSlices(
+    plays,
+    (play, index) => renderCall(play, index + 1),
+    onProgress,
+  );
+  return renderCallSheetPages(calls, title);
+}
+
+/** Builds the printable document in time slices. An error thrown by `onProgress` stops the work. */
+export async function buildPdfHtml(
+  document: PdfDocument,
+  onProgress?: ProgressListener,
+): Promise<Result<string, { kind: 'pdfTooLarge' }>> {
+  const renderPages = document.layout === 'playbook' ? renderPlaybook : renderCallSheet;
+  const parts = [
+    `<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
-<title>${escapeMarkup(title)}</title>
-<style>${PDF_STYLES}</style>
+<title>${escapeMarkup(document.title)}</title>
+<style>${buildPdfStyles(document.paper)}</style>
 </head>
-<body>${hasContents ? renderContents(plays, title) : ''}${playPages.join('')}</body>
-</html>`;
-}
-
-function renderContents(plays: readonly Play[], title: string): string {
-  const entries = plays.map(
-    (play, index) => `<div class="row"><div class="entry">
-<span class="play-number">${index + 1}</span>
-<b>${escapeMarkup(play.name)}</b>
-${renderPlayDetails(play)}
-</div></div>`,
-  );
-  return `<section>
-<header><hgroup>
-<h1>${escapeMarkup(title)}</h1>
-<p class="details">${formatCount(plays.length, 'play')}</p>
-</hgroup></header>
-${entries.join('')}
-</section>`;
-}
-
-/** Every page repeats the header and the legend, so that it can be handed out alone. */
-function renderPlayPages(play: Play, playNumber: number | null, footer: string): string {
-  const view = createFittedView(play, resolvePlay(play));
-  const header = `<header>
-<hgroup><h2>${escapeMarkup(play.name)}</h2>${renderPlayDetails(play)}</hgroup>
-<span class="play-number">${playNumber ?? ''}</span>
-</header>`;
-
-  const pages = paginateScenes(play.scenes.length, view).map(({ layout, rows }) => {
-    const sceneRows = rows.map((sceneIndices) => {
-      const figures = sceneIndices.map((sceneIndex) => renderScene(play, sceneIndex, view));
-      return `<div class="row"><div class="scenes ${layout}">${figures.join('')}</div></div>`;
-    });
-    return `<section>${header}${sceneRows.join('')}${footer}</section>`;
-  });
-  return pages.join('');
-}
-
-function renderPlayDetails({ format, scenes, tags }: Play): string {
-  const details = [FORMAT_LABELS[format], formatCount(scenes.length, 'scene'), ...tags];
-  return `<p class="details">${escapeMarkup(details.join(' · '))}</p>`;
-}
-
-function renderScene(play: Play, sceneIndex: number, view: CourtView): string {
-  const { scenes } = play;
-  const scene = getItem(scenes, sceneIndex);
-  const heading = scenes.length > 1 ? `<b>Scene ${sceneIndex + 1}</b>` : '';
-  return `<figure>${renderDiagram(buildSceneDiagram(getResolvedScene(play, sceneIndex), view))}
-<figcaption>${heading}<p dir="auto">${escapeMarkup(scene.note)}</p></figcaption>
-</figure>`;
-}
-
-function renderFooter(): string {
-  const legend = ARROW_LEGEND.map(
-    ({ type, label }) =>
-      `${renderDiagram(buildArrowIcon(type, colours.foreground))}<span>${label}</span>`,
-  );
-  return `<div class="row"><footer>${legend.join('')}<p>Drawn with Pindown</p></footer></div>`;
+<body>${renderLegendSymbols()}`,
+    ...(await renderPages(document, onProgress)),
+    '</body></html>',
+  ];
+  await yieldToEventLoop();
+  const encoder = new TextEncoder();
+  const byteCounts = await mapInTimeSlices(parts, (part) => encoder.encode(part).length);
+  if (byteCounts.reduce((total, byteCount) => total + byteCount) > MAX_HTML_BYTES) {
+    return { ok: false, failure: { kind: 'pdfTooLarge' } };
+  }
+  await yieldToEventLoop();
+  return { ok: true, value: parts.join('') };
 }

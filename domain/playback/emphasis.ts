@@ -72,7 +72,7 @@ export function buildHaloShapes(view: CourtView): PathShape[] {
   }));
 }
 
-function getArrowOpacity({ startMs, endMs }: TimedAction, sceneTimeMs: number): number {
+export function getArrowOpacity({ startMs, endMs }: TimedAction, sceneTimeMs: number): number {
   if (sceneTimeMs < startMs) return UPCOMING_OPACITY;
   if (sceneTimeMs < endMs) return 1;
   return sceneTimeMs < endMs + ARROW_FADE_MS ? FINISHED_OPACITY : 0;

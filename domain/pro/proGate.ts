@@ -8,7 +8,7 @@ export type GatedAction =
   | { type: 'addOption' }
   | { type: 'duplicatePlay'; sceneCount: number }
   | { type: 'publishPlay' }
-  | { type: 'exportPdf' };
+  | { type: 'exportFile' };
 
 const FREE_SCENE_COUNT = 1;
 

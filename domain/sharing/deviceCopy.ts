@@ -43,7 +43,12 @@ export function listSubjectPlayers(
   plays: readonly PlaySnapshot[],
 ): KnownPlayer[] {
   const players = listKnownPlayers(Object.values(library.squads), plays);
-  const formerPlayers = listSubjectLinks(library.links, subject)
+  return addFormerPlayers(players, listSubjectLinks(library.links, subject));
+}
+
+/** Appends the players whom `links` have mentioned and `players` lacks. */
+export function addFormerPlayers(players: KnownPlayer[], links: readonly Link[]): KnownPlayer[] {
+  const formerPlayers = links
     .flatMap((link) => link.mentionedPlayers ?? [])
     .filter(({ name }) => !players.some((player) => player.name === name));
   return [...players, ...formerPlayers];

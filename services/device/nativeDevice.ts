@@ -1,5 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
 
 import { createId } from '@/domain/ids';
 
@@ -21,5 +22,8 @@ export const nativeDevice: Device = {
     return () => {
       deactivateKeepAwake(tag).catch(logFailure);
     };
+  },
+  getRegionCode() {
+    return getLocales()[0].regionCode;
   },
 };

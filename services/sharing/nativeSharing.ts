@@ -1,12 +1,19 @@
 import { setStringAsync } from 'expo-clipboard';
 import { File, Paths } from 'expo-file-system';
-import { printToFileAsync } from 'expo-print';
+import { type FilePrintOptions, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import { PDF_PAGE } from '@/domain/pdf/pageSize';
+import type { Paper } from '@/domain/pdf/paper';
 
 import type { Sharing } from './sharing';
+
+export function getPrintOptions(html: string, { width, height, margin }: Paper): FilePrintOptions {
+  // Only iOS reads `margins`. Android reads the document's @page rule.
+  const margins = { top: margin, right: margin, bottom: margin, left: margin };
+  // Without `textZoom`, Android scales the text by the system font size.
+  return { html, width, height, margins, textZoom: 100 };
+}
 
 export const nativeSharing: Sharing = {
   async copyText(text) {
@@ -18,16 +25,17 @@ export const nativeSharing: Sharing = {
     await Share.share({ message });
   },
 
-  async sharePdf(html, fileName) {
-    const { width, height, margin } = PDF_PAGE;
-    // Only iOS reads `margins`. Android reads the document's @page rule.
-    const margins = { top: margin, right: margin, bottom: margin, left: margin };
-    // Without `textZoom`, Android scales the text by the system font size and overflows the pages.
-    const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
+  async shareFile({ name, type, content }) {
+    // The recipient sees the file's name.
+    const file = new File(Paths.cache, name);
+    if ('uri' in content) await new File(content.uri).move(file, { overwrite: true });
+    else if ('bytes' in content) file.write(content.bytes);
+    else file.write(content.base64, { encoding: 'base64' });
+    await shareAsync(file.uri, { mimeType: type.mimeType, UTI: type.uti });
+  },
 
-    // expo-print names the file with a UUID, and the recipient sees the file name.
-    const namedFile = new File(Paths.cache, fileName);
-    await new File(uri).move(namedFile, { overwrite: true });
-    await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  async printPdf(html, paper) {
+    const { uri } = await printToFileAsync(getPrintOptions(html, paper));
+    return { uri };
   },
 };

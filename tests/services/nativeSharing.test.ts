@@ -3,6 +3,8 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { FILE_TYPES } from '@/domain/export/exportRequest';
+import { getPaper } from '@/domain/pdf/paper';
 import { nativeSharing } from '@/services/sharing/nativeSharing';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -31,18 +33,42 @@ describe('shareText', () => {
   });
 });
 
-describe('sharePdf', () => {
-  it('shares the printed file under the given name', async () => {
-    await nativeSharing.sharePdf('<p>Horns</p>', 'Horns.pdf');
+describe('printPdf', () => {
+  it('prints at the size of the paper', async () => {
+    await nativeSharing.printPdf('<p>Horns</p>', getPaper('US'));
+
+    expect(jest.mocked(printToFileAsync).mock.lastCall).toMatchObject([
+      { width: 612, height: 792 },
+    ]);
+  });
+});
+
+describe('shareFile', () => {
+  async function sharePdf(html: string, name: string) {
+    const content = await nativeSharing.printPdf(html, getPaper('GB'));
+    await nativeSharing.shareFile({ name, type: FILE_TYPES.playbook, content });
+  }
+
+  it('shares a printed file under the given name', async () => {
+    await sharePdf('<p>Horns</p>', 'Horns.pdf');
 
     expect(getSharedFile()).toMatchObject({ name: 'Horns.pdf', exists: true });
   });
 
   it('replaces an earlier export of the same name', async () => {
-    await nativeSharing.sharePdf('<p>First</p>', 'Flex.pdf');
+    await sharePdf('<p>First</p>', 'Flex.pdf');
 
-    await nativeSharing.sharePdf('<p>Second</p>', 'Flex.pdf');
+    await sharePdf('<p>Second</p>', 'Flex.pdf');
 
     expect(await getSharedFile().text()).toBe('<p>Second</p>');
+  });
+
+  it.each([
+    ['bytes', { bytes: new TextEncoder().encode('GIF89a') }],
+    ['base64', { base64: btoa('GIF89a') }],
+  ])('writes %s to the shared file', async (_encoding, content) => {
+    await nativeSharing.shareFile({ name: 'Horns.gif', type: FILE_TYPES.gif, content });
+
+    expect(await getSharedFile().text()).toBe('GIF89a');
   });
 });

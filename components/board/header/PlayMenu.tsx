@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { ExportSheet } from '@/components/export/ExportSheet';
 import { DeletePlaysDialog } from '@/components/playbook/DeletePlaysDialog';
 import { TagSheet } from '@/components/playbook/TagSheet';
 import { OptionsSheet, type SheetOption } from '@/components/shared/OptionsSheet';
@@ -12,7 +13,6 @@ import { flipPlay } from '@/domain/play/transformPlay';
 import type { Play } from '@/domain/schemas/play';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useDuplicatePlay } from '@/hooks/useDuplicatePlay';
-import { usePdfExport } from '@/hooks/usePdfExport';
 import { selectIsDraft, selectOpenPlay } from '@/store/board/boardSelectors';
 import { playbackStopped, sheetOpened } from '@/store/board/boardSlice';
 import { editPlay } from '@/store/board/editThunks';
@@ -59,8 +59,9 @@ export function PlayMenu(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const duplicatePlay = useDuplicatePlay();
-  const { exportPdf, isExporting } = usePdfExport();
-  const [overlay, setOverlay] = useState<'options' | 'tags' | 'link' | 'delete' | null>(null);
+  const [overlay, setOverlay] = useState<'options' | 'tags' | 'link' | 'export' | 'delete' | null>(
+    null,
+  );
   const isDraft = useAppSelector(selectIsDraft);
   // While the menu is closed, an edit does not render it.
   const openPlay = useAppSelector((state) => (overlay ? selectOpenPlay(state) : undefined));
@@ -82,7 +83,12 @@ export function PlayMenu(): ReactElement {
     return [
       { icon: 'tag-outline', label: 'Tags', onPress: () => setOverlay('tags') },
       ...(play.publicId ? [linkOption] : []),
-      { icon: 'file-pdf-box', label: 'Export PDF', onPress: () => exportPdf([play], play.name) },
+      {
+        icon: 'file-export-outline',
+        label: 'Send a file',
+        description: 'Picture, GIF or PDF',
+        onPress: () => setOverlay('export'),
+      },
       {
         icon: 'content-copy',
         label: 'Duplicate play',
@@ -100,12 +106,7 @@ export function PlayMenu(): ReactElement {
 
   return (
     <>
-      <IconButton
-        icon="dots-horizontal"
-        label="Play options"
-        isLoading={isExporting}
-        onPress={openOptions}
-      />
+      <IconButton icon="dots-horizontal" label="Play options" onPress={openOptions} />
       {openPlay && (
         <>
           <OptionsSheet
@@ -116,6 +117,14 @@ export function PlayMenu(): ReactElement {
           />
           {overlay === 'link' && (
             <LinkSheet subject={{ kind: 'play', id: openPlay.id }} onClose={closeOverlay} />
+          )}
+          {overlay === 'export' && (
+            <ExportSheet
+              plays={[openPlay]}
+              title={openPlay.name}
+              initialFormat="picture"
+              onClose={closeOverlay}
+            />
           )}
           {overlay === 'tags' && <TagSheet plays={[openPlay]} onClose={closeOverlay} />}
           {overlay === 'delete' && (

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AddToCollectionSheet } from '@/components/collection/AddToCollectionSheet';
+import { ExportSheet } from '@/components/export/ExportSheet';
 import { DeletePlaysDialog } from '@/components/playbook/DeletePlaysDialog';
 import { TagSheet } from '@/components/playbook/TagSheet';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -10,7 +11,6 @@ import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
 import { appendPlayIds } from '@/domain/playbook/collections';
 import type { Play } from '@/domain/schemas/play';
-import { usePdfExport } from '@/hooks/usePdfExport';
 import { useServices } from '@/hooks/useServices';
 
 interface SelectionActionsProps {
@@ -22,8 +22,9 @@ interface SelectionActionsProps {
 /** The bar of actions on the selected plays, with their sheets. */
 export function SelectionActions({ plays, onFinish }: SelectionActionsProps): ReactElement {
   const { notifications } = useServices();
-  const { exportPdf } = usePdfExport();
-  const [openOverlay, setOpenOverlay] = useState<'collection' | 'tags' | 'delete' | null>(null);
+  const [openOverlay, setOpenOverlay] = useState<
+    'collection' | 'tags' | 'export' | 'delete' | null
+  >(null);
   const closeOverlay = (): void => setOpenOverlay(null);
   const playIds = plays.map((play) => play.id);
 
@@ -36,7 +37,7 @@ export function SelectionActions({ plays, onFinish }: SelectionActionsProps): Re
   const actions: { label: string; icon: IconName; onPress: () => void }[] = [
     { label: 'Collection', icon: 'folder-plus-outline', onPress: openCollectionSheet },
     { label: 'Tag', icon: 'tag-outline', onPress: () => setOpenOverlay('tags') },
-    { label: 'Export', icon: 'file-pdf-box', onPress: () => exportPdf(plays, 'Playbook') },
+    { label: 'Export', icon: 'file-pdf-box', onPress: () => setOpenOverlay('export') },
     { label: 'Delete', icon: 'trash-can-outline', onPress: () => setOpenOverlay('delete') },
   ];
 
@@ -67,6 +68,9 @@ export function SelectionActions({ plays, onFinish }: SelectionActionsProps): Re
       )}
       {openOverlay === 'tags' && (
         <TagSheet plays={plays} onClose={closeOverlay} onSaved={onFinish} />
+      )}
+      {openOverlay === 'export' && (
+        <ExportSheet plays={plays} title="Playbook" onClose={closeOverlay} />
       )}
       {openOverlay === 'delete' && (
         <DeletePlaysDialog plays={plays} onClose={closeOverlay} onDeleted={onFinish} />

@@ -7,6 +7,11 @@ import { buildPlay } from '@/tests/support/builders';
 
 const play = buildPlay();
 
+async function sendPicture() {
+  await pressPlayOption('Send a file');
+  await pressButton('Send picture');
+}
+
 describe('Add scene without Pro (acceptance check 9)', () => {
   it('opens the Paywall', async () => {
     await openBoard({ plays: [play] });
@@ -34,7 +39,7 @@ describe('on a two-scene play without Pro', () => {
 
   it.each([
     ['Share', () => pressButton('Share')],
-    ['Export PDF', () => pressPlayOption('Export PDF')],
+    ['Send picture', sendPicture],
     ['Duplicate play', () => pressPlayOption('Duplicate play')],
     ['Duplicate scene', duplicateFirstScene],
   ])('%s opens the Paywall', async (_label, runAction) => {
@@ -69,14 +74,14 @@ describe('after a purchase on the Paywall', () => {
     expect(screen.getByText('Link is up to date')).toBeOnTheScreen();
   });
 
-  it('exports the PDF', async () => {
+  it('sends the file', async () => {
     const { services } = await openBoard({ plays: [play] });
-    await pressPlayOption('Export PDF');
+    await sendPicture();
 
     await pressButton(BUY_LABEL);
     await advanceTime(100);
 
-    expect(services.sharing.sharedPdfs).toHaveLength(1);
+    expect(services.sharing.sharedFiles).toHaveLength(1);
   });
 });
 

@@ -7,7 +7,7 @@ const PRO_ACTIONS: GatedAction[] = [
   { type: 'duplicateScene' },
   { type: 'duplicatePlay', sceneCount: 2 },
   { type: 'publishPlay' },
-  { type: 'exportPdf' },
+  { type: 'exportFile' },
 ];
 
 describe('isActionAllowed', () => {

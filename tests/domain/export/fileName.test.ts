@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { getPdfFileName } from '@/domain/pdf/pdfFileName';
+import { getFileName } from '@/domain/export/exportRequest';
+import { buildPlay } from '@/tests/support/builders';
 
-describe('getPdfFileName', () => {
+describe('getFileName', () => {
   it.each([
     ['Horns pin-down', 'Horns pin-down.pdf'],
     ['1/2 court press #3 [100%]?', '1 2 court press 3 100.pdf'],
@@ -12,6 +13,8 @@ describe('getPdfFileName', () => {
     ['🏀🔥', 'Pindown.pdf'],
     ['𠮷'.repeat(100), `${'𠮷'.repeat(60)}.pdf`],
   ])('converts %s to %s', (title, expectedFileName) => {
-    expect(getPdfFileName(title)).toBe(expectedFileName);
+    expect(getFileName({ plays: [buildPlay(), buildPlay()], title }, 'playbook')).toBe(
+      expectedFileName,
+    );
   });
 });
