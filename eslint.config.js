@@ -17,6 +17,44 @@ const ALLOWED_IMPORTS = {
   constants: [],
 };
 
+/** A directory in `domain/` may import only those before it in this list. */
+const DOMAIN_DIRECTORIES = [
+  'schemas',
+  'geometry',
+  'court',
+  'actions',
+  'motion',
+  'defence',
+  'squad',
+  'roster',
+  'rotation',
+  'game',
+  'play',
+  'diagram',
+  'captions',
+  'playback',
+  'tools',
+  'starterPlays',
+  'playbook',
+  'library',
+  'migrations',
+  'sharing',
+  'backup',
+  'pdf',
+];
+
+const IMPORT_ZONES = [
+  ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowedPaths]) => ({
+    target: directory,
+    from: '.',
+    except: [directory, 'node_modules', ...allowedPaths],
+  })),
+  ...DOMAIN_DIRECTORIES.slice(0, -1).map((directory, index) => ({
+    target: `domain/${directory}`,
+    from: DOMAIN_DIRECTORIES.slice(index + 1).map((laterDirectory) => `domain/${laterDirectory}`),
+  })),
+];
+
 const METHODS_MISSING_FROM_HERMES = ['toSorted', 'groupBy'];
 const INTL_CLASSES_MISSING_FROM_HERMES = [
   'ListFormat',
@@ -43,16 +81,7 @@ module.exports = defineConfig([
           'newlines-between': 'always',
         },
       ],
-      'import/no-restricted-paths': [
-        'error',
-        {
-          zones: Object.entries(ALLOWED_IMPORTS).map(([directory, allowedPaths]) => ({
-            target: directory,
-            from: '.',
-            except: [directory, 'node_modules', ...allowedPaths],
-          })),
-        },
-      ],
+      'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
     },
   },
   {
