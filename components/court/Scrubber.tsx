@@ -5,7 +5,6 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 
 import { colours } from '@/constants/theme';
 import { clampValue } from '@/domain/geometry/points';
-import { seekClock } from '@/domain/playback/clock';
 import { describeSceneProgress } from '@/domain/playback/narration';
 import { getSceneTimelineAt } from '@/domain/playback/sampleTimeline';
 import {
@@ -17,7 +16,7 @@ import type { PlayContent } from '@/domain/schemas/play';
 
 import { stepPlayback } from './stepPlayback';
 import { type Tone, TONE_COLOURS } from './tones';
-import type { Playback } from './usePlayback';
+import { type Playback, seekLiveClock } from './usePlayback';
 
 const ACCESSIBILITY_ACTIONS = [
   { name: 'increment', label: 'Next action' },
@@ -34,7 +33,7 @@ interface ScrubberProps {
 
 /** One segment for each scene. A tap or a drag pauses at that time. */
 export function Scrubber({ play, playback, tone = 'light' }: ScrubberProps): ReactElement {
-  const { timeline, clock, liveClock, setLiveClock } = playback;
+  const { timeline, clock, liveClock, driver } = playback;
   const sceneBoundariesMs = useMemo(() => listSceneBoundaries(timeline), [timeline]);
   const sceneCount = timeline.scenes.length;
   const currentIndex = timeline.scenes.indexOf(getSceneTimelineAt(timeline, clock.timeMs));
@@ -43,14 +42,13 @@ export function Scrubber({ play, playback, tone = 'light' }: ScrubberProps): Rea
   const gesture = useMemo(() => {
     function seekToPointer({ x }: { x: number }): void {
       'worklet';
-      const timeMs = convertFractionToTime(sceneBoundariesMs, x / width.get());
-      setLiveClock(seekClock(liveClock.get(), timeMs));
+      seekLiveClock(driver, convertFractionToTime(sceneBoundariesMs, x / width.get()));
     }
     return Gesture.Race(
       Gesture.Pan().withTestId('scrubber-drag').activeOffsetX([-4, 4]).onUpdate(seekToPointer),
       Gesture.Tap().withTestId('scrubber-tap').onEnd(seekToPointer),
     );
-  }, [liveClock, sceneBoundariesMs, setLiveClock, width]);
+  }, [driver, sceneBoundariesMs, width]);
 
   const progressStyle = useAnimatedStyle(() => {
     const fraction = convertTimeToFraction(sceneBoundariesMs, liveClock.get().timeMs);

@@ -7,9 +7,17 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { advanceClock, type Clock, createClock } from '@/domain/playback/clock';
+import { advanceClock, type Clock, createClock, seekClock } from '@/domain/playback/clock';
 import type { Timeline } from '@/domain/playback/timeline';
 import { findBoundaryIndex, listBoundaries } from '@/domain/playback/timePoints';
+
+/** What the UI thread needs in order to set the clock. */
+interface ClockDriver {
+  liveClock: SharedValue<Clock>;
+  liveCommandCount: SharedValue<number>;
+  boundariesMs: number[];
+  receiveReport: (clock: Clock, commandCount: number) => void;
+}
 
 export interface Playback {
   timeline: Timeline;
@@ -19,8 +27,26 @@ export interface Playback {
   liveClock: SharedValue<Clock>;
   /** Applies a command, such as `togglePlaying`, from the JavaScript thread. */
   updateClock: (update: (clock: Clock) => Clock) => void;
-  /** A worklet. Sets the clock from the UI thread. */
-  setLiveClock: (clock: Clock) => void;
+  driver: ClockDriver;
+}
+
+/** Sets the clock on the UI thread, and reports it to React if it crossed a boundary or stopped. */
+function setLiveClock(driver: ClockDriver, nextClock: Clock): void {
+  'worklet';
+  const { liveClock, liveCommandCount, boundariesMs } = driver;
+  const { timeMs, isPlaying } = liveClock.get();
+  liveClock.set(nextClock);
+  const crossesBoundary =
+    findBoundaryIndex(boundariesMs, nextClock.timeMs) !== findBoundaryIndex(boundariesMs, timeMs);
+  if (crossesBoundary || nextClock.isPlaying !== isPlaying) {
+    scheduleOnRN(driver.receiveReport, nextClock, liveCommandCount.get());
+  }
+}
+
+/** Pauses at `timeMs`, from a gesture on the UI thread. */
+export function seekLiveClock(driver: ClockDriver, timeMs: number): void {
+  'worklet';
+  setLiveClock(driver, seekClock(driver.liveClock.get(), timeMs));
 }
 
 /**
@@ -30,7 +56,6 @@ export interface Playback {
 export function usePlayback(timeline: Timeline, initialSettings?: Partial<Clock>): Playback {
   const [clock, setClock] = useState(() => createClock(initialSettings));
   const liveClock = useSharedValue(clock);
-  const boundariesMs = useMemo(() => listBoundaries(timeline), [timeline]);
   const { durationMs } = timeline;
 
   // A report that left the UI thread before a command arrived there must not undo that command.
@@ -51,34 +76,24 @@ export function usePlayback(timeline: Timeline, initialSettings?: Partial<Clock>
     [liveClock, liveCommandCount],
   );
 
-  const setLiveClock = useCallback(
-    (nextClock: Clock) => {
-      'worklet';
-      const { timeMs, isPlaying } = liveClock.get();
-      liveClock.set(nextClock);
-      const crossesBoundary =
-        findBoundaryIndex(boundariesMs, nextClock.timeMs) !==
-        findBoundaryIndex(boundariesMs, timeMs);
-      if (crossesBoundary || nextClock.isPlaying !== isPlaying) {
-        scheduleOnRN(receiveReport, nextClock, liveCommandCount.get());
-      }
-    },
-    [boundariesMs, liveClock, liveCommandCount, receiveReport],
+  const driver = useMemo(
+    () => ({ liveClock, liveCommandCount, boundariesMs: listBoundaries(timeline), receiveReport }),
+    [liveClock, liveCommandCount, receiveReport, timeline],
   );
 
   // Playback is content, so it uses a frame callback: Reduce Motion would skip an animation.
   const advanceFrame = useCallback(
     ({ timeSincePreviousFrame }: FrameInfo) => {
       'worklet';
-      setLiveClock(advanceClock(liveClock.get(), durationMs, timeSincePreviousFrame ?? 0));
+      setLiveClock(driver, advanceClock(liveClock.get(), durationMs, timeSincePreviousFrame ?? 0));
     },
-    [durationMs, liveClock, setLiveClock],
+    [driver, durationMs, liveClock],
   );
   const frameCallback = useFrameCallback(advanceFrame, false);
   useEffect(() => frameCallback.setActive(clock.isPlaying), [frameCallback, clock.isPlaying]);
 
   return useMemo(
-    () => ({ timeline, clock, liveClock, updateClock, setLiveClock }),
-    [clock, liveClock, setLiveClock, timeline, updateClock],
+    () => ({ timeline, clock, liveClock, updateClock, driver }),
+    [clock, driver, liveClock, timeline, updateClock],
   );
 }

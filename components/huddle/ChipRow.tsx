@@ -36,7 +36,7 @@ function DarkChip({ choice, className }: { choice: Choice; className: string }):
       className={`h-11 min-w-12 max-w-48 px-0.5 py-1 active:opacity-60 ${className}`}
     >
       <View
-        className={`flex-1 items-center justify-center rounded-full px-3 ${isSelected ? 'bg-card' : 'bg-dark-control'}`}
+        className={`flex-1 items-center justify-center rounded-full px-2.5 ${isSelected ? 'bg-card' : 'bg-dark-control'}`}
       >
         <Text
           variant="label"

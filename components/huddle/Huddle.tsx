@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,9 +29,10 @@ interface HuddleProps {
 }
 
 export function Huddle({ plays, start, onClose }: HuddleProps): ReactElement {
-  const huddle = useHuddle(getItem(plays, 0), start);
-  const { play, playback } = huddle;
+  const { huddle, playback } = useHuddle(getItem(plays, 0), start);
+  const { play } = huddle;
   const ink = useSharedValue(EMPTY_INK);
+  const clearInk = useCallback(() => ink.set(EMPTY_INK), [ink]);
 
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -49,7 +50,7 @@ export function Huddle({ plays, start, onClose }: HuddleProps): ReactElement {
     <HuddleHeader
       huddle={huddle}
       isInSidePanel={hasSidePanel}
-      onClearInk={() => ink.set(EMPTY_INK)}
+      onClearInk={clearInk}
       onClose={onClose}
     />
   );
@@ -66,11 +67,17 @@ export function Huddle({ plays, start, onClose }: HuddleProps): ReactElement {
       <StatusBar style="light" />
       {!hasSidePanel && header}
       <View className="items-center justify-center">
-        <HuddleCourt huddle={huddle} ink={ink} view={layout.view} scale={layout.scale} />
+        <HuddleCourt
+          huddle={huddle}
+          playback={playback}
+          ink={ink}
+          view={layout.view}
+          scale={layout.scale}
+        />
       </View>
       <View className="flex-1">
         {hasSidePanel && header}
-        <HuddleCaption huddle={huddle} layout={layout} />
+        <HuddleCaption huddle={huddle} playback={playback} layout={layout} />
         <HuddleChoices plays={plays} huddle={huddle} layout={layout} />
         <View className={hasSidePanel && !layout.isTablet ? 'pl-2' : 'px-4'}>
           <View className={layout.kind === 'regular' ? '' : '-my-2'}>

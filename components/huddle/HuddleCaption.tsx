@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { CaptionText } from '@/components/court/CaptionText';
+import type { Playback } from '@/components/court/usePlayback';
 import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
 import type { typeScale } from '@/constants/theme';
@@ -19,6 +20,7 @@ import { getFollowedToken, type HuddleState } from './useHuddle';
 
 interface HuddleCaptionProps {
   huddle: HuddleState;
+  playback: Playback;
   layout: HuddleLayout;
 }
 
@@ -33,9 +35,9 @@ function getCaptionVariant({
 }
 
 /** The scene's caption or the followed player's job, then the scene's note. */
-export function HuddleCaption({ huddle, layout }: HuddleCaptionProps): ReactElement {
+export function HuddleCaption({ huddle, playback, layout }: HuddleCaptionProps): ReactElement {
   const { kind, isTablet, fitsWholeCaption } = layout;
-  const { play, focus, playback } = huddle;
+  const { play, focus } = huddle;
   const { timeline } = playback;
   const { timeMs } = playback.clock;
   const { id: sceneId, note } = getItem(
@@ -59,7 +61,7 @@ export function HuddleCaption({ huddle, layout }: HuddleCaptionProps): ReactElem
       alwaysBounceVertical={false}
       indicatorStyle="white"
       className="flex-1"
-      contentContainerClassName={`${kind === 'side' && !isTablet ? 'pl-2.5' : 'px-4'} ${fitsWholeCaption ? 'gap-1 pt-3' : ''}`}
+      contentContainerClassName={`${kind === 'side' && !isTablet ? 'pl-2.5' : 'px-4'} ${fitsWholeCaption ? 'gap-1 pt-3' : 'pt-0.5'}`}
     >
       {kind !== 'compact' && heading !== '' && (
         <Text

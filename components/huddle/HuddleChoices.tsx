@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getItem } from '@/domain/arrays';
@@ -16,7 +16,11 @@ interface HuddleChoicesProps {
 }
 
 /** The chips of a collection's plays, of the play's options, and of the players. */
-export function HuddleChoices({ plays, huddle, layout }: HuddleChoicesProps): ReactElement {
+export const HuddleChoices = memo(function HuddleChoices({
+  plays,
+  huddle,
+  layout,
+}: HuddleChoicesProps): ReactElement {
   const { play, optionId, focus, selectPlay, selectOption, toggleFollowing } = huddle;
   const isCompact = layout.kind === 'compact';
   const isNarrow = layout.kind === 'side' && !layout.isTablet;
@@ -75,4 +79,4 @@ export function HuddleChoices({ plays, huddle, layout }: HuddleChoicesProps): Re
       )}
     </View>
   );
-}
+});

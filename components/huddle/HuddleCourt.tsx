@@ -9,6 +9,7 @@ import Animated, {
 import Svg, { Path } from 'react-native-svg';
 
 import { PlaybackCourt } from '@/components/court/PlaybackCourt';
+import type { Playback } from '@/components/court/usePlayback';
 import { MIN_TOUCH_TARGET } from '@/constants/layout';
 import { colours } from '@/constants/theme';
 import { canAct, findTokenIndex } from '@/domain/actions/sceneState';
@@ -30,6 +31,7 @@ export const EMPTY_INK = 'M0 0';
 
 interface HuddleCourtProps {
   huddle: HuddleState;
+  playback: Playback;
   /** Path data, in view units. */
   ink: SharedValue<string>;
   view: CourtView;
@@ -37,7 +39,11 @@ interface HuddleCourtProps {
   scale: number;
 }
 
-function InkLayer({ ink, view, scale }: Omit<HuddleCourtProps, 'huddle'>): ReactElement {
+function InkLayer({
+  ink,
+  view,
+  scale,
+}: Omit<HuddleCourtProps, 'huddle' | 'playback'>): ReactElement {
   const animatedProps = useAnimatedProps(() => ({ d: ink.get() }));
   return (
     <View aria-hidden className="pointer-events-none absolute">
@@ -61,8 +67,14 @@ function InkLayer({ ink, view, scale }: Omit<HuddleCourtProps, 'huddle'>): React
 }
 
 /** A tap follows a player, and a drag is temporary ink. */
-export function HuddleCourt({ huddle, ink, view, scale }: HuddleCourtProps): ReactElement {
-  const { play, focus, playback, toggleFollowing } = huddle;
+export function HuddleCourt({
+  huddle,
+  playback,
+  ink,
+  view,
+  scale,
+}: HuddleCourtProps): ReactElement {
+  const { play, focus, toggleFollowing } = huddle;
   const { timeline, liveClock } = playback;
   const { tokens } = getItem(play.scenes, 0);
 

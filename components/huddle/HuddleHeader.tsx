@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -16,7 +16,7 @@ interface HuddleHeaderProps {
   onClose: () => void;
 }
 
-export function HuddleHeader({
+export const HuddleHeader = memo(function HuddleHeader({
   huddle,
   isInSidePanel,
   onClearInk,
@@ -60,4 +60,4 @@ export function HuddleHeader({
       </View>
     </View>
   );
-}
+});

@@ -74,7 +74,12 @@ export function layOutHuddle(
   }
   if (view.courtSide === 'FULL' && !isTablet) {
     const freeHeight = getFreeHeight('compact', Math.min(choiceRowCount, 1));
-    const scale = getScale(width, freeHeight - CAPTION_HEIGHTS.compact * fontScale);
+    // A note gets the room of the chip row, if there is none.
+    const fitsNote = choiceRowCount === 0 && play.scenes.some(({ note }) => note !== '');
+    const scale = getScale(
+      width,
+      freeHeight - CAPTION_HEIGHTS[fitsNote ? 'regular' : 'compact'] * fontScale,
+    );
     return { kind: 'compact', isTablet, view, scale, playerRowCount: 0, fitsWholeCaption: false };
   }
 

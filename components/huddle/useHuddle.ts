@@ -21,7 +21,6 @@ export interface HuddleState {
   optionId: string | undefined;
   isMirrored: boolean;
   focus: Focus;
-  playback: Playback;
   selectPlay: (play: Play) => void;
   selectOption: (optionId: string) => void;
   /** Stops following if `tokenIndex` is null or is already followed. */
@@ -42,7 +41,10 @@ function findSamePlayer(play: Play, token: Token | undefined): number | null {
   return index === -1 ? null : index;
 }
 
-export function useHuddle(firstPlay: Play, start: HuddleStart): HuddleState {
+export function useHuddle(
+  firstPlay: Play,
+  start: HuddleStart,
+): { huddle: HuddleState; playback: Playback } {
   const [storedPlay, setStoredPlay] = useState(firstPlay);
   const [chosenOptionId, setChosenOptionId] = useState(start.optionId);
   const [isMirrored, setIsMirrored] = useState(false);
@@ -65,33 +67,38 @@ export function useHuddle(firstPlay: Play, start: HuddleStart): HuddleState {
     }));
   }, []);
 
-  return {
-    play,
-    optionId,
-    isMirrored,
-    focus,
-    playback,
-    toggleFollowing,
-    selectPlay(nextPlay): void {
-      setStoredPlay(nextPlay);
-      setChosenOptionId(null);
-      setFocus({
-        ...focus,
-        followedIndex: findSamePlayer(nextPlay, getFollowedToken(play, focus)),
-      });
-      playback.updateClock((clock) => seekClock(clock, 0));
-    },
-    selectOption(nextOptionId): void {
-      setChosenOptionId(nextOptionId);
-      playback.updateClock((clock) => switchOption(clock, play, timeline));
-    },
-    toggleDefence(): void {
-      const isDefenderFollowed = getFollowedToken(play, focus)?.kind === 'DEFENCE';
-      setFocus({
-        followedIndex: isDefenderFollowed ? null : focus.followedIndex,
-        isDefenceHidden: !focus.isDefenceHidden,
-      });
-    },
-    toggleMirror: (): void => setIsMirrored(!isMirrored),
-  };
+  // This keeps its identity during playback, so that the header and the chips do not render.
+  const { updateClock } = playback;
+  const huddle = useMemo(
+    (): HuddleState => ({
+      play,
+      optionId,
+      isMirrored,
+      focus,
+      toggleFollowing,
+      selectPlay(nextPlay): void {
+        setStoredPlay(nextPlay);
+        setChosenOptionId(null);
+        setFocus({
+          ...focus,
+          followedIndex: findSamePlayer(nextPlay, getFollowedToken(play, focus)),
+        });
+        updateClock((clock) => seekClock(clock, 0));
+      },
+      selectOption(nextOptionId): void {
+        setChosenOptionId(nextOptionId);
+        updateClock((clock) => switchOption(clock, play, timeline, nextOptionId));
+      },
+      toggleDefence(): void {
+        const isDefenderFollowed = getFollowedToken(play, focus)?.kind === 'DEFENCE';
+        setFocus({
+          followedIndex: isDefenderFollowed ? null : focus.followedIndex,
+          isDefenceHidden: !focus.isDefenceHidden,
+        });
+      },
+      toggleMirror: (): void => setIsMirrored(!isMirrored),
+    }),
+    [focus, isMirrored, optionId, play, timeline, toggleFollowing, updateClock],
+  );
+  return { huddle, playback };
 }

@@ -3,9 +3,8 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Playback } from '@/components/court/usePlayback';
+import { type Playback, seekLiveClock } from '@/components/court/usePlayback';
 import { formatPoint, formatPolyline } from '@/domain/diagram/pathData';
-import { seekClock } from '@/domain/playback/clock';
 import type { Point } from '@/domain/schemas/play';
 import { useBackGestureGuard } from '@/hooks/useBackGestureGuard';
 
@@ -14,7 +13,7 @@ const MIN_DRAG_DISTANCE = 6;
 
 /** A drag pauses playback and extends `ink`, on the UI thread. `onTap` receives view units. */
 export function useHuddleGesture(
-  { liveClock, setLiveClock }: Playback,
+  { liveClock, driver }: Playback,
   ink: SharedValue<string>,
   scale: number,
   onTap: (point: Point) => void,
@@ -37,13 +36,14 @@ export function useHuddleGesture(
         scheduleOnRN(reportTouchStart);
       })
       .onStart((event) => {
-        setLiveClock(seekClock(liveClock.get(), liveClock.get().timeMs));
+        seekLiveClock(driver, liveClock.get().timeMs);
         ink.set(ink.get() + formatPolyline([touchStart.get(), getViewPoint(event)]));
       })
       .onUpdate((event) => ink.set(`${ink.get()}L${formatPoint(getViewPoint(event))}`))
-      .onFinalize((_event, isCompleted) =>
-        scheduleOnRN(isCompleted ? reportTouchCompleted : reportTouchEnd),
-      );
+      .onEnd((_event, isCompleted) => {
+        if (isCompleted) scheduleOnRN(reportTouchCompleted);
+      })
+      .onFinalize(() => scheduleOnRN(reportTouchEnd));
 
     const tap = Gesture.Tap()
       .withTestId('huddle-tap')
@@ -63,7 +63,7 @@ export function useHuddleGesture(
     reportTouchEnd,
     reportTouchStart,
     scale,
-    setLiveClock,
+    driver,
     touchStart,
   ]);
 }

@@ -1,6 +1,7 @@
 import { getItem } from '@/domain/arrays';
 import type { PlayContent } from '@/domain/schemas/play';
 
+import { buildTimeline } from './buildTimeline';
 import { PLAYBACK_SPEEDS, type Timeline } from './timeline';
 import { listStepTimes } from './timePoints';
 
@@ -63,16 +64,25 @@ export function stepBackward(clock: Clock, timeline: Timeline): Clock {
   return seekClock(clock, earlierTimesMs.at(-1) ?? 0);
 }
 
+/** Options can start at different times: the last shared scene ends by moving to their starts. */
+function getOptionStartMs(play: PlayContent, { scenes, durationMs }: Timeline): number {
+  const sharedSceneCount = play.scenes.filter(({ optionId }) => optionId === null).length;
+  return scenes[sharedSceneCount]?.startMs ?? durationMs;
+}
+
 /**
- * Returns the clock after a change of option. In a shared scene it is unchanged; after them it
- * plays the new option from its start. `timeline` is that of either option.
+ * Returns the clock after a change from `timeline` to that of `optionId`. In a shared scene it is
+ * unchanged; after them it plays the new option from its start.
  */
-export function switchOption(clock: Clock, play: PlayContent, { scenes }: Timeline): Clock {
-  const branch = scenes.find(
-    ({ sceneIndex }) => getItem(play.scenes, sceneIndex).optionId !== null,
-  );
-  if (!branch || clock.timeMs < branch.startMs) return clock;
-  return { ...clock, timeMs: branch.startMs, isPlaying: true, stepEndMs: null };
+export function switchOption(
+  clock: Clock,
+  play: PlayContent,
+  timeline: Timeline,
+  optionId: string | undefined,
+): Clock {
+  if (clock.timeMs < getOptionStartMs(play, timeline)) return clock;
+  const timeMs = getOptionStartMs(play, buildTimeline(play, optionId));
+  return { ...clock, timeMs, isPlaying: true, stepEndMs: null };
 }
 
 export function toggleLooping(clock: Clock): Clock {

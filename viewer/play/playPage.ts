@@ -58,9 +58,10 @@ export function createPlayPage(): PlayPage {
   addChipListener('players', (player) => applyChoice({ player }));
   addChipListener('options', (option) => {
     const { presentation, clock } = playback;
-    if (presentation) {
-      applyChoice({ option }, switchOption(clock, presentation.play, presentation.timeline));
-    }
+    if (!presentation) return;
+    const { play, timeline } = presentation;
+    const optionId = play.options[Number(option) - 1]?.id;
+    applyChoice({ option }, switchOption(clock, play, timeline, optionId));
   });
   addClickListener('court', (event) => {
     const { presentation, clock } = playback;

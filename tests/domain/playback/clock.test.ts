@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { moveToken } from '@/domain/play/tokenEdits';
 import { buildTimeline } from '@/domain/playback/buildTimeline';
 import {
   advanceClock,
@@ -116,13 +117,27 @@ describe('a change of option', () => {
   it('keeps the time in a shared scene', () => {
     const clock = createClock({ timeMs: roll.startMs });
 
-    expect(switchOption(clock, play, timeline)).toEqual(clock);
+    expect(switchOption(clock, play, timeline, play.options[1].id)).toEqual(clock);
   });
 
   it('plays the option from its start once the shared scenes have ended', () => {
-    const clock = switchOption(createClock({ timeMs: durationMs }), play, timeline);
+    const clock = switchOption(
+      createClock({ timeMs: durationMs }),
+      play,
+      timeline,
+      play.options[1].id,
+    );
 
     expect(clock).toMatchObject({ timeMs: optionStartMs, isPlaying: true });
+  });
+
+  it('goes to the later start of an option that first moves a player', () => {
+    const movedPlay = moveToken(play, 2, 0, [16, 2]);
+    const optionId = movedPlay.options[1].id;
+
+    const clock = switchOption(createClock({ timeMs: durationMs }), movedPlay, timeline, optionId);
+
+    expect(clock.timeMs).toBe(buildTimeline(movedPlay, optionId).scenes[1].startMs);
   });
 });
 
