@@ -15,7 +15,11 @@ CREATE TABLE collections (
   name bytea NOT NULL DEFAULT ''
 );
 
+-- Downloads read slices, and a slice of a value that PostgreSQL compressed costs as much as all of it.
+ALTER TABLE backups ALTER COLUMN document SET STORAGE EXTERNAL;
+
 -- Down Migration
 
+ALTER TABLE backups ALTER COLUMN document SET STORAGE EXTENDED;
 DROP TABLE collections;
 ALTER TABLE plays DROP COLUMN version, DROP COLUMN name;

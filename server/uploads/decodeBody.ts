@@ -16,10 +16,13 @@ export function createInvalidJsonError(): HttpError {
   return new HttpError(400, 'body: Expected UTF-8 JSON, plain or gzipped');
 }
 
+export function hasGzipSignature(body: Uint8Array): boolean {
+  return body[0] === 0x1f && body[1] === 0x8b;
+}
+
 /** Returns the content of a plain or gzipped body, or throws a 400 or 413. */
 export async function decompressBody(body: Uint8Array, maxBytes: number): Promise<Uint8Array> {
-  const hasGzipSignature = body[0] === 0x1f && body[1] === 0x8b;
-  if (!hasGzipSignature) return body;
+  if (!hasGzipSignature(body)) return body;
 
   const gunzip = createGunzip({ chunkSize: GUNZIP_CHUNK_BYTES }).end(body);
   const content = await readChunks(gunzip, maxBytes).catch((error: unknown) => {

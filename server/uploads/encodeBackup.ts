@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { MAX_BACKUP_BYTES } from '@/domain/limits';
 import { describeSchemaError } from '@/domain/schemas/describeSchemaError';
 
-import { decodeText, decompressBody } from './decodeBody';
+import { decodeText, decompressBody, hasGzipSignature } from './decodeBody';
 import { readEnvelope } from './readEnvelope';
 import { createTaskHandler } from './workerPool';
 import { HttpError } from '../http/httpError';
@@ -20,13 +20,13 @@ const envelopeSchema = z.object({
   plays: z.array(z.unknown()),
 });
 
-/** Returns the gzipped JSON to store. It keeps every byte of the JSON, and none of the client's gzip. */
+/** Returns the gzipped JSON to store. It keeps the fields that this server does not know. */
 async function encodeBackup(body: Uint8Array): Promise<Uint8Array> {
   const json = await decompressBody(body, MAX_BACKUP_BYTES);
   const envelope = readEnvelope(decodeText(json), Object.keys(envelopeSchema.shape));
   const { error } = envelopeSchema.safeParse(envelope);
   if (error) throw new HttpError(400, describeSchemaError(error));
-  return gzipSync(json);
+  return hasGzipSignature(body) ? body : gzipSync(body);
 }
 
 export default createTaskHandler(encodeBackup);
