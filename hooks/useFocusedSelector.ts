@@ -1,4 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useReducer } from 'react';
 
 import type { RootState } from '@/store/rootReducer';
 
@@ -12,6 +13,12 @@ export function useFocusedSelector<Selected>(
   selector: (state: RootState) => Selected,
   isEqual: (previous: Selected, next: Selected) => boolean = Object.is,
 ): Selected {
-  const isFocused = useIsFocused();
-  return useAppSelector(selector, (previous, next) => !isFocused || isEqual(previous, next));
+  const navigation = useNavigation();
+  // `useIsFocused` would also render the screen as it is covered, while the next one is opening.
+  const [, countFocus] = useReducer((focusCount: number) => focusCount + 1, 0);
+  useEffect(() => navigation.addListener('focus', () => countFocus()), [navigation]);
+  return useAppSelector(
+    selector,
+    (previous, next) => !navigation.isFocused() || isEqual(previous, next),
+  );
 }

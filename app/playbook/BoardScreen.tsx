@@ -11,11 +11,16 @@ import { boardClosed } from '@/store/board/boardSlice';
 import { openBoard } from '@/store/board/openBoard';
 import { flushAutosave } from '@/store/persistence/autosave';
 
+function OpenBoard(): ReactElement {
+  const play = useAppSelector(selectOpenPlay);
+  return play ? <Board play={play} /> : <DetailHeader title="" />;
+}
+
 export function BoardScreen({ route }: RootScreenProps<'Board'>): ReactElement {
   const { playId } = route.params;
   const dispatch = useAppDispatch();
   const { device } = useServices();
-  const play = useAppSelector(selectOpenPlay);
+  const isOpen = useAppSelector((state) => state.board.playId === playId);
 
   useLayoutEffect(() => {
     dispatch(openBoard(playId));
@@ -26,9 +31,5 @@ export function BoardScreen({ route }: RootScreenProps<'Board'>): ReactElement {
   }, [dispatch, playId]);
   useEffect(() => device.keepScreenAwake(), [device]);
 
-  return (
-    <Screen isFullWidth>
-      {play?.id === playId ? <Board key={playId} play={play} /> : <DetailHeader title="" />}
-    </Screen>
-  );
+  return <Screen isFullWidth>{isOpen && <OpenBoard key={playId} />}</Screen>;
 }

@@ -3,7 +3,47 @@ import Svg, { G, Path, Text } from 'react-native-svg';
 
 import { fontFamilies } from '@/constants/theme';
 import { formatPoint } from '@/domain/diagram/pathData';
-import type { Diagram, Shape } from '@/domain/diagram/shapes';
+import type { Diagram, PathShape, Shape, TextShape } from '@/domain/diagram/shapes';
+
+/** Its props are primitives, so a path that an edit leaves alone, such as the floor, is skipped. */
+const PathView = memo(function PathView({
+  pathData,
+  fill = 'none',
+  stroke,
+  strokeWidth,
+  dashes,
+  opacity,
+}: Omit<PathShape, 'dashArray'> & { dashes?: string }): ReactElement {
+  return (
+    <Path
+      // On iOS, a mounted Path keeps its dashes when `strokeDasharray` is removed.
+      key={dashes ? 'dashed' : 'solid'}
+      d={pathData}
+      fill={fill}
+      stroke={stroke}
+      strokeWidth={strokeWidth}
+      strokeDasharray={dashes?.split(',').map(Number)}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+      opacity={opacity}
+    />
+  );
+});
+
+const TextView = memo(function TextView({ text, x, y, fill, fontSize }: TextShape): ReactElement {
+  return (
+    <Text
+      x={x}
+      y={y}
+      fill={fill}
+      fontSize={fontSize}
+      fontFamily={fontFamilies.bold}
+      textAnchor="middle"
+    >
+      {text}
+    </Text>
+  );
+});
 
 function renderShape(shape: Shape, index: number): ReactElement {
   switch (shape.kind) {
@@ -14,34 +54,11 @@ function renderShape(shape: Shape, index: number): ReactElement {
         </G>
       );
     case 'text':
-      return (
-        <Text
-          key={index}
-          x={shape.x}
-          y={shape.y}
-          fill={shape.fill}
-          fontSize={shape.fontSize}
-          fontFamily={fontFamilies.bold}
-          textAnchor="middle"
-        >
-          {shape.text}
-        </Text>
-      );
-    case 'path':
-      return (
-        <Path
-          // On iOS, a mounted Path keeps its dashes when `strokeDasharray` is removed.
-          key={shape.dashArray ? `${index}-dashed` : index}
-          d={shape.pathData}
-          fill={shape.fill ?? 'none'}
-          stroke={shape.stroke}
-          strokeWidth={shape.strokeWidth}
-          strokeDasharray={shape.dashArray}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-          opacity={shape.opacity}
-        />
-      );
+      return <TextView key={index} {...shape} />;
+    case 'path': {
+      const { dashArray, ...path } = shape;
+      return <PathView key={index} {...path} dashes={dashArray?.join()} />;
+    }
   }
 }
 

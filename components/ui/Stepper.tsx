@@ -11,6 +11,8 @@ interface StepperProps {
   max: number;
   step?: number;
   formatValue?: (value: number) => string;
+  /** Reserves room for a value in words, so that the buttons stay put as it changes. */
+  hasWideValue?: boolean;
   onChange: (value: number) => void;
 }
 
@@ -21,6 +23,7 @@ export function Stepper({
   max,
   step = 1,
   formatValue = String,
+  hasWideValue = false,
   onChange,
 }: StepperProps): ReactElement {
   function changeValue(nextValue: number): void {
@@ -40,7 +43,10 @@ export function Stepper({
         isDisabled={value <= min}
         onPress={() => changeValue(Math.max(min, value - step))}
       />
-      <Text variant="heading-sm" className="min-w-16 text-center">
+      <Text
+        variant="heading-sm"
+        className={`text-center ${hasWideValue ? 'min-w-28' : 'min-w-16'}`}
+      >
         {formatValue(value)}
       </Text>
       <IconButton

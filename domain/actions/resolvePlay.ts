@@ -10,6 +10,8 @@ type SceneList = Pick<PlayContent, 'scenes'>;
 
 /** Scenes are immutable, so an edit resolves only those that it changed. */
 const lastResultByScene = new WeakMap<SceneSnapshot, ResolvedScene>();
+/** A scene that was only renumbered, or given another note or pace, has the same actions. */
+const lastResultByTokens = new WeakMap<SceneSnapshot['tokens'], ResolvedScene>();
 
 /** Returns the index of the scene that plays before `sceneIndex`, or null for the first. */
 export function findPreviousSceneIndex({ scenes }: SceneList, sceneIndex: number): number | null {
@@ -55,16 +57,19 @@ export function resolveStoredScene(
   previous?: ResolvedScene,
 ): ResolvedScene {
   const pendingScreens = previous ? listCarriedScreens(previous, scene) : [];
-  const lastResult = lastResultByScene.get(scene);
-  if (
-    lastResult?.start.format === court.format &&
+  const lastResult = lastResultByScene.get(scene) ?? lastResultByTokens.get(scene.tokens);
+  const isReusable =
+    lastResult?.scene.drawings === scene.drawings &&
+    lastResult.start.format === court.format &&
     lastResult.start.defence === court.defence &&
-    JSON.stringify(lastResult.start.pendingScreens) === JSON.stringify(pendingScreens)
-  ) {
-    return lastResult;
-  }
-  const result = resolveScene(scene, createSceneState(court, scene.tokens, pendingScreens));
+    JSON.stringify(lastResult.start.pendingScreens) === JSON.stringify(pendingScreens);
+  if (isReusable && lastResult.scene === scene) return lastResult;
+
+  const result = isReusable
+    ? { ...lastResult, scene }
+    : resolveScene(scene, createSceneState(court, scene.tokens, pendingScreens));
   lastResultByScene.set(scene, result);
+  lastResultByTokens.set(scene.tokens, result);
   return result;
 }
 

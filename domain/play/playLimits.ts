@@ -6,25 +6,29 @@ import {
   MAX_SCENE_COUNT,
   MAX_TOKEN_COUNT,
 } from '@/domain/limits';
-import type { Play, Scene } from '@/domain/schemas/play';
+import type { Play } from '@/domain/schemas/play';
 
-/** Scenes are immutable, so an edit measures only those that it changed. */
-const byteCountByScene = new WeakMap<Scene, number>();
+/** Token and drawing lists are immutable, so an edit measures only those that it changed. */
+const byteCountByList = new WeakMap<object[], number>();
 
 function countJsonBytes(value: object): number {
   return new TextEncoder().encode(JSON.stringify(value)).length;
 }
 
+/** Returns how much longer `list` is, as JSON, than an empty list. */
+function countItemBytes(list: object[]): number {
+  const byteCount = byteCountByList.get(list) ?? countJsonBytes(list) - '[]'.length;
+  byteCountByList.set(list, byteCount);
+  return byteCount;
+}
+
 /** Returns the UTF-8 length of `play` as JSON. */
 function countPlayBytes(play: Play): number {
-  const separatorCount = play.scenes.length - 1;
-  let byteCount = countJsonBytes({ ...play, scenes: [] }) + separatorCount;
-  for (const scene of play.scenes) {
-    const sceneByteCount = byteCountByScene.get(scene) ?? countJsonBytes(scene);
-    byteCountByScene.set(scene, sceneByteCount);
-    byteCount += sceneByteCount;
-  }
-  return byteCount;
+  const emptyScenes = play.scenes.map((scene) => ({ ...scene, tokens: [], drawings: [] }));
+  return play.scenes.reduce(
+    (total, { tokens, drawings }) => total + countItemBytes(tokens) + countItemBytes(drawings),
+    countJsonBytes({ ...play, scenes: emptyScenes }),
+  );
 }
 
 /** Returns a message for the coach that names the limit that `play` exceeds, or null. */

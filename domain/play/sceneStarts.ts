@@ -59,21 +59,31 @@ function positionDefenders(play: Play, tokens: Token[]): Token[] {
   return moveBallsToHolders(positionedTokens);
 }
 
-/** What each scene's start was last derived from, so that an edit skips the scenes that it spares. */
-const sourcesByScene = new WeakMap<Scene, { previous?: ResolvedScene; defence: Play['defence'] }>();
+interface StartSources extends Pick<Scene, 'startsWithFade'>, Pick<Play, 'defence'> {
+  previousEnd: SceneState | undefined;
+}
 
-function deriveStart(play: Play, scene: Scene, order: number, previous?: ResolvedScene): Scene {
-  const sources = sourcesByScene.get(scene);
-  if (sources?.defence === play.defence && sources.previous === previous && scene.order === order) {
-    return scene;
+/** What each scene's tokens were last derived from, so that an edit skips those that it spares. */
+const sourcesByTokens = new WeakMap<Token[], StartSources>();
+
+function deriveTokens(play: Play, scene: Scene, previousEnd?: SceneState): Token[] {
+  const { startsWithFade } = scene;
+  const sources = sourcesByTokens.get(scene.tokens);
+  if (
+    sources?.defence === play.defence &&
+    sources.previousEnd === previousEnd &&
+    sources.startsWithFade === startsWithFade
+  ) {
+    return scene.tokens;
   }
-  const inheritedTokens = previous
-    ? scene.tokens.map((token, index) => inheritStart(token, index, scene, previous.end))
+  const inheritedTokens = previousEnd
+    ? scene.tokens.map((token, index) => inheritStart(token, index, scene, previousEnd))
     : scene.tokens;
-  const tokens = positionDefenders(play, moveBallsToHolders(inheritedTokens));
-  const hasSameTokens = tokens.every((token, index) => token === scene.tokens[index]);
-  if (hasSameTokens) return scene.order === order ? scene : { ...scene, order };
-  return { ...scene, order, tokens };
+  const derivedTokens = positionDefenders(play, moveBallsToHolders(inheritedTokens));
+  const hasSameTokens = derivedTokens.every((token, index) => token === scene.tokens[index]);
+  const tokens = hasSameTokens ? scene.tokens : derivedTokens;
+  sourcesByTokens.set(tokens, { previousEnd, startsWithFade, defence: play.defence });
+  return tokens;
 }
 
 /**
@@ -84,8 +94,9 @@ export function setScenes(play: Play, scenes: Scene[]): Play {
   const resolvedScenes: ResolvedScene[] = [];
   const derivedScenes = scenes.map((scene, sceneIndex) => {
     const previous = resolvedScenes[findPreviousSceneIndex({ scenes }, sceneIndex) ?? -1];
-    const derivedScene = deriveStart(play, scene, sceneIndex, previous);
-    sourcesByScene.set(derivedScene, { previous, defence: play.defence });
+    const tokens = deriveTokens(play, scene, previous?.end);
+    const isUnchanged = tokens === scene.tokens && sceneIndex === scene.order;
+    const derivedScene = isUnchanged ? scene : { ...scene, order: sceneIndex, tokens };
     resolvedScenes.push(resolveStoredScene(play, derivedScene, previous));
     return derivedScene;
   });

@@ -1,8 +1,16 @@
 import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
-import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native';
+import {
+  FlatList,
+  type LayoutChangeEvent,
+  type ListRenderItemInfo,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  StyleSheet,
+} from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
 
+import { clampValue } from '@/domain/geometry/points';
 import { useAppSelector, useAppStore } from '@/hooks/storeHooks';
 import {
   selectOpenPlay,
@@ -18,8 +26,12 @@ import { SceneThumbnail } from './SceneThumbnail';
 // In points.
 const HALF_COURT_CELL_WIDTH = 55;
 const FULL_COURT_CELL_WIDTH = 83;
-/** As many as a phone shows. A wider strip renders the others after its layout. */
-const INITIAL_CELL_COUNT = 3;
+/** How much of each neighbour the strip keeps in view beside the current scene. */
+const NEIGHBOUR_MARGIN = 28;
+
+/** The rendered part of the list, in strip widths, and the cells that fill it on a phone. */
+const WINDOW_SIZE = 2;
+const INITIAL_CELL_COUNT = 5;
 
 function selectShownSceneIds(state: RootState): string[] {
   const scenes = selectOpenPlay(state)?.scenes ?? [];
@@ -38,6 +50,7 @@ export function SceneStrip(): ReactElement {
   const currentIndex = useAppSelector(selectStripIndex);
   const cellWidth = useAppSelector(selectCellWidth);
   const listRef = useRef<FlatList<string>>(null);
+  const viewport = useRef({ offset: 0, width: 0 });
   const drag = useSharedValue<CellDrag | null>(null);
 
   const cells = useMemo(
@@ -55,12 +68,25 @@ export function SceneStrip(): ReactElement {
     ),
     [cellWidth],
   );
-  const centreCurrentScene = useCallback(() => {
-    if (currentIndex >= 0) {
-      listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5 });
-    }
-  }, [currentIndex]);
-  useEffect(centreCurrentScene, [centreCurrentScene]);
+  const revealCurrentScene = useCallback(() => {
+    const { offset, width } = viewport.current;
+    const margin = clampValue((width - cellWidth) / 2, 0, NEIGHBOUR_MARGIN);
+    const cellOffset = currentIndex * cellWidth;
+    const minOffset =
+      Math.min(cellOffset + cellWidth + margin, sceneIds.length * cellWidth) - width;
+    const nextOffset = Math.max(0, Math.min(Math.max(offset, minOffset), cellOffset - margin));
+    if (nextOffset !== offset) listRef.current?.scrollToOffset({ offset: nextOffset });
+  }, [cellWidth, currentIndex, sceneIds.length]);
+  useEffect(revealCurrentScene, [revealCurrentScene]);
+
+  function handleLayout(event: LayoutChangeEvent): void {
+    viewport.current.width = event.nativeEvent.layout.width;
+    revealCurrentScene();
+  }
+
+  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+    viewport.current.offset = event.nativeEvent.contentOffset.x;
+  }
 
   return (
     <ReorderableCellsContext value={cells}>
@@ -77,9 +103,10 @@ export function SceneStrip(): ReactElement {
         CellRendererComponent={ReorderableCell}
         getItemLayout={(_, index) => ({ index, length: cellWidth, offset: index * cellWidth })}
         initialNumToRender={INITIAL_CELL_COUNT}
-        windowSize={2}
-        onLayout={centreCurrentScene}
-        onContentSizeChange={centreCurrentScene}
+        windowSize={WINDOW_SIZE}
+        onLayout={handleLayout}
+        onScroll={handleScroll}
+        onContentSizeChange={revealCurrentScene}
       />
     </ReorderableCellsContext>
   );

@@ -34,6 +34,7 @@ export function PaceStepper({ paceMs, onChange }: PaceStepperProps): ReactElemen
   return (
     <Stepper
       label="Pace"
+      hasWideValue
       value={pacesMs.indexOf(paceMs)}
       min={0}
       max={pacesMs.length - 1}

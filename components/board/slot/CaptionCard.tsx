@@ -75,7 +75,7 @@ export function CaptionCard({ play, sceneIndex, isCompact }: CaptionCardProps): 
           aria-label={`${sceneTitle}: ${description || hint}`}
           accessibilityHint="Opens the scene's actions and note"
           onPress={() => dispatch(sheetOpened({ kind: 'scene' }))}
-          className={`grow justify-center py-1.5 pl-3 active:opacity-60 ${isCompact ? 'pr-9' : 'pr-3'}`}
+          className={`grow justify-center py-1 pl-3 active:opacity-60 ${isCompact ? 'pr-9' : 'pr-3'}`}
         >
           {!isCompact && (
             <Text
@@ -83,7 +83,7 @@ export function CaptionCard({ play, sceneIndex, isCompact }: CaptionCardProps): 
               variant="footnote"
               weight="medium"
               colour="foreground-secondary"
-              className="mb-1"
+              className="mb-0.5"
             >
               {getHeading(sceneTitle, resolved)}
             </Text>
@@ -99,7 +99,7 @@ export function CaptionCard({ play, sceneIndex, isCompact }: CaptionCardProps): 
             </Text>
           )}
           {caption.length > 0 && <CaptionText {...textProps} caption={caption} />}
-          <View className="absolute right-2.5 top-2">
+          <View className="absolute right-2.5 top-1.5">
             <Icon name="format-list-numbered" size={18} colour="foreground-secondary" />
           </View>
         </Pressable>

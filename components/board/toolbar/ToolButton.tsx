@@ -10,7 +10,7 @@ import { type ColourName, colours, typeScale } from '@/constants/theme';
 import type { ArrowType } from '@/domain/actions/drawingTypes';
 import { buildArrowIcon } from '@/domain/diagram/arrowShapes';
 
-const GLYPH_HEIGHT = 24;
+const GLYPH_HEIGHT = 22;
 const ARROW_GLYPH_WIDTH = 28;
 /** The narrowest button, in points, that fits "Rectangle" at the caption size. */
 const FULL_LABEL_WIDTH = 54;
@@ -22,7 +22,10 @@ function ToolIcon({ glyph, colour }: { glyph: ToolGlyph; colour: ColourName }): 
   if ('iconName' in glyph) return <Icon name={glyph.iconName} colour={colour} />;
   if ('swatchColour' in glyph) {
     return (
-      <View className="h-5 w-5 rounded-full" style={{ backgroundColor: glyph.swatchColour }} />
+      <View
+        className="mt-px h-5 w-5 rounded-full"
+        style={{ backgroundColor: glyph.swatchColour }}
+      />
     );
   }
   return (
@@ -65,12 +68,10 @@ export function ToolButton({
       accessibilityLargeContentTitle={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`h-[46px] items-center justify-center rounded-control ${isSelected ? 'bg-brand' : ''} ${getPressableClassName(isDisabled)}`}
+      className={`h-[46px] items-center justify-between rounded-control pb-1 pt-[5px] ${isSelected ? 'bg-brand' : ''} ${getPressableClassName(isDisabled)}`}
       style={{ width }}
     >
-      <View className="justify-center" style={{ height: GLYPH_HEIGHT }}>
-        <ToolIcon glyph={glyph} colour={colour} />
-      </View>
+      <ToolIcon glyph={glyph} colour={colour} />
       <Text
         variant="caption"
         colour={colour}
