@@ -12,8 +12,10 @@ import { PictureView } from './PictureView';
 // As fractions of the window.
 const MAX_WIDTH_RATIO = 0.8;
 const HEIGHT_RATIO = 0.3;
-/** In points. */
+// In points.
 const PADDING = 8;
+/** A shorter window, such as a phone's in landscape, has room only for the choices. */
+const MIN_WINDOW_HEIGHT = 500;
 
 interface ScenePreviewProps {
   play: Play;
@@ -26,10 +28,12 @@ export const ScenePreview = memo(function ScenePreview({
   play,
   sceneIndex,
   isShowingNames,
-}: ScenePreviewProps): ReactElement {
+}: ScenePreviewProps): ReactElement | null {
   const squads = useAppSelector((state) => state.squads);
   const links = useAppSelector((state) => state.links);
   const window = useWindowDimensions();
+  if (window.height < MIN_WINDOW_HEIGHT) return null;
+
   const shownPlay = isShowingNames
     ? play
     : removePlayerNames(play, listExportPlayers({ squads, links }, [play]));

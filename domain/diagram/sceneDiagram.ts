@@ -40,7 +40,12 @@ export function layOutLabels(resolved: ResolvedScene, view: CourtView): Label[] 
   return [...names, ...layOutTexts(drawings, view)];
 }
 
-function buildSceneShapes(resolved: ResolvedScene, view: CourtView): Shape[] {
+/** Returns what is painted on the court. */
+export function buildSceneShapes(
+  resolved: ResolvedScene,
+  view: CourtView,
+  { hasLabels = true } = {},
+): Shape[] {
   const { tokens } = resolved.scene;
   const viewPositions = getViewPositions(resolved.start, view);
   const visibleTokens = getPaintOrder(tokens)
@@ -56,6 +61,7 @@ function buildSceneShapes(resolved: ResolvedScene, view: CourtView): Shape[] {
   }
 
   return [
+    ...(hasLabels ? layOutLabels(resolved, view).map(buildLabelShape) : []),
     ...buildDrawingShapes(resolved, view),
     ...buildOrderLetterShapes(resolved, view),
     ...visibleTokens.map(({ token, origin }): Shape => ({
@@ -67,15 +73,10 @@ function buildSceneShapes(resolved: ResolvedScene, view: CourtView): Shape[] {
 }
 
 /** Returns a still picture of a scene. A thumbnail has no text, and one shape for each style. */
-export function buildSceneDiagram(
-  resolved: ResolvedScene,
-  view: CourtView,
-  { hasLabels = !view.isThumbnail } = {},
-): Diagram {
-  const labelShapes = hasLabels ? layOutLabels(resolved, view).map(buildLabelShape) : [];
+export function buildSceneDiagram(resolved: ResolvedScene, view: CourtView): Diagram {
   return {
     width: view.width,
     height: view.height,
-    shapes: [...buildCourtShapes(view), ...labelShapes, ...buildSceneShapes(resolved, view)],
+    shapes: [...buildCourtShapes(view), ...buildSceneShapes(resolved, view)],
   };
 }

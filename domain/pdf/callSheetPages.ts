@@ -8,8 +8,8 @@ import { getThumbnailSceneIndex } from '@/domain/playbook/playList';
 import type { Play } from '@/domain/schemas/play';
 import { normalizeLine } from '@/domain/text';
 
+import { type PageLayout, shortenText } from './pageLayout';
 import { renderPage } from './pageMarkup';
-import { type PageLayout, shortenText } from './pagination';
 
 const LAYOUT: PageLayout = { name: 'calls', columnCount: 3, rowCount: 4 };
 /** Keeps numbers legible on a court a third of the page wide. */

@@ -3,7 +3,7 @@ import { ARROW_LEGEND } from '@/domain/actions/drawingTypes';
 import { buildArrowIcon } from '@/domain/diagram/arrowShapes';
 import { renderShapes } from '@/domain/diagram/svgMarkup';
 
-import type { PageLayout } from './pagination';
+import type { PageLayout } from './pageLayout';
 
 /** Renders one page when called, so that a long document can be built in time slices. */
 export type PageRenderer = () => string;

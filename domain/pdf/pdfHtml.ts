@@ -14,7 +14,7 @@ import { renderCall, renderCallSheetPages } from './callSheetPages';
 import { renderLegendSymbols } from './pageMarkup';
 import type { Paper } from './paper';
 import { buildPdfStyles } from './pdfStyles';
-import { listPlayPages, renderContents } from './playbookPages';
+import { listPlayPages, renderContents, renderCourtSymbols } from './playbookPages';
 
 export type PdfLayout = 'playbook' | 'callSheet';
 
@@ -28,7 +28,7 @@ interface PdfDocument {
 /** Android's WebView loads HTML as a base64 URL of at most 20 MiB, and ignores a longer one. */
 const MAX_HTML_BYTES = 15_700_000;
 /** Typical sizes of the markup. */
-const ESTIMATED_BYTES = { scene: 2400, token: 230, drawing: 250, drawingPoint: 14 };
+const ESTIMATED_BYTES = { court: 1400, scene: 1000, token: 230, drawing: 250, drawingPoint: 14 };
 
 function estimateSceneBytes({ tokens, drawings }: Scene): number {
   return drawings.reduce(
@@ -45,6 +45,8 @@ export function countFittingPlays(plays: readonly Play[], layout: PdfLayout): nu
     const scenes =
       layout === 'playbook' ? play.scenes : [getItem(play.scenes, getThumbnailSceneIndex(play))];
     for (const scene of scenes) byteCount += estimateSceneBytes(scene);
+    // A call sheet crops each court, so it cannot share one.
+    if (layout === 'callSheet') byteCount += ESTIMATED_BYTES.court;
     if (byteCount > MAX_HTML_BYTES) return playIndex;
   }
   return plays.length;
@@ -68,7 +70,7 @@ async function renderPlaybook(
     (renderPlayPage) => renderPlayPage(),
     scaleProgress(onProgress, 0.3, 1),
   );
-  return [...contents, ...pages];
+  return [renderCourtSymbols(), ...contents, ...pages];
 }
 
 async function renderCallSheet(

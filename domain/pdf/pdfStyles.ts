@@ -8,6 +8,7 @@ const PAGE_HEIGHT_TOLERANCE = 4;
 /**
  * A page has a fixed shape, and a court shrinks to make room for its text, so no text can move a
  * scene to another sheet. The shape is a ratio, because WebKit scales a document as it prints it.
+ * Without `contain`, Chromium lets the rows grow when it prints.
  */
 export function buildPdfStyles({ width, height, margin }: Paper): string {
   return `
@@ -23,7 +24,7 @@ body {
 .symbols { display: block; width: 0; height: 0; }
 section + section { break-before: page; }
 .page {
-  display: grid; grid-template: auto minmax(0, 1fr) auto / minmax(0, 1fr); overflow: hidden;
+  display: grid; grid-template: auto minmax(0, 1fr) auto / minmax(0, 1fr); contain: strict;
   aspect-ratio: ${width - 2 * margin} / ${height - 2 * margin - PAGE_HEIGHT_TOLERANCE};
 }
 

@@ -1,15 +1,35 @@
 import { resolvePlay } from '@/domain/actions/resolvePlay';
 import { getItem, listIndices, splitIntoChunks } from '@/domain/arrays';
 import { getSceneHeading, getSceneText } from '@/domain/captions/sceneText';
+import { type CourtView, createCourtView } from '@/domain/court/courtView';
+import { buildCourtShapes } from '@/domain/diagram/courtShapes';
 import { createFittedView } from '@/domain/diagram/fittedView';
-import { buildSceneDiagram } from '@/domain/diagram/sceneDiagram';
-import { escapeMarkup, renderDiagram } from '@/domain/diagram/svgMarkup';
+import { buildSceneShapes } from '@/domain/diagram/sceneDiagram';
+import { escapeMarkup, renderShapes } from '@/domain/diagram/svgMarkup';
 import { FORMAT_LABELS } from '@/domain/format';
-import type { Play } from '@/domain/schemas/play';
+import { courtSideSchema, type Play } from '@/domain/schemas/play';
 import { formatCount } from '@/domain/text';
 
+import { fitCaption, fitNote, selectLayout } from './pageLayout';
 import { type PageRenderer, renderPage } from './pageMarkup';
-import { fitCaption, fitNote, selectLayout } from './pagination';
+
+function getCourtId({ format, courtSide }: CourtView): string {
+  return `${format}-${courtSide}`;
+}
+
+/** Defines each court once for the whole document. */
+export function renderCourtSymbols(): string {
+  const views = [
+    ...courtSideSchema.options.map((courtSide) =>
+      createCourtView({ format: 'FIVE', courtSide }, { isPrinted: true }),
+    ),
+    createCourtView({ format: 'THREE', courtSide: 'RIGHT' }, { isPrinted: true }),
+  ];
+  const symbols = views.map(
+    (view) => `<symbol id="${getCourtId(view)}">${renderShapes(buildCourtShapes(view))}</symbol>`,
+  );
+  return `<svg class="symbols">${symbols.join('')}</svg>`;
+}
 
 function renderPlayDetails({ format, scenes, tags }: Play, extraDetails: string[] = []): string {
   const details = [FORMAT_LABELS[format], formatCount(scenes.length, 'scene'), ...tags];
@@ -47,7 +67,8 @@ export function listPlayPages(play: Play, playNumber: number | null): PageRender
   function renderScene(sceneIndex: number): string {
     // A caption is English, even if it starts with a right-to-left name.
     const direction = getItem(play.scenes, sceneIndex).note ? 'auto' : 'ltr';
-    return `<figure>${renderDiagram(buildSceneDiagram(getItem(scenes, sceneIndex), view))}
+    return `<figure><svg viewBox="0 0 ${view.width} ${view.height}"><use href="#${getCourtId(view)}"/>
+${renderShapes(buildSceneShapes(getItem(scenes, sceneIndex), view))}</svg>
 <figcaption><b>${escapeMarkup(getSceneHeading(play, sceneIndex))}</b>
 <p dir="${direction}">${escapeMarkup(getItem(texts, sceneIndex))}</p></figcaption></figure>`;
   }

@@ -1,8 +1,9 @@
 import { colours } from '@/constants/theme';
 import { getResolvedScene } from '@/domain/actions/resolvePlay';
 import { getSceneText, type SceneText } from '@/domain/captions/sceneText';
+import { buildCourtShapes } from '@/domain/diagram/courtShapes';
 import { createFittedView } from '@/domain/diagram/fittedView';
-import { buildSceneDiagram, layOutLabels } from '@/domain/diagram/sceneDiagram';
+import { buildSceneShapes, layOutLabels } from '@/domain/diagram/sceneDiagram';
 import type { Diagram } from '@/domain/diagram/shapes';
 import { compactText, wrapText } from '@/domain/diagram/textLayout';
 import type { PlayContent } from '@/domain/schemas/play';
@@ -116,7 +117,11 @@ export function buildScenePicture(play: PlayContent, sceneIndex: number): Pictur
   const view = createFittedView(play, [resolved], { isCropped: true });
   const text = buildSceneTextPicture(getSceneText(play, sceneIndex), PICTURE_WIDTH);
   // Labels are lines and not shapes, because Android's SVG text breaks Arabic.
-  const diagram = buildSceneDiagram(resolved, view, { hasLabels: false });
+  const shapes = [
+    ...buildCourtShapes(view),
+    ...buildSceneShapes(resolved, view, { hasLabels: false }),
+  ];
+  const diagram = { width: view.width, height: view.height, shapes };
   const card = buildPlayCard(play.name, diagram, PICTURE_WIDTH, text.height);
   const labelLines = layOutLabels(resolved, view).map((label) =>
     convertLabelToLine(label, card.courtScale),
