@@ -41,6 +41,9 @@ const DOMAIN_DIRECTORIES = [
   'sharing',
   'backup',
   'pdf',
+  'picture',
+  'gif',
+  'export',
 ];
 
 const IMPORT_ZONES = [

@@ -65,7 +65,7 @@ export function createPalette(play: PlayContent): Palette {
   const indexByColour = new Map<number, number>();
   return {
     table: Array.from({ length: TRANSPARENT_INDEX + 1 }, (_, index) => entries[index] ?? [0, 0, 0]),
-    findIndex(colour) {
+    findIndex(colour): number {
       let index = indexByColour.get(colour);
       if (index === undefined) {
         index = nearestColorIndex(entries, splitChannels(colour));

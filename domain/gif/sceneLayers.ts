@@ -95,7 +95,7 @@ function getTokenLayer(token: Token, size: number, context: LayerContext): Layer
 }
 
 /** Returns the layers of one frame in paint order, relative to the court's top left corner. */
-export type SceneLayerSampler = (frame: Frame, sceneTimeMs: number) => Layer[];
+type SceneLayerSampler = (frame: Frame, sceneTimeMs: number) => Layer[];
 
 /** Builds a scene's sprites once. Only their positions and opacities differ between frames. */
 export function createSceneLayerSampler(

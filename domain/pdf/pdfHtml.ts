@@ -28,7 +28,7 @@ interface PdfDocument {
 /** Android's WebView loads HTML as a base64 URL of at most 20 MiB, and ignores a longer one. */
 const MAX_HTML_BYTES = 15_700_000;
 /** Typical sizes of the markup. */
-const ESTIMATED_BYTES = { court: 1400, scene: 1000, token: 230, drawing: 250, drawingPoint: 14 };
+const ESTIMATED_BYTES = { court: 1400, scene: 1450, token: 230, drawing: 250, drawingPoint: 14 };
 
 function estimateSceneBytes({ tokens, drawings }: Scene): number {
   return drawings.reduce(
