@@ -46,6 +46,16 @@ function isUpCourt({ end, approach }: Movement): boolean {
   return end.isBeyondAttack && approach >= MIN_DISPLACEMENT;
 }
 
+/** Returns true for a cut along the perimeter, away from the ball. */
+function isFlare(cut: ResolvedAction, context: CaptionContext): boolean {
+  const { path, before } = cut;
+  const { start, end } = getMovement(cut, context);
+  const ball = before.positions[before.possessions.at(-1)?.ballIndex ?? -1];
+  if (!ball || Math.min(start.ringDistance, end.ringDistance) < PERIMETER_RADIUS) return false;
+  const retreat = getDistance(ball, getLastItem(path)) - getDistance(ball, getItem(path, 0));
+  return !end.isBeyondAttack && retreat >= MIN_DISPLACEMENT;
+}
+
 function getScreenPhrase(screen: ResolvedAction, context: CaptionContext): Phrase {
   const { targetIndex, before } = screen;
   const { start, end } = getMovement(screen, context);
@@ -69,6 +79,7 @@ function getScreenPhrase(screen: ResolvedAction, context: CaptionContext): Phras
   if (comesFromBehind && cutMovement && isTowardsBasket(cutMovement)) {
     return ['set', ' a back screen for ', targetIndex];
   }
+  if (cut && isFlare(cut, context)) return ['set', ' a flare screen for ', targetIndex];
   if (descent >= Math.max(MIN_DISPLACEMENT, lateralDistance / 2)) {
     return ['screen', ' down for ', targetIndex];
   }

@@ -25,7 +25,8 @@ export interface CourtLocation {
 
 // In metres.
 const BASKET_RADIUS = 2.1;
-const ATTACK_DEPTH = 12;
+/** Just beyond the far line of a 3x3 court, which has no half court. */
+const ATTACK_DEPTH = 11.1;
 
 /** The first row whose maximum depth and lateral distance, in metres, hold a point names it. */
 const AREAS: [maxDepth: number, maxLateralDistance: number, name: string][] = [

@@ -40,6 +40,22 @@ it.each<[CourtPosition, string]>([
   expect(describeAction(play, 0, 0)).toBe(expected);
 });
 
+it('calls a screen a flare when the cutter goes away from the ball along the arc', () => {
+  const play = buildHornsPlay({
+    players: { 1: 'right wing', 2: 'top', 3: 'left elbow' },
+    scenes: [
+      {
+        actions: [
+          [3, 'screens for', 2],
+          [2, 'cuts to', 'left wing'],
+        ],
+      },
+    ],
+  });
+
+  expect(describeAction(play, 0, 0)).toBe('3 sets a flare screen for 2');
+});
+
 it('calls a pass from out of bounds an inbound', () => {
   expect(describeAction(buildPressBreak(), 0, 1)).toBe('4 inbounds to 1');
 });
