@@ -52,12 +52,15 @@ export function Board({ play }: { play: Play }): ReactElement {
               {sceneDetails}
               {toolbar}
             </ScrollView>
-            <SceneBar className="gap-1 px-1" />
+            <SceneBar isNarrow={layout.isNarrow} className="px-1" />
           </View>
         ) : (
           <View>
             {sceneDetails}
-            <SceneBar className="gap-2 px-3 py-1" />
+            <SceneBar
+              isNarrow={layout.isNarrow}
+              className={`px-3 ${layout.isSlotCompact ? '' : 'py-1'}`}
+            />
             <View
               className="border-t border-divider bg-card"
               style={{ paddingBottom: insets.bottom }}

@@ -9,8 +9,13 @@ import type { Play } from '@/domain/schemas/play';
 export const TOOLBAR_PADDING = 4;
 const SLOT_HEIGHT = 90;
 const COMPACT_SLOT_HEIGHT = 64;
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
-const MIN_SIDE_PANEL_WIDTH = 268;
+const MAX_SLOT_GROWTH = 40;
+const MIN_REGULAR_WIDTH = 360;
+const MIN_REGULAR_PORTRAIT_HEIGHT = 700;
+const MIN_REGULAR_FULL_COURT_HEIGHT = 1000;
+/** The header, a regular slot, two rows of tools and the strip. */
+const MIN_REGULAR_LANDSCAPE_HEIGHT = 296;
+const MIN_SIDE_PANEL_WIDTH = 284;
 const MAX_SIDE_PANEL_WIDTH = 390;
 const MIN_SINGLE_ROW_TOOLBAR_WIDTH = 740;
 
@@ -19,6 +24,7 @@ interface BoardLayout {
   /** The width of the bars: below the court in portrait, and beside it in landscape. */
   controlsWidth: number;
   toolButtonWidth: number;
+  isNarrow: boolean;
   isSlotCompact: boolean;
   /** The same whichever bar is in the slot, so that the court never moves under the pointer. */
   slotHeight: number;
@@ -31,11 +37,11 @@ function getToolButtonWidth(toolbarWidth: number): number {
   return Math.floor(innerWidth / (innerWidth >= 7 * MIN_TOUCH_TARGET ? 7 : 5));
 }
 
-/** The full court needs every point, so its bars are the smallest that work. */
+/** On a phone the full court needs every point, so its bars are the smallest that work. */
 export function getBoardLayout(
   { width, height, fontScale }: ScaledSize,
   insets: EdgeInsets,
-  { format, courtSide }: Pick<Play, 'format' | 'courtSide'>,
+  { format, courtSide, options }: Play,
 ): BoardLayout {
   const isLandscape = width > height;
   const isFullCourt = format === 'FIVE' && courtSide === 'FULL';
@@ -44,13 +50,21 @@ export function getBoardLayout(
     ? MIN_SIDE_PANEL_WIDTH
     : clampValue(safeWidth / 2, MIN_SIDE_PANEL_WIDTH, MAX_SIDE_PANEL_WIDTH);
   const controlsWidth = isLandscape ? sidePanelWidth : safeWidth;
-  const isSlotCompact = isFullCourt || height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isNarrow = controlsWidth < MIN_REGULAR_WIDTH;
+  const optionBarHeight = options.length > 0 ? MIN_TOUCH_TARGET : 0;
+  const spareHeight = isLandscape
+    ? height - insets.top - insets.bottom - optionBarHeight - MIN_REGULAR_LANDSCAPE_HEIGHT
+    : height - (isFullCourt ? MIN_REGULAR_FULL_COURT_HEIGHT : MIN_REGULAR_PORTRAIT_HEIGHT);
+  const isSlotCompact = isNarrow || spareHeight < 0;
+  // Beside the court, a taller slot shows more of a caption and costs the court nothing.
+  const regularSlotHeight = SLOT_HEIGHT + (isLandscape ? Math.min(spareHeight, MAX_SLOT_GROWTH) : 0);
   const slotScale = clampValue(fontScale, 1, MAX_COMPACT_FONT_SCALE);
   return {
     isLandscape,
     controlsWidth,
     toolButtonWidth: getToolButtonWidth(controlsWidth),
+    isNarrow,
     isSlotCompact,
-    slotHeight: (isSlotCompact ? COMPACT_SLOT_HEIGHT : SLOT_HEIGHT) * slotScale,
+    slotHeight: (isSlotCompact ? COMPACT_SLOT_HEIGHT : regularSlotHeight) * slotScale,
   };
 }

@@ -1,4 +1,5 @@
 import { MAX_PLAYER_NAME_LENGTH } from '@/domain/limits';
+import type { Result } from '@/domain/result';
 import { parseJerseyNumber } from '@/domain/squad/jerseyNumber';
 import { normalizeLine } from '@/domain/text';
 
@@ -7,18 +8,17 @@ import type { TokenDetails } from './tokenEdits';
 /** A token's details as they are typed. The number and the name may be empty. */
 export type TokenDraft = Omit<TokenDetails, 'number'> & { numberText: string };
 
-interface ParsedTokenDraft {
-  /** Null if there is an error. */
-  details: TokenDetails | null;
-  errors: { number?: string; label?: string };
+interface TokenDraftErrors {
+  number?: string;
+  label?: string;
 }
 
 export function createTokenDraft({ colour, number, label, position }: TokenDetails): TokenDraft {
   return { colour, label, position, numberText: String(number ?? '') };
 }
 
-export function parseTokenDraft(draft: TokenDraft): ParsedTokenDraft {
-  const errors: ParsedTokenDraft['errors'] = {};
+export function parseTokenDraft(draft: TokenDraft): Result<TokenDetails, TokenDraftErrors> {
+  const errors: TokenDraftErrors = {};
   const label = normalizeLine(draft.label);
   if (label.length > MAX_PLAYER_NAME_LENGTH) {
     errors.label = `Use up to ${MAX_PLAYER_NAME_LENGTH} characters`;
@@ -31,6 +31,7 @@ export function parseTokenDraft(draft: TokenDraft): ParsedTokenDraft {
     else errors.number = result.failure;
   }
 
+  if (errors.label || errors.number) return { ok: false, failure: errors };
   const details = { colour: draft.colour, position: draft.position, label, number };
-  return { details: errors.label || errors.number ? null : details, errors };
+  return { ok: true, value: details };
 }

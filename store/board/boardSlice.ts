@@ -23,7 +23,8 @@ import {
 export type PlacementKind = TokenKind | 'TEXT';
 
 type BoardSheet =
-  | { kind: 'scene' | 'option' | 'style' | 'drawing' | 'defence' | 'lineup' | 'formation' }
+  | { kind: 'scene' | 'style' | 'drawing' | 'defence' | 'lineup' | 'formation' }
+  | { kind: 'option'; optionId: string }
   | { kind: 'token'; tokenId: string }
   | { kind: 'newText'; centre: Point };
 
@@ -112,8 +113,9 @@ export const boardSlice = createSlice({
     drawingSelected(state, { payload: drawingId }: PayloadAction<string | null>) {
       state.selection = drawingId === null ? null : { drawingId };
     },
-    sheetOpened(state, action: PayloadAction<BoardSheet>) {
-      state.sheet = action.payload;
+    sheetOpened(state, { payload: sheet }: PayloadAction<BoardSheet>) {
+      state.sheet = sheet;
+      if (sheet.kind === 'option') state.optionId = sheet.optionId;
       state.playbackStatus = 'stopped';
     },
     sheetClosed(state) {

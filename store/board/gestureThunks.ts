@@ -1,5 +1,6 @@
 import { getItem, getLastItem } from '@/domain/arrays';
 import type { CourtView } from '@/domain/court/courtView';
+import { getDistance } from '@/domain/geometry/points';
 import type { Point } from '@/domain/schemas/play';
 import { findTokenAt, findTouchTarget } from '@/domain/tools/hitTest';
 import { findFreePoint, placeToken } from '@/domain/tools/placeToken';
@@ -102,11 +103,15 @@ export function tapCourt(viewport: Viewport, point: Point): AppThunk {
   return (dispatch, getState) => {
     const context = getToolContext(getState(), viewport);
     if (!context) return;
-    const { toolId, placementKind } = getState().board;
+    const { toolId, placementKind, selection } = getState().board;
     if (placementKind) {
       dispatch(addToCourt(context, placementKind, point));
       return;
     }
+    const isSecondTap = selection?.drag?.stroke.every(
+      (strokePoint) => getDistance(strokePoint, point) < viewport.touchRadius / 2,
+    );
+    if (isSecondTap) return;
     if (toolId !== 'MOVE' && dispatch(applyStroke(context, [point, point]))) return;
 
     const target = findTouchTarget(context, point);

@@ -34,7 +34,7 @@ export const OptionBar = memo(function OptionBar({ options }: Pick<Play, 'option
               icon="pencil-outline"
               label={name}
               accessibilityLabel={`Edit ${name}`}
-              onPress={() => dispatch(sheetOpened({ kind: 'option' }))}
+              onPress={() => dispatch(sheetOpened({ kind: 'option', optionId: id }))}
             />
           ) : (
             <Chip key={id} label={name} onPress={() => dispatch(showOption(id))} />

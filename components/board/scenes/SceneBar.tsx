@@ -48,15 +48,23 @@ function HuddleButton(): ReactElement {
   );
 }
 
+interface SceneBarProps {
+  isNarrow: boolean;
+  className: string;
+}
+
 /** The playback buttons, the scene strip and Add scene. */
-export const SceneBar = memo(function SceneBar({ className }: { className: string }): ReactElement {
+export const SceneBar = memo(function SceneBar({
+  isNarrow,
+  className,
+}: SceneBarProps): ReactElement {
   const dispatch = useAppDispatch();
   const runGatedAction = useProGate();
   return (
-    <View className={`flex-row items-center ${className}`}>
+    <View className={`flex-row items-center ${isNarrow ? 'gap-1' : 'gap-2'} ${className}`}>
       <PlaybackButtons />
       <HuddleButton />
-      <SceneStrip />
+      <SceneStrip isNarrow={isNarrow} />
       <Pressable
         role="button"
         aria-label="Add scene"

@@ -24,8 +24,8 @@ import { type CellDrag, ReorderableCell, ReorderableCellsContext } from './Reord
 import { SceneThumbnail } from './SceneThumbnail';
 
 // In points.
-const HALF_COURT_CELL_WIDTH = 55;
-const FULL_COURT_CELL_WIDTH = 83;
+const CELL_WIDTH = 55;
+const WIDE_CELL_WIDTH = 83;
 /** How much of each neighbour the strip keeps in view beside the current scene. */
 const NEIGHBOUR_MARGIN = 28;
 
@@ -38,17 +38,13 @@ function selectShownSceneIds(state: RootState): string[] {
   return selectShownSceneIndices(state).flatMap((index) => scenes[index]?.id ?? []);
 }
 
-function selectCellWidth(state: RootState): number {
-  const isFullCourt = selectOpenPlay(state)?.courtSide === 'FULL';
-  return isFullCourt ? FULL_COURT_CELL_WIDTH : HALF_COURT_CELL_WIDTH;
-}
-
 /** Each thumbnail reads its own scene, so an edit within a scene does not render the list. */
-export function SceneStrip(): ReactElement {
+export function SceneStrip({ isNarrow }: { isNarrow: boolean }): ReactElement {
   const store = useAppStore();
   const sceneIds = useAppSelector(selectShownSceneIds, shallowEqual);
   const currentIndex = useAppSelector(selectStripIndex);
-  const cellWidth = useAppSelector(selectCellWidth);
+  const isFullCourt = useAppSelector((state) => selectOpenPlay(state)?.courtSide === 'FULL');
+  const cellWidth = isFullCourt && !isNarrow ? WIDE_CELL_WIDTH : CELL_WIDTH;
   const listRef = useRef<FlatList<string>>(null);
   const viewport = useRef({ offset: 0, width: 0 });
   const drag = useSharedValue<CellDrag | null>(null);

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { type Preview, PreviewPicker } from '@/components/diagram/PreviewPicker';
 import { SectionTitle } from '@/components/layout/SectionTitle';
@@ -8,13 +9,13 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
+import { MAX_SHEET_WIDTH } from '@/constants/layout';
 import { getItem } from '@/domain/arrays';
 import { createPlay } from '@/domain/play/createPlay';
 import { setDefence, setSwitching } from '@/domain/play/defenceEdits';
 import { type DefenceId, DEFENCES } from '@/domain/play/defences';
 import type { Play } from '@/domain/schemas/play';
 
-const COLUMN_COUNT = 3;
 const FULL_COURT_ASPECT_RATIO = 1.7;
 const SWITCHING_LABEL = 'Switch on screens';
 
@@ -50,7 +51,7 @@ export function DefenceSheet({ play, onEdit, onClose }: DefenceSheetProps): Reac
   );
   const { defence } = play;
   const pickerProps = {
-    columnCount: COLUMN_COUNT,
+    columnCount: useWindowDimensions().width < MAX_SHEET_WIDTH ? 3 : 5,
     value: defence?.defenceId ?? 'none',
     onChange: (id: DefenceId): void => onEdit((currentPlay) => setDefence(currentPlay, id)),
   } as const;

@@ -66,7 +66,9 @@ export function TokenSheet({ play, token, onClose }: TokenSheetProps): ReactElem
   const dispatch = useAppDispatch();
   const isLargeText = useIsLargeText();
   const [draft, setDraft] = useState(() => createTokenDraft(token));
-  const { details, errors } = parseTokenDraft(draft);
+  const result = parseTokenDraft(draft);
+  const details = result.ok ? result.value : null;
+  const errors = result.ok ? {} : result.failure;
   const isPlayer = token.kind === 'OFFENCE' || token.kind === 'DEFENCE';
   // A repeated number is allowed, so that two players can exchange theirs one at a time.
   const isNumberRepeated = getItem(play.scenes, 0).tokens.some(
@@ -90,7 +92,7 @@ export function TokenSheet({ play, token, onClose }: TokenSheetProps): ReactElem
   return (
     <DraftSheet
       title={TITLES[token.kind]}
-      isValid={details !== null}
+      isValid={result.ok}
       onSave={handleSave}
       onClose={onClose}
       destructiveAction={{ label: 'Remove', onPress: handleRemove }}

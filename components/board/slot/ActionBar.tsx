@@ -89,6 +89,7 @@ export function ActionBar({ play, sceneIndex, drawing, isCompact }: ActionBarPro
   const { drawings, tokens } = getItem(play.scenes, sceneIndex);
   const drawingIndex = drawings.indexOf(drawing);
   const action = findAction(getResolvedScene(play, sceneIndex), drawingIndex);
+  const isChoosingTarget = action !== undefined && retargetedScreenId === drawing.id;
   const target = tokens[action?.targetIndex ?? -1];
 
   function getTitle(): string {
@@ -143,9 +144,10 @@ export function ActionBar({ play, sceneIndex, drawing, isCompact }: ActionBarPro
       title={getTitle()}
       isWarning={action?.isBlocked}
       isCompact={isCompact}
+      rowKey={isChoosingTarget || (drag?.stroke ?? drawing.id)}
       buttons={<DrawingButtons isCompact={isCompact} />}
     >
-      {action && retargetedScreenId === drawing.id ? renderTargetChips(action) : renderTypeChips()}
+      {isChoosingTarget ? renderTargetChips(action) : renderTypeChips()}
     </ChipBar>
   );
 }

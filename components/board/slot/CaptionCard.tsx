@@ -54,7 +54,7 @@ export function CaptionCard({ play, sceneIndex, isCompact }: CaptionCardProps): 
   const blockedAction = resolved.actions.find(({ isBlocked }) => isBlocked);
   const warning = blockedAction ? `${describeBlockedReason(blockedAction)}.` : '';
   const caption = describeScene(play, sceneIndex, optionId);
-  const description = [warning, note, formatCaption(caption)].filter(Boolean).join(' ');
+  const description = [warning, note, formatCaption(caption)].filter(Boolean).join('\n');
   const hint = description === '' ? getHint(resolved, isAutoSelected) : '';
   const textProps = {
     variant: isCompact ? 'footnote' : 'paragraph',
@@ -75,7 +75,7 @@ export function CaptionCard({ play, sceneIndex, isCompact }: CaptionCardProps): 
           aria-label={`${sceneTitle}: ${description || hint}`}
           accessibilityHint="Opens the scene's actions and note"
           onPress={() => dispatch(sheetOpened({ kind: 'scene' }))}
-          className={`grow justify-center py-1 pl-3 active:opacity-60 ${isCompact ? 'pr-9' : 'pr-3'}`}
+          className={`grow pb-1 pl-3 active:opacity-60 ${isCompact ? 'justify-center pr-9 pt-1' : 'pr-3 pt-1.5'}`}
         >
           {!isCompact && (
             <Text

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -12,6 +12,8 @@ interface ChipBarProps {
   /** Puts `buttons` beside the chips, and not beside the title. */
   isCompact: boolean;
   buttons: ReactNode;
+  /** The row returns to its first chip when this changes. */
+  rowKey?: unknown;
   children: ReactElement[];
 }
 
@@ -21,8 +23,11 @@ export function ChipBar({
   isWarning = false,
   isCompact,
   buttons,
+  rowKey,
   children: chips,
 }: ChipBarProps): ReactElement {
+  const rowRef = useRef<ScrollView>(null);
+  useEffect(() => rowRef.current?.scrollTo({ x: 0, animated: false }), [rowKey]);
   useAnnouncement(title);
   const hasSmallTitle = isCompact && chips.length > 0;
 
@@ -44,6 +49,7 @@ export function ChipBar({
       {chips.length > 0 && (
         <View className="flex-row items-center">
           <ScrollView
+            ref={rowRef}
             horizontal
             showsHorizontalScrollIndicator={false}
             contentContainerClassName="gap-1.5 px-3"

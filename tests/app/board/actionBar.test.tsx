@@ -122,6 +122,16 @@ it.each([
   expect(getDrawingTypes(app.getPlay())).toEqual([type]);
 });
 
+it('draws one shot for a double tap with Shot', async () => {
+  const app = await openBoard({ plays: [buildSetPlay()] });
+  await selectTool('Shot');
+
+  await tapOnCourt(TOP);
+  await tapOnCourt(TOP);
+
+  expect(getDrawingTypes(app.getPlay())).toEqual(['ARROW_DOTTED']);
+});
+
 describe('a blocked action', () => {
   async function eraseFirstPass() {
     const play = drawScenes(buildSetPlay(), [

@@ -142,8 +142,9 @@ describe('an option', () => {
   it('moves later', async () => {
     const { getNames } = await openOptions();
     await pressButton('Edit Option 1');
-
     await pressButton('Move later');
+
+    await pressButton('Done');
 
     expect(getNames()).toEqual(['Option 2', 'Option 1']);
   });
