@@ -57,7 +57,8 @@ export function getBoardLayout(
     : height - (isFullCourt ? MIN_REGULAR_FULL_COURT_HEIGHT : MIN_REGULAR_PORTRAIT_HEIGHT);
   const isSlotCompact = isNarrow || spareHeight < 0;
   // Beside the court, a taller slot shows more of a caption and costs the court nothing.
-  const regularSlotHeight = SLOT_HEIGHT + (isLandscape ? Math.min(spareHeight, MAX_SLOT_GROWTH) : 0);
+  const regularSlotHeight =
+    SLOT_HEIGHT + (isLandscape ? Math.min(spareHeight, MAX_SLOT_GROWTH) : 0);
   const slotScale = clampValue(fontScale, 1, MAX_COMPACT_FONT_SCALE);
   return {
     isLandscape,
