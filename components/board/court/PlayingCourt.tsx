@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { PlaybackCourt } from '@/components/court/PlaybackCourt';
 import { usePlayback } from '@/components/court/usePlayback';
@@ -50,17 +51,15 @@ export function PlayingCourt({ play, sceneIndex, view, scale }: PlayingCourtProp
     if (!clock.isPlaying) dispatch(playbackEnded());
   }, [clock.isPlaying, dispatch]);
 
-  const tap = useMemo(
-    () =>
-      Gesture.Tap()
-        .withTestId('playback-tap')
-        .runOnJS(true)
-        .maxDistance(MIN_DRAG_DISTANCE)
-        .onEnd((_event, isCompleted) => {
-          if (isCompleted) dispatch(playbackStopped());
-        }),
-    [dispatch],
-  );
+  const tap = useMemo(() => {
+    const stopPlayback = (): void => void dispatch(playbackStopped());
+    return Gesture.Tap()
+      .withTestId('playback-tap')
+      .maxDistance(MIN_DRAG_DISTANCE)
+      .onEnd((_event, isCompleted) => {
+        if (isCompleted) scheduleOnRN(stopPlayback);
+      });
+  }, [dispatch]);
 
   return (
     <>

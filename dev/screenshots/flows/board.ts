@@ -1,6 +1,7 @@
-import type { Phone, ScreenPoint } from '@/dev/screenshots/phone';
 import { convertToView, createCourtView } from '@/domain/court/courtView';
 import type { Point } from '@/domain/schemas/play';
+
+import type { Phone, ScreenPoint } from '@/dev/screenshots/phone';
 
 // Points are in metres, on the right half of the full court.
 const VIEW = createCourtView({ format: 'FIVE', courtSide: 'RIGHT' });
