@@ -20,9 +20,11 @@ interface AutoScrollProps<Item> {
 }
 
 /** The list scrolls by the dragged row's overflow once in this time, so faster the further out it is. */
-const OVERFLOW_SCROLL_DURATION_MS = 80;
+const OVERFLOW_SCROLL_DURATION_MS = 100;
+/** Scrolling starts this far from the list's edge, in points. */
+const EDGE_INSET = 24;
 
-/** Returns the props that make a list scroll while its dragged row is partly out of view. */
+/** Returns the props that make a list scroll while its dragged row is at its top or bottom edge. */
 export function useAutoScroll<Item>(
   drag: SharedValue<RowDrag | null>,
   isDragging: boolean,
@@ -41,7 +43,11 @@ export function useAutoScroll<Item>(
   const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
     const currentDrag = drag.get();
     if (!currentDrag) return;
-    const overflow = getRowOverflow(currentDrag, scrollY.get(), viewportHeight.get());
+    const overflow = getRowOverflow(
+      currentDrag,
+      scrollY.get() + EDGE_INSET,
+      viewportHeight.get() - 2 * EDGE_INSET,
+    );
     const distance = (overflow * (timeSincePreviousFrame ?? 0)) / OVERFLOW_SCROLL_DURATION_MS;
     if (distance !== 0) scrollTo(listRef, 0, scrollY.get() + distance, false);
   }, false);
