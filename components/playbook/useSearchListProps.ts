@@ -8,15 +8,18 @@ interface SearchListProps extends ScrollViewProps {
 
 /**
  * Returns the props of a FlatList whose header is a search field. Each keystroke replaces every
- * rendered row, so the list renders no row out of view until it is scrolled.
+ * rendered row, so no row out of view is rendered from the field's focus until the next scroll.
  */
 export function useSearchListProps(): SearchListProps {
-  const [isScrolled, setIsScrolled] = useState(false);
+  const [isTyping, setIsTyping] = useState(false);
   return {
     // With its index as the key, a mounted row takes another item, which costs less than a mount.
     keyExtractor: (_item, index) => String(index),
-    windowSize: isScrolled ? 7 : 1,
-    onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0),
+    windowSize: isTyping ? 1 : 5,
+    // The field's focus events bubble to the list.
+    onFocus: () => setIsTyping(true),
+    onBlur: () => setIsTyping(false),
+    onScrollBeginDrag: () => setIsTyping(false),
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',
     contentContainerClassName: 'gap-2 px-4 pb-4 pt-2',

@@ -34,6 +34,7 @@ async function renderLaidOutList() {
     const layout = { x: 0, y: index * CARD_HEIGHT, width: 390, height: CARD_HEIGHT };
     await fireEventAsync(cell.findByType('View'), 'layout', { nativeEvent: { layout } });
   }
+  await fireEventAsync(screen.getByLabelText('Search plays'), 'focus');
   await advanceTime(1000);
 }
 
