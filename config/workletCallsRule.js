@@ -20,7 +20,10 @@ function hasWorkletDirective(declaration) {
 
 /** Returns the TypeScript declaration of `identifier` if it names a function of this project. */
 function findProjectFunction(identifier, parserServices) {
-  if (parserServices.getTypeAtLocation(identifier).getCallSignatures().length === 0) return null;
+  const type = parserServices.getTypeAtLocation(identifier);
+  if (type.getCallSignatures().length === 0) return null;
+  // An animated ref is callable, but Reanimated hands it to the UI thread itself.
+  if (type.aliasSymbol?.name === 'AnimatedRef') return null;
   const symbol = parserServices.getSymbolAtLocation(identifier);
   const { valueDeclaration } =
     symbol.flags & typescript.SymbolFlags.Alias
