@@ -64,6 +64,8 @@ export function StarterPlayGrid({ filter, onChangeFilter }: StarterPlayGridProps
       data={starterPlays}
       numColumns={columnCount}
       columnWrapperClassName={columnCount > 1 ? 'gap-2' : undefined}
+      // Each tile builds its play, so the grid renders less far ahead than a list.
+      windowSize={Math.min(listProps.windowSize, 3)}
       initialNumToRender={3}
       maxToRenderPerBatch={2}
       ListHeaderComponent={<FilterBar filter={filter} onChangeFilter={onChangeFilter} />}

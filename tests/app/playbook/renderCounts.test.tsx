@@ -2,7 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { PlayCard } from '@/components/playbook/PlayCard';
 import { createScriptedPlay } from '@/domain/starterPlays/scriptedPlay';
-import { advanceTime, fillField, pressButton, pressControl } from '@/tests/support/appActions';
+import { advanceTime, pressButton, pressControl } from '@/tests/support/appActions';
 import { buildNamedPlays, getListedNames } from '@/tests/support/playbookActions';
 import { renderApp } from '@/tests/support/renderApp';
 
@@ -25,6 +25,8 @@ const plays = buildNamedPlays(
 async function renderLaidOutList() {
   await renderApp({ plays });
   const list = screen.getByTestId('play-list');
+  // Testing Library does not bubble the search field's focus event.
+  await fireEventAsync(list, 'focus');
   const height = VISIBLE_CARD_COUNT * CARD_HEIGHT;
   await fireEventAsync(list, 'layout', { nativeEvent: { layout: { width: 390, height } } });
   await fireEventAsync(list, 'contentSizeChange', 390, height);
@@ -34,8 +36,12 @@ async function renderLaidOutList() {
     const layout = { x: 0, y: index * CARD_HEIGHT, width: 390, height: CARD_HEIGHT };
     await fireEventAsync(cell.findByType('View'), 'layout', { nativeEvent: { layout } });
   }
-  await fireEventAsync(screen.getByLabelText('Search plays'), 'focus');
   await advanceTime(1000);
+}
+
+/** Unlike `fillField`, it leaves the focus in the field. */
+async function typeQuery(query) {
+  await fireEventAsync.changeText(screen.getByLabelText('Search plays'), query);
 }
 
 const getBuiltNames = () => createScriptedPlay.mock.calls.map(([script]) => script.name);
@@ -71,7 +77,7 @@ describe('with 600 plays', () => {
     await renderLaidOutList();
     PlayCard.mockClear();
 
-    await fillField('Search plays', 'z');
+    await typeQuery('z');
     await advanceTime(1000);
 
     expect(PlayCard).toHaveBeenCalledTimes(VISIBLE_CARD_COUNT);
@@ -79,10 +85,10 @@ describe('with 600 plays', () => {
 
   it('a keystroke that keeps the results renders no card', async () => {
     await renderLaidOutList();
-    await fillField('Search plays', 'z');
+    await typeQuery('z');
     PlayCard.mockClear();
 
-    await fillField('Search plays', 'zi');
+    await typeQuery('zi');
     await advanceTime(1000);
 
     expect(PlayCard).not.toHaveBeenCalled();
