@@ -45,9 +45,9 @@
 
         <div id="court" class="court" role="img" aria-label="Court diagram">
           <svg id="court-layer"></svg>
-          <svg id="name-layer"></svg>
+          <div id="name-layer"></div>
           <svg id="drawing-layer"></svg>
-          <svg id="token-layer"></svg>
+          <div id="token-layer"></div>
         </div>
 
         <div class="panel">

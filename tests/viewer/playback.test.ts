@@ -187,6 +187,15 @@ describe('the keyboard', () => {
     expect(await readSceneCounter(page)).toBe(expectedCounter);
   });
 
+  it('scrubs from the current time during playback', async () => {
+    const page = await openPlay();
+    await runPlayback(page, 1500);
+
+    await page.getByRole('slider').press('ArrowRight');
+
+    expect(await readSceneCounter(page)).toBe('Scene 2 of 3');
+  });
+
   it('scrubs back out of a last scene without movements', async () => {
     const page = await openPlay();
     await page.getByRole('slider').press('End');

@@ -77,6 +77,10 @@ function connectScrubber(playback: Playback): void {
     seekToInput();
   }
 
+  // The pause brings the input's value up to date before the key changes it.
+  input.addEventListener('keydown', ({ key }) => {
+    if (/^(Arrow|Page)/.test(key)) playback.updateClock((clock) => seekClock(clock, clock.timeMs));
+  });
   input.addEventListener('input', seekToInput);
   track.addEventListener('pointerdown', (event) => {
     track.setPointerCapture(event.pointerId);
@@ -91,18 +95,21 @@ function getInputTimeMs(timeline: Timeline): number {
   return convertFractionToTime(listSceneBoundaries(timeline), getScrubberInput().valueAsNumber);
 }
 
-export function drawScrubber(timeline: Timeline, timeMs: number): void {
+export function drawScrubber(timeline: Timeline, { timeMs, isPlaying }: Clock): void {
   const input = getScrubberInput();
   // A last scene without movements has one time for its whole segment. Keeping the input's value
   // lets the arrow keys move through that segment.
-  if (getInputTimeMs(timeline) !== timeMs) {
-    input.valueAsNumber = convertTimeToFraction(listSceneBoundaries(timeline), timeMs);
-  }
+  const fraction =
+    getInputTimeMs(timeline) === timeMs
+      ? input.valueAsNumber
+      : convertTimeToFraction(listSceneBoundaries(timeline), timeMs);
+  // Setting the value causes a layout, so it waits for a pause.
+  if (!isPlaying) input.valueAsNumber = fraction;
   getElement('segments')
     .querySelectorAll('span')
     .forEach((segment, index) => {
-      const progress = clampValue(input.valueAsNumber * timeline.scenes.length - index, 0, 1);
-      segment.style.setProperty('--progress', `${progress * 100}%`);
+      const progress = clampValue(fraction * timeline.scenes.length - index, 0, 1);
+      segment.style.setProperty('--progress', String(progress));
     });
 }
 

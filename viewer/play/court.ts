@@ -14,37 +14,39 @@ import { sampleFrame } from '@/domain/playback/sampleTimeline';
 import type { Presentation } from './presentation';
 import { getElement, setAttribute, setMarkup } from '../dom';
 
-const LAYER_IDS = ['court-layer', 'name-layer', 'drawing-layer', 'token-layer'];
+const SVG_LAYER_IDS = ['court-layer', 'drawing-layer'];
 /** In CSS pixels. */
 const MIN_TOUCH_RADIUS = 22;
 
 export function drawCourt({ view }: Presentation): void {
   getElement('play').style.setProperty('--court-aspect-ratio', String(view.width / view.height));
-  for (const id of LAYER_IDS) setAttribute(id, 'viewBox', `0 0 ${view.width} ${view.height}`);
+  for (const id of SVG_LAYER_IDS) setAttribute(id, 'viewBox', `0 0 ${view.width} ${view.height}`);
   setMarkup('court-layer', renderShapes(buildCourtShapes(view)));
 }
 
 /** Draws each token and name at the origin, for `moveTokens` to position. */
 export function drawTokens({ view, focus }: Presentation, resolved: ResolvedScene): void {
   const { tokens } = resolved.scene;
+  // A sprite's box is 100 view units square, so a translation of 1% is one view unit.
+  const spriteSize = `viewBox="0 0 100 100" width="${10_000 / view.width}%" height="${10_000 / view.height}%"`;
 
-  function renderMovingGroup(tokenIndex: number, shapes: Shape[]): string {
+  function renderSprite(tokenIndex: number, shapes: Shape[]): string {
     const opacity = getTokenOpacity(getItem(tokens, tokenIndex), tokenIndex, focus);
     if (opacity === 0) return '';
-    return `<g data-token="${tokenIndex}" opacity="${opacity}">${renderShapes(shapes)}</g>`;
+    return `<svg ${spriteSize} data-token="${tokenIndex}" opacity="${opacity}">${renderShapes(shapes)}</svg>`;
   }
 
   const names = layOutNames(resolved, view).map((name, tokenIndex) =>
-    name ? renderMovingGroup(tokenIndex, [buildLabelShape(name)]) : '',
+    name ? renderSprite(tokenIndex, [buildLabelShape(name)]) : '',
   );
-  const tokenGroups = getPaintOrder(tokens).map((tokenIndex) =>
-    renderMovingGroup(tokenIndex, [
+  const tokenSprites = getPaintOrder(tokens).map((tokenIndex) =>
+    renderSprite(tokenIndex, [
       ...(tokenIndex === focus.followedIndex ? buildHaloShapes(view) : []),
       ...buildTokenShapes(getItem(tokens, tokenIndex), view),
     ]),
   );
   setMarkup('name-layer', names);
-  setMarkup('token-layer', tokenGroups);
+  setMarkup('token-layer', tokenSprites);
 }
 
 export function drawDrawings(
@@ -63,11 +65,11 @@ export function moveTokens({ timeline, view }: Presentation, timeMs: number): vo
   const { positions, scales, opacity } = sampleFrame(timeline, timeMs, view);
   for (const layer of [getElement('name-layer'), getElement('token-layer')]) {
     layer.style.opacity = String(opacity);
-    for (const group of Array.from(layer.children)) {
-      const tokenIndex = Number(group.getAttribute('data-token'));
-      const position = getItem(positions, tokenIndex).join();
-      group.setAttribute('transform', `translate(${position}) scale(${scales[tokenIndex]})`);
-    }
+    layer.querySelectorAll('svg').forEach(({ dataset, style }) => {
+      const tokenIndex = Number(dataset.token);
+      const [x, y] = getItem(positions, tokenIndex);
+      style.transform = `translate(${x}%, ${y}%) scale(${scales[tokenIndex]})`;
+    });
   }
 }
 

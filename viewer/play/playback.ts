@@ -52,7 +52,7 @@ export class Playback {
       drawSceneText(presentation, timeMs);
     }
     moveTokens(presentation, timeMs);
-    drawScrubber(timeline, timeMs);
+    drawScrubber(timeline, clock);
     drawTransport(timeline, clock);
     // The caption is last, because it reads the layout.
     if (boundaryIndex !== this.lastFrame?.boundaryIndex) {

@@ -70,7 +70,18 @@
   flex: 1;
   height: 6px;
   border-radius: 3px;
-  background: linear-gradient(to right, var(--brand) var(--progress), var(--input-outline) 0);
+  overflow: hidden;
+  background: var(--input-outline);
+}
+
+.scrubber span::after {
+  content: '';
+  display: block;
+  height: 100%;
+  background: var(--brand);
+  transform: scaleX(var(--progress));
+  transform-origin: 0 0;
+  will-change: transform;
 }
 
 .transport {

@@ -44,13 +44,18 @@ header bdi {
   user-select: none;
 }
 
-/* Each is its own compositor layer, so moving a token repaints neither the court nor the arrows. */
-.court svg {
+.court > * {
   position: absolute;
   width: 100%;
   height: 100%;
+}
+
+/* Each token and name is its own compositor layer, so moving it needs no layout or paint. */
+[data-token] {
+  position: absolute;
+  overflow: visible;
+  transform-origin: 0 0;
   will-change: transform;
-  text-rendering: geometricPrecision;
 }
 
 .panel {
