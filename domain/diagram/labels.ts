@@ -109,8 +109,8 @@ export function layOutNames(resolved: ResolvedScene, view: CourtView): (Label | 
       const size = 2 * getTokenRadius(getItem(tokens, index).kind, view);
       return { centre, width: size, height: size };
     });
-  const startPositions = getViewPositions(resolved.start, view);
-  const endPositions = getViewPositions(resolved.end, view);
+  const startPositions = getViewPositions(resolved, view);
+  const endPositions = getViewPositions({ ...resolved, start: resolved.end }, view);
   const endObstacles = listTokenObstacles(endPositions);
   const startObstacles = [
     ...listTokenObstacles(startPositions),

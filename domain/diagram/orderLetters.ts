@@ -71,7 +71,7 @@ export function layOutOrderLetters(resolved: ResolvedScene, view: CourtView): Or
   if (resolved.actions.length < 2) return [];
   const layouts = layOutDrawings(resolved, view).filter(({ action }) => action);
   const obstacles = [
-    ...getDrawnPositions(resolved.start, view),
+    ...getDrawnPositions(resolved, view),
     ...listMovedPlayers(resolved).map((index) => getItem(resolved.end.positions, index)),
     ...layouts.map(({ outline }) => getLastItem(outline)),
   ];

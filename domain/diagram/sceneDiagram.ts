@@ -31,7 +31,7 @@ export function getPaintOrder(tokens: readonly Token[]): number[] {
 /** Returns the names and the text labels at the start of a scene, in view coordinates. */
 export function layOutLabels(resolved: ResolvedScene, view: CourtView): Label[] {
   const { tokens, drawings } = resolved.scene;
-  const viewPositions = getViewPositions(resolved.start, view);
+  const viewPositions = getViewPositions(resolved, view);
   const names = layOutNames(resolved, view).flatMap((name, index) => {
     const origin = getItem(viewPositions, index);
     if (!name || !isTokenVisible(getItem(tokens, index).kind, origin, view)) return [];
@@ -47,7 +47,7 @@ export function buildSceneShapes(
   { hasLabels = true } = {},
 ): Shape[] {
   const { tokens } = resolved.scene;
-  const viewPositions = getViewPositions(resolved.start, view);
+  const viewPositions = getViewPositions(resolved, view);
   const visibleTokens = getPaintOrder(tokens)
     .map((index) => ({
       index,

@@ -1,5 +1,5 @@
 import type { ResolvedScene } from '@/domain/actions/resolveScene';
-import { canAct, findHolder, listHeldBalls, type SceneState } from '@/domain/actions/sceneState';
+import { canAct, findHolder, listHeldBalls } from '@/domain/actions/sceneState';
 import { getItem } from '@/domain/arrays';
 import { convertToView, type CourtView, UNITS_PER_METRE } from '@/domain/court/courtView';
 import { getDistance, isSamePoint, translatePoint } from '@/domain/geometry/points';
@@ -33,8 +33,10 @@ export function getDiscRadiusMetres(view: CourtView): number {
   return getTokenRadius('OFFENCE', view) / UNITS_PER_METRE;
 }
 
+type SceneEnds = Pick<ResolvedScene, 'start' | 'end'>;
+
 /** Returns the indices of the players who end the scene somewhere else, and so have an end marker. */
-export function listMovedPlayers({ start, end }: Pick<ResolvedScene, 'start' | 'end'>): number[] {
+export function listMovedPlayers({ start, end }: SceneEnds): number[] {
   return start.tokens.flatMap((token, index) =>
     canAct(token) && !isSamePoint(getItem(start.positions, index), getItem(end.positions, index))
       ? [index]
@@ -44,37 +46,39 @@ export function listMovedPlayers({ start, end }: Pick<ResolvedScene, 'start' | '
 
 /**
  * A held ball has its holder's position, and is drawn at a shoulder at which it hides no other
- * player's number and no other ball. Returns that offset in metres, or no offset for a loose ball.
+ * token or end marker. Returns that offset at `start` in metres, or no offset for a loose ball.
  */
-export function getBallOffset(state: SceneState, ballIndex: number): Point {
-  const holderIndex = findHolder(state, ballIndex);
+export function getBallOffset({ start, end }: SceneEnds, ballIndex: number): Point {
+  const holderIndex = findHolder(start, ballIndex);
   if (holderIndex === null) return [0, 0];
-  const { tokens, positions } = state;
+  const { tokens, positions } = start;
   const freeOffsets = SHOULDER_OFFSETS.filter((offset) => {
     const ballCentre = translatePoint(getItem(positions, holderIndex), offset);
     return !tokens.some(
       (token, index) =>
         index !== holderIndex &&
         canAct(token) &&
-        getDistance(getItem(positions, index), ballCentre) <= BALL_CLEARANCE,
+        [start, end].some(
+          (state) => getDistance(getItem(state.positions, index), ballCentre) <= BALL_CLEARANCE,
+        ),
     );
   });
   const offsets = freeOffsets.length > 0 ? freeOffsets : SHOULDER_OFFSETS;
-  return getItem(offsets, listHeldBalls(state, holderIndex).indexOf(ballIndex) % offsets.length);
+  return getItem(offsets, listHeldBalls(start, holderIndex).indexOf(ballIndex) % offsets.length);
 }
 
-/** Returns where each token is drawn and touched, in metres. */
-export function getDrawnPositions(state: SceneState, view: CourtView): Point[] {
-  return state.positions.map((position, index) =>
-    getItem(state.tokens, index).kind === 'BALL'
-      ? translatePoint(position, getBallOffset(state, index), view.symbolScale)
+/** Returns where each token is drawn and touched at the start of `scene`, in metres. */
+export function getDrawnPositions(scene: SceneEnds, view: CourtView): Point[] {
+  return scene.start.positions.map((position, index) =>
+    getItem(scene.start.tokens, index).kind === 'BALL'
+      ? translatePoint(position, getBallOffset(scene, index), view.symbolScale)
       : position,
   );
 }
 
 /** Returns `getDrawnPositions` in view units. */
-export function getViewPositions(state: SceneState, view: CourtView): Point[] {
-  return getDrawnPositions(state, view).map((position) => convertToView(position, view));
+export function getViewPositions(scene: SceneEnds, view: CourtView): Point[] {
+  return getDrawnPositions(scene, view).map((position) => convertToView(position, view));
 }
 
 /** A token on the other half is hidden as soon as the edge of the view would cut it. */

@@ -1,5 +1,6 @@
 import { isRunType } from '@/domain/actions/drawingTypes';
-import { findHolder, type SceneState } from '@/domain/actions/sceneState';
+import type { ResolvedScene } from '@/domain/actions/resolveScene';
+import { findHolder } from '@/domain/actions/sceneState';
 import { getBallOffset } from '@/domain/diagram/tokenLayout';
 import type { ScheduledAction } from '@/domain/motion/scheduleActions';
 import { appendStraightMove, createTrack, getTrackEndMs } from '@/domain/motion/track';
@@ -10,26 +11,27 @@ const SHOULDER_CHANGE_MS = 300;
 
 /** Returns how each ball is drawn through a scene: at which shoulder, and when it is in the air. */
 export function buildBallTimelines(
-  start: SceneState,
+  resolved: ResolvedScene,
   schedule: ScheduledAction[],
-  nextStart: SceneState | undefined,
+  next: ResolvedScene | undefined,
   durationMs: number,
 ): BallTimeline[] {
-  return start.possessions.map(({ ballIndex }) => {
+  return resolved.start.possessions.map(({ ballIndex }) => {
     const ballActions = schedule.filter(
       ({ action }) =>
         action.ballIndex === ballIndex ||
         (isRunType(action.type) && findHolder(action.before, ballIndex) === action.actorIndex),
     );
-    const offsetTrack = createTrack(getBallOffset(start, ballIndex));
+    const offsetTrack = createTrack(getBallOffset(resolved, ballIndex));
     for (const { action, startMs, endMs } of ballActions) {
       // A run that collects the ball starts before the ball has come to rest.
       const moveStartMs = Math.max(startMs, getTrackEndMs(offsetTrack));
-      appendStraightMove(offsetTrack, getBallOffset(action.after, ballIndex), moveStartMs, endMs);
+      const offset = getBallOffset({ ...resolved, start: action.after }, ballIndex);
+      appendStraightMove(offsetTrack, offset, moveStartMs, endMs);
     }
-    if (nextStart) {
+    if (next) {
       const moveStartMs = Math.max(durationMs - SHOULDER_CHANGE_MS, getTrackEndMs(offsetTrack));
-      appendStraightMove(offsetTrack, getBallOffset(nextStart, ballIndex), moveStartMs, durationMs);
+      appendStraightMove(offsetTrack, getBallOffset(next, ballIndex), moveStartMs, durationMs);
     }
 
     const shots = ballActions

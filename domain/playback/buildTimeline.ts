@@ -82,7 +82,7 @@ function buildSceneTimeline(
       endMs,
     })),
     tokenTracks,
-    balls: buildBallTimelines(resolved.start, schedule, next?.start, durationMs),
+    balls: buildBallTimelines(resolved, schedule, next, durationMs),
     cutMs,
   };
 }

@@ -26,9 +26,9 @@ const HEAD_RADIUS_RATIO = 0.75;
 /** Measured to each disc's edge, so that a ball at the shoulder leaves its holder easy to grab. */
 function listDiscDistances(context: ToolContext, touch: Point): number[] {
   const { view, touchRadius } = context;
-  const { start } = getResolvedToolScene(context);
-  return getDrawnPositions(start, view).map((position, index) => {
-    const { kind } = getItem(start.tokens, index);
+  const resolved = getResolvedToolScene(context);
+  return getDrawnPositions(resolved, view).map((position, index) => {
+    const { kind } = getItem(resolved.start.tokens, index);
     const discRadius = getTokenRadius(kind, view) / UNITS_PER_METRE;
     const distance = getDistance(position, touch);
     const isTouched =

@@ -36,7 +36,7 @@ export const moveTool: Tool = {
     if (!target) return play;
     const offset = getStrokeOffset(stroke);
     if (target.kind === 'token') {
-      const positions = getDrawnPositions(getResolvedToolScene(context).start, view);
+      const positions = getDrawnPositions(getResolvedToolScene(context), view);
       const dropPoint = translatePoint(getItem(positions, target.tokenIndex), offset);
       return moveToken(play, sceneIndex, target.tokenIndex, fitToView(dropPoint, view));
     }

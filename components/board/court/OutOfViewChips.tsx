@@ -26,7 +26,7 @@ export function OutOfViewChips({
 }: OutOfViewChipsProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const { tokens } = getItem(play.scenes, sceneIndex);
-  const hiddenTokenCount = getViewPositions(getResolvedScene(play, sceneIndex).start, view).filter(
+  const hiddenTokenCount = getViewPositions(getResolvedScene(play, sceneIndex), view).filter(
     (position, index) => !isTokenVisible(getItem(tokens, index).kind, position, view),
   ).length;
   if (hiddenTokenCount === 0) return null;

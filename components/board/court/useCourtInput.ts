@@ -38,8 +38,8 @@ interface CourtInput extends LiveDrag {
   frame: DerivedValue<Frame>;
 }
 
-function createStartFrame({ start }: ResolvedScene, view: CourtView): Frame {
-  const positions = getViewPositions(start, view);
+function createStartFrame(resolved: ResolvedScene, view: CourtView): Frame {
+  const positions = getViewPositions(resolved, view);
   return { positions, scales: positions.map(() => 1), opacity: 1 };
 }
 

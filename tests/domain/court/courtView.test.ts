@@ -44,11 +44,9 @@ describe.each(VIEWS)('%s %s %s', (format, courtSide, orientation) => {
     const position = { x: view.playableBounds[xKey], y: view.playableBounds[yKey] };
     const holder = buildToken(position);
     const tokens = [holder, buildToken({ ...position, kind: 'BALL', holderId: holder.id })];
+    const state = createSceneState({ format, defence: null }, tokens);
 
-    const edgeGaps = getViewPositions(
-      createSceneState({ format, defence: null }, tokens),
-      view,
-    ).map(
+    const edgeGaps = getViewPositions({ start: state, end: state }, view).map(
       ([x, y], index) =>
         Math.min(x, y, view.width - x, view.height - y) - getTokenRadius(tokens[index].kind, view),
     );

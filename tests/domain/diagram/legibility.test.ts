@@ -7,6 +7,7 @@ import { layOutNames } from '@/domain/diagram/labels';
 import { getOrderLetter, layOutOrderLetters } from '@/domain/diagram/orderLetters';
 import {
   getDiscRadiusMetres,
+  getDrawnPositions,
   getTokenRadius,
   getViewPositions,
 } from '@/domain/diagram/tokenLayout';
@@ -124,7 +125,7 @@ describe('a name', () => {
       addScene(drawStrokes(named, 0, [['AUTO', [22.1, 10], [18.7, 7.5]]]), 0),
       1,
     );
-    const positions = getViewPositions(resolved.start, view);
+    const positions = getViewPositions(resolved, view);
 
     const overlappingNames = layOutNames(resolved, view).filter((name, nameIndex) => {
       if (!name) return false;
@@ -154,10 +155,16 @@ it('draws the ball clear of a screener at the usual shoulder', () => {
     buildToken({ kind: 'BALL', holderId: holder.id }),
   ];
 
-  const [screener, , ball] = getViewPositions(
-    getResolvedScene(buildPlay({ tokens }), 0).start,
-    view,
-  );
+  const [screener, , ball] = getViewPositions(getResolvedScene(buildPlay({ tokens }), 0), view);
 
   expect(getDistance(screener, ball)).toBeGreaterThan(getTokenRadius('OFFENCE', view));
+});
+
+it("draws a held ball clear of a screener's end marker", () => {
+  const play = drawStrokes(buildSetFormation('pick-and-roll'), 0, [['AUTO', [22.1, 10], TOP]]);
+  const resolved = getResolvedScene(play, 0);
+
+  const ball = getDrawnPositions(resolved, view)[5];
+
+  expect(getDistance(resolved.end.positions[4], ball)).toBeGreaterThan(0.8);
 });
