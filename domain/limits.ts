@@ -14,6 +14,9 @@ export const MAX_PACE_MS = 10_000;
 export const DEFAULT_PACE_MS = 1500;
 export const MAX_DRAWING_POINT_COUNT = 500;
 export const MAX_TEXT_LENGTH = 40;
+/** In metres. The range covers the full court and its surround. */
+export const MIN_COORDINATE = -5;
+export const MAX_COORDINATE = 33;
 
 export const MAX_SQUAD_NAME_LENGTH = 40;
 export const MAX_PLAYER_NAME_LENGTH = 30;

@@ -57,13 +57,29 @@ export function renameOption(play: Play, optionId: string, name: string): Play {
   return { ...play, options };
 }
 
-export function moveOption(play: Play, fromIndex: number, toIndex: number): Play {
-  if (fromIndex === toIndex) return play;
-  const options = moveItem(play.options, fromIndex, toIndex);
+/** Keeps the shared scenes, and then the scenes of each of `options` in order. */
+function setOptions(play: Play, options: Option[]): Play {
   const scenes = [null, ...options.map(({ id }) => id)].flatMap((optionId) =>
     play.scenes.filter((scene) => scene.optionId === optionId),
   );
-  return setScenes({ ...play, options }, scenes);
+  return keepScenes({ ...play, options }, scenes);
+}
+
+export function moveOption(play: Play, fromIndex: number, toIndex: number): Play {
+  return fromIndex === toIndex
+    ? play
+    : setOptions(play, moveItem(play.options, fromIndex, toIndex));
+}
+
+/**
+ * Gives a play from outside the app the structure that edits rely on, which its schema does not
+ * check. It drops repeated and empty options, and the scenes that no option shows.
+ */
+export function normalizeOptions(play: Play): Play {
+  const uniqueOptions = play.options.filter(
+    (option) => play.options.find(({ id }) => id === option.id) === option,
+  );
+  return setOptions(play, uniqueOptions);
 }
 
 /** Removes an option with its scenes. */

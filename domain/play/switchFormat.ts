@@ -8,6 +8,7 @@ import { type ClampCounts, clampScenes, countClampedItems } from './clampScenes'
 import { setDefence } from './defenceEdits';
 import { getActiveHalf } from './occupiedHalf';
 import { setScenes } from './sceneStarts';
+import { setTransformedScenes } from './transformPlay';
 import { transformScenes } from './transformScenes';
 
 /** In metres. */
@@ -25,7 +26,7 @@ export function switchFormat(play: Play, format: Format): { play: Play } & Clamp
   };
   if (format === 'FIVE') {
     const scenes = transformScenes(play.scenes, ([x, y]) => [x + HALF_COURT_OFFSET, y]);
-    return { play: setScenes(switchedPlay, scenes), ...noClamping };
+    return { play: setTransformedScenes(switchedPlay, scenes), ...noClamping };
   }
 
   const isLeftHalf = getActiveHalf(play) === 'LEFT';

@@ -1,4 +1,5 @@
 import { createId } from '@/domain/ids';
+import { normalizeOptions } from '@/domain/play/optionEdits';
 import { type Play, type PlaySnapshot, SNAPSHOT_VERSION } from '@/domain/schemas/play';
 
 /** Lists each published field by name, so that a field added to `Play` stays on the device. */
@@ -24,7 +25,7 @@ export function createPlaySnapshot(play: Play): PlaySnapshot {
 
 /** Returns a new, unshared play with the content of `snapshot`. */
 export function createPlayFromSnapshot(snapshot: PlaySnapshot): Play {
-  return {
+  return normalizeOptions({
     id: createId(),
     name: snapshot.name,
     format: snapshot.format,
@@ -40,5 +41,5 @@ export function createPlayFromSnapshot(snapshot: PlaySnapshot): Play {
     publicId: null,
     publishedAt: null,
     updatedAt: new Date().toISOString(),
-  };
+  });
 }
