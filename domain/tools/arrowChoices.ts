@@ -7,10 +7,11 @@ import {
 } from '@/domain/actions/drawingTypes';
 import { findAction, getStateBefore } from '@/domain/actions/resolveScene';
 import { canAct, isHolder } from '@/domain/actions/sceneState';
-import { getItem, getLastItem } from '@/domain/arrays';
+import { getItem, getLastItem, replaceItem } from '@/domain/arrays';
 import { layOutDrawings } from '@/domain/diagram/drawingLayout';
 import { roundToCentimetre } from '@/domain/geometry/points';
-import { removeDrawings, updateDrawing } from '@/domain/play/drawingEdits';
+import { getPolylineLength } from '@/domain/geometry/polylines';
+import { updateDrawing } from '@/domain/play/drawingEdits';
 import { updateScene } from '@/domain/play/sceneStarts';
 import type { Play, Point } from '@/domain/schemas/play';
 
@@ -18,8 +19,7 @@ import { createArrowTool, drawSketch } from './arrowTool';
 import { findActorInState } from './dragActor';
 import { type Drag, findReceiver, findStandingTeammate } from './dragEnd';
 import { insertAction } from './insertAction';
-import { simplifyArrow } from './simplifyStroke';
-import { getResolvedToolScene, getScene, type ToolContext } from './tool';
+import { getResolvedToolScene, getScene, MIN_ARROW_LENGTH, type ToolContext } from './tool';
 import { listVacatedPoints } from './touchedPlayers';
 
 // What the action bar offers for an arrow, and what choosing does.
@@ -88,38 +88,58 @@ export function redrawArrow(
     : createArrowTool(choice).applyStroke(context, stroke);
 }
 
-/** Applies a choice to an arrow that was drawn earlier. It keeps its id, colour and width. */
+/** The sketch reaches the action's target, so that it can become the same action again. */
+function getSketchPoints(context: ToolContext, drawingIndex: number, { stroke }: Drag): Point[] {
+  if (getPolylineLength(stroke) >= MIN_ARROW_LENGTH) return stroke;
+  return getItem(layOutDrawings(getResolvedToolScene(context), context.view), drawingIndex).outline;
+}
+
+function replaceWithAction(
+  context: ToolContext,
+  drawingIndex: number,
+  type: ArrowType,
+  { actor, stroke }: Drag,
+): Play {
+  const { play, sceneIndex } = context;
+  const drawing = getItem(getScene(context).drawings, drawingIndex);
+  const otherDrawings = getScene(context).drawings.filter((other) => other !== drawing);
+  const drawings = insertAction(
+    {
+      ...context,
+      play: updateScene(play, sceneIndex, { drawings: otherDrawings }),
+      style: drawing,
+    },
+    { toolId: type, actor, stroke, index: drawingIndex },
+  );
+  const newIndex = drawings.findLastIndex(
+    ({ id }) => !otherDrawings.some((other) => other.id === id),
+  );
+  const arrow = getItem(drawings, newIndex);
+  const action = arrow.action && { ...arrow.action, timing: drawing.action?.timing ?? 'AUTO' };
+  return updateScene(play, sceneIndex, {
+    drawings: replaceItem(drawings, newIndex, { ...arrow, action, id: drawing.id }),
+  });
+}
+
+/** Applies a choice to an arrow that was drawn earlier. It keeps its id, style and timing. */
 export function convertArrow(
   context: ToolContext,
   drawingIndex: number,
   choice: ArrowChoice,
 ): Play {
-  const { play, sceneIndex, view } = context;
-  const { drawings } = getScene(context);
-  const drawing = getItem(drawings, drawingIndex);
+  const { play, sceneIndex } = context;
+  const drawing = getItem(getScene(context).drawings, drawingIndex);
+  const drag = findEquivalentDrag(context, drawingIndex);
   if (choice === 'SKETCH') {
     if (!drawing.action) return play;
-    const { outline } = getItem(layOutDrawings(getResolvedToolScene(context), view), drawingIndex);
-    const points = simplifyArrow(outline).map(roundToCentimetre);
+    const points = drag
+      ? getSketchPoints(context, drawingIndex, drag).map(roundToCentimetre)
+      : drawing.points;
     return updateDrawing(play, sceneIndex, drawing.id, () => ({ action: null, points }));
   }
+  if (drag) return replaceWithAction(context, drawingIndex, choice, drag);
 
-  const drag = findEquivalentDrag(context, drawingIndex);
-  if (!drag) {
-    const ends = [getItem(drawing.points, 0), getLastItem(drawing.points)];
-    const points = isBallArrowType(choice) ? ends : drawing.points;
-    return updateDrawing(play, sceneIndex, drawing.id, () => ({ type: choice, points }));
-  }
-
-  const playWithoutArrow = removeDrawings(play, sceneIndex, (other) => other === drawing);
-  const newDrawings = insertAction(
-    { ...context, play: playWithoutArrow, style: drawing },
-    { toolId: choice, actor: drag.actor, stroke: drag.stroke, index: drawingIndex },
-  );
-  const newArrow = newDrawings.findLast(({ id }) => !drawings.some((other) => other.id === id));
-  return updateScene(play, sceneIndex, {
-    drawings: newDrawings.map((other) =>
-      other === newArrow ? { ...other, id: drawing.id } : other,
-    ),
-  });
+  const ends = [getItem(drawing.points, 0), getLastItem(drawing.points)];
+  const points = isBallArrowType(choice) ? ends : drawing.points;
+  return updateDrawing(play, sceneIndex, drawing.id, () => ({ type: choice, points }));
 }

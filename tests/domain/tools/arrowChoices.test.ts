@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
+import type { ArrowType } from '@/domain/actions/drawingTypes';
 import { createCourtView } from '@/domain/court/courtView';
 import { getDistance } from '@/domain/geometry/points';
+import { setActionTiming } from '@/domain/play/drawingEdits';
 import type { Play, Point } from '@/domain/schemas/play';
 import { convertArrow, listArrowChoices, redrawArrow } from '@/domain/tools/arrowChoices';
 import { drawStrokes } from '@/domain/tools/drawScenes';
@@ -85,9 +87,27 @@ describe('converting a selected arrow', () => {
     expect(listActionSummaries(convertArrow(context, 0, 'SKETCH'))).toEqual([]);
   });
 
-  it('restores the action from its sketch', () => {
-    const sketch = buildContext(convertArrow(context, 0, 'SKETCH'));
+  it('keeps its timing', () => {
+    const play = setActionTiming(
+      context.play,
+      0,
+      context.play.scenes[0].drawings[0].id,
+      'AFTER_PREVIOUS',
+    );
 
-    expect(listActionSummaries(convertArrow(sketch, 0, 'ARROW_DASHED'))).toEqual(['1 pass 2']);
+    const { scenes } = convertArrow(buildContext(play), 0, 'HANDOFF');
+
+    expect(scenes[0].drawings[0].action?.timing).toBe('AFTER_PREVIOUS');
+  });
+
+  it.each<[string, ArrowType, Point]>([
+    ['1 pass 2', 'ARROW_DASHED', TOP],
+    ['1 hand-off 2', 'HANDOFF', TOP],
+    ['3 screen 2', 'SCREEN', POST],
+  ])('restores "%s" from its sketch', (expectedSummary, type, start) => {
+    const play = drawStrokes(buildSetPlay(), 0, [[type, start, WING]]);
+    const sketch = buildContext(convertArrow(buildContext(play), 0, 'SKETCH'));
+
+    expect(listActionSummaries(convertArrow(sketch, 0, type))).toEqual([expectedSummary]);
   });
 });
