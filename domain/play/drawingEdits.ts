@@ -1,9 +1,11 @@
 import { bendPoints } from '@/domain/actions/actionPath';
+import { isBallArrowType } from '@/domain/actions/drawingTypes';
 import { getResolvedScene } from '@/domain/actions/resolvePlay';
 import { findAction, type ResolvedAction } from '@/domain/actions/resolveScene';
 import { getItem, getLastItem, moveItem, replaceItem } from '@/domain/arrays';
 import { roundToCentimetre } from '@/domain/geometry/points';
 import { createSequentialId } from '@/domain/ids';
+import { MAX_DRAWING_COUNT } from '@/domain/limits';
 import type { Action, Drawing, DrawingSnapshot, Play, Point } from '@/domain/schemas/play';
 
 import { updateScene } from './sceneStarts';
@@ -30,16 +32,29 @@ export function addText(
   return addDrawing(play, sceneIndex, { type: 'TEXT', ...details, points: [point, point] });
 }
 
+/** A run at the end of the list needs no record, because a new one goes there anyway. */
+function listErasedRunnerIds(drawings: Drawing[], keptDrawings: Drawing[]): string[] {
+  const lastKeptIndex = drawings.findLastIndex(
+    (drawing) => drawing.action && keptDrawings.includes(drawing),
+  );
+  return drawings
+    .filter((drawing, index) => index < lastKeptIndex && !keptDrawings.includes(drawing))
+    .flatMap(({ type, action }) => (action && !isBallArrowType(type) ? [action.actorId] : []));
+}
+
 export function removeDrawings(
   play: Play,
   sceneIndex: number,
   shouldRemove: (drawing: Drawing, drawingIndex: number) => boolean,
 ): Play {
-  const { drawings } = getItem(play.scenes, sceneIndex);
+  const { drawings, erasedRunnerIds = [] } = getItem(play.scenes, sceneIndex);
   const keptDrawings = drawings.filter((drawing, index) => !shouldRemove(drawing, index));
-  return keptDrawings.length === drawings.length
-    ? play
-    : updateScene(play, sceneIndex, { drawings: keptDrawings });
+  if (keptDrawings.length === drawings.length) return play;
+  const runnerIds = listErasedRunnerIds(drawings, keptDrawings);
+  return updateScene(play, sceneIndex, {
+    drawings: keptDrawings,
+    erasedRunnerIds: [...erasedRunnerIds, ...runnerIds].slice(-MAX_DRAWING_COUNT),
+  });
 }
 
 /** Returns `play` if it has no such drawing, or if `getChanges` changes nothing. */

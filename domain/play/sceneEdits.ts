@@ -11,13 +11,15 @@ function setPositionOverride(token: Token, hasPositionOverride: boolean): Token 
 }
 
 /** Returns an empty scene that will start where `scene` ends. */
-export function createFollowingScene(scene: Scene): Scene {
+export function createFollowingScene({ order, durationMs, optionId, tokens }: Scene): Scene {
   return {
-    ...scene,
     id: createSequentialId(),
+    order: order + 1,
+    durationMs,
     note: '',
+    optionId,
     startsWithFade: false,
-    tokens: scene.tokens.map((token) => setPositionOverride(token, false)),
+    tokens: tokens.map((token) => setPositionOverride(token, false)),
     drawings: [],
   };
 }

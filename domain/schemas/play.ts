@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  MAX_COORDINATE,
   MAX_DRAWING_COUNT,
   MAX_DRAWING_POINT_COUNT,
   MAX_NOTE_LENGTH,
@@ -14,6 +15,7 @@ import {
   MAX_TAG_LENGTH,
   MAX_TEXT_LENGTH,
   MAX_TOKEN_COUNT,
+  MIN_COORDINATE,
   MIN_PACE_MS,
 } from '@/domain/limits';
 
@@ -26,8 +28,7 @@ import {
   timestampSchema,
 } from './common';
 
-/** Metres. The range covers the full court and its surround. */
-const coordinateSchema = z.number().min(-5).max(33);
+const coordinateSchema = z.number().min(MIN_COORDINATE).max(MAX_COORDINATE);
 const pointSchema = z.tuple([coordinateSchema, coordinateSchema]);
 
 export const publicIdSchema = z
@@ -107,6 +108,8 @@ const drawingSchema = drawingSnapshotSchema.extend({ id: idSchema });
 const sceneSchema = sceneSnapshotSchema.extend({
   id: idSchema,
   drawings: z.array(drawingSchema).max(MAX_DRAWING_COUNT),
+  /** The actor of each run that was erased and has not been replaced. It is never published. */
+  erasedRunnerIds: z.array(idSchema).max(MAX_DRAWING_COUNT).optional(),
 });
 
 const optionSchema = z.object({

@@ -7,7 +7,7 @@ import { updateScene } from '@/domain/play/sceneStarts';
 import type { Play, Point } from '@/domain/schemas/play';
 
 import { type ArrowToolId, findActor } from './dragActor';
-import { insertAction } from './insertAction';
+import { insertAction, type Insertion } from './insertAction';
 import { findRepairInsertion } from './repairInsertion';
 import { simplifyArrow } from './simplifyStroke';
 import {
@@ -28,6 +28,22 @@ export function drawSketch(context: ToolContext, type: ArrowType, stroke: Point[
   return addDrawing(play, sceneIndex, { type, ...style, points });
 }
 
+/** Adds an action. A run replaces one of its actor's erased runs, wherever it goes in the list. */
+function drawAction(context: ToolContext, insertion: Insertion): Play {
+  const scene = getScene(context);
+  const drawings = insertAction(context, insertion);
+  const oldIds = new Set(scene.drawings.map(({ id }) => id));
+  const run = drawings.find(({ id, type }) => !oldIds.has(id) && !isBallArrowType(type));
+  const { erasedRunnerIds = [] } = scene;
+  const replacedIndex = erasedRunnerIds.findIndex((id) => id === run?.action?.actorId);
+  return updateScene(context.play, context.sceneIndex, {
+    drawings,
+    ...(replacedIndex !== -1 && {
+      erasedRunnerIds: erasedRunnerIds.filter((_, index) => index !== replacedIndex),
+    }),
+  });
+}
+
 export function createArrowTool(toolId: ArrowToolId): Tool {
   return {
     getPreview(context, start): DragPreview {
@@ -39,7 +55,7 @@ export function createArrowTool(toolId: ArrowToolId): Tool {
     },
 
     applyStroke(context, pointerPath): Play {
-      const { play, sceneIndex, view } = context;
+      const { play, view } = context;
       const isTap = getPolylineLength(pointerPath) === 0;
       if (isTap && toolId !== 'SCREEN' && toolId !== 'ARROW_DOTTED') return play;
 
@@ -51,7 +67,7 @@ export function createArrowTool(toolId: ArrowToolId): Tool {
       if (!insertion) {
         return drawSketch(context, toolId === 'AUTO' ? 'ARROW_SOLID' : toolId, stroke);
       }
-      return updateScene(play, sceneIndex, { drawings: insertAction(context, insertion) });
+      return drawAction(context, insertion);
     },
   };
 }

@@ -1,14 +1,17 @@
 import { isReleaseType, type ArrowType } from '@/domain/actions/drawingTypes';
-import { isHolder, type SceneState } from '@/domain/actions/sceneState';
+import { areTeammates, isHolder, type SceneState } from '@/domain/actions/sceneState';
 import { getItem, getLastItem } from '@/domain/arrays';
 import { layOutDrawings } from '@/domain/diagram/drawingLayout';
 import { getDiscRadiusMetres } from '@/domain/diagram/tokenLayout';
-import { getDistance } from '@/domain/geometry/points';
+import { isSamePoint } from '@/domain/geometry/points';
+import { getPolylineLength } from '@/domain/geometry/polylines';
 import type { Point } from '@/domain/schemas/play';
 
 import { getResolvedToolScene, type ToolContext } from './tool';
 import {
+  filterByToken,
   findNearestTouchPoint,
+  hasMoved,
   listLooseBallPoints,
   listPlayerPoints,
   listVacatedPoints,
@@ -18,33 +21,46 @@ import {
 
 export type ArrowToolId = ArrowType | 'AUTO';
 
-/** The bar of a screen that ends a player's part in the scene is beside their end marker. */
+/** Returns the bars that are drawn behind an end marker. One ahead of it is on the target's disc. */
 function listScreenBarPoints(context: ToolContext): TouchPoint[] {
   const resolved = getResolvedToolScene(context);
   return layOutDrawings(resolved, context.view).flatMap(({ action, outline }) => {
     const isAtEndMarker =
       action?.type === 'SCREEN' &&
-      action.length > 2 * getDiscRadiusMetres(context.view) &&
+      getPolylineLength(outline) < action.length &&
       getLastItem(action.path) === resolved.end.positions[action.actorIndex];
     return isAtEndMarker ? [{ tokenIndex: action.actorIndex, point: getLastItem(outline) }] : [];
   });
 }
 
-/** Where two players have met, no touch can tell them apart, so a pass or shot is the holder's. */
-function preferHolder(
+/**
+ * Where two players have met, no touch can tell them apart. A pass or shot is the holder's, and any
+ * other drag belongs to the one who has yet to leave.
+ */
+function chooseAmongMetPlayers(
   touched: TouchPoint,
   state: SceneState,
   toolId: ArrowToolId,
   { view }: ToolContext,
 ): TouchPoint {
-  if (toolId !== 'AUTO' && !isReleaseType(toolId)) return touched;
-  const isVacated = getDistance(touched.point, getItem(state.positions, touched.tokenIndex)) > 0;
-  if (isVacated || isHolder(state, touched.tokenIndex)) return touched;
-  const holderPoints = listPlayerPoints(state).filter(({ tokenIndex }) =>
-    isHolder(state, tokenIndex),
-  );
+  const isVacated = !isSamePoint(touched.point, getItem(state.positions, touched.tokenIndex));
+  if (isVacated) return touched;
+  const findMetPlayer = (isCandidate: (tokenIndex: number) => boolean): TouchPoint | undefined =>
+    findNearestTouchPoint(
+      listPlayerPoints(state).filter(({ tokenIndex }) => isCandidate(tokenIndex)),
+      touched.point,
+      getDiscRadiusMetres(view) / 2,
+    );
+  const canRelease = toolId === 'AUTO' || isReleaseType(toolId);
+  const touchedToken = getItem(state.tokens, touched.tokenIndex);
+  const isWaitingTeammate = (tokenIndex: number): boolean =>
+    hasMoved(state, touched.tokenIndex) &&
+    !hasMoved(state, tokenIndex) &&
+    areTeammates(touchedToken, getItem(state.tokens, tokenIndex));
   return (
-    findNearestTouchPoint(holderPoints, touched.point, getDiscRadiusMetres(view) / 2) ?? touched
+    findMetPlayer((tokenIndex) => canRelease && isHolder(state, tokenIndex)) ??
+    findMetPlayer(isWaitingTeammate) ??
+    touched
   );
 }
 
@@ -62,16 +78,17 @@ export function findActorInState(
     ...extraPoints,
     ...(canMoveBall ? listLooseBallPoints(state) : []),
   ];
-  // Defenders stand close to attackers and are seldom drawn, so a near miss goes to the attacker.
-  const likelyPoints = touchPoints.filter(
-    ({ tokenIndex, point }) =>
-      getItem(state.tokens, tokenIndex).kind !== 'DEFENCE' ||
-      getDistance(point, touch) <= getDiscRadiusMetres(context.view),
-  );
+  // Defenders stand close to attackers, and under their end markers, and are seldom drawn. So an
+  // overlap or a near miss goes to the attacker.
+  const attackerPoints = filterByToken(touchPoints, state, ({ kind }) => kind !== 'DEFENCE');
+  const unassignedPoints = filterByToken(touchPoints, state, ({ assignment }) => !assignment);
+  const discRadius = getDiscRadiusMetres(context.view);
   const touched =
-    findNearestTouchPoint(likelyPoints, touch) ??
+    findNearestTouchPoint(unassignedPoints, touch, discRadius) ??
+    findNearestTouchPoint(touchPoints, touch, discRadius) ??
+    findNearestTouchPoint(attackerPoints, touch) ??
     findNearestTouchPoint(touchPoints, touch, Math.max(SNAP_RADIUS, context.touchRadius));
-  return touched && preferHolder(touched, state, toolId, context);
+  return touched && chooseAmongMetPlayers(touched, state, toolId, context);
 }
 
 /** Returns whose drag starts at `touch`: on their token, their end marker or their screen's bar. */

@@ -28,12 +28,12 @@ export interface Insertion {
 }
 
 /** A scene with a new action. */
-interface Draft {
+export interface Draft {
   drawings: Drawing[];
   resolved: ResolvedScene;
 }
 
-export function countBlockedActions({ actions }: ResolvedScene): number {
+function countBlockedActions({ actions }: ResolvedScene): number {
   return actions.filter(({ isBlocked }) => isBlocked).length;
 }
 

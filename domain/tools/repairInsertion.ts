@@ -4,92 +4,123 @@ import {
   type ResolvedAction,
   type ResolvedScene,
 } from '@/domain/actions/resolveScene';
-import { isHolder } from '@/domain/actions/sceneState';
+import { findHolder, isHolder } from '@/domain/actions/sceneState';
 import { findMinimumIndex, getItem, getLastItem } from '@/domain/arrays';
 import { getDistance } from '@/domain/geometry/points';
 import { updateScene } from '@/domain/play/sceneStarts';
 import type { Play, Point } from '@/domain/schemas/play';
 
 import { type ArrowToolId, findActorInState } from './dragActor';
-import { countBlockedActions, createDraft, type Insertion } from './insertAction';
-import { getResolvedToolScene, type ToolContext } from './tool';
+import { createDraft, type Draft, type Insertion } from './insertAction';
+import { getResolvedToolScene, getScene, type ToolContext } from './tool';
 
-// Erasing an action leaves evidence: later actions are blocked, or no longer start or end where they
-// were drawn. A drag that removes that evidence is the erased action, drawn again.
+// Erasing an action leaves evidence: later actions lack their ball, or no longer start or end where
+// they were drawn. A drag that removes that evidence is the erased action, drawn again. Moving a
+// token displaces arrow ends too, so they are evidence only for a player whose run was erased.
 
 /** In metres. An arrow end this far from where it was drawn costs 1, and so does any further one. */
 const FULL_DISPLACEMENT = 1.5;
 /** The saving from bringing one displaced end back to within 1 m. */
-const MIN_COST_REDUCTION = 1 / 3;
+const MIN_SAVING = 1 / 3;
 /** Outweighs every displacement in a scene of ordinary length. */
 const MISSING_BALL_COST = 10;
+/** Each reading resolves the whole scene, so a very long scene tries only its latest ones. */
+const MAX_RESOLVED_ACTION_COUNT = 2000;
 
-function getDisplacementCost(drawnPoint: Point, resolvedPoint: Point): number {
-  return Math.min(getDistance(drawnPoint, resolvedPoint) / FULL_DISPLACEMENT, 1);
+function lacksBall(action: ResolvedAction): boolean {
+  const { type, isBlocked, before, actorIndex, targetIndex, ballIndex } = action;
+  if (type === 'DRIBBLE') return !isHolder(before, actorIndex);
+  const isCollectingRun = before.tokens[targetIndex ?? -1]?.kind === 'BALL';
+  return isBlocked || (isCollectingRun && ballIndex === null);
 }
 
-function getActionCost(action: ResolvedAction, drawnPoints: Point[]): number {
-  const { type, isBlocked, before, actorIndex, path, aim } = action;
-  const lacksBall = isBlocked || (type === 'DRIBBLE' && !isHolder(before, actorIndex));
-  return (
-    (lacksBall ? MISSING_BALL_COST : 0) +
-    getDisplacementCost(getItem(drawnPoints, 0), getItem(path, 0)) +
-    getDisplacementCost(getLastItem(drawnPoints), aim)
-  );
+function countMissingBalls(scenes: ResolvedScene[]): number {
+  return scenes.flatMap(({ actions }) => actions.filter(lacksBall)).length;
 }
 
-function getSceneCost({ scene, actions }: ResolvedScene): number {
-  return actions.reduce(
-    (cost, action) =>
-      cost + getActionCost(action, getItem(scene.drawings, action.drawingIndex).points),
-    0,
-  );
-}
-
-function getLaterScenesCost(play: Play, sceneIndex: number): number {
-  return resolvePlay(play)
-    .slice(sceneIndex + 1)
-    .reduce((cost, resolved) => cost + MISSING_BALL_COST * countBlockedActions(resolved), 0);
+function getDisplacementCost({ scene, actions }: ResolvedScene): number {
+  const getEndCost = (drawnPoint: Point, resolvedPoint: Point): number =>
+    Math.min(getDistance(drawnPoint, resolvedPoint) / FULL_DISPLACEMENT, 1);
+  return actions.reduce((cost, { drawingIndex, path, aim }) => {
+    const { points } = getItem(scene.drawings, drawingIndex);
+    return (
+      cost + getEndCost(getItem(points, 0), getItem(path, 0)) + getEndCost(getLastItem(points), aim)
+    );
+  }, 0);
 }
 
 /**
- * Reads a drag at each index at which someone is where it starts, and returns the reading that
- * repairs most, or of equal ones the latest. Returns undefined if none repairs anything.
+ * Returns a function that counts how many actions of later scenes regain their ball in a draft. That
+ * depends only on who ends the scene with each ball, so it is computed once for each such outcome.
  */
+function createLaterRepairCounter({ play, sceneIndex }: ToolContext): (draft: Draft) => number {
+  const countLaterMissingBalls = (version: Play): number =>
+    countMissingBalls(resolvePlay(version).slice(sceneIndex + 1));
+  const missingBallCount = countLaterMissingBalls(play);
+  const countByHolders = new Map<string, number>();
+  return ({ drawings, resolved: { end } }) => {
+    if (missingBallCount === 0) return 0;
+    const holders = end.tokens.map((_, index) => findHolder(end, index)).join();
+    const count =
+      countByHolders.get(holders) ??
+      missingBallCount - countLaterMissingBalls(updateScene(play, sceneIndex, { drawings }));
+    countByHolders.set(holders, count);
+    return count;
+  };
+}
+
+function hasErasedRun(context: ToolContext, tokenIndex: number): boolean {
+  const { tokens, erasedRunnerIds = [] } = getScene(context);
+  return erasedRunnerIds.includes(getItem(tokens, tokenIndex).id);
+}
+
+/** Reads a drag at each index at which someone is where it starts, latest first. */
+function listReadings(context: ToolContext, toolId: ArrowToolId, stroke: Point[]): Insertion[] {
+  const resolved = getResolvedToolScene(context);
+  const { actions, scene } = resolved;
+  const indices = [...actions.map(({ drawingIndex }) => drawingIndex), scene.drawings.length];
+  const readings = indices.reverse().flatMap((index): Insertion[] => {
+    const state = getStateBefore(resolved, index);
+    const actor = findActorInState(context, state, toolId, getItem(stroke, 0));
+    if (!actor) return [];
+    const reading = { toolId, actor, stroke, index };
+    // Auto reads a dribble that ends at the ring, or on a teammate's token, as a shot or a pass.
+    const canBeErasedDribble =
+      toolId === 'AUTO' &&
+      isHolder(state, actor.tokenIndex) &&
+      hasErasedRun(context, actor.tokenIndex);
+    return canBeErasedDribble ? [reading, { ...reading, toolId: 'DRIBBLE' }] : [reading];
+  });
+  return readings.slice(0, Math.ceil(MAX_RESOLVED_ACTION_COUNT / indices.length));
+}
+
+/** Returns the reading of a drag that repairs most, or of equal ones the latest, if any repairs. */
 export function findRepairInsertion(
   context: ToolContext,
   toolId: ArrowToolId,
   stroke: Point[],
 ): Insertion | undefined {
   const { play, sceneIndex } = context;
-  const resolved = getResolvedToolScene(context);
-  const laterScenesCost = getLaterScenesCost(play, sceneIndex);
-  const maxCost = getSceneCost(resolved) + laterScenesCost - MIN_COST_REDUCTION;
-  if (maxCost < 0) return undefined;
+  const { erasedRunnerIds = [] } = getScene(context);
+  const isIntact =
+    erasedRunnerIds.length === 0 && countMissingBalls(resolvePlay(play).slice(sceneIndex)) === 0;
+  if (isIntact) return undefined;
 
-  const indices = [
-    ...resolved.actions.map(({ drawingIndex }) => drawingIndex),
-    resolved.scene.drawings.length,
-  ];
-  const insertions = indices.reverse().flatMap((index) => {
-    const actor = findActorInState(
-      context,
-      getStateBefore(resolved, index),
-      toolId,
-      getItem(stroke, 0),
-    );
-    return actor ? [{ toolId, actor, stroke, index }] : [];
+  const resolved = getResolvedToolScene(context);
+  const missingBallCount = countMissingBalls([resolved]);
+  const displacementCost = getDisplacementCost(resolved);
+  const countLaterRepairs = createLaterRepairCounter(context);
+  const readings = listReadings(context, toolId, stroke);
+  const bestIndex = findMinimumIndex(readings, (reading) => {
+    const draft = createDraft(context, reading);
+    const repairCount = missingBallCount - countMissingBalls([draft.resolved]);
+    if (repairCount < 0) return Infinity;
+    const displacementSaving = hasErasedRun(context, reading.actor.tokenIndex)
+      ? displacementCost - getDisplacementCost(draft.resolved)
+      : 0;
+    const saving =
+      MISSING_BALL_COST * (repairCount + countLaterRepairs(draft)) + displacementSaving;
+    return saving >= MIN_SAVING ? -saving : Infinity;
   });
-  const bestIndex = findMinimumIndex(insertions, (insertion) => {
-    const draft = createDraft(context, insertion);
-    let cost = getSceneCost(draft.resolved);
-    if (laterScenesCost > 0) {
-      cost += getLaterScenesCost(
-        updateScene(play, sceneIndex, { drawings: draft.drawings }),
-        sceneIndex,
-      );
-    }
-    return cost <= maxCost ? cost : Infinity;
-  });
-  return insertions[bestIndex ?? -1];
+  return readings[bestIndex ?? -1];
 }

@@ -120,6 +120,28 @@ describe('erasing and redrawing', () => {
     expect(describeMotion(redrawn)).toEqual(describeMotion(play));
   });
 
+  it("restores a dribble that ends at the ring ahead of the dribbler's pass", () => {
+    const play = drawStrokes(buildSetPlay(), 0, [
+      ['DRIBBLE', TOP, BASKET],
+      ['AUTO', BASKET, WING],
+    ]);
+
+    const redrawn = drawStrokes(eraseDrawings(play, 0), 0, [['AUTO', TOP, BASKET]]);
+
+    expect(describeMotion(redrawn)).toEqual(describeMotion(play));
+  });
+
+  it('restores a shot ahead of its rebound', () => {
+    const play = drawStrokes(buildSetPlay(), 0, [
+      ['AUTO', TOP, BASKET],
+      ['AUTO', POST, BASKET],
+    ]);
+
+    const redrawn = drawStrokes(eraseDrawings(play, 0), 0, [['AUTO', TOP, BASKET]]);
+
+    expect(describeMotion(redrawn)).toEqual(describeMotion(play));
+  });
+
   const setNames: SetName[] = [
     'give-and-go',
     'backdoor',
@@ -143,4 +165,53 @@ describe('erasing and redrawing', () => {
       expect.arrayContaining(describeMotion(play)[0].actions),
     );
   });
+});
+
+describe('a new cut to where a player used to catch', () => {
+  const passes: ScriptedStroke[] = [
+    ['AUTO', TOP, CORNER],
+    ['AUTO', CORNER, POST],
+  ];
+  const moveAndCutBack: ScriptedStroke[] = [
+    ['MOVE', CORNER, KEY],
+    ['AUTO', KEY, CORNER],
+  ];
+  const cut: ScriptedStroke = ['AUTO', WING, CORNER];
+
+  it('goes last after their token was moved', () => {
+    expect(readStrokes(['MOVE', WING, CORNER], ...passes, ...moveAndCutBack).at(-1)).toBe('2 cut');
+  });
+
+  it('goes last after the end of their first cut was moved', () => {
+    expect(readStrokes(cut, ...passes, ...moveAndCutBack)).toEqual([
+      '2 cut',
+      '1 pass 2',
+      '2 pass 3',
+      '2 cut',
+    ]);
+  });
+
+  it('goes last once their erased cut has been drawn again', () => {
+    const play = eraseDrawings(drawStrokes(buildSetPlay(), 0, [cut, ...passes]), 0);
+
+    const editedPlay = drawStrokes(play, 0, [cut, ...moveAndCutBack]);
+
+    expect(listActionSummaries(editedPlay).at(-1)).toBe('2 cut');
+  });
+});
+
+it("does not block a scene's own pass in order to unblock later scenes", () => {
+  const play = drawScenes(buildSetPlay(), [
+    { strokes: [['AUTO', TOP, WING]] },
+    {
+      strokes: [
+        ['ARROW_DASHED', POST, TOP],
+        ['ARROW_DOTTED', TOP, BASKET],
+      ],
+    },
+  ]);
+
+  const editedPlay = drawStrokes(play, 0, [['AUTO', TOP, POST]]);
+
+  expect(listActionSummaries(editedPlay)).toEqual(['1 pass 2', '1 screen 3']);
 });
