@@ -19,7 +19,7 @@ import { setTokenPosition } from './sceneStarts';
 const HALF_COURT_BOUNDS = getCourtBounds('THREE');
 // In metres.
 const MIN_PLAYER_SPACING = 1;
-const BORDER_SEARCH_STEP = 0.05;
+const BORDER_SEARCH_STEP = 0.25;
 const MIN_VISIBLE_LENGTH = 0.5;
 
 function clampToHalfCourt(point: Point): Point {

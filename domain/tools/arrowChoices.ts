@@ -19,7 +19,13 @@ import { createArrowTool, drawSketch } from './arrowTool';
 import { findActorInState } from './dragActor';
 import { type Drag, findReceiver, findStandingTeammate } from './dragEnd';
 import { insertAction } from './insertAction';
-import { getResolvedToolScene, getScene, MIN_ARROW_LENGTH, type ToolContext } from './tool';
+import {
+  fitToView,
+  getResolvedToolScene,
+  getScene,
+  MIN_ARROW_LENGTH,
+  type ToolContext,
+} from './tool';
 import { listVacatedPoints } from './touchedPlayers';
 
 // What the action bar offers for an arrow, and what choosing does.
@@ -43,13 +49,13 @@ function findEquivalentDrag(context: ToolContext, drawingIndex: number): Drag | 
 function listActionTypes(drag: Drag): ArrowType[] {
   const { state, actor } = drag;
   const { tokenIndex } = actor;
-  if (!canAct(getItem(state.tokens, tokenIndex))) return ['ARROW_DASHED', 'ARROW_DOTTED'];
+  const token = getItem(state.tokens, tokenIndex);
+  if (!canAct(token)) return ['ARROW_DASHED', 'ARROW_DOTTED'];
   if (isHolder(state, tokenIndex)) {
-    const hasJustCaught = !state.tokens.some(
-      ({ holderId }) => holderId === state.tokens[tokenIndex]?.id,
-    );
     if (findReceiver(drag)) return ['ARROW_DASHED', 'HANDOFF', 'DRIBBLE', 'ARROW_DOTTED'];
-    return hasJustCaught
+    // A receiver's drag can also be their cut to meet the pass.
+    const isReceiver = state.tokens.every(({ holderId }) => holderId !== token.id);
+    return isReceiver
       ? ['DRIBBLE', 'ARROW_SOLID', 'ARROW_DASHED', 'ARROW_DOTTED']
       : ['DRIBBLE', 'ARROW_DASHED', 'ARROW_DOTTED'];
   }
@@ -91,7 +97,9 @@ export function redrawArrow(
 /** The sketch reaches the action's target, so that it can become the same action again. */
 function getSketchPoints(context: ToolContext, drawingIndex: number, { stroke }: Drag): Point[] {
   if (getPolylineLength(stroke) >= MIN_ARROW_LENGTH) return stroke;
-  return getItem(layOutDrawings(getResolvedToolScene(context), context.view), drawingIndex).outline;
+  // A standing action has no length, and keeps the stub that it is painted as.
+  const layouts = layOutDrawings(getResolvedToolScene(context), context.view);
+  return getItem(layouts, drawingIndex).outline.map((point) => fitToView(point, context.view));
 }
 
 function replaceWithAction(

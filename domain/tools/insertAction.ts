@@ -10,12 +10,7 @@ import type { Drawing, Point } from '@/domain/schemas/play';
 
 import type { ArrowToolId } from './dragActor';
 import { readDrag } from './readDrag';
-import {
-  findBlockedActionAtStart,
-  findPassToCutter,
-  findScreenerDeparture,
-  findScreenTarget,
-} from './storyOrder';
+import { findStoryPosition } from './storyOrder';
 import { getResolvedToolScene, getScene, type ToolContext } from './tool';
 import type { TouchPoint } from './touchedPlayers';
 
@@ -68,6 +63,7 @@ function aimAtCutter(drawing: Drawing, cutterId: string, cutEnd: Point): Drawing
   };
 }
 
+/** Gives each screen that has no target to the first teammate who uses it. */
 function bindUsedScreens({ drawings, resolved }: Draft): Drawing[] {
   return drawings.map((drawing, drawingIndex) => {
     const run = resolved.actions.find(({ usedScreens }) =>
@@ -79,39 +75,32 @@ function bindUsedScreens({ drawings, resolved }: Draft): Drawing[] {
 
 /** Returns the scene's drawings with a new action at `insertion.index`, or earlier in the story. */
 export function insertAction(context: ToolContext, insertion: Insertion): Drawing[] {
-  const { toolId, index } = insertion;
   const draft = createDraft(context, insertion);
-  const action = findAction(draft.resolved, index);
+  const action = findAction(draft.resolved, insertion.index);
   if (!action) return draft.drawings;
 
-  const listEarlier = (limit?: ResolvedAction): ResolvedAction[] =>
-    draft.resolved.actions.filter(
-      ({ drawingIndex }) => drawingIndex < (limit ?? action).drawingIndex,
-    );
-  const screenTarget = findScreenTarget(action, listEarlier());
-  const pass = findPassToCutter(action, listEarlier());
-  const successor = findBlockedActionAtStart(action, listEarlier()) ?? screenTarget?.run ?? pass;
-  const storyIndex = (findScreenerDeparture(action, listEarlier(successor)) ?? successor ?? action)
-    .drawingIndex;
-
-  const { before } = action;
-  const type = toolId === 'AUTO' ? action.type : toolId;
+  const { actions, start } = draft.resolved;
+  const { index, pass, screenTargetIndex } = findStoryPosition(
+    action,
+    actions.slice(0, actions.indexOf(action)),
+  );
+  // Auto could read the drag as another type at the earlier index, where someone else has the ball.
+  const toolId = insertion.toolId === 'AUTO' ? action.type : insertion.toolId;
   const storyDraft =
-    storyIndex === index
-      ? draft
-      : createDraft(context, { ...insertion, toolId: type, index: storyIndex });
+    index === insertion.index ? draft : createDraft(context, { ...insertion, toolId, index });
   if (countBlockedActions(storyDraft.resolved) > countBlockedActions(draft.resolved)) {
     return bindUsedScreens(draft);
   }
 
-  const passDrawing = draft.drawings[pass?.drawingIndex ?? -1];
+  const passDrawing = pass && getItem(draft.drawings, pass.drawingIndex);
   const drawings = storyDraft.drawings.map((drawing, drawingIndex) => {
     if (drawing === passDrawing) {
-      return aimAtCutter(drawing, getItem(before.tokens, action.actorIndex).id, action.aim);
+      return aimAtCutter(drawing, getItem(start.tokens, action.actorIndex).id, action.aim);
     }
-    return screenTarget && drawingIndex === storyIndex
-      ? bindTarget(drawing, getItem(before.tokens, screenTarget.targetIndex).id)
-      : drawing;
+    if (drawingIndex === index && screenTargetIndex !== undefined) {
+      return bindTarget(drawing, getItem(start.tokens, screenTargetIndex).id);
+    }
+    return drawing;
   });
   return bindUsedScreens({ ...storyDraft, drawings });
 }

@@ -5,8 +5,8 @@ import { findPassingApproach, listUsedScreens, SCREEN_RADIUS } from '@/domain/ac
 import { findMinimumIndex, getItem, getLastItem } from '@/domain/arrays';
 import { getDistance, isSamePoint } from '@/domain/geometry/points';
 
-// Coaches do not always draw in the order that things happen. Each function here takes a new action
-// and those before it, and returns the one that the new action belongs ahead of, if any.
+// Coaches do not always draw in the order that things happen. Each rule here takes a new action and
+// those before it, and returns the one that the new action belongs ahead of, if any.
 
 /** Returns the actions after the last one in which a player has a part. */
 function listActionsSinceLastPart(
@@ -17,7 +17,7 @@ function listActionsSinceLastPart(
 }
 
 /** Returns the blocked action that starts where its actor's new run does. */
-export function findBlockedActionAtStart(
+function findBlockedActionAtStart(
   run: ResolvedAction,
   earlier: ResolvedAction[],
 ): ResolvedAction | undefined {
@@ -31,7 +31,7 @@ export function findBlockedActionAtStart(
 }
 
 /** Returns the pass or hand-off that meets a cutter: the last to them, or one into space. */
-export function findPassToCutter(
+function findPassToCutter(
   cut: ResolvedAction,
   earlier: ResolvedAction[],
 ): ResolvedAction | undefined {
@@ -48,7 +48,7 @@ export function findPassToCutter(
 }
 
 /** Returns the run with which a screener left a screen, or a hand-off, that the new run uses. */
-export function findScreenerDeparture(
+function findScreenerDeparture(
   run: ResolvedAction,
   earlier: ResolvedAction[],
 ): ResolvedAction | undefined {
@@ -80,7 +80,12 @@ function findScreenCandidate(
       isRunType(type) && actorIndex === targetIndex && !isBlocked,
   );
   if (run && canUseScreen(run.type)) {
-    const isScreenerFree = listActionsSinceLastPart(earlier, screen.actorIndex).includes(run);
+    // A later screen for the screener follows them to their new position, so it is no obstacle.
+    const isScreenerFree = earlier
+      .slice(earlier.indexOf(run))
+      .every(
+        ({ actorIndex, receiverIndex }) => ![actorIndex, receiverIndex].includes(screen.actorIndex),
+      );
     const approach = isScreenerFree ? findPassingApproach(run, screenPoint) : null;
     return approach && { targetIndex, distance: approach.distance, run };
   }
@@ -98,7 +103,7 @@ function findScreenCandidate(
  * Returns whom a screen on open floor is for: the nearest teammate whose last run passes it, or
  * whose own screen has been used.
  */
-export function findScreenTarget(
+function findScreenTarget(
   screen: ResolvedAction,
   earlier: ResolvedAction[],
 ): ScreenTarget | undefined {
@@ -110,4 +115,32 @@ export function findScreenTarget(
       : [],
   );
   return candidates[findMinimumIndex(candidates, ({ distance }) => distance) ?? -1];
+}
+
+interface StoryPosition {
+  /** The index in the scene's drawings at which the new action belongs. */
+  index: number;
+  /** The pass or hand-off that then meets a new cut. */
+  pass?: ResolvedAction;
+  /** Whom a new screen on open floor is for. */
+  screenTargetIndex?: number;
+}
+
+export function findStoryPosition(
+  action: ResolvedAction,
+  earlier: ResolvedAction[],
+): StoryPosition {
+  const screenTarget = findScreenTarget(action, earlier);
+  const pass = findPassToCutter(action, earlier);
+  const successor = findBlockedActionAtStart(action, earlier) ?? screenTarget?.run ?? pass;
+  const { drawingIndex: latestIndex } = successor ?? action;
+  const departure = findScreenerDeparture(
+    action,
+    earlier.filter(({ drawingIndex }) => drawingIndex < latestIndex),
+  );
+  return {
+    index: departure?.drawingIndex ?? latestIndex,
+    pass,
+    screenTargetIndex: screenTarget?.targetIndex,
+  };
 }

@@ -215,3 +215,13 @@ it("does not block a scene's own pass in order to unblock later scenes", () => {
 
   expect(listActionSummaries(editedPlay)).toEqual(['1 pass 2', '1 screen 3']);
 });
+
+it('puts a screen before the run that passes it, although the screener has since been screened for', () => {
+  const summaries = readStrokes(
+    ['AUTO', WING, [26, 9]],
+    ['SCREEN', TOP, POST],
+    ['SCREEN', POST, [23, 10]],
+  );
+
+  expect(summaries).toEqual(['3 screen 2', '2 cut', '1 screen 3']);
+});
