@@ -1,5 +1,4 @@
 import { bendPoints } from '@/domain/actions/actionPath';
-import { isBallArrowType } from '@/domain/actions/drawingTypes';
 import { getResolvedScene } from '@/domain/actions/resolvePlay';
 import { findAction, type ResolvedAction } from '@/domain/actions/resolveScene';
 import { getItem, getLastItem, moveItem, replaceItem } from '@/domain/arrays';
@@ -32,14 +31,14 @@ export function addText(
   return addDrawing(play, sceneIndex, { type: 'TEXT', ...details, points: [point, point] });
 }
 
-/** A run at the end of the list needs no record, because a new one goes there anyway. */
-function listErasedRunnerIds(drawings: Drawing[], keptDrawings: Drawing[]): string[] {
+/** An action at the end of the list needs no record, because a new one goes there anyway. */
+function listErasedActorIds(drawings: Drawing[], keptDrawings: Drawing[]): string[] {
   const lastKeptIndex = drawings.findLastIndex(
     (drawing) => drawing.action && keptDrawings.includes(drawing),
   );
   return drawings
     .filter((drawing, index) => index < lastKeptIndex && !keptDrawings.includes(drawing))
-    .flatMap(({ type, action }) => (action && !isBallArrowType(type) ? [action.actorId] : []));
+    .flatMap(({ type, action }) => action?.actorId ?? []);
 }
 
 export function removeDrawings(
@@ -47,13 +46,13 @@ export function removeDrawings(
   sceneIndex: number,
   shouldRemove: (drawing: Drawing, drawingIndex: number) => boolean,
 ): Play {
-  const { drawings, erasedRunnerIds = [] } = getItem(play.scenes, sceneIndex);
+  const { drawings, erasedActorIds = [] } = getItem(play.scenes, sceneIndex);
   const keptDrawings = drawings.filter((drawing, index) => !shouldRemove(drawing, index));
   if (keptDrawings.length === drawings.length) return play;
-  const runnerIds = listErasedRunnerIds(drawings, keptDrawings);
+  const actorIds = listErasedActorIds(drawings, keptDrawings);
   return updateScene(play, sceneIndex, {
     drawings: keptDrawings,
-    erasedRunnerIds: [...erasedRunnerIds, ...runnerIds].slice(-MAX_DRAWING_COUNT),
+    erasedActorIds: [...erasedActorIds, ...actorIds].slice(-MAX_DRAWING_COUNT),
   });
 }
 

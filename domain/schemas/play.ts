@@ -108,8 +108,8 @@ const drawingSchema = drawingSnapshotSchema.extend({ id: idSchema });
 const sceneSchema = sceneSnapshotSchema.extend({
   id: idSchema,
   drawings: z.array(drawingSchema).max(MAX_DRAWING_COUNT),
-  /** The actor of each run that was erased and has not been replaced. It is never published. */
-  erasedRunnerIds: z.array(idSchema).max(MAX_DRAWING_COUNT).optional(),
+  /** The actor of each erased action that has not been replaced. It is never published. */
+  erasedActorIds: z.array(idSchema).max(MAX_DRAWING_COUNT).optional(),
 });
 
 const optionSchema = z.object({

@@ -28,18 +28,14 @@ export function drawSketch(context: ToolContext, type: ArrowType, stroke: Point[
   return addDrawing(play, sceneIndex, { type, ...style, points });
 }
 
-/** Adds an action. A run replaces one of its actor's erased runs, wherever it goes in the list. */
+/** Adds an action. It replaces one of its actor's erased actions, wherever it goes in the list. */
 function drawAction(context: ToolContext, insertion: Insertion): Play {
-  const scene = getScene(context);
-  const drawings = insertAction(context, insertion);
-  const oldIds = new Set(scene.drawings.map(({ id }) => id));
-  const run = drawings.find(({ id, type }) => !oldIds.has(id) && !isBallArrowType(type));
-  const { erasedRunnerIds = [] } = scene;
-  const replacedIndex = erasedRunnerIds.findIndex((id) => id === run?.action?.actorId);
+  const { tokens, erasedActorIds = [] } = getScene(context);
+  const replacedIndex = erasedActorIds.indexOf(getItem(tokens, insertion.actor.tokenIndex).id);
   return updateScene(context.play, context.sceneIndex, {
-    drawings,
+    drawings: insertAction(context, insertion),
     ...(replacedIndex !== -1 && {
-      erasedRunnerIds: erasedRunnerIds.filter((_, index) => index !== replacedIndex),
+      erasedActorIds: erasedActorIds.filter((_, index) => index !== replacedIndex),
     }),
   });
 }

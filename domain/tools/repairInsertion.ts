@@ -14,9 +14,9 @@ import { type ArrowToolId, findActorInState } from './dragActor';
 import { createDraft, type Draft, type Insertion } from './insertAction';
 import { getResolvedToolScene, getScene, type ToolContext } from './tool';
 
-// Erasing an action leaves evidence: later actions lack their ball, or no longer start or end where
-// they were drawn. A drag that removes that evidence is the erased action, drawn again. Moving a
-// token displaces arrow ends too, so they are evidence only for a player whose run was erased.
+// Erasing an action leaves evidence, and a drag that removes it is the erased action, drawn again.
+// An action that lacks its ball is always evidence. Weak evidence, a displaced arrow end or a cut
+// with the ball, has other causes too, so it counts only for a player whose action was erased.
 
 /** In metres. An arrow end this far from where it was drawn costs 1, and so does any further one. */
 const FULL_DISPLACEMENT = 1.5;
@@ -49,6 +49,14 @@ function getDisplacementCost({ scene, actions }: ResolvedScene): number {
   }, 0);
 }
 
+function getWeakEvidenceCost(resolved: ResolvedScene): number {
+  const carryingRuns = resolved.actions.filter(
+    ({ type, before, actorIndex }) =>
+      (type === 'ARROW_SOLID' || type === 'SCREEN') && isHolder(before, actorIndex),
+  );
+  return getDisplacementCost(resolved) + carryingRuns.length;
+}
+
 /**
  * Returns a function that counts how many actions of later scenes regain their ball in a draft. That
  * depends only on who ends the scene with each ball, so it is computed once for each such outcome.
@@ -69,9 +77,9 @@ function createLaterRepairCounter({ play, sceneIndex }: ToolContext): (draft: Dr
   };
 }
 
-function hasErasedRun(context: ToolContext, tokenIndex: number): boolean {
-  const { tokens, erasedRunnerIds = [] } = getScene(context);
-  return erasedRunnerIds.includes(getItem(tokens, tokenIndex).id);
+function hasErasedAction(context: ToolContext, tokenIndex: number): boolean {
+  const { tokens, erasedActorIds = [] } = getScene(context);
+  return erasedActorIds.includes(getItem(tokens, tokenIndex).id);
 }
 
 /** Reads a drag at each index at which someone is where it starts, latest first. */
@@ -88,7 +96,7 @@ function listReadings(context: ToolContext, toolId: ArrowToolId, stroke: Point[]
     const canBeErasedDribble =
       toolId === 'AUTO' &&
       isHolder(state, actor.tokenIndex) &&
-      hasErasedRun(context, actor.tokenIndex);
+      hasErasedAction(context, actor.tokenIndex);
     return canBeErasedDribble ? [reading, { ...reading, toolId: 'DRIBBLE' }] : [reading];
   });
   return readings.slice(0, Math.ceil(MAX_RESOLVED_ACTION_COUNT / indices.length));
@@ -101,25 +109,25 @@ export function findRepairInsertion(
   stroke: Point[],
 ): Insertion | undefined {
   const { play, sceneIndex } = context;
-  const { erasedRunnerIds = [] } = getScene(context);
+  const { erasedActorIds = [] } = getScene(context);
   const isIntact =
-    erasedRunnerIds.length === 0 && countMissingBalls(resolvePlay(play).slice(sceneIndex)) === 0;
+    erasedActorIds.length === 0 && countMissingBalls(resolvePlay(play).slice(sceneIndex)) === 0;
   if (isIntact) return undefined;
 
   const resolved = getResolvedToolScene(context);
   const missingBallCount = countMissingBalls([resolved]);
-  const displacementCost = getDisplacementCost(resolved);
+  const weakEvidenceCost = getWeakEvidenceCost(resolved);
   const countLaterRepairs = createLaterRepairCounter(context);
   const readings = listReadings(context, toolId, stroke);
   const bestIndex = findMinimumIndex(readings, (reading) => {
     const draft = createDraft(context, reading);
     const repairCount = missingBallCount - countMissingBalls([draft.resolved]);
     if (repairCount < 0) return Infinity;
-    const displacementSaving = hasErasedRun(context, reading.actor.tokenIndex)
-      ? displacementCost - getDisplacementCost(draft.resolved)
+    const weakEvidenceSaving = hasErasedAction(context, reading.actor.tokenIndex)
+      ? weakEvidenceCost - getWeakEvidenceCost(draft.resolved)
       : 0;
     const saving =
-      MISSING_BALL_COST * (repairCount + countLaterRepairs(draft)) + displacementSaving;
+      MISSING_BALL_COST * (repairCount + countLaterRepairs(draft)) + weakEvidenceSaving;
     return saving >= MIN_SAVING ? -saving : Infinity;
   });
   return readings[bestIndex ?? -1];

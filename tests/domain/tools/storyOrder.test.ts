@@ -131,6 +131,17 @@ describe('erasing and redrawing', () => {
     expect(describeMotion(redrawn)).toEqual(describeMotion(play));
   });
 
+  it("puts a pass that is redrawn to another teammate ahead of the passer's cut", () => {
+    const play = drawStrokes(buildSetPlay(), 0, [
+      ['AUTO', TOP, WING],
+      ['AUTO', TOP, KEY],
+    ]);
+
+    const redrawn = drawStrokes(eraseDrawings(play, 0), 0, [['AUTO', TOP, POST]]);
+
+    expect(listActionSummaries(redrawn)).toEqual(['1 pass 3', '1 cut']);
+  });
+
   it('restores a shot ahead of its rebound', () => {
     const play = drawStrokes(buildSetPlay(), 0, [
       ['AUTO', TOP, BASKET],
