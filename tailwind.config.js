@@ -1,12 +1,5 @@
 const { MAX_CONTENT_WIDTH } = require('./constants/layout');
-const { colours, fontFamilies, typeScale } = require('./constants/theme');
-
-const fontSize = Object.fromEntries(
-  Object.entries(typeScale).map(([name, [size, lineHeight]]) => [
-    name,
-    [`${size}px`, `${lineHeight}px`],
-  ]),
-);
+const { colours, fontFamilies } = require('./constants/theme');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
@@ -20,7 +13,6 @@ module.exports = {
     extend: {
       colors: colours,
       fontFamily: fontFamilies,
-      fontSize,
       borderRadius: { control: '8px', card: '12px', sheet: '16px' },
       maxWidth: { dialog: '400px', content: `${MAX_CONTENT_WIDTH}px` },
     },

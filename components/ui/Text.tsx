@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  PixelRatio,
+  Platform,
+  type TextStyle,
+} from 'react-native';
 
-import { colours, fontFamilies, type ColourName, type typeScale } from '@/constants/theme';
+import { colours, fontFamilies, type ColourName, typeScale } from '@/constants/theme';
 
 type TextVariant = keyof typeof typeScale;
 type FontWeight = keyof typeof fontFamilies;
@@ -13,31 +19,51 @@ interface TextProps extends NativeTextProps {
   weight?: FontWeight;
 }
 
-const VARIANTS: Record<TextVariant, { className: string; weight: FontWeight }> = {
-  'heading-lg': { className: 'text-heading-lg', weight: 'semibold' },
-  'heading-md': { className: 'text-heading-md', weight: 'semibold' },
-  title: { className: 'text-title', weight: 'semibold' },
-  'heading-sm': { className: 'text-heading-sm', weight: 'semibold' },
-  body: { className: 'text-body', weight: 'regular' },
-  label: { className: 'text-label', weight: 'semibold' },
-  paragraph: { className: 'text-paragraph', weight: 'regular' },
-  overline: { className: 'text-overline uppercase tracking-[0.5px]', weight: 'semibold' },
-  footnote: { className: 'text-footnote', weight: 'regular' },
-  caption: { className: 'text-caption', weight: 'semibold' },
+const VARIANT_WEIGHTS: Record<TextVariant, FontWeight> = {
+  'heading-lg': 'semibold',
+  'heading-md': 'semibold',
+  title: 'semibold',
+  'heading-sm': 'semibold',
+  body: 'regular',
+  label: 'semibold',
+  paragraph: 'regular',
+  overline: 'semibold',
+  footnote: 'regular',
+  caption: 'semibold',
 };
+
+const OVERLINE_STYLE: TextStyle = { letterSpacing: 0.5, textTransform: 'uppercase' };
+
+/**
+ * Android limits the font size by `maxFontSizeMultiplier`, but not the line height, which then
+ * overflows a bar. Returns the scale that replaces the system's there, or null.
+ */
+function getFixedScale({ maxFontSizeMultiplier }: NativeTextProps): number | null {
+  if (Platform.OS !== 'android' || !maxFontSizeMultiplier) return null;
+  return PixelRatio.getFontScale() > maxFontSizeMultiplier ? maxFontSizeMultiplier : null;
+}
 
 export function Text({
   variant = 'paragraph',
   colour = 'foreground',
-  weight = VARIANTS[variant].weight,
-  className = '',
+  weight = VARIANT_WEIGHTS[variant],
   style,
   ...textProps
 }: TextProps): ReactElement {
+  const [fontSize, lineHeight] = typeScale[variant];
+  const fixedScale = getFixedScale(textProps);
+  const scale = fixedScale ?? 1;
+  const variantStyle: TextStyle = {
+    color: colours[colour],
+    fontFamily: fontFamilies[weight],
+    fontSize: fontSize * scale,
+    // A line height does not shrink, so iOS would go down to 4 pt over a rounding error in the box.
+    lineHeight: textProps.adjustsFontSizeToFit ? undefined : lineHeight * scale,
+  };
   return (
     <NativeText
-      className={`${VARIANTS[variant].className} ${className}`}
-      style={[{ color: colours[colour], fontFamily: fontFamilies[weight] }, style]}
+      allowFontScaling={fixedScale === null}
+      style={[variantStyle, variant === 'overline' && OVERLINE_STYLE, style]}
       {...textProps}
     />
   );

@@ -58,6 +58,7 @@ export function ToolButton({
   onPress,
 }: ToolButtonProps): ReactElement {
   const colour = isSelected ? 'card' : 'foreground';
+  const labelScale = width / FULL_LABEL_WIDTH;
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -76,11 +77,8 @@ export function ToolButton({
         variant="caption"
         colour={colour}
         numberOfLines={1}
-        maxFontSizeMultiplier={Math.max(
-          1,
-          Math.min(width / FULL_LABEL_WIDTH, MAX_COMPACT_FONT_SCALE),
-        )}
-        style={{ fontSize: typeScale.caption[0] * Math.min(1, width / FULL_LABEL_WIDTH) }}
+        maxFontSizeMultiplier={Math.max(1, Math.min(labelScale, MAX_COMPACT_FONT_SCALE))}
+        style={labelScale < 1 && { fontSize: typeScale.caption[0] * labelScale }}
       >
         {label}
       </Text>
