@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, {
@@ -15,6 +15,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ModalOverlay } from '@/components/ui/ModalOverlay';
 import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE, MAX_SHEET_WIDTH } from '@/constants/layout';
+
+import { SheetScrollView } from './SheetScrollView';
 
 interface SheetPanelProps {
   title: string;
@@ -94,15 +96,10 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): Reac
               </View>
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            className="grow-0"
-            contentContainerClassName="gap-3 px-4 pb-3 pt-1"
-          >
+          <SheetScrollView isKeyboardOpen={keyboardHeight > 0}>
             {children}
             {!isFooterFixed && footer}
-          </ScrollView>
+          </SheetScrollView>
           {footer && isFooterFixed ? <View className="gap-2 px-4 pb-3 pt-2">{footer}</View> : null}
         </View>
       </Animated.View>
