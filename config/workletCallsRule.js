@@ -34,8 +34,8 @@ function findProjectFunction(identifier, parserServices) {
 }
 
 /**
- * Reports a worklet that uses a function which does not exist on the UI thread. Such a call throws
- * on a phone, but works in Jest and in a browser.
+ * Reports a worklet that uses a function or a value which does not exist on the UI thread. That
+ * fails on a device, but can work in Jest and in a browser.
  *
  * @type {import('eslint').Rule.RuleModule}
  */
@@ -44,30 +44,31 @@ const workletCallsRule = {
     messages: {
       notWorklet: "Mark {{name}} as a 'worklet', or call it through scheduleOnRN.",
       declaredLater: 'Declare {{name}} first: a worklet captures its values when it is defined.',
+      usedInParameter: "Read {{name}} in the body: a worklet's parameters cannot see its closure.",
     },
   },
   create(context) {
     const { sourceCode } = context;
 
-    function checkCapturedIdentifier(identifier) {
-      if (getCalleeName(identifier.parent) === 'scheduleOnRN') return;
+    function findMessageId({ identifier, resolved, isValueReference }, workletNode) {
+      // A type is erased, and a global has no declaration.
+      const declaredIdentifier = resolved?.identifiers[0];
+      if (!isValueReference || !declaredIdentifier) return null;
+      if (identifier.range[0] < workletNode.body.range[0]) return 'usedInParameter';
+      if (declaredIdentifier.range[0] > identifier.range[0]) return 'declaredLater';
+      if (getCalleeName(identifier.parent) === 'scheduleOnRN') return null;
       const declaration = findProjectFunction(identifier, sourceCode.parserServices);
-      if (!declaration) return;
-
-      const report = { node: identifier, data: { name: identifier.name } };
-      const isInSameFile = declaration.getSourceFile().fileName === context.filename;
-      if (!hasWorkletDirective(declaration)) {
-        context.report({ ...report, messageId: 'notWorklet' });
-      } else if (isInSameFile && declaration.pos > identifier.range[0]) {
-        context.report({ ...report, messageId: 'declaredLater' });
-      }
+      return declaration && !hasWorkletDirective(declaration) ? 'notWorklet' : null;
     }
 
     return {
       ':function'(node) {
         if (!isWorkletNode(node)) return;
-        for (const { identifier } of sourceCode.getScope(node).through) {
-          checkCapturedIdentifier(identifier);
+        for (const reference of sourceCode.getScope(node).through) {
+          const { identifier } = reference;
+          const messageId = findMessageId(reference, node);
+          if (!messageId) continue;
+          context.report({ node: identifier, messageId, data: { name: identifier.name } });
         }
       },
     };
