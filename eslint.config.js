@@ -65,6 +65,17 @@ const INTL_CLASSES_MISSING_FROM_HERMES = [
   'RelativeTimeFormat',
   'Segmenter',
 ];
+const ACCESSIBILITY_PROPS_THAT_IOS_IGNORES = [
+  {
+    selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
+    message: 'Use accessibilityRole="adjustable": iOS has no trait for role="slider".',
+  },
+  {
+    selector:
+      'JSXOpeningElement:has(Literal[value="activate"]):not(:has([name="onAccessibilityTap"]))',
+    message: 'Add onAccessibilityTap: a double tap in VoiceOver sends no "activate" action.',
+  },
+];
 
 module.exports = defineConfig([
   globalIgnores(['dist', 'android', 'ios', 'coverage', '**/.expo']),
@@ -115,6 +126,7 @@ module.exports = defineConfig([
     rules: {
       'pindown/worklet-calls': 'error',
       'import/no-nodejs-modules': 'error',
+      'no-restricted-syntax': ['error', ...ACCESSIBILITY_PROPS_THAT_IOS_IGNORES],
       'no-restricted-properties': [
         'error',
         ...METHODS_MISSING_FROM_HERMES.map((property) => ({ property })),

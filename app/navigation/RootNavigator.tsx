@@ -21,6 +21,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** iOS 26 goes back on a swipe anywhere, which competes with a scrubber or a swipeable row. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 /** No screen is presented as a native modal, which would cover sheets, dialogs and notices. */
 export function RootNavigator(): ReactElement {
   return (
@@ -33,17 +36,17 @@ export function RootNavigator(): ReactElement {
       )}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      {/* iOS 26 goes back on a swipe anywhere on the screen, which would interrupt drawing. */}
+      {/* A stroke on the court can start at the edge of the screen. */}
       <Stack.Screen name="Board" component={BoardScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen
         name="Huddle"
         component={HuddleScreen}
         options={{ gestureEnabled: false, animation: 'fade' }}
       />
-      <Stack.Screen name="StarterPlay" component={StarterPlayScreen} />
-      <Stack.Screen name="Collection" component={CollectionScreen} />
+      <Stack.Screen name="StarterPlay" component={StarterPlayScreen} options={EDGE_SWIPE_OPTIONS} />
+      <Stack.Screen name="Collection" component={CollectionScreen} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="CollectionPlays" component={CollectionPlaysScreen} />
-      <Stack.Screen name="SaveCopy" component={SaveCopyScreen} />
+      <Stack.Screen name="SaveCopy" component={SaveCopyScreen} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="SquadEdit" component={SquadEditScreen} />
       <Stack.Screen name="RosterPaste" component={RosterPasteScreen} />
       <Stack.Screen name="GamePlan" component={GamePlanScreen} />

@@ -62,7 +62,7 @@ export function Scrubber({ play, playback, tone = 'light' }: ScrubberProps): Rea
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label="Position in the play"
         aria-valuetext={describeSceneProgress(timeline, clock.timeMs)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

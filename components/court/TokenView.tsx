@@ -69,6 +69,7 @@ export const TokenView = memo(function TokenView(token: TokenViewProps): ReactEl
       accessibilityHint={hint}
       accessibilityActions={action && [{ name: 'activate', label: action.label }]}
       onAccessibilityAction={() => action?.onActivate(id)}
+      onAccessibilityTap={() => action?.onActivate(id)}
       style={[isDisc ? getDiscStyle(token) : getSquareStyle(extent * scale), motionStyle]}
     >
       {!isDisc && <CentredShapes shapes={shapes} extent={extent} scale={scale} />}

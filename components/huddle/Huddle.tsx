@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -26,6 +27,11 @@ interface HuddleProps {
   plays: Play[];
   start: HuddleStart;
   onClose: () => void;
+}
+
+/** A deep link can open a light screen above Huddle, which stays mounted. */
+function LightStatusBar(): ReactElement | null {
+  return useIsFocused() ? <StatusBar style="light" /> : null;
 }
 
 export function Huddle({ plays, start, onClose }: HuddleProps): ReactElement {
@@ -64,7 +70,7 @@ export function Huddle({ plays, start, onClose }: HuddleProps): ReactElement {
         paddingBottom,
       }}
     >
-      <StatusBar style="light" />
+      <LightStatusBar />
       {!hasSidePanel && header}
       <View className="items-center justify-center">
         <HuddleCourt

@@ -36,8 +36,9 @@ function AccessibleAddButton({ view }: { view: CourtView }): ReactElement {
       accessible
       role="button"
       aria-label="Add at the centre of the court"
-      accessibilityActions={[{ name: 'activate' }]}
+      accessibilityActions={[{ name: 'activate', label: 'Add' }]}
       onAccessibilityAction={() => dispatch(addNearCentre(view))}
+      onAccessibilityTap={() => dispatch(addNearCentre(view))}
       className="absolute bottom-0 h-11 w-11"
     />
   );

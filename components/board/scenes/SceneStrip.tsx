@@ -100,6 +100,8 @@ export function SceneStrip({ isNarrow }: { isNarrow: boolean }): ReactElement {
         getItemLayout={(_, index) => ({ index, length: cellWidth, offset: index * cellWidth })}
         initialNumToRender={INITIAL_CELL_COUNT}
         windowSize={WINDOW_SIZE}
+        // Android clips by layout position, and would hide a cell that a drag moves into view.
+        removeClippedSubviews={false}
         onLayout={handleLayout}
         onScroll={handleScroll}
         onContentSizeChange={revealCurrentScene}

@@ -1,9 +1,10 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useCallback } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAppDispatch } from '@/hooks/storeHooks';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { type PlacementKind, placementKindSelected, sheetOpened } from '@/store/board/boardSlice';
 
@@ -40,7 +41,8 @@ export const PlacementBar = memo(function PlacementBar({
   const dispatch = useAppDispatch();
   const hasIconButtons = useIsLargeText() || isCompact;
   const openDefence = (): void => void dispatch(sheetOpened({ kind: 'defence' }));
-  const finishPlacing = (): void => void dispatch(placementKindSelected(null));
+  const finishPlacing = useCallback(() => void dispatch(placementKindSelected(null)), [dispatch]);
+  useBackHandler(finishPlacing);
 
   const buttons = hasIconButtons ? (
     <>

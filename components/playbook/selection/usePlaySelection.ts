@@ -1,8 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
 
 import type { Play } from '@/domain/schemas/play';
+import { useBackHandler } from '@/hooks/useBackHandler';
 
 export interface PlaySelection {
   /** In the order of selection. Null outside selection mode. */
@@ -15,7 +14,6 @@ export interface PlaySelection {
 /** The state of selection mode, which Android's Back ends. */
 export function usePlaySelection(): PlaySelection {
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
-  const isSelecting = selectedIds !== null;
 
   const togglePlay = useCallback(({ id }: Play) => {
     setSelectedIds((ids) =>
@@ -23,16 +21,8 @@ export function usePlaySelection(): PlaySelection {
     );
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds(null);
-        return true;
-      });
-      return (): void => subscription.remove();
-    }, [isSelecting]),
-  );
+  const endSelection = useCallback(() => setSelectedIds(null), []);
+  useBackHandler(selectedIds === null ? null : endSelection);
 
   return { selectedIds, setSelectedIds, togglePlay };
 }

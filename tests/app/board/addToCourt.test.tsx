@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import {
   fillField,
+  pressAndroidBack,
   pressButton,
   pressControl,
   runAccessibilityAction,
@@ -114,6 +116,7 @@ describe('Add to court', () => {
   it.each([
     ['Done', () => pressButton('Done')],
     ['a tool', () => selectTool('Cut')],
+    ...(Platform.OS === 'android' ? [["Android's Back", pressAndroidBack]] : []),
   ])('ends with %s', async (_control, endMode) => {
     const { getAddedTokens } = await startAdding('Cone');
     await endMode();

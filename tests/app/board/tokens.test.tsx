@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import {
   fillField,
@@ -33,6 +33,14 @@ describe('the token editor', () => {
     await openBoard({ plays: [buildSetPlay()] });
 
     await runAccessibilityAction('Attacker 2', 'activate');
+
+    expect(screen.getByLabelText('Number')).toHaveDisplayValue('2');
+  });
+
+  it("opens on VoiceOver's double tap", async () => {
+    await openBoard({ plays: [buildSetPlay()] });
+
+    await fireEventAsync(screen.getByRole('button', { name: 'Attacker 2' }), 'accessibilityTap');
 
     expect(screen.getByLabelText('Number')).toHaveDisplayValue('2');
   });
