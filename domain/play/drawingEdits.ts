@@ -38,7 +38,7 @@ function listErasedActorIds(drawings: Drawing[], keptDrawings: Drawing[]): strin
   );
   return drawings
     .filter((drawing, index) => index < lastKeptIndex && !keptDrawings.includes(drawing))
-    .flatMap(({ type, action }) => action?.actorId ?? []);
+    .flatMap(({ action }) => action?.actorId ?? []);
 }
 
 export function removeDrawings(

@@ -1,7 +1,6 @@
 import {
   findAction,
   getStateBefore,
-  type ResolvedAction,
   type ResolvedScene,
   resolveScene,
 } from '@/domain/actions/resolveScene';
