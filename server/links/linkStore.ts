@@ -74,7 +74,9 @@ export class LinkStore {
 
   async deleteLinkBySecret(editSecretHash: Buffer): Promise<void> {
     const isDeleted = await this.table.deleteLink(editSecretHash, null);
-    if (!isDeleted) throw new HttpError(404, `Authorization: No ${this.kind} has this edit secret`);
+    if (!isDeleted) {
+      throw createNotFoundError(`Authorization: No ${this.kind} has this edit secret`);
+    }
   }
 
   /** Returns null if a concurrent request created or deleted the link between the two queries. */
@@ -115,8 +117,8 @@ export class LinkStore {
   }
 }
 
-export function createNotFoundError(): HttpError {
-  return new HttpError(404, 'publicId: No link has this id');
+export function createNotFoundError(message = 'publicId: No link has this id'): HttpError {
+  return new HttpError(404, message, { code: 'LINK_NOT_FOUND' });
 }
 
 function createPublicId(): string {

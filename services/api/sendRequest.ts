@@ -11,6 +11,7 @@ const TRANSFER_TIMEOUT_MS = 300_000;
 const MIN_UPLOAD_BYTES_PER_MS = 32;
 
 const errorBodySchema = z.object({ message: z.string() });
+const linkNotFoundBodySchema = z.object({ code: z.literal('LINK_NOT_FOUND') });
 const dailyLimitBodySchema = z.object({ code: z.literal('DAILY_BYTE_LIMIT') });
 
 /**
@@ -91,11 +92,11 @@ function getResponseFailure({ status, data }: AxiosResponse<unknown>): ApiFailur
     return { kind: dailyLimitBodySchema.safeParse(data).success ? 'dailyLimit' : 'rateLimited' };
   }
 
-  // The app drops a link on a 404, so the remaining statuses count only with the API's error body.
+  // The app drops a link's edit secret on `notFound`, so the 404 of an unknown route must not count.
+  if (linkNotFoundBodySchema.safeParse(data).success) return { kind: 'notFound' };
   const errorBody = errorBodySchema.safeParse(data);
   if (!errorBody.success) return { kind: 'invalidResponse' };
   if (status === 401) return { kind: 'unauthorized' };
-  if (status === 404) return { kind: 'notFound' };
   if (status === 412) return { kind: 'preconditionFailed' };
   return { kind: 'invalidRequest', message: errorBody.data.message };
 }
