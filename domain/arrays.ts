@@ -54,6 +54,10 @@ export function listIndices(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index);
 }
 
+export function removeDuplicates<T>(items: readonly T[]): T[] {
+  return [...new Set(items)];
+}
+
 export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][] {
   return listIndices(Math.ceil(items.length / chunkSize)).map((chunkIndex) =>
     items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),

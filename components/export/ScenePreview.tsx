@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { listExportPlayers } from '@/domain/export/exportNames';
 import { buildScenePicture } from '@/domain/picture/playCard';
 import type { Play } from '@/domain/schemas/play';
+import { listNameablePlayers } from '@/domain/sharing/formerPlayers';
 import { removePlayerNames } from '@/domain/sharing/playerNames';
 import { useAppSelector } from '@/hooks/storeHooks';
 
@@ -30,13 +30,12 @@ export const ScenePreview = memo(function ScenePreview({
   isShowingNames,
 }: ScenePreviewProps): ReactElement | null {
   const squads = useAppSelector((state) => state.squads);
-  const links = useAppSelector((state) => state.links);
   const window = useWindowDimensions();
   if (window.height < MIN_WINDOW_HEIGHT) return null;
 
   const shownPlay = isShowingNames
     ? play
-    : removePlayerNames(play, listExportPlayers({ squads, links }, [play]));
+    : removePlayerNames(play, listNameablePlayers(squads, [play]));
   const picture = buildScenePicture(shownPlay, sceneIndex);
   const height = HEIGHT_RATIO * window.height;
   const scale = Math.min(height / picture.height, (MAX_WIDTH_RATIO * window.width) / picture.width);

@@ -10,11 +10,9 @@ import { MessageCard } from '@/components/shared/MessageCard';
 import { Button } from '@/components/ui/Button';
 import type { FileFormat } from '@/domain/export/exportRequest';
 import type { LinkSubject } from '@/domain/schemas/link';
-import type { Play } from '@/domain/schemas/play';
+import { listSubjectPlays } from '@/domain/sharing/deviceCopy';
 import { findPublishedLink, listSubjectLinks } from '@/domain/sharing/links';
 import { useAppSelector } from '@/hooks/storeHooks';
-import { selectCollectionPlays } from '@/store/collections/collectionSelectors';
-import type { RootState } from '@/store/rootReducer';
 import { selectIsLinkUpdating } from '@/store/sharing/sharingSlice';
 
 import { LinkDetails } from './LinkDetails';
@@ -26,12 +24,6 @@ interface LinkSheetProps {
   /** True if the publish that opened the sheet had to create a new link. */
   isLinkReplaced?: boolean;
   onClose: () => void;
-}
-
-function selectSubjectPlays(state: RootState, { kind, id }: LinkSubject): Play[] {
-  if (kind === 'collection') return selectCollectionPlays(state, id);
-  const play = state.plays[id];
-  return play ? [play] : [];
 }
 
 /** Shows the link of a shared play or collection while it is mounted. Opening it publishes nothing. */
@@ -50,7 +42,7 @@ export function LinkSheet({
     if (outcome.isLinkReplaced) setIsLinkReplaced(true);
   });
   const link = findPublishedLink(links, subject);
-  const plays = useAppSelector((state) => selectSubjectPlays(state, subject), shallowEqual);
+  const plays = useAppSelector((state) => listSubjectPlays(state, subject), shallowEqual);
   const title = useAppSelector(
     (state) => (state.collections[subject.id] ?? state.plays[subject.id])?.name ?? '',
   );

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@/domain/arrays';
 import { indexById } from '@/domain/library/indexById';
 import { MAX_JERSEY_NUMBER } from '@/domain/limits';
 import type { GameRecord } from '@/domain/schemas/game';
@@ -56,8 +57,4 @@ function repairGame(game: GameRecord): { game: GameRecord; repairs: string[] } {
       ? [`Everyone in the plan against ${game.opponent} is marked as available.`]
       : [],
   };
-}
-
-function removeDuplicates(ids: string[]): string[] {
-  return [...new Set(ids)];
 }

@@ -1,24 +1,12 @@
 import { MAX_COLLECTION_NAME_LENGTH, MAX_TAG_LENGTH } from '@/domain/limits';
-import type { Library } from '@/domain/schemas/library';
-import type { Play } from '@/domain/schemas/play';
-import { addFormerPlayers } from '@/domain/sharing/deviceCopy';
 import {
   createNameReplacer,
   type KnownPlayer,
-  listKnownPlayers,
   removePlayerNames,
 } from '@/domain/sharing/playerNames';
 import { mapInTimeSlices, type ProgressListener, yieldToEventLoop } from '@/domain/timeSlices';
 
 import type { ExportContent } from './exportRequest';
-
-/** Includes the players whom a link has mentioned: a name stays in a note after its player leaves. */
-export function listExportPlayers(
-  { squads, links }: Pick<Library, 'squads' | 'links'>,
-  plays: readonly Play[],
-): KnownPlayer[] {
-  return addFormerPlayers(listKnownPlayers(Object.values(squads), plays), Object.values(links));
-}
 
 /** Removes names as a link does, and also from the tags and the title, which only a file shows. */
 export async function removeExportNames(

@@ -21,7 +21,7 @@ export const linkSchema = z.object({
   isStopPending: z.boolean(),
   /** Each play that was ever sent to a collection's link, for when the link cannot be read. */
   playIds: z.array(idSchema),
-  /** The players whom the subject's texts named at the last publish. Never uploaded to the link. */
+  /** Each player whom the subject's texts have named at a publish. Never uploaded to the link. */
   mentionedPlayers: z
     .array(z.object({ name: z.string(), numberText: z.string().nullable() }))
     .optional(),

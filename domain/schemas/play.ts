@@ -162,6 +162,8 @@ export const playSchema = playContentSchema.extend({
   id: idSchema,
   scenes: createSceneListSchema(sceneSchema),
   tags: z.array(z.string().min(1).max(MAX_TAG_LENGTH)).max(MAX_TAG_COUNT),
+  /** Names in the play's texts whose token or squad player has gone. Never published. */
+  formerPlayerNames: z.array(z.string()).optional(),
   publicId: publicIdSchema.nullable(),
   publishedAt: timestampSchema.nullable(),
   updatedAt: timestampSchema,

@@ -1,10 +1,17 @@
+import { removeDuplicates } from '@/domain/arrays';
 import type { Library } from '@/domain/schemas/library';
 import type { Link, LinkSubject } from '@/domain/schemas/link';
 
 export type PublishedLink = Link & { publicId: string };
 
+type LinkContents = Pick<Link, 'playIds' | 'mentionedPlayers'>;
+
 export function hasPublicId(link: Link): link is PublishedLink {
   return link.publicId !== null;
+}
+
+export function getLinkSubject({ kind, subjectId }: Link): LinkSubject {
+  return { kind, id: subjectId };
 }
 
 export function indexByEditSecret(links: Link[]): Library['links'] {
@@ -39,27 +46,44 @@ export function findPublishedLink(
   return link && hasPublicId(link) ? link : undefined;
 }
 
-/**
- * Adds `deviceLinks` to the links of `restored`, so that a restore loses no edit secret. A pending
- * stop wins, and each play takes the public id of its current link.
- */
-export function mergeDeviceLinks(restored: Library, deviceLinks: Library['links']): Library {
-  const links = { ...restored.links };
-  for (const link of Object.values(deviceLinks)) {
-    const restoredLink = restored.links[link.editSecret] ?? link;
-    links[link.editSecret] = {
-      ...link,
-      publicId: link.publicId ?? restoredLink.publicId,
-      isStopPending: link.isStopPending || restoredLink.isStopPending,
-    };
-  }
+/** A link can show any version that was sent to it, since an upload can fail or come from elsewhere. */
+export function mergeLinkContents(earlier: LinkContents, later: LinkContents): LinkContents {
+  const players = [...(earlier.mentionedPlayers ?? []), ...(later.mentionedPlayers ?? [])];
+  const playersByName = new Map(players.map((player) => [player.name, player]));
+  return {
+    playIds: removeDuplicates([...earlier.playIds, ...later.playIds]),
+    mentionedPlayers: [...playersByName.values()],
+  };
+}
 
-  const plays = { ...restored.plays };
-  for (const { subjectId } of Object.values(links)) {
-    const play = plays[subjectId];
-    if (!play) continue;
+/** Gives each play that has a link record the public id of its current link. */
+export function applyPublicIds(library: Library): Library {
+  const { links } = library;
+  const plays = { ...library.plays };
+  for (const link of Object.values(links)) {
+    const play = plays[link.subjectId];
+    if (!play || (play.publicId === link.publicId && !link.isStopPending)) continue;
     const publicId = findCurrentLink(links, { kind: 'play', id: play.id })?.publicId ?? null;
     if (publicId !== play.publicId) plays[play.id] = { ...play, publicId, publishedAt: null };
   }
-  return { ...restored, links, plays };
+  return { ...library, plays };
+}
+
+/** Adds `deviceLinks` to `restored`, so that a restore loses no edit secret. A pending stop wins. */
+export function mergeDeviceLinks(restored: Library, deviceLinks: Library['links']): Library {
+  const links = { ...restored.links };
+  for (const link of Object.values(deviceLinks)) {
+    const restoredLink = restored.links[link.editSecret];
+    links[link.editSecret] = restoredLink ? mergeLinkRecords(restoredLink, link) : link;
+  }
+  return applyPublicIds({ ...restored, links });
+}
+
+function mergeLinkRecords(restoredLink: Link, deviceLink: Link): Link {
+  return {
+    ...deviceLink,
+    ...mergeLinkContents(restoredLink, deviceLink),
+    publicId: deviceLink.publicId ?? restoredLink.publicId,
+    isStopPending: deviceLink.isStopPending || restoredLink.isStopPending,
+  };
 }

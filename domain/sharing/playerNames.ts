@@ -109,7 +109,7 @@ function listTexts(play: PlayContent): string[] {
   ];
 }
 
-function findMentions(
+export function findMentions(
   title: string,
   plays: readonly PlayContent[],
   players: readonly KnownPlayer[],

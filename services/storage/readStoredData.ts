@@ -10,6 +10,7 @@ import {
   type Library,
 } from '@/domain/schemas/library';
 import { editSecretSchema } from '@/domain/schemas/link';
+import { applyPublicIds } from '@/domain/sharing/links';
 import { mapInTimeSlices, type ProgressListener } from '@/domain/timeSlices';
 
 import { getKeyPrefix, readActiveGeneration } from './generation';
@@ -76,7 +77,8 @@ export async function readStoredData(
   const links = await upgradeLinkRecords(storage, prefix, texts, library);
   return {
     generation,
-    library: removeDanglingReferences({ ...library, links }),
+    // A write of several records can have been interrupted.
+    library: applyPublicIds(removeDanglingReferences({ ...library, links })),
     deviceState: Object.fromEntries(
       records.filter(({ name }) => name in DEVICE_RECORD_SCHEMAS).map(getNamedData),
     ),

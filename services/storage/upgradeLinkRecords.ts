@@ -5,7 +5,6 @@ import {
 } from '@/domain/migrations/version1Library';
 import type { Library } from '@/domain/schemas/library';
 import { editSecretSchema, type Link } from '@/domain/schemas/link';
-import { indexByEditSecret } from '@/domain/sharing/links';
 
 import type { KeyValueStorage } from './keyValueStorage';
 import { decodeRecord, encodeRecord } from './recordFormat';
@@ -35,22 +34,26 @@ export async function upgradeLinkRecords(
   library: Library,
 ): Promise<Library['links']> {
   const upgradedKeys: string[] = [];
-  const newLinks: Link[] = [];
+  const newLinks: Library['links'] = {};
   for (const [key, text] of texts) {
     const links = decodeVersion1Links(key.slice(keyPrefix.length), text, library);
     if (!links) continue;
     upgradedKeys.push(key);
-    newLinks.push(...links.filter((link) => !(link.editSecret in library.links)));
+    for (const link of links) {
+      // An interrupted version 1 write can leave one edit secret in both records.
+      const isStopPending = newLinks[link.editSecret]?.isStopPending;
+      if (!isStopPending && !(link.editSecret in library.links)) newLinks[link.editSecret] = link;
+    }
   }
   if (upgradedKeys.length === 0) return library.links;
 
   try {
-    for (const link of newLinks) {
+    for (const link of Object.values(newLinks)) {
       await storage.setItem(`${keyPrefix}links/${link.editSecret}`, encodeRecord(link));
     }
     await storage.multiRemove(upgradedKeys);
   } catch (error) {
     console.warn(`Failed to upgrade ${upgradedKeys.length} version 1 link records`, error);
   }
-  return { ...library.links, ...indexByEditSecret(newLinks) };
+  return { ...library.links, ...newLinks };
 }

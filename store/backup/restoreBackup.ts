@@ -56,17 +56,18 @@ function switchLibrary(
     await freezePlays(restoredLibrary, scaleProgress(onProgress, 0, 0.2));
 
     const state = getState();
-    const library = mergeDeviceLinks(restoredLibrary, state.links);
     const backup = { etag, lastBackupAt: uploadedAt, lastRestoreAt: new Date().toISOString() };
+    const storedData = { ...state, ...mergeDeviceLinks(restoredLibrary, state.links), backup };
     const { generation, unreadableRecords } = await replaceLibrary(
       storage,
-      { ...state, ...library, backup },
+      storedData,
       state.persistence.unreadableRecords,
       scaleProgress(onProgress, 0.2, 1),
     );
-    dispatch(libraryLoaded(library));
+    autosave.resetBaseline(generation, storedData);
+    // A publish or a stop can have changed the links during the write. Autosave stores the difference.
+    dispatch(libraryLoaded(mergeDeviceLinks(restoredLibrary, getState().links)));
     dispatch(deviceStateLoaded({ backup }));
-    autosave.resetBaseline(generation);
     dispatch(loadSucceeded({ unreadableRecords }));
   };
 }

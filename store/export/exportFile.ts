@@ -1,5 +1,5 @@
 import { getItem } from '@/domain/arrays';
-import { listExportPlayers, removeExportNames } from '@/domain/export/exportNames';
+import { removeExportNames } from '@/domain/export/exportNames';
 import {
   type ExportFailure,
   type ExportRequest,
@@ -13,6 +13,7 @@ import { getPaper } from '@/domain/pdf/paper';
 import { buildPdfHtml } from '@/domain/pdf/pdfHtml';
 import { buildScenePicture } from '@/domain/picture/playCard';
 import type { Result } from '@/domain/result';
+import { listNameablePlayers } from '@/domain/sharing/formerPlayers';
 import { type ProgressListener, scaleProgress, yieldToEventLoop } from '@/domain/timeSlices';
 import type { Services } from '@/services/services';
 import type { FileContent } from '@/services/sharing/sharing';
@@ -91,7 +92,7 @@ export function exportFile(
         ? request
         : await removeExportNames(
             request,
-            listExportPlayers(getState(), plays),
+            listNameablePlayers(getState().squads, plays),
             scaleProgress(reportProgress, 0, NAMES_PROGRESS),
           );
       await yieldToEventLoop();

@@ -37,10 +37,10 @@ export class Autosave {
 
   constructor(private readonly options: AutosaveOptions) {}
 
-  /** Declares that the current state is what storage holds in `generation`. */
-  resetBaseline(generation: number): void {
+  /** Declares that storage holds `state` in `generation`. */
+  resetBaseline(generation: number, state: StoredData): void {
     this.cancelTimer();
-    this.baseline = { generation, state: this.options.getState(), unsavedChanges: new Map() };
+    this.baseline = { generation, state, unsavedChanges: new Map() };
   }
 
   /** Later changes do not restart the timer, so continuous editing cannot postpone a save. */

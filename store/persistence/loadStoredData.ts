@@ -8,7 +8,7 @@ import { loadFailed, loadProgressed, loadStarted, loadSucceeded } from './persis
 
 /** Fills the store from storage and starts autosave. After a failed read, autosave stays off. */
 export function loadStoredData(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { storage, autosave }) => {
+  return async (dispatch, getState, { storage, autosave }) => {
     const reportProgress = (fraction: number): void => void dispatch(loadProgressed(fraction));
     dispatch(loadStarted());
     try {
@@ -17,7 +17,7 @@ export function loadStoredData(): AppThunk<Promise<void>> {
       await freezePlays(library, scaleProgress(reportProgress, 0.9, 1));
       dispatch(libraryLoaded(library));
       dispatch(deviceStateLoaded(deviceState));
-      autosave.resetBaseline(generation);
+      autosave.resetBaseline(generation, getState());
       dispatch(loadSucceeded({ unreadableRecords }));
 
       // A failure loses nothing: the next launch migrates the remaining plays again.

@@ -2,7 +2,7 @@ import type { Result } from '@/domain/result';
 import type { Link } from '@/domain/schemas/link';
 import { createDeviceCopy } from '@/domain/sharing/deviceCopy';
 import type { LinkAddress } from '@/domain/sharing/linkAddress';
-import { hasPublicId, type PublishedLink } from '@/domain/sharing/links';
+import { getLinkSubject, hasPublicId, type PublishedLink } from '@/domain/sharing/links';
 import {
   parseLinkSnapshot,
   type LinkSnapshot,
@@ -46,7 +46,7 @@ export function checkLink(
   return async (dispatch, getState) => {
     const liveCopy = await dispatch(readLiveCopy(link));
     if (!liveCopy.ok) return liveCopy;
-    const deviceCopy = createDeviceCopy(getState(), { kind: link.kind, id: link.subjectId });
+    const deviceCopy = createDeviceCopy(getState(), getLinkSubject(link));
     if (!deviceCopy) return { ok: false, failure: { kind: 'notFound' } };
     return { ok: true, value: compareLiveCopy(deviceCopy, liveCopy.value) };
   };

@@ -8,15 +8,14 @@ import { flushAutosave } from '@/store/persistence/autosave';
 import { publicationChanged } from '@/store/plays/playsSlice';
 import type { AppThunk } from '@/store/store';
 
-import { readLiveCopy, runLinkUpdate, writeLiveCopy, type LinkFailure } from './linkRequests';
+import { downloadSnapshot, runLinkUpdate, writeLiveCopy, type LinkFailure } from './linkRequests';
 import { linkChanged, linkPrepared } from './linksSlice';
+import { removeStoppedLink } from './stopLinks';
 
-type PublishResult = Result<
-  { publicId: string },
-  LinkFailure | { kind: 'namesChoiceRequired' } | { kind: 'cancelled' }
->;
+type PublishFailure = LinkFailure | { kind: 'namesChoiceRequired' } | { kind: 'cancelled' };
+type PublishResult = Result<{ publicId: string }, PublishFailure>;
 
-const CANCELLED: PublishResult = { ok: false, failure: { kind: 'cancelled' } };
+const CANCELLED: Result<never, PublishFailure> = { ok: false, failure: { kind: 'cancelled' } };
 
 /**
  * Publishes `subject` to its link, or to a new one if it has none or that one was stopped. Without
@@ -33,7 +32,7 @@ export function publishLink(
     if (!liveCopy.ok) return liveCopy;
 
     const deviceCopy = createDeviceCopy(getState(), subject);
-    if (!deviceCopy || (liveCopy.value && !getCurrentLink())) return CANCELLED;
+    if (!deviceCopy) return CANCELLED;
     const choice = namesChoice ?? inferNamesChoice(deviceCopy, liveCopy.value);
     if (!choice) return { ok: false, failure: { kind: 'namesChoiceRequired' } };
 
@@ -61,12 +60,15 @@ export function publishLink(
 /** Reads the current link of `subject`, skipping stopped links. The value is null if none is live. */
 function findLiveCopy(
   subject: LinkSubject,
-): AppThunk<Promise<Result<LinkSnapshot | null, LinkFailure>>> {
+): AppThunk<Promise<Result<LinkSnapshot | null, PublishFailure>>> {
   return async (dispatch, getState) => {
     const link = findPublishedLink(getState().links, subject);
     if (!link) return { ok: true, value: null };
-    const result = await dispatch(readLiveCopy(link));
-    const isStopped = !result.ok && result.failure.kind === 'notFound';
-    return isStopped ? dispatch(findLiveCopy(subject)) : result;
+    const result = await dispatch(downloadSnapshot(link));
+    const isStoppedOnDevice = !findPublishedLink(getState().links, subject);
+    if (isStoppedOnDevice) return CANCELLED;
+    if (result.ok || result.failure.kind !== 'notFound') return result;
+    dispatch(removeStoppedLink(link));
+    return dispatch(findLiveCopy(subject));
   };
 }

@@ -1,14 +1,17 @@
 import type { Result } from '@/domain/result';
-import type { Library } from '@/domain/schemas/library';
-import { createDeviceCopy, listSubjectPlayers } from '@/domain/sharing/deviceCopy';
-import { hasPublicId, type PublishedLink } from '@/domain/sharing/links';
+import { listSubjectPlayers } from '@/domain/sharing/deviceCopy';
+import {
+  getLinkSubject,
+  hasPublicId,
+  listSubjectLinks,
+  type PublishedLink,
+} from '@/domain/sharing/links';
 import {
   findSnapshotNames,
   listSnapshotPlays,
   removeSnapshotNames,
   type LinkSnapshot,
 } from '@/domain/sharing/linkSnapshot';
-import type { KnownPlayer } from '@/domain/sharing/playerNames';
 import type { AppThunk } from '@/store/store';
 
 import { readLiveCopy, runLinkUpdate, writeLiveCopy, type LinkFailure } from './linkRequests';
@@ -27,19 +30,36 @@ function rewriteLink(
   });
 }
 
-function listLinkPlayers(library: Library, { kind, subjectId }: PublishedLink): KnownPlayer[] {
-  const subject = { kind, id: subjectId };
-  return (
-    createDeviceCopy(library, subject)?.knownPlayers ?? listSubjectPlayers(library, subject, [])
-  );
+/** Rewrites each of `links` that is still live. Stops at a failure. */
+function rewriteLinks(
+  links: readonly PublishedLink[],
+  rewriteSnapshot: (liveCopy: LinkSnapshot, link: PublishedLink) => LinkSnapshot,
+): AppThunk<Promise<RewriteResult>> {
+  return async (dispatch) => {
+    for (const link of links) {
+      const result = await dispatch(
+        rewriteLink(link, (liveCopy) => rewriteSnapshot(liveCopy, link)),
+      );
+      if (!result.ok && result.failure.kind !== 'notFound') return result;
+    }
+    return { ok: true, value: null };
+  };
 }
 
+function removeLinkNames(links: readonly PublishedLink[]): AppThunk<Promise<RewriteResult>> {
+  return (dispatch, getState) =>
+    dispatch(
+      rewriteLinks(links, (liveCopy, link) =>
+        removeSnapshotNames(liveCopy, listSubjectPlayers(getState(), getLinkSubject(link))),
+      ),
+    );
+}
+
+/** Hides the names in `link`, and in any other link that a restore has given its subject. */
 export function hideLinkNames(link: PublishedLink): AppThunk<Promise<RewriteResult>> {
   return async (dispatch, getState) => {
-    const knownPlayers = listLinkPlayers(getState(), link);
-    const result = await dispatch(
-      rewriteLink(link, (liveCopy) => removeSnapshotNames(liveCopy, knownPlayers)),
-    );
+    const links = listSubjectLinks(getState().links, getLinkSubject(link)).filter(hasPublicId);
+    const result = await dispatch(removeLinkNames(links));
     if (result.ok && link.kind === 'play') {
       await dispatch(offerCollectionUpdates('namesHidden', [link.subjectId]));
     }
@@ -56,7 +76,7 @@ export function offerCollectionUpdates(
     function needsUpdate(link: PublishedLink, liveCopy: LinkSnapshot): boolean {
       const plays = listSnapshotPlays(liveCopy).filter((play) => isCopyOfAny(play, playIds));
       if (change !== 'namesHidden') return plays.length > 0;
-      const knownPlayers = listLinkPlayers(getState(), link);
+      const knownPlayers = listSubjectPlayers(getState(), getLinkSubject(link));
       return plays.some((play) => findSnapshotNames(play, knownPlayers).size > 0);
     }
 
@@ -89,15 +109,7 @@ export function acceptCollectionUpdates({
     return { ...liveCopy, plays };
   }
 
-  return async (dispatch) => {
-    for (const link of links) {
-      const result = await dispatch(
-        change === 'namesHidden' ? hideLinkNames(link) : rewriteLink(link, removePlays),
-      );
-      if (!result.ok && result.failure.kind !== 'notFound') return result;
-    }
-    return { ok: true, value: null };
-  };
+  return change === 'namesHidden' ? removeLinkNames(links) : rewriteLinks(links, removePlays);
 }
 
 function isCopyOfAny(play: { playId?: string }, playIds: readonly string[]): boolean {

@@ -2,6 +2,7 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
+import { createId } from '@/domain/ids';
 import { parseSnapshot } from '@/domain/migrations/parseSnapshot';
 import { readStoredData } from '@/services/storage/readStoredData';
 import { flushAutosave } from '@/store/persistence/autosave';
@@ -57,6 +58,21 @@ describe('version 1 device records', () => {
     const { store } = await loadDeviceRecords();
 
     expect(store.getState().links['example-edit-secret-0002'].isStopPending).toBe(true);
+  });
+
+  it('turn a pending unpublish into a pending stop when its edit secret is still stored', async () => {
+    const services = createFakeServices();
+    const editSecret = 'example-edit-secret-0002';
+    // Storage lists its keys in no particular order.
+    services.storage.values.set('records/1/pendingUnpublishes', '');
+    services.storage.values.set(
+      `records/1/editSecrets/${createId()}`,
+      JSON.stringify({ version: 1, data: editSecret }),
+    );
+
+    const { store } = await loadDeviceRecords(services);
+
+    expect(store.getState().links[editSecret].isStopPending).toBe(true);
   });
 
   it('are migrated only at the first launch', async () => {

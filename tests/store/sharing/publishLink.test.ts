@@ -1,6 +1,8 @@
 import { describe, expect, it, vi } from 'vitest';
 
+import { flushAutosave } from '@/store/persistence/autosave';
 import { checkLink } from '@/store/sharing/linkRequests';
+import { stopLinks } from '@/store/sharing/stopLinks';
 import { buildPlay, buildScene, buildSquad, buildToken } from '@/tests/support/builders';
 import { createTestStore } from '@/tests/support/createTestStore';
 import { getPublishedLabels, listPublishedPlays } from '@/tests/support/sharingBuilders';
@@ -162,6 +164,19 @@ describe.each(LINK_KINDS)("an update of a %s's link", (kind) => {
     expect(await publishSubject()).toEqual(NAMES_QUESTION);
   });
 
+  it('makes no new link if this device stops the link while it is being read', async () => {
+    const { store, api, getLink, publishSubject } = await createPublishedDevice(kind);
+    const downloadLink = api.downloadLink.bind(api);
+    vi.spyOn(api, 'downloadLink').mockImplementation(async (address) => {
+      await store.dispatch(stopLinks([getLink()]));
+      return downloadLink(address);
+    });
+
+    await publishSubject('showNames');
+
+    expect(api.links.size).toBe(0);
+  });
+
   it('restarts a stopped link with a new edit secret', async () => {
     const { api, getLink, publishSubject } = await createPublishedDevice(kind);
     const stoppedLink = getLink();
@@ -227,6 +242,17 @@ describe("a play's public id", () => {
     const { store, play, getLink } = await createPublishedDevice('play');
 
     expect(store.getState().plays[play.id].publicId).toBe(getLink().publicId);
+  });
+
+  it("is set at the next launch if only the link's record was stored", async () => {
+    const { store, services, play, getLink } = await createPublishedDevice('play');
+    vi.spyOn(console, 'warn').mockReturnValueOnce();
+    services.storage.failWritesAfter(1);
+    await store.dispatch(flushAutosave());
+
+    const nextLaunch = await createTestStore({ services });
+
+    expect(nextLaunch.store.getState().plays[play.id].publicId).toBe(getLink().publicId);
   });
 
   it('stays null after a lost response', async () => {

@@ -1,12 +1,16 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { createBackupDocument } from '@/domain/backup/backupDocument';
+import { collectionChanged } from '@/store/collections/collectionsSlice';
+import { playAdded } from '@/store/plays/playsSlice';
 import { checkLink } from '@/store/sharing/linkRequests';
 import { publishLink } from '@/store/sharing/publishLink';
 import { hideLinkNames } from '@/store/sharing/rewriteLinks';
 import { stopLinks } from '@/store/sharing/stopLinks';
 import { buildBackupCode } from '@/tests/support/apiBuilders';
 import { createSecondDevice, downloadAndRestoreBackup } from '@/tests/support/backupDevices';
+import { buildPlay } from '@/tests/support/builders';
+import { createTestStore } from '@/tests/support/createTestStore';
 import { getPublishedLabels } from '@/tests/support/sharingBuilders';
 import {
   createPublishedDevice,
@@ -69,6 +73,36 @@ describe.each(LINK_KINDS)("after a restore, a %s's link", (kind) => {
     expect(device.api.links.size).toBe(1);
   });
 
+  it('has a stored record if it was first published during the restore', async () => {
+    const device = await createSharingDevice(kind);
+    const { services } = device;
+    let publication;
+    vi.spyOn(services.storage, 'getAllKeys').mockImplementationOnce(async () => {
+      publication = device.publishSubject('showNames');
+      return [...services.storage.values.keys()];
+    });
+    await downloadAndRestoreBackup(device.store, storeBackup(device));
+    await publication;
+
+    const nextLaunch = await createTestStore({ services });
+
+    const [{ editSecret }] = device.api.links.values();
+    expect(Object.keys(nextLaunch.store.getState().links)).toEqual([editSecret]);
+  });
+
+  it('loses its names together with the link that a second device made', async () => {
+    const device = await createSharingDevice(kind);
+    const secondDevice = await createSecondDevice(device.api);
+    await downloadAndRestoreBackup(secondDevice.store, storeBackup(device));
+    await secondDevice.store.dispatch(publishLink(device.subject, 'showNames'));
+    await device.publishSubject('showNames');
+    await downloadAndRestoreBackup(device.store, storeBackup(secondDevice));
+
+    await device.store.dispatch(hideLinkNames(device.getLink()));
+
+    expect(getPublishedLabels(device.api)).toEqual(['', '']);
+  });
+
   it('keeps its pending stop', async () => {
     const device = await createPublishedDevice(kind);
     const backupCode = storeBackup(device);
@@ -89,6 +123,22 @@ describe.each(LINK_KINDS)("after a restore, a %s's link", (kind) => {
 
     await expect.poll(() => device.store.getState().links).toEqual({});
   });
+});
+
+it("adds the plays that a second device sent to a collection's link to the link's record", async () => {
+  const device = await createPublishedDevice('collection');
+  const secondDevice = await createSecondDevice(device.api);
+  const addedPlay = buildPlay();
+  await downloadAndRestoreBackup(secondDevice.store, storeBackup(device));
+  secondDevice.store.dispatch(playAdded(addedPlay));
+  secondDevice.store.dispatch(
+    collectionChanged({ id: device.subject.id, playIds: [addedPlay.id] }),
+  );
+  await secondDevice.store.dispatch(publishLink(device.subject));
+
+  await downloadAndRestoreBackup(device.store, storeBackup(secondDevice));
+
+  expect(device.getLink().playIds).toContain(addedPlay.id);
 });
 
 it('gives a restored play the public id of a link that is newer than the backup', async () => {
