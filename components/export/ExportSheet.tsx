@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
@@ -32,8 +31,6 @@ export function ExportSheet({
   initialFormat = 'playbook',
   onClose,
 }: ExportSheetProps): ReactElement {
-  // A sheet renders above every screen, so it must hide while the Paywall is open.
-  const isScreenFocused = useIsFocused();
   // The play that is open on the Board starts at the scene and the option shown there.
   const board = useAppSelector((state) =>
     selectOpenPlay(state) === plays[0] ? state.board : null,
@@ -82,7 +79,7 @@ export function ExportSheet({
 
   return (
     <BottomSheet
-      isOpen={isScreenFocused}
+      isOpen
       title={request.plays.length === 1 ? 'Send a file' : 'Export PDF'}
       onClose={onClose}
       footer={

@@ -1,4 +1,5 @@
 import { Overlay } from '@gluestack-ui/core/overlay/creator';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -18,7 +19,12 @@ const FADE_OUT = FadeOut.duration(200);
  * Shows `children` over a backdrop for as long as it is mounted. It is a portal and not a native
  * modal, which would cover the notices.
  */
-export function ModalOverlay({ onClose, children }: ModalOverlayProps): ReactElement {
+export function ModalOverlay(props: ModalOverlayProps): ReactElement | null {
+  // A portal is above every screen, so it hides while the Paywall or a deep link covers its own.
+  return useIsFocused() ? <VisibleOverlay {...props} /> : null;
+}
+
+function VisibleOverlay({ onClose, children }: ModalOverlayProps): ReactElement {
   const { isTopmost } = useOverlayStack();
 
   // This runs before the portal mounts `children`, so a field of theirs can still take the focus.

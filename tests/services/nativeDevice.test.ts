@@ -1,13 +1,10 @@
-import { expect, it, vi } from 'vitest';
-
 import { nativeDevice } from '@/services/device/nativeDevice';
 
-const activeTags = vi.hoisted(() => new Set<string>());
+const mockActiveTags = new Set<string>();
 
-vi.mock('expo-haptics', () => ({}));
-vi.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: async (tag = 'default') => activeTags.add(tag),
-  deactivateKeepAwake: async (tag = 'default') => activeTags.delete(tag),
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async (tag = 'default') => mockActiveTags.add(tag),
+  deactivateKeepAwake: async (tag = 'default') => mockActiveTags.delete(tag),
 }));
 
 it('keeps the screen awake for one screen after another has released it', () => {
@@ -16,5 +13,5 @@ it('keeps the screen awake for one screen after another has released it', () => 
 
   releaseScreen();
 
-  expect(activeTags.size).toBe(1);
+  expect(mockActiveTags.size).toBe(1);
 });

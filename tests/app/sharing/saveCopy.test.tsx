@@ -198,6 +198,15 @@ describe('a deep link', () => {
     expect(screen.getByText('No plays yet')).toBeOnTheScreen();
   });
 
+  it('is not covered by a sheet that was open', async () => {
+    await renderApp({ services: createServices(), plays: [buildPlay()] });
+    await pressButton('New play');
+
+    await receiveDeepLink(`pindown://p/${PUBLIC_ID}`);
+
+    expect(screen.queryByText('Open board')).toBeNull();
+  });
+
   it('is held until storage has loaded', async () => {
     const services = createServices();
     jest
