@@ -1,5 +1,5 @@
 import { getDrawingOutline } from '@/domain/actions/drawingOutline';
-import { isArrowType } from '@/domain/actions/drawingTypes';
+import { isArrowType, isRunType } from '@/domain/actions/drawingTypes';
 import { findAction, type ResolvedAction, type ResolvedScene } from '@/domain/actions/resolveScene';
 import { canAct } from '@/domain/actions/sceneState';
 import { getItem, getLastItem } from '@/domain/arrays';
@@ -14,6 +14,7 @@ import {
 import {
   getDistanceToSegment,
   getPolylineLength,
+  stretchPolyline,
   truncatePolyline,
 } from '@/domain/geometry/polylines';
 import type { DrawingSnapshot, Point } from '@/domain/schemas/play';
@@ -147,6 +148,18 @@ function buildLayouts(resolved: ResolvedScene, view: CourtView): DrawingLayout[]
   });
 }
 
+/** A bar is drawn clear of the screener's position, so their next run is bent to start at it. */
+function startAtScreenBar(layout: DrawingLayout, earlierLayouts: DrawingLayout[]): DrawingLayout {
+  const { action, outline } = layout;
+  if (!action || !isRunType(action.type)) return layout;
+  const previous = earlierLayouts.findLast(
+    (other) => other.action?.actorIndex === action.actorIndex,
+  );
+  if (previous?.action?.type !== 'SCREEN' || previous.action.length === 0) return layout;
+  const barCentre = getLastItem(previous.outline);
+  return { ...layout, outline: stretchPolyline(outline, barCentre, getLastItem(outline)) };
+}
+
 /** The arrows, the letters, the names and each touch all need a scene's layout. */
 const lastLayoutsByScene = new WeakMap<
   ResolvedScene,
@@ -157,7 +170,9 @@ const lastLayoutsByScene = new WeakMap<
 export function layOutDrawings(resolved: ResolvedScene, view: CourtView): DrawingLayout[] {
   const lastResult = lastLayoutsByScene.get(resolved);
   if (lastResult?.symbolScale === view.symbolScale) return lastResult.layouts;
-  const layouts = buildLayouts(resolved, view);
+  const layouts = buildLayouts(resolved, view).map((layout, index, allLayouts) =>
+    startAtScreenBar(layout, allLayouts.slice(0, index)),
+  );
   lastLayoutsByScene.set(resolved, { symbolScale: view.symbolScale, layouts });
   return layouts;
 }

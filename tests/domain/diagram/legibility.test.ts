@@ -71,6 +71,17 @@ it.each<[string, ScriptedStroke]>([
   );
 });
 
+it("starts a roll at its screen's bar", () => {
+  const screenPoint: Point = [20, 6];
+
+  const [screen, roll] = layOutDrawings(
+    resolveStrokes(['SCREEN', POST, screenPoint], ['ARROW_SOLID', screenPoint, KEY]),
+    view,
+  );
+
+  expect(getDistance(roll.outline[0], screen.outline.at(-1))).toBeCloseTo(0);
+});
+
 it('gives an end marker only to the players who move', () => {
   const shapes = buildEndMarkerShapes(
     resolveStrokes(['AUTO', WING, KEY], ['AUTO', TOP, KEY]),
