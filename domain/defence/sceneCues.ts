@@ -35,19 +35,43 @@ function listPossessionCues({ action, startMs, endMs }: ScheduledAction): Cue[] 
   return [{ timeMs: type === 'ARROW_DASHED' ? startMs : endMs, applyTo }];
 }
 
-/** Defenders switch as the runner reaches the screen. */
-function listSwitchCues({ action, startMs, endMs }: ScheduledAction): Cue[] {
-  const { assignments } = action.after;
-  if (assignments === action.before.assignments) return [];
-  const progress = getItem(action.usedScreens, 0).pathLength / action.length;
-  const timeFraction = getRunTimeFraction(progress, { entrySpeed: 0, exitSpeed: 0 });
-  const timeMs = startMs + timeFraction * (endMs - startMs);
-  return [{ timeMs, applyTo: (state) => ({ ...state, assignments }) }];
+function createAssignmentCue(timeMs: number, assignments: SceneState['assignments']): Cue {
+  return { timeMs, applyTo: (state) => ({ ...state, assignments }) };
+}
+
+/**
+ * Defenders switch as the runner reaches the screen. If they do not switch, the screener's defender
+ * also guards a dribbler from then until the dribble ends, which is what leaves the screener free.
+ */
+function listScreenCues({ action, startMs, endMs }: ScheduledAction): Cue[] {
+  const { type, actorIndex, usedScreens, length, before, after } = action;
+  const [screen] = usedScreens;
+  if (!screen) return [];
+  const timeFraction = getRunTimeFraction(screen.pathLength / length, {
+    entrySpeed: 0,
+    exitSpeed: 0,
+  });
+  const screenMs = startMs + timeFraction * (endMs - startMs);
+  if (after.assignments !== before.assignments) {
+    return [createAssignmentCue(screenMs, after.assignments)];
+  }
+  if (type !== 'DRIBBLE' || after.defence?.isSwitchingEnabled) return [];
+
+  const screenerId = getItem(after.tokens, screen.screenerIndex).id;
+  const helpAssignments = after.assignments.map((assignment) =>
+    assignment && 'attackerId' in assignment && assignment.attackerId === screenerId
+      ? { attackerId: getItem(after.tokens, actorIndex).id }
+      : assignment,
+  );
+  return [
+    createAssignmentCue(screenMs, helpAssignments),
+    createAssignmentCue(endMs, after.assignments),
+  ];
 }
 
 /** Returns a scene's cues in time order. */
 export function listCues(schedule: ScheduledAction[]): Cue[] {
-  return [...schedule.flatMap(listPossessionCues), ...schedule.flatMap(listSwitchCues)].sort(
+  return [...schedule.flatMap(listPossessionCues), ...schedule.flatMap(listScreenCues)].sort(
     (first, second) => first.timeMs - second.timeMs,
   );
 }

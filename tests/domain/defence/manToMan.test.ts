@@ -123,6 +123,27 @@ it("sends the screener's defender to help on a dribbler who turns the corner", (
   expect(getDistanceAt(play, 'x5', '1', endMs)).toBeLessThan(restingDistance - 0.5);
 });
 
+describe('a ball screen', () => {
+  // prettier-ignore
+  const play = buildDefendedPlay('man', [[
+    [2, 'screens for', 1, { at: [8.3, 1.2] }],
+    [1, 'dribbles to', 'right wing', { via: [[9.4, 2.3]] }],
+    [2, 'cuts to', 'left block'],
+  ]]);
+
+  it("brings the screener's defender to the dribbler", () => {
+    const { endMs } = getScheduledAction(play, '1 dribble');
+
+    expect(getDistanceAt(play, 'x2', '1', endMs)).toBeLessThan(
+      getDistanceAt(play, 'x2', '2', endMs),
+    );
+  });
+
+  it('returns that defender to the screener after the dribble', () => {
+    expect(getDistanceAt(play, 'x2', '2', Infinity)).toBeLessThan(2);
+  });
+});
+
 describe('switching', () => {
   const stayingPlay = setDefence(addScene(addScene(drawSet('pick-and-roll'), 0), 1), 'man');
   const switchingPlay = setSwitching(stayingPlay, true);
