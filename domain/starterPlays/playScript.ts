@@ -21,6 +21,8 @@ export type ActionScript =
 
 export interface SceneScript {
   note?: string;
+  /** The scene's pace. Its times scale by `durationMs / DEFAULT_PACE_MS`. */
+  durationMs?: number;
   /** In the order that a coach would say them. */
   actions: ActionScript[];
   texts?: [text: string, CourtPosition][];

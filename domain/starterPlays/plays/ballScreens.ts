@@ -17,8 +17,8 @@ export const BALL_SCREEN_PLAYS: StarterPlayScript[] = [
     scenes: [
       { actions: [
         [5, 'screens for', 1, { at: [8.3, 1.2] }],
-        [1, 'dribbles to', [6.8, 4.6], { via: [[9.4, 2.3]] }],
-        [5, 'cuts to', [2.6, 0.5]],
+        [1, 'dribbles to', [4.4, 3.8], { via: [[9.4, 2.2], [7, 4.1]] }],
+        [5, 'cuts to', [2.6, -0.5]],
         [1, 'passes to', 5],
         [5, 'shoots', 'the ball'],
       ] },
@@ -32,13 +32,13 @@ export const BALL_SCREEN_PLAYS: StarterPlayScript[] = [
       '1 attacks far enough to take both defenders away.',
       '4 opens to the ball and has their feet set before the catch.',
     ],
-    players: { 1: 'top', 2: 'right corner', 3: 'left corner', 4: 'right elbow', 5: 'left block' },
+    players: { 1: 'right wing', 2: 'left wing', 3: 'left corner', 4: [5.8, 2.2], 5: 'left block' },
     ballHolders: [1],
     scenes: [
       { actions: [
-        [4, 'screens for', 1, { at: [8.3, 1.2] }],
-        [1, 'dribbles to', [6, 4.6], { via: [[9.4, 2.3]] }],
-        [4, 'cuts to', 'left slot', { via: [[7.9, -0.8]] }],
+        [4, 'screens for', 1, { at: [6.4, 4.5] }],
+        [1, 'dribbles to', [5, 0.2], { via: [[7.8, 4.6], [7.6, 1.8]] }],
+        [4, 'cuts to', [3.4, 6.95]],
         [1, 'passes to', 4],
         [4, 'shoots', 'the ball'],
       ] },
@@ -58,8 +58,8 @@ export const BALL_SCREEN_PLAYS: StarterPlayScript[] = [
     scenes: [
       { actions: [
         [5, 'screens for', 1, { at: [8.3, 1.2] }],
-        [1, 'dribbles to', [6.8, 4.6], { via: [[9.4, 2.3]] }],
-        [5, 'cuts to', [2.6, 0.6]],
+        [1, 'dribbles to', [5.8, 4.7], { via: [[9.4, 2.3]] }],
+        [5, 'cuts to', [3, 0.4]],
         [4, 'cuts to', [9.1, -1.6], { timing: 'WITH_PREVIOUS' }],
       ] },
     ],
@@ -87,18 +87,18 @@ export const BALL_SCREEN_PLAYS: StarterPlayScript[] = [
       '4 screens that defender on the way back.',
       'If they switch, 4 dives to the basket.',
     ],
-    players: { 1: 'top', 2: 'left corner', 3: 'right corner', 4: 'left elbow', 5: 'right elbow' },
+    players: { 1: [10.4, 0], 2: 'left corner', 3: 'right corner', 4: 'left elbow', 5: 'right elbow' },
     ballHolders: [1],
     scenes: [
       { actions: [
-        [5, 'screens for', 1, { at: [8.3, 1.2] }],
-        [1, 'dribbles to', [7.4, 4.6], { via: [[9.4, 2.3]] }],
-        [4, 'screens for', 5, { at: [7.4, -0.4] }],
-        [5, 'cuts to', [8.4, -3.6], { via: [[8.8, -0.8]] }],
+        [5, 'screens for', 1, { at: [9.1, 1.2] }],
+        [1, 'dribbles to', [8.4, 4.8], { via: [[10.3, 2.2]] }],
+        [4, 'screens for', 5, { at: [7.6, -0.8] }],
+        [5, 'cuts to', [8.2, -4.2], { via: [[9, -1.2]] }],
       ] },
       { actions: [
         [1, 'passes to', 5],
-        [4, 'cuts to', 'left of the basket'],
+        [4, 'cuts to', 'right of the basket'],
         [5, 'shoots', 'the ball'],
       ] },
     ],
@@ -108,7 +108,7 @@ export const BALL_SCREEN_PLAYS: StarterPlayScript[] = [
     format: 'FIVE', category: 'man', level: 'intermediate',
     summary: 'Pairs a ball screen on one side with a pin-down on the other, so the help is busy.',
     coachingPoints: [
-      '4 goes to screen as 1 starts to dribble.',
+      '1 and 2 wait until both screens are set, then go together.',
       '1 looks at the roll first, then across to 2.',
     ],
     players: { 1: 'top', 2: 'left corner', 3: 'right corner', 4: 'left elbow', 5: 'right elbow' },
@@ -116,12 +116,12 @@ export const BALL_SCREEN_PLAYS: StarterPlayScript[] = [
     scenes: [
       { actions: [
         [5, 'screens for', 1, { at: [8.3, 1.2] }],
+        [4, 'screens for', 2, { at: [3.2, -5.3] }],
       ] },
       { note: 'The pin-down keeps two defenders away from the roll.', actions: [
-        [1, 'dribbles to', [7.6, 4.2], { via: [[9.4, 2.3]] }],
+        [1, 'dribbles to', [6.6, 4.4], { via: [[9.4, 2.3]] }],
         [5, 'cuts to', [2.6, 0.6]],
-        [4, 'screens for', 2, { at: [3.8, -5.3] }],
-        [2, 'cuts to', [8.2, -3.9], { via: [[4.4, -6.6]], timing: 'WITH_PREVIOUS' }],
+        [2, 'cuts to', [8.2, -3.9], { via: [[4.2, -6.5]] }],
       ] },
       { note: 'If the roll is covered, skip to 2 for the three.', actions: [
         [1, 'passes to', 2],
@@ -138,15 +138,15 @@ export const BALL_SCREEN_PLAYS: StarterPlayScript[] = [
       '2 then sprints to the top without waiting to see the result.',
       '1 watches the defender of 2: if they help on the roll, throw back.',
     ],
-    players: { 1: 'top', 2: 'key', 3: 'right corner', 4: 'left corner', 5: 'right elbow' },
+    players: { 1: 'top', 2: [3.2, -1.4], 3: 'right corner', 4: 'left corner', 5: [5.9, 2.9] },
     ballHolders: [1],
     scenes: [
       { actions: [
         [5, 'screens for', 1, { at: [8.3, 1.2] }],
-        [1, 'dribbles to', [6.4, 4.8], { via: [[9.4, 2.3]] }],
+        [1, 'dribbles to', [5.8, 5], { via: [[9.4, 2.3]] }],
         [2, 'screens for', 5, { at: [6.3, -0.1] }],
         [5, 'cuts to', 'right of the basket'],
-        [2, 'cuts to', [9.1, -1.6]],
+        [2, 'cuts to', 'left slot'],
       ] },
     ],
     options: [
@@ -163,28 +163,38 @@ export const BALL_SCREEN_PLAYS: StarterPlayScript[] = [
   {
     id: 'pistol', name: 'Pistol',
     format: 'FIVE', category: 'man', level: 'advanced',
-    summary: 'Attacks down the sideline with a hand-off and a ball screen before the defence is set.',
+    summary: 'Attacks down the sideline with a hand-off and a flare screen before the defence is set.',
     coachingPoints: [
       '1 passes ahead and chases the ball on the sideline side.',
-      '5 trails the play and arrives as the hand-off ends.',
+      '5 trails the play and screens for 2 as the hand-off ends.',
       '3 and 4 stay wide on the far side.',
     ],
-    players: { 1: [12.6, 5.4], 2: [6.8, 5.2], 3: 'left corner', 4: 'left wing', 5: [11.6, 0.5] },
+    players: { 1: [12.8, 4.8], 2: 'right corner', 3: [6.4, -6.8], 4: [11.6, -4.4], 5: [13.2, 0.5] },
     ballHolders: [1],
     scenes: [
       { actions: [
+        [2, 'cuts to', [7.2, 5.1]],
+        [3, 'cuts to', 'left corner'],
+        [4, 'cuts to', 'left wing'],
+        [5, 'cuts to', [7.8, 1.4]],
         [1, 'passes to', 2],
-        [1, 'cuts to', [6.6, 6.4], { via: [[9.4, 6.6]] }],
-        [2, 'hands off to', 1],
-        [2, 'cuts to', 'top', { via: [[9.2, 3.8]] }],
       ] },
       { actions: [
-        [5, 'screens for', 1, { at: [6.4, 5.1], via: [[9.6, 3]] }],
-        [1, 'dribbles to', [5.8, 0.8], { via: [[7.7, 5.4], [7.5, 3]] }],
-        [5, 'cuts to', 'right of the basket', { via: [[3.8, 3.8]] }],
-        [1, 'passes to', 5],
-        [5, 'shoots', 'the ball'],
+        [1, 'cuts to', [7, 6.3], { via: [[10, 6.6]] }],
+        [2, 'hands off to', 1],
+        [5, 'screens for', 2, { at: [7.4, 3.6], timing: 'WITH_PREVIOUS' }],
+        [1, 'dribbles to', [2.4, 2], { via: [[4.2, 5.2]] }],
+        [2, 'cuts to', [9.3, -0.4], { via: [[8.8, 3.8]] }],
       ] },
+    ],
+    options: [
+      { name: 'Lay-up', scenes: [{ actions: [
+        [1, 'shoots', 'the ball'],
+      ] }] },
+      { name: 'Flare', scenes: [{ note: 'If the drive is stopped, 2 is open behind it.', actions: [
+        [1, 'passes to', 2],
+        [2, 'shoots', 'the ball'],
+      ] }] },
     ],
   },
   {
@@ -196,13 +206,13 @@ export const BALL_SCREEN_PLAYS: StarterPlayScript[] = [
       '4 screens as the defender of 2 turns to watch the drive.',
       '2 drifts to the corner with feet ready.',
     ],
-    players: { 1: 'right wing', 2: 'left wing', 3: 'top', 4: 'left block', 5: 'right elbow' },
+    players: { 1: 'right wing', 2: 'left wing', 3: 'top', 4: [3.6, -2.7], 5: 'right elbow' },
     ballHolders: [1],
     scenes: [
       { actions: [
         [4, 'screens for', 2, { at: [4.6, -5.3] }],
         [2, 'cuts to', 'left corner', { via: [[4.4, -6.7]] }],
-        [1, 'dribbles to', [1, 2.6], { via: [[3, 5.2]], timing: 'WITH_PREVIOUS' }],
+        [1, 'dribbles to', [1.4, 2.6], { via: [[3, 5.2]], timing: 'WITH_PREVIOUS' }],
         [1, 'passes to', 2],
         [2, 'shoots', 'the ball'],
       ] },

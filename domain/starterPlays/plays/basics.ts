@@ -32,11 +32,11 @@ export const BASIC_PLAYS: StarterPlayScript[] = [
       'Once you start a backdoor cut, finish it.',
       '1 uses a bounce pass.',
     ],
-    players: { 1: 'top', 2: 'right wing', 3: 'left wing', 4: 'left corner', 5: 'left elbow' },
+    players: { 1: [12, -0.6], 2: 'right wing', 3: 'left wing', 4: 'left corner', 5: [8.6, -3.2] },
     ballHolders: [1],
     scenes: [
       { actions: [
-        [1, 'dribbles to', 'right slot'],
+        [1, 'dribbles to', [8.8, 1.8]],
         [2, 'cuts to', 'right of the basket', { via: [[8, 5.4]] }],
         [1, 'passes to', 2],
         [2, 'shoots', 'the ball'],
@@ -66,19 +66,19 @@ export const BASIC_PLAYS: StarterPlayScript[] = [
   {
     id: 'pin-down', name: 'Pin-down',
     format: 'FIVE', category: 'man', level: 'beginner',
-    summary: 'Brings a shooter from the block to the wing with the defender left behind.',
+    summary: 'Brings a shooter from the baseline to the wing with the defender left behind.',
     coachingPoints: [
       '4 screens with their back to the wing where 2 will catch.',
       '1 passes as 2 comes past the screen.',
       'If the defender chases, 2 curls into the key instead.',
     ],
-    players: { 1: 'top', 2: 'right block', 3: 'left wing', 4: [6.4, 3.6], 5: 'left block' },
+    players: { 1: 'top', 2: [1.7, 3.2], 3: 'left wing', 4: [6.6, 2.9], 5: 'left block' },
     ballHolders: [1],
     defence: 'man',
     scenes: [
       { actions: [
-        [4, 'screens for', 2, { at: [3.9, 3.3] }],
-        [2, 'cuts to', 'right wing', { via: [[3.2, 4.6]] }],
+        [4, 'screens for', 2, { at: [3.3, 2.9] }],
+        [2, 'cuts to', [5.6, 6.3], { via: [[2.7, 4.6]] }],
         [1, 'passes to', 2],
         [2, 'shoots', 'the ball'],
       ] },
@@ -93,13 +93,13 @@ export const BASIC_PLAYS: StarterPlayScript[] = [
       '1 drifts away facing the ball, hands ready.',
       '2 throws over the top with two hands.',
     ],
-    players: { 1: [9.2, -0.8], 2: [8.2, 4], 3: 'right corner', 4: 'left elbow', 5: 'right block' },
+    players: { 1: [9.2, -0.8], 2: [8.2, 4], 3: 'right corner', 4: [4.6, -1.9], 5: 'right block' },
     ballHolders: [1],
     scenes: [
       { actions: [
         [1, 'passes to', 2],
         [4, 'screens for', 1, { at: [8, -2.2] }],
-        [1, 'cuts to', 'left wing', { via: [[9.2, -3]] }],
+        [1, 'cuts to', [5.6, -6.3], { via: [[9.1, -3]] }],
         [2, 'passes to', 1],
         [1, 'shoots', 'the ball'],
       ] },
@@ -108,22 +108,22 @@ export const BASIC_PLAYS: StarterPlayScript[] = [
   {
     id: 'drive-and-kick', name: 'Drive and kick',
     format: 'FIVE', category: 'man', level: 'beginner',
-    summary: 'Turns the help on a baseline drive into a corner three.',
+    summary: 'Draws a second defender with a drive, and passes to the shooter that they leave.',
     coachingPoints: [
       '1 drives to score, and passes only when a second defender comes.',
-      '3 drifts to the corner, where 1 can see them along the baseline.',
-      '2 fills behind the drive as the safe pass.',
+      '2 drifts to the corner, where 1 can see them.',
+      '3 fills behind the drive as the safe pass.',
     ],
-    players: { 1: 'right wing', 2: 'top', 3: 'left wing', 4: [8.4, -3.6], 5: 'left elbow' },
+    players: { 1: 'top', 2: 'right wing', 3: 'left wing', 4: 'left corner', 5: [1.4, -3] },
     ballHolders: [1],
     defence: 'man',
     scenes: [
       { actions: [
-        [1, 'dribbles to', [1.4, 2.4], { via: [[3, 5]] }],
-        [3, 'cuts to', 'left corner'],
-        [2, 'cuts to', 'right wing', { via: ['right slot'] }],
-        [1, 'passes to', 3],
-        [3, 'shoots', 'the ball'],
+        [1, 'dribbles to', [3.4, 1.5], { via: [[7.6, 1.6]] }],
+        [2, 'cuts to', 'right corner'],
+        [3, 'cuts to', 'top', { via: ['left slot'] }],
+        [1, 'passes to', 2],
+        [2, 'shoots', 'the ball'],
       ] },
     ],
   },
@@ -136,15 +136,15 @@ export const BASIC_PLAYS: StarterPlayScript[] = [
       '5 holds the defender on their back until the ball is in the air.',
       '4 passes to the corner of the backboard.',
     ],
-    players: { 1: 'top', 2: 'right wing', 3: 'left wing', 4: 'left block', 5: 'right block' },
+    players: { 1: 'top', 2: 'right wing', 3: 'left wing', 4: 'left block', 5: [3, 3.4] },
     ballHolders: [1],
     scenes: [
       { actions: [
         [1, 'passes to', 2],
-        [4, 'cuts to', 'high post'],
+        [4, 'cuts to', [6.2, -0.4], { timing: 'AFTER_PREVIOUS' }],
         [2, 'passes to', 4],
       ] },
-      { actions: [
+      { note: 'The defender who was in front of 5 is now on the wrong side.', actions: [
         [5, 'cuts to', 'right of the basket'],
         [4, 'passes to', 5],
         [5, 'shoots', 'the ball'],
@@ -159,13 +159,13 @@ export const BASIC_PLAYS: StarterPlayScript[] = [
       '5 catches, looks over the inside shoulder and waits.',
       'If the defenders switch, the screener is the one who is open.',
     ],
-    players: { 1: 'top', 2: 'right wing', 3: 'left corner', 4: 'left wing', 5: 'right block' },
+    players: { 1: 'top', 2: 'right wing', 3: 'left corner', 4: 'left wing', 5: [2.6, 3.2] },
     ballHolders: [2],
     scenes: [
       { actions: [
         [2, 'passes to', 5],
-        [2, 'screens for', 1, { at: [7.9, 1.9] }],
-        [1, 'cuts to', [7, 5.4], { via: [[9.2, 2.6]] }],
+        [2, 'screens for', 1, { at: [7.9, 1.5] }],
+        [1, 'cuts to', [8, 4.4], { via: [[9.2, 2.4]] }],
       ] },
     ],
     options: [

@@ -27,12 +27,12 @@ export const CONTINUITY_PLAYS: StarterPlayScript[] = [
         [5, 'cuts to', 'right wing'],
         [2, 'cuts to', 'right corner'],
       ] },
-      { note: 'The same again to the other side.', actions: [
+      { note: 'Look at every cutter. Sooner or later one is open.', actions: [
         [3, 'passes to', 4],
-        [3, 'cuts to', 'basket', { via: [[6, -0.8]] }],
+        [3, 'cuts to', 'left of the basket', { via: [[6, -1.2]] }],
         [5, 'cuts to', 'top', { via: ['right slot'] }],
-        [2, 'cuts to', 'right wing'],
-        [3, 'cuts to', 'right corner'],
+        [4, 'passes to', 3],
+        [3, 'shoots', 'the ball'],
       ] },
     ],
   },
@@ -50,20 +50,20 @@ export const CONTINUITY_PLAYS: StarterPlayScript[] = [
     scenes: [
       { actions: [
         [1, 'passes to', 2],
-        [5, 'screens for', 3, { at: [2.5, 4.1] }],
-        [3, 'cuts to', 'left block', { via: [[1.2, 3.8], [2.5, 0]] }],
-        [1, 'screens for', 5, { at: [3.9, 3.9] }],
-        [5, 'cuts to', 'right slot', { via: [[3.3, 2.6], [6, 2]] }],
+        [5, 'screens for', 3, { at: [2.6, 5] }],
+        [3, 'cuts to', 'left block', { via: [[1.2, 4], [2, 0]] }],
+        [1, 'screens for', 5, { at: [4.1, 4.9] }],
+        [5, 'cuts to', 'right slot', { via: [[3.9, 3.5], [6.2, 2.4]] }],
       ] },
-      { actions: [
+      { note: '2 looks for 3 at the basket first. 5 shoots if open.', actions: [
         [1, 'cuts to', 'right corner'],
         [2, 'passes to', 5],
       ] },
       { note: 'The same action from the other side.', actions: [
-        [3, 'screens for', 4, { at: [2.5, -4.1] }],
-        [4, 'cuts to', 'right block', { via: [[1.2, -3.8], [2.5, 0]] }],
-        [2, 'screens for', 3, { at: [3.9, -3.9] }],
-        [3, 'cuts to', 'left slot', { via: [[3.3, -2.6], [6, -2]] }],
+        [3, 'screens for', 4, { at: [2.6, -5] }],
+        [4, 'cuts to', 'right block', { via: [[1.2, -4], [2, 0]] }],
+        [2, 'screens for', 3, { at: [4.1, -4.9] }],
+        [3, 'cuts to', 'left slot', { via: [[3.9, -3.5], [6.2, -2.4]] }],
         [2, 'cuts to', 'left corner'],
       ] },
     ],
@@ -82,22 +82,22 @@ export const CONTINUITY_PLAYS: StarterPlayScript[] = [
     scenes: [
       { actions: [
         [5, 'screens for', 1, { at: [6.3, 4.5] }],
-        [1, 'dribbles to', [8.6, 2.8], { via: [[7.8, 5]] }],
+        [1, 'dribbles to', [8.6, 2], { via: [[7.9, 4.8]] }],
         [5, 'cuts to', 'right block'],
-        [4, 'cuts to', [9.1, -1.6], { timing: 'WITH_PREVIOUS' }],
+        [4, 'cuts to', 'left slot', { timing: 'WITH_PREVIOUS' }],
         [1, 'passes to', 4],
       ] },
-      { actions: [
+      { note: '4 looks for the backdoor cut before passing to the wing.', actions: [
         [2, 'cuts to', 'right corner', { via: [[3, -1.6], [1.3, 2.4]] }],
         [3, 'cuts to', 'left wing'],
         [1, 'cuts to', 'right wing'],
         [4, 'passes to', 3],
+        [4, 'screens for', 3, { at: [6.3, -4.5], via: [[6.8, -2.6]] }],
       ] },
       { note: 'The same action from the other side.', actions: [
-        [4, 'screens for', 3, { at: [6.3, -4.5] }],
-        [3, 'dribbles to', [8.6, -2.8], { via: [[7.8, -5]] }],
+        [3, 'dribbles to', [8.6, -2], { via: [[7.9, -4.8]] }],
         [4, 'cuts to', 'left block'],
-        [5, 'cuts to', [9.1, 1.6], { timing: 'WITH_PREVIOUS' }],
+        [5, 'cuts to', 'right slot'],
         [3, 'passes to', 5],
       ] },
     ],
@@ -109,20 +109,20 @@ export const CONTINUITY_PLAYS: StarterPlayScript[] = [
     coachingPoints: [
       'After a pass to the wing, cut to the basket and leave on the far side.',
       'Everyone else moves up one position towards the ball.',
-      '5 waits for the cutter to clear before crossing the key.',
+      '5 stays on the far side until the cutter has reached the basket.',
     ],
-    players: { 1: 'right slot', 2: 'left slot', 3: [4.6, 6.7], 4: [4.6, -6.7], 5: [1.4, -3] },
+    players: { 1: 'right slot', 2: 'left slot', 3: [4.6, 6.7], 4: [4.6, -6.7], 5: 'left mid post' },
     ballHolders: [1],
     scenes: [
       { actions: [
         [1, 'passes to', 3],
-        [1, 'cuts to', [3, 0.6]],
+        [1, 'cuts to', [2.6, 0.4]],
         [2, 'cuts to', 'right slot', { via: ['top'] }],
         [4, 'cuts to', 'left slot', { via: [[7, -5.2]] }],
-        [1, 'cuts to', [4.6, -6.7]],
       ] },
-      { actions: [
-        [5, 'cuts to', 'right block', { via: [[3, -0.4]] }],
+      { note: 'If the cutter is not open, 5 comes across as they leave.', actions: [
+        [1, 'cuts to', [4.6, -6.7], { via: [[2.2, -3.4]] }],
+        [5, 'cuts to', [3, 1.8], { via: [[4.4, 0]] }],
         [3, 'passes to', 5],
         [5, 'shoots', 'the ball'],
       ] },
@@ -137,23 +137,25 @@ export const CONTINUITY_PLAYS: StarterPlayScript[] = [
       "Dribble at your teammate's defender.",
       'Turn the corner as soon as a defender is late.',
     ],
-    players: { 1: 'top', 2: 'right wing', 3: 'left wing', 4: 'left corner', 5: 'right corner' },
+    players: { 1: [11.4, 0.4], 2: [4.6, 6.7], 3: [4.6, -6.7], 4: 'left corner', 5: 'right corner' },
     ballHolders: [1],
     scenes: [
       { actions: [
-        [2, 'cuts to', [8.8, 3.9]],
-        [1, 'hands off to', 2, { via: [[8, 2.4]] }],
+        [2, 'cuts to', [7.6, 5.8]],
+        [1, 'hands off to', 2, { via: [[8, 3]] }],
+        [3, 'cuts to', [7.6, -5.8]],
+        [2, 'hands off to', 3, { via: [[9.1, 4.8], [9.6, 1.6], [7.8, -3]] }],
+        [3, 'dribbles to', [3, -0.6], { via: [[9.2, -4.8], [9.2, -2.6], [6.6, -0.9]] }],
       ] },
-      { actions: [
-        [3, 'cuts to', [8.8, -3.9]],
-        [2, 'hands off to', 3, { via: [[9.6, 2.4], [8.4, -1.4]] }],
-        [1, 'cuts to', 'right wing'],
-      ] },
-      { actions: [
-        [3, 'dribbles to', 'right of the basket', { via: [[9.5, -2], [7.4, 0.4]] }],
-        [2, 'cuts to', 'left wing'],
+    ],
+    options: [
+      { name: 'Lay-up', scenes: [{ actions: [
         [3, 'shoots', 'the ball'],
-      ] },
+      ] }] },
+      { name: 'Kick out', scenes: [{ actions: [
+        [3, 'passes to', 5],
+        [5, 'shoots', 'the ball'],
+      ] }] },
     ],
   },
 ];

@@ -1,5 +1,8 @@
 import type { StarterPlayScript } from '../playScript';
 
+/** Faster than the default, so that the ball does not rest with a receiver. */
+const WEAVE_PACE_MS = 1000;
+
 // prettier-ignore
 export const DRILLS: StarterPlayScript[] = [
   {
@@ -21,7 +24,7 @@ export const DRILLS: StarterPlayScript[] = [
         [4, 'rebounds', 'the ball', { via: [[5.2, -3.7]] }],
         [4, 'passes to', 3],
       ] },
-      { texts: [['Swap lines', [10.4, 0.6]]], actions: [
+      { note: 'Each joins the back of the other line.', texts: [['Swap lines', [10.4, 0.6]]], actions: [
         [1, 'cuts to', [13.1, -5], { via: [[5, 0], [11.8, -3]] }],
         [4, 'cuts to', [13.1, 5], { via: [[1.2, 3.4], [5, 6.4], [11.8, 6.4]] }],
       ] },
@@ -36,27 +39,34 @@ export const DRILLS: StarterPlayScript[] = [
       'Call the name of the receiver.',
       'The last pass is a bounce pass for the lay-up.',
     ],
-    players: { 1: [20, 0], 2: [20, 5], 3: [20, -5] },
+    players: { 1: [26.6, 0], 2: [26.6, 5], 3: [26.6, -5] },
     ballHolders: [1],
     scenes: [
-      { actions: [
-        [2, 'cuts to', [16.6, 1.2]],
+      { durationMs: WEAVE_PACE_MS, actions: [
+        [2, 'cuts to', [22.4, 1.8]],
+        [3, 'cuts to', [22.4, -5]],
         [1, 'passes to', 2],
-        [1, 'cuts to', [13.6, 4.6], { via: [[18, 3.2]] }],
-        [3, 'cuts to', [12.6, -1.2]],
+      ] },
+      { note: '1 follows the pass and runs behind 2.', durationMs: WEAVE_PACE_MS, actions: [
+        [1, 'cuts to', [19.4, 4.6], { via: [[23.4, 3.4]] }],
+        [3, 'cuts to', [16.6, -1.8]],
         [2, 'passes to', 3],
       ] },
-      { actions: [
-        [2, 'cuts to', [9.6, -4.6], { via: [[14.2, -3.2]] }],
-        [1, 'cuts to', [8.4, 1.2]],
+      { durationMs: WEAVE_PACE_MS, actions: [
+        [2, 'cuts to', [14.2, -4.4], { via: [[17.8, -3.2]] }],
+        [1, 'cuts to', [11.4, 1.8]],
         [3, 'passes to', 1],
-        [3, 'cuts to', [5.4, 4], { via: [[10, 3]] }],
       ] },
-      { actions: [
-        [2, 'cuts to', 'left of the basket'],
+      { durationMs: WEAVE_PACE_MS, actions: [
+        [3, 'cuts to', [9, 4.4], { via: [[12.6, 3.2]] }],
+        [2, 'cuts to', [6.6, -1.8]],
         [1, 'passes to', 2],
-        [2, 'shoots', 'the ball'],
-        [3, 'rebounds', 'the ball'],
+      ] },
+      { durationMs: WEAVE_PACE_MS, actions: [
+        [1, 'cuts to', [3.4, -3], { via: [[7.6, -3.2]] }],
+        [3, 'cuts to', [2.6, 1.4]],
+        [2, 'passes to', 3],
+        [3, 'shoots', 'the ball'],
       ] },
     ],
   },
@@ -69,22 +79,23 @@ export const DRILLS: StarterPlayScript[] = [
       'The back defender takes the first pass, and the front one drops to the basket.',
       'Shoot within two passes.',
     ],
-    players: { 1: [13.2, 0], 2: [13, 5.8], 3: [13, -5.8] },
+    players: { 1: [13.2, 0], 2: [10.6, 6.2], 3: [10.6, -6.2] },
     ballHolders: [1],
-    defenders: [[6.2, 0], 'basket'],
+    defenders: [[6.4, 0], 'basket'],
     scenes: [
       { actions: [
-        [1, 'dribbles to', [7.6, 0]],
-        [2, 'cuts to', [4.8, 4.6]],
-        [3, 'cuts to', [4, -4.2]],
+        [1, 'dribbles to', [7.8, 0]],
+        [2, 'cuts to', [4, 5.4]],
+        [3, 'cuts to', [4, -5.4]],
       ] },
       { actions: [
         [1, 'passes to', 2],
-        ['x2', 'cuts to', [3.9, 3.5]],
-        ['x1', 'cuts to', [2.8, -0.8]],
+        ['x2', 'cuts to', [3.3, 4.2]],
+        ['x1', 'cuts to', [2.8, -1.2]],
+        [3, 'cuts to', 'left block'],
       ] },
-      { actions: [
-        [1, 'cuts to', [5.9, 1.2]],
+      { note: 'If x1 is late to drop, pass to 3 for the lay-up instead.', actions: [
+        [1, 'cuts to', [5.8, 1.6]],
         [2, 'passes to', 1],
         [1, 'shoots', 'the ball'],
       ] },
@@ -98,14 +109,14 @@ export const DRILLS: StarterPlayScript[] = [
       'Stay wider than the key, so one defender cannot guard both.',
       'Drive to score, and pass only when the defender commits.',
     ],
-    players: { 1: [13, 3.4], 2: [13, -3.4] },
+    players: { 1: [13, 3.4], 2: [12.4, -3.4] },
     ballHolders: [1],
-    defenders: ['key'],
+    defenders: [[8.6, 0]],
     scenes: [
       { actions: [
-        [1, 'dribbles to', [4.8, 2.6]],
-        ['x1', 'cuts to', [3.7, 1.8]],
-        [2, 'cuts to', 'left of the basket', { via: [[6, -3.2]] }],
+        [1, 'dribbles to', [4.4, 2.9]],
+        ['x1', 'cuts to', [3, 2.2], { via: [[5, 0.4]] }],
+        [2, 'cuts to', [3, -1.1], { via: [[6, -3.2]] }],
         [1, 'passes to', 2],
         [2, 'shoots', 'the ball'],
       ] },
@@ -143,7 +154,7 @@ export const DRILLS: StarterPlayScript[] = [
     ballHolders: [1, 3],
     coach: [4.2, 0],
     scenes: [
-      { actions: [
+      { durationMs: 2500, actions: [
         [1, 'passes to', 2],
         [3, 'passes to', 4],
         [2, 'passes to', 1],

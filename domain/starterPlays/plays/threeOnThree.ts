@@ -36,8 +36,8 @@ export const THREE_ON_THREE_PLAYS: StarterPlayScript[] = [
     scenes: [
       { actions: [
         [3, 'screens for', 1, { at: [8.3, 1.2] }],
-        [1, 'dribbles to', [6.8, 4.6], { via: [[9.4, 2.3]] }],
-        [3, 'cuts to', [2.6, 0.5]],
+        [1, 'dribbles to', [4.4, 3.8], { via: [[9.4, 2.2], [7, 4.1]] }],
+        [3, 'cuts to', [2.6, -0.5]],
         [1, 'passes to', 3],
         [3, 'shoots', 'the ball'],
       ] },
@@ -56,8 +56,8 @@ export const THREE_ON_THREE_PLAYS: StarterPlayScript[] = [
     ballHolders: [1],
     scenes: [
       { actions: [
-        [3, 'cuts to', [8.2, 1.6]],
-        [3, 'cuts to', 'right of the basket'],
+        [3, 'cuts to', [8.2, 1.8]],
+        [3, 'cuts to', [2.5, 1.2], { via: [[5.2, 2.4]] }],
         [1, 'passes to', 3],
         [3, 'shoots', 'the ball'],
       ] },
@@ -71,14 +71,14 @@ export const THREE_ON_THREE_PLAYS: StarterPlayScript[] = [
       '3 screens as the defender of 1 jumps towards the pass.',
       '3 then dives, for the pass against a switch or for the rebound.',
     ],
-    players: { 1: 'top', 2: 'right wing', 3: 'left elbow' },
+    players: { 1: 'top', 2: 'right wing', 3: [5.4, -3] },
     ballHolders: [1],
     scenes: [
       { actions: [
         [1, 'passes to', 2],
         [3, 'screens for', 1, { at: [8.1, -1.6] }],
         [1, 'cuts to', [7, -5.4], { via: [[9.4, -2.4]] }],
-        [3, 'cuts to', 'left of the basket'],
+        [3, 'cuts to', [2.8, 0.4]],
       ] },
     ],
     options: [
@@ -101,13 +101,13 @@ export const THREE_ON_THREE_PLAYS: StarterPlayScript[] = [
       '2 takes the ball on the outside and turns towards the basket.',
       '1 rolls after handing off.',
     ],
-    players: { 1: 'top', 2: [4.4, 6.7], 3: 'left corner' },
+    players: { 1: [9, -1.6], 2: [4.4, 6.7], 3: 'left corner' },
     ballHolders: [1],
     scenes: [
       { actions: [
         [2, 'cuts to', [7.9, 4.9]],
-        [1, 'hands off to', 2, { via: [[7.6, 2.6]] }],
-        [2, 'dribbles to', 'left of the basket', { via: [[8.9, 3.4], [7.4, 0.4]] }],
+        [1, 'hands off to', 2, { via: [[7.7, 1.8]] }],
+        [2, 'dribbles to', [2.7, -0.7], { via: [[9.2, 3.9], [9, 1.9], [6.6, 0.3]] }],
         [1, 'cuts to', 'right block'],
         [2, 'shoots', 'the ball'],
       ] },
@@ -127,8 +127,7 @@ export const THREE_ON_THREE_PLAYS: StarterPlayScript[] = [
       { actions: [
         [1, 'passes to', 2],
         [1, 'screens for', 3, { at: [6.4, -4] }],
-        [3, 'cuts to', 'basket', { via: [[7.7, -4.2], [6.6, -1.6]] }],
-        [1, 'cuts to', [9.1, -1.6], { timing: 'AFTER_PREVIOUS' }],
+        [3, 'cuts to', [2.9, 0.2], { via: [[7.7, -4.2], [6.6, -1.6]] }],
       ] },
     ],
     options: [
@@ -136,7 +135,9 @@ export const THREE_ON_THREE_PLAYS: StarterPlayScript[] = [
         [2, 'passes to', 3],
         [3, 'shoots', 'the ball'],
       ] }] },
-      { name: 'Pop', scenes: [{ actions: [
+      { name: 'Pop', scenes: [{ note: 'If the defender of 1 helps on the curl, 1 is open.', actions: [
+        [1, 'cuts to', [9.1, -1.6]],
+        [3, 'cuts to', 'right corner'],
         [2, 'passes to', 1],
         [1, 'shoots', 'the ball'],
       ] }] },
@@ -163,26 +164,6 @@ export const THREE_ON_THREE_PLAYS: StarterPlayScript[] = [
     ],
   },
   {
-    id: 'post-entry-split', name: 'Post entry and split',
-    format: 'THREE', category: 'threeOnThree', level: 'advanced',
-    summary: 'Keeps both outside defenders busy while your big plays one against one.',
-    coachingPoints: [
-      '3 looks to score first.',
-      'If a defender drops to help, the shooter coming off the screen is open.',
-    ],
-    players: { 1: 'top', 2: 'right wing', 3: 'right block' },
-    ballHolders: [2],
-    scenes: [
-      { actions: [
-        [2, 'passes to', 3],
-        [2, 'screens for', 1, { at: [7.9, 1.9] }],
-        [1, 'cuts to', [7, 5.4], { via: [[9.2, 2.6]] }],
-        [3, 'passes to', 1],
-        [1, 'shoots', 'the ball'],
-      ] },
-    ],
-  },
-  {
     id: 'clear-and-cut', name: 'Clear and cut',
     format: 'THREE', category: 'threeOnThree', level: 'beginner',
     summary: 'Scores within seconds of a defensive rebound.',
@@ -190,16 +171,13 @@ export const THREE_ON_THREE_PLAYS: StarterPlayScript[] = [
       'The ball must go behind the arc first, so 1 sprints there on the rebound.',
       '2 cuts while the other team is still finding its players.',
     ],
-    players: { 1: 'right elbow', 2: [7, -4], 3: [2.4, -0.4] },
+    players: { 1: [3.4, 5.2], 2: [7.6, -4.4], 3: [2.6, -2.6] },
     ballHolders: [3],
     scenes: [
       { actions: [
-        [1, 'cuts to', 'right wing'],
+        [1, 'cuts to', [7.6, 4.8]],
         [3, 'passes to', 1],
-        [3, 'cuts to', 'left corner'],
-      ] },
-      { actions: [
-        [2, 'cuts to', 'right of the basket'],
+        [2, 'cuts to', [2.4, 1.2]],
         [1, 'passes to', 2],
         [2, 'shoots', 'the ball'],
       ] },

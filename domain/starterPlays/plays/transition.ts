@@ -16,20 +16,22 @@ export const TRANSITION_PLAYS: StarterPlayScript[] = [
     defence: '1-2-1-1',
     scenes: [
       { actions: [
-        [2, 'cuts to', [14.6, 6.2]],
-        [1, 'cuts to', [24, 5]],
+        [2, 'cuts to', [14.6, 6.4]],
+        [3, 'cuts to', [14.6, -6.4]],
+        [1, 'cuts to', [24.4, 5.2], { via: [[21.4, 3.8]] }],
         [4, 'passes to', 1],
+      ] },
+      { note: 'As the trap comes, 1 has a pass back and a pass to the middle.', durationMs: 1100, actions: [
         [4, 'cuts to', [26, -1]],
+        [5, 'cuts to', [17, -0.4]],
+        [2, 'cuts to', [5, 5.8]],
+        [3, 'cuts to', [6, -4.6]],
       ] },
-      { actions: [
-        [5, 'cuts to', [19, 0.6]],
-        [3, 'cuts to', [11, -5.6]],
+      { note: 'Two attackers are behind the press, against one defender.', actions: [
         [1, 'passes to', 5],
-        [5, 'passes to', 3],
-      ] },
-      { actions: [
-        [3, 'dribbles to', 'left of the basket'],
-        [2, 'cuts to', 'right block'],
+        [5, 'passes to', 2],
+        [3, 'cuts to', [2, -1.3]],
+        [2, 'passes to', 3],
         [3, 'shoots', 'the ball'],
       ] },
     ],
@@ -43,27 +45,22 @@ export const TRANSITION_PLAYS: StarterPlayScript[] = [
       'Do not dribble into the trap at half court.',
       'Attack at once after the ball changes sides.',
     ],
-    players: { 1: [23, 2.6], 2: [14.6, 6.2], 3: [14.6, -6.2], 4: [28.5, 2.8], 5: [18, 0] },
+    players: { 1: [24, 1.6], 2: [13, 6.4], 3: [14, -6.6], 4: [28.5, 2.8], 5: [17, 0.6] },
     ballHolders: [4],
     defence: '2-2-1',
     scenes: [
-      { actions: [
-        [1, 'cuts to', [24.6, 5]],
+      { note: '1 dribbles just far enough to pull the press to that side.', actions: [
+        [1, 'cuts to', [25, 5.4]],
         [4, 'passes to', 1],
-        [4, 'cuts to', [25, -3]],
+        [4, 'cuts to', [24.6, -2.6]],
+        [1, 'dribbles to', [21.6, 6.2]],
+      ] },
+      { note: 'Three quick passes take the ball over half court.', actions: [
         [1, 'passes to', 4],
-      ] },
-      { actions: [
-        [3, 'cuts to', [18, -6.4]],
+        [3, 'cuts to', [18, -6.6]],
         [4, 'passes to', 3],
-        [5, 'cuts to', [12.4, -1]],
+        [5, 'cuts to', [12.4, -2]],
         [3, 'passes to', 5],
-      ] },
-      { actions: [
-        [5, 'dribbles to', 'high post'],
-        [2, 'cuts to', 'right of the basket', { via: [[7, 5.6]] }],
-        [5, 'passes to', 2],
-        [2, 'shoots', 'the ball'],
       ] },
     ],
   },
@@ -80,16 +77,16 @@ export const TRANSITION_PLAYS: StarterPlayScript[] = [
     defence: 'man',
     scenes: [
       { actions: [
-        [2, 'screens for', 1, { at: [22.4, -1] }],
-        [1, 'cuts to', [24.4, 4.4], { via: [[23.8, -1]] }],
+        [2, 'screens for', 1, { at: [21.9, -1.1] }],
+        [1, 'cuts to', [24.4, 4.4], { via: [[23.3, -1]] }],
         [4, 'passes to', 1],
       ] },
       { actions: [
         [2, 'cuts to', 'left wing'],
         [3, 'cuts to', 'left corner'],
         [5, 'cuts to', 'right corner'],
-        [4, 'cuts to', [12, -3], { via: [[24, -2.6]] }],
-        [1, 'dribbles to', [9.6, 1.4]],
+        [4, 'cuts to', [11, -1.6]],
+        [1, 'dribbles to', [9.6, 2.7]],
       ] },
     ],
   },
@@ -102,25 +99,32 @@ export const TRANSITION_PLAYS: StarterPlayScript[] = [
       '2 and 3 run wide, and cut in at the foul line.',
       '1 takes the middle and stops at the foul line.',
     ],
-    players: { 1: [21.4, 2.6], 2: [18.6, 5], 3: [21, -5], 4: [25, -2.4], 5: [25.4, 1.6] },
+    players: { 1: [21, 1.6], 2: [19.4, 3], 3: [22, -3.4], 4: [25, -2.4], 5: [25.4, 1.6] },
     ballHolders: [5],
     scenes: [
       { actions: [
-        [1, 'cuts to', [21.6, 6]],
+        [2, 'cuts to', [17, 6.4]],
+        [3, 'cuts to', [18.6, -6.4]],
+        [1, 'cuts to', [21, 6]],
         [5, 'passes to', 1],
-        [2, 'cuts to', [13, 6.4]],
-        [3, 'cuts to', [15, -6.4]],
       ] },
-      { actions: [
-        [1, 'dribbles to', [6.8, 0], { via: [[15, 1]] }],
-        [2, 'cuts to', [2.6, 2.4], { via: [[6.6, 5.8]] }],
-        [3, 'cuts to', 'left of the basket', { via: [[6.6, -5.8]] }],
-        [4, 'cuts to', [10, -2.6]],
+      { note: '4 trails the ball, and 5 stays last in case it is lost.', actions: [
+        [1, 'dribbles to', [6.6, 0], { via: [[15, 1.2]] }],
+        [2, 'cuts to', [2.8, 1.8], { via: [[7, 5.8]] }],
+        [3, 'cuts to', [2.8, -1.8], { via: [[7, -5.8]] }],
+        [4, 'cuts to', 'left slot'],
+        [5, 'cuts to', [12.4, -0.8], { via: [[20, -0.6]] }],
+      ] },
+    ],
+    options: [
+      { name: 'Lay-up', scenes: [{ actions: [
         [1, 'passes to', 3],
-      ] },
-      { actions: [
         [3, 'shoots', 'the ball'],
-      ] },
+      ] }] },
+      { name: 'Trailer', scenes: [{ actions: [
+        [1, 'passes to', 4],
+        [4, 'shoots', 'the ball'],
+      ] }] },
     ],
   },
   {
@@ -132,11 +136,11 @@ export const TRANSITION_PLAYS: StarterPlayScript[] = [
       'Every catch looks inside before passing on.',
       '2 back screens for 4 as soon as 4 has passed.',
     ],
-    players: { 1: [12.6, 4.6], 2: [7, 6.4], 3: [8, -6.2], 4: [13.4, -1], 5: [9, 1] },
+    players: { 1: [12.6, 4.6], 2: [8.4, 6.8], 3: [11.4, -6.2], 4: [13.4, -1], 5: [9, 1] },
     ballHolders: [1],
     scenes: [
       { actions: [
-        [2, 'cuts to', 'right corner'],
+        [2, 'cuts to', [2.6, 7.05]],
         [5, 'cuts to', 'right block'],
         [1, 'dribbles to', [7.4, 5.2]],
         [3, 'cuts to', 'left wing'],
@@ -144,11 +148,11 @@ export const TRANSITION_PLAYS: StarterPlayScript[] = [
       ] },
       { actions: [
         [1, 'passes to', 4],
-        [4, 'passes to', 3],
         [5, 'cuts to', 'left block'],
+        [4, 'passes to', 3],
+        [2, 'screens for', 4, { at: [7.6, 0.4] }],
       ] },
       { actions: [
-        [2, 'screens for', 4, { at: [7.6, 0.4], via: [[4.6, 3]] }],
         [4, 'cuts to', 'right of the basket', { via: [[7.6, -0.9], [5, -0.4]] }],
         [3, 'passes to', 4],
         [4, 'shoots', 'the ball'],
@@ -170,9 +174,9 @@ export const TRANSITION_PLAYS: StarterPlayScript[] = [
       { actions: [
         [4, 'screens for', 1, { at: [8.4, 3.8] }],
         [5, 'screens for', 1, { at: [8.6, 1.4] }],
-        [1, 'dribbles to', [6.4, -3], { via: [[9.8, 2.6], [9.4, -0.4]] }],
+        [1, 'dribbles to', [5.4, -3.2], { via: [[9.8, 2.6], [9.4, -0.4]] }],
         [5, 'cuts to', 'right of the basket'],
-        [4, 'cuts to', [7.6, 5.2]],
+        [4, 'cuts to', 'right wing'],
       ] },
     ],
     options: [

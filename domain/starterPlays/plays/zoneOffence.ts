@@ -8,28 +8,20 @@ export const ZONE_PLAYS: StarterPlayScript[] = [
     summary: 'Puts four attackers on the side of a 2-3 zone that has three defenders.',
     coachingPoints: [
       '3 runs the baseline behind the zone.',
-      'Pass faster than the zone can slide.',
-      'If the low defender goes out to the corner, 5 is open.',
+      '4 and 5 each keep a defender busy, so nobody is free to go out early.',
+      'If the shot is not there, 3 looks at 5, then at 4.',
     ],
-    players: { 1: 'top', 2: 'right wing', 3: 'left wing', 4: 'left elbow', 5: 'right block' },
+    players: { 1: 'top', 2: 'right wing', 3: 'left short corner', 4: 'left elbow', 5: [2.5, 3.9] },
     ballHolders: [1],
     defence: '2-3',
     scenes: [
       { actions: [
         [1, 'passes to', 2],
-        [3, 'cuts to', 'right corner', { via: [[1.6, -2.6], [0.9, 2.6]] }],
+        [3, 'cuts to', [2, 7.05], { via: [[0.6, 0], [0.8, 4]] }],
         [4, 'cuts to', 'right elbow'],
         [2, 'passes to', 3],
-      ] },
-    ],
-    options: [
-      { name: 'Corner three', scenes: [{ actions: [
         [3, 'shoots', 'the ball'],
-      ] }] },
-      { name: 'Post', scenes: [{ actions: [
-        [3, 'passes to', 5],
-        [5, 'shoots', 'the ball'],
-      ] }] },
+      ] },
     ],
   },
   {
@@ -41,17 +33,14 @@ export const ZONE_PLAYS: StarterPlayScript[] = [
       '4 turns to face the basket on the catch.',
       '5 steps in as the middle defender steps up.',
     ],
-    players: { 1: 'top', 2: 'right wing', 3: 'left wing', 4: 'left block', 5: 'right short corner' },
-    ballHolders: [1],
+    players: { 1: 'top', 2: 'right wing', 3: 'left wing', 4: 'left mid post', 5: [0.9, 4.2] },
+    ballHolders: [2],
     defence: '2-3',
     scenes: [
       { actions: [
-        [1, 'passes to', 2],
-        [4, 'cuts to', [5.7, 0.6]],
+        [4, 'cuts to', [5.6, -0.4]],
         [2, 'passes to', 4],
-      ] },
-      { actions: [
-        [5, 'cuts to', [1.7, 1.2]],
+        [5, 'cuts to', [1.6, 1.1]],
         [4, 'passes to', 5],
         [5, 'shoots', 'the ball'],
       ] },
@@ -66,25 +55,27 @@ export const ZONE_PLAYS: StarterPlayScript[] = [
       '4 dives the moment that 5 catches.',
       '3 slides into the view of 5 for the long pass.',
     ],
-    players: { 1: 'top', 2: 'right wing', 3: 'left wing', 4: 'high post', 5: 'right block' },
+    players: { 1: [9.2, 1.4], 2: [4.6, 6.7], 3: [4, -6.8], 4: [5.9, -1.2], 5: [0.9, -2.8] },
     ballHolders: [1],
     defence: '2-3',
     scenes: [
       { actions: [
         [1, 'passes to', 2],
-        [5, 'cuts to', 'right short corner'],
-        [2, 'passes to', 5],
+        [5, 'cuts to', [0.9, 3.8]],
+        [4, 'cuts to', 'right elbow'],
       ] },
     ],
     options: [
       { name: 'Dive', scenes: [{ actions: [
-        [4, 'cuts to', [2.8, 0.8]],
+        [2, 'passes to', 5],
+        [4, 'cuts to', [2.6, 0.4]],
         [5, 'passes to', 4],
         [4, 'shoots', 'the ball'],
       ] }] },
-      { name: 'Skip', scenes: [{ actions: [
-        [4, 'cuts to', [2.8, 0.8]],
-        [3, 'cuts to', [8, -4]],
+      { name: 'Skip', scenes: [{ note: 'The dive pulls the zone into the key.', actions: [
+        [2, 'passes to', 5],
+        [4, 'cuts to', [2, 0.2]],
+        [3, 'cuts to', 'left wing'],
         [5, 'passes to', 3],
         [3, 'shoots', 'the ball'],
       ] }] },
@@ -95,7 +86,7 @@ export const ZONE_PLAYS: StarterPlayScript[] = [
     format: 'FIVE', category: 'zone', level: 'intermediate',
     summary: 'Takes one top defender out with a screen, leaving two attackers against one.',
     coachingPoints: [
-      '4 screens the outside of the top defender.',
+      '4 screens the inside of the defender on the ball.',
       '1 drives at the gap until the other top defender stops the ball.',
       '3 is ready to shoot, or to pass on if the low defender comes up.',
     ],
@@ -120,14 +111,14 @@ export const ZONE_PLAYS: StarterPlayScript[] = [
       '4 screens the last defender on the far side.',
       'Throw the skip pass overhead with two hands.',
     ],
-    players: { 1: 'top', 2: 'right wing', 3: 'left wing', 4: 'left elbow', 5: 'right block' },
+    players: { 1: 'top', 2: 'right wing', 3: [7.4, -5], 4: [1, -5.4], 5: 'right block' },
     ballHolders: [1],
     defence: '2-3',
     scenes: [
       { actions: [
         [1, 'passes to', 2],
-        [4, 'screens for', 3, { at: [3.2, -4.8] }],
-        [3, 'cuts to', 'left corner', { via: [[3.6, -6.5]] }],
+        [4, 'screens for', 3, { at: [2.9, -3.2] }],
+        [3, 'cuts to', [3.8, -6.9]],
         [2, 'passes to', 3],
         [3, 'shoots', 'the ball'],
       ] },
@@ -136,22 +127,26 @@ export const ZONE_PLAYS: StarterPlayScript[] = [
   {
     id: 'gaps-against-1-3-1', name: '2-1-2 against a 1-3-1',
     format: 'FIVE', category: 'zone', level: 'intermediate',
-    summary: 'Stands in the gaps of a 1-3-1 zone and attacks from the corner.',
+    summary: 'Stands in the gaps of a 1-3-1 zone, pulls it to one corner and passes over it.',
     coachingPoints: [
       'Two guards split the one defender at the top.',
-      'The corner pass pulls the baseline defender away from the basket.',
-      '5 dives into the space that this leaves.',
+      '5 dives on the corner pass, so the far wing defender has to drop.',
+      '2 slides into the space that this leaves, where 3 can see them.',
     ],
-    players: { 1: 'right slot', 2: 'left slot', 3: 'right corner', 4: 'left corner', 5: [5.9, -1.2] },
+    players: { 1: [9.4, 2.7], 2: [9.4, -2.7], 3: 'right corner', 4: 'left corner', 5: [6.2, 0.6] },
     ballHolders: [2],
     defence: '1-3-1',
     scenes: [
-      { actions: [
+      { note: '1 draws the wing defender up, which opens the corner.', actions: [
         [2, 'passes to', 1],
+        [1, 'dribbles to', [7.4, 6]],
+      ] },
+      { note: '3 looks at the shot, then at 5, then across the court.', actions: [
         [1, 'passes to', 3],
         [5, 'cuts to', [2.4, 1.4]],
-        [3, 'passes to', 5],
-        [5, 'shoots', 'the ball'],
+        [2, 'cuts to', [7, -5.2]],
+        [3, 'passes to', 2],
+        [2, 'shoots', 'the ball'],
       ] },
     ],
   },
@@ -163,17 +158,18 @@ export const ZONE_PLAYS: StarterPlayScript[] = [
       '2 starts running as the ball is swung.',
       '5 screens the low defender who would chase to the corner.',
     ],
-    players: { 1: 'top', 2: 'left corner', 3: 'right wing', 4: 'left wing', 5: 'right mid post' },
+    players: { 1: 'top', 2: 'left corner', 3: [7.4, 5], 4: 'left wing', 5: [4.8, 3.2] },
     ballHolders: [4],
     defence: '3-2',
     scenes: [
       { actions: [
         [4, 'passes to', 1],
-        [5, 'screens for', 2, { at: [2.3, 3.4] }],
-        [2, 'cuts to', 'right corner', { via: [[0.8, -2.4], [0.9, 3.2]] }],
+        [2, 'cuts to', [0.8, -1.4]],
         [1, 'passes to', 3],
+        [5, 'screens for', 2, { at: [2.2, 3.8] }],
       ] },
       { actions: [
+        [2, 'cuts to', [2.2, 7.05], { via: [[0.7, 4]] }],
         [3, 'passes to', 2],
         [2, 'shoots', 'the ball'],
       ] },
