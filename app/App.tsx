@@ -1,6 +1,6 @@
 import '@/global.css';
 
-import { NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -14,16 +14,28 @@ import { ErrorBoundary } from '@/components/shared/ErrorBoundary';
 import { CollectionLinksDialog } from '@/components/sharing/CollectionLinksDialog';
 import { StorageGate } from '@/components/storage/StorageGate';
 import { OverlayHost } from '@/components/ui/OverlayHost';
+import { colours } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/services/services';
 import { createAppStore } from '@/store/store';
 
 import { createDeepLinkProps } from './navigation/deepLinks';
-import { navigationTheme } from './navigation/navigationTheme';
 import { RootNavigator } from './navigation/RootNavigator';
 import { useAppFonts } from './useAppFonts';
 import { useAppLifecycle } from './useAppLifecycle';
+
+const navigationTheme: Theme = {
+  ...DefaultTheme,
+  colors: {
+    primary: colours.brand,
+    background: colours.background,
+    card: colours.card,
+    text: colours.foreground,
+    border: colours.divider,
+    notification: colours.accent,
+  },
+};
 
 const MAX_SPLASH_LOAD_MS = 1000;
 

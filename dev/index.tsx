@@ -7,11 +7,22 @@ import { use, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { createBrowserServices } from './browser/createBrowserServices';
-import { suppressCourtClicks } from './browser/suppressCourtClicks';
-import { createPhoneServices } from './createPhoneServices';
+import { createExpoGoServices } from './createExpoGoServices';
+
+/**
+ * After a touch, a browser clicks whatever is then under the pointer. On the court that is the
+ * sheet which the touch has just opened. The native app gets no such click.
+ */
+function suppressCourtClicks(): void {
+  document.addEventListener('touchend', (event) => {
+    const { target } = event;
+    const isOnCourt = target instanceof Element && target.closest('[data-testid="court"]');
+    if (isOnCourt && event.cancelable) event.preventDefault();
+  });
+}
 
 if (Platform.OS === 'web') suppressCourtClicks();
-const servicesPromise = Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
+const servicesPromise = Platform.OS === 'web' ? createBrowserServices() : createExpoGoServices();
 
 function DevApp(): ReactElement {
   return <App services={use(servicesPromise)} />;

@@ -63,3 +63,7 @@ export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][
     items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
   );
 }
+
+export function indexById<T extends { id: string }>(records: T[]): Record<string, T> {
+  return Object.fromEntries(records.map((record) => [record.id, record]));
+}

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { duplicatePlay } from '@/domain/play/createPlay';
 import type { Play } from '@/domain/schemas/play';
-import { addPlayWithUniqueName } from '@/store/playbook/addPlayWithUniqueName';
+import { addPlayWithUniqueName } from '@/store/plays/playThunks';
 
 import { useAppDispatch } from './storeHooks';
 import { useProGate } from './useProGate';

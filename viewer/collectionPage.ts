@@ -4,7 +4,7 @@ import { createFittedView } from '@/domain/diagram/fittedView';
 import { buildSceneDiagram } from '@/domain/diagram/sceneDiagram';
 import { escapeMarkup, renderDiagram } from '@/domain/diagram/svgMarkup';
 import { getThumbnailSceneIndex } from '@/domain/playbook/playList';
-import type { CollectionSnapshot } from '@/domain/schemas/collectionSnapshot';
+import type { CollectionSnapshot } from '@/domain/schemas/collection';
 import type { PlayContent } from '@/domain/schemas/play';
 
 import { addHistoryListener, buildAddress, getParameter } from './address';

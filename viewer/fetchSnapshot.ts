@@ -1,5 +1,5 @@
 import type { Result } from '@/domain/result';
-import type { CollectionSnapshot } from '@/domain/schemas/collectionSnapshot';
+import type { CollectionSnapshot } from '@/domain/schemas/collection';
 import type { PlaySnapshot } from '@/domain/schemas/play';
 
 const HEADERS_TIMEOUT_MS = 10_000;

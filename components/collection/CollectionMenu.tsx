@@ -11,7 +11,7 @@ import type { Collection } from '@/domain/schemas/collection';
 import type { Play } from '@/domain/schemas/play';
 import { useAppDispatch } from '@/hooks/storeHooks';
 import { collectionChanged } from '@/store/collections/collectionsSlice';
-import { deleteCollection } from '@/store/plays/deleteThunks';
+import { deleteCollection } from '@/store/plays/playThunks';
 
 import { CollectionNameSheet } from './CollectionNameSheet';
 

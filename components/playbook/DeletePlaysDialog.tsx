@@ -5,7 +5,7 @@ import { getItem } from '@/domain/arrays';
 import type { Play } from '@/domain/schemas/play';
 import { formatCount } from '@/domain/text';
 import { useAppDispatch } from '@/hooks/storeHooks';
-import { deletePlays } from '@/store/plays/deleteThunks';
+import { deletePlays } from '@/store/plays/playThunks';
 
 interface DeletePlaysDialogProps {
   plays: Play[];

@@ -19,7 +19,7 @@ import type { Format } from '@/domain/schemas/common';
 import type { Play } from '@/domain/schemas/play';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { formationUsed } from '@/store/formations/lastFormationSlice';
-import { addPlayWithUniqueName } from '@/store/playbook/addPlayWithUniqueName';
+import { addPlayWithUniqueName } from '@/store/plays/playThunks';
 
 import { FormationPicker } from './FormationPicker';
 

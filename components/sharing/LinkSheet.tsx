@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -32,8 +31,6 @@ export function LinkSheet({
   isLinkReplaced: isLinkInitiallyReplaced = false,
   onClose,
 }: LinkSheetProps): ReactElement {
-  // A sheet renders above every screen, so it must hide while the Paywall is open.
-  const isScreenFocused = useIsFocused();
   const links = useAppSelector((state) => state.links);
   const isUpdating = useAppSelector((state) => selectIsLinkUpdating(state, subject.id));
   const [isLinkReplaced, setIsLinkReplaced] = useState(isLinkInitiallyReplaced);
@@ -54,7 +51,7 @@ export function LinkSheet({
 
   return (
     <>
-      <BottomSheet isOpen={isScreenFocused} title={`Share ${subject.kind}`} onClose={onClose}>
+      <BottomSheet isOpen title={`Share ${subject.kind}`} onClose={onClose}>
         {isLinkReplaced && (
           <Banner
             title={`This ${subject.kind} has a new link`}

@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useProGate } from '@/hooks/useProGate';
 import { useServices } from '@/hooks/useServices';
 import { selectIsPro } from '@/store/entitlement/entitlementSlice';
-import { addPlayWithUniqueName } from '@/store/playbook/addPlayWithUniqueName';
+import { addPlayWithUniqueName } from '@/store/plays/playThunks';
 
 /** Adds an ordinary copy of `starterPlay`, and then offers to open it. */
 export function AddStarterPlayButton({ starterPlay }: { starterPlay: StarterPlay }): ReactElement {

@@ -1,4 +1,4 @@
-import type { DatePickerProps } from '@/services/datePicker/datePicker';
+import type { DatePickerProps } from '@/services/services';
 import { format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 

@@ -1,6 +1,6 @@
 import { Text } from '@/components/ui/Text';
 import { noticeColours } from '@/constants/theme';
-import type { Notice, Notifications } from '@/services/notifications/notifications';
+import type { Notice, Notifications } from '@/services/services';
 import { createRef, useEffect, useImperativeHandle, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

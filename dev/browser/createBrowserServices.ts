@@ -5,8 +5,7 @@ import type { Billing } from '@/services/billing/billing';
 import type { Services } from '@/services/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createDevApiClient } from '@/dev/createDevApiClient';
-import { createDevBilling } from '@/dev/createDevBilling';
+import { createDevApiClient, createDevBilling } from '@/dev/devServices';
 import { ConflictingApiClient } from '@/dev/fakes/conflictingApiClient';
 import { FakeApiClient } from '@/dev/fakes/fakeApiClient';
 import { FakeDevice } from '@/dev/fakes/fakeDevice';

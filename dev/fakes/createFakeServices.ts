@@ -1,13 +1,23 @@
-import type { Services } from '@/services/services';
+import type { Notice, Notifications, Services } from '@/services/services';
+import { Fragment } from 'react';
 
 import { FakeApiClient } from './fakeApiClient';
 import { FakeBilling } from './fakeBilling';
 import { FakeCapture } from './fakeCapture';
 import { FakeDevice } from './fakeDevice';
-import { FakeNotifications } from './fakeNotifications';
 import { FakeSecureStorage } from './fakeSecureStorage';
 import { FakeSharing } from './fakeSharing';
 import { FakeStorage } from './fakeStorage';
+
+/** Records the notices and renders none. */
+class FakeNotifications implements Notifications {
+  readonly Root = Fragment;
+  readonly notices: Notice[] = [];
+
+  readonly showNotice = (notice: Notice): void => {
+    this.notices.push(notice);
+  };
+}
 
 export interface FakeServices extends Services {
   api: FakeApiClient;

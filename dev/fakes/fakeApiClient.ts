@@ -1,7 +1,7 @@
 import { MAX_BACKUP_BYTES } from '@/domain/limits';
 import { backupCodeSchema, type BackupDocument } from '@/domain/schemas/backup';
-import { collectionSnapshotSchema } from '@/domain/schemas/collectionSnapshot';
-import { describeSchemaError } from '@/domain/schemas/describeSchemaError';
+import { collectionSnapshotSchema } from '@/domain/schemas/collection';
+import { describeSchemaError } from '@/domain/schemas/common';
 import { editSecretSchema, type LinkKind } from '@/domain/schemas/link';
 import { playSnapshotSchema } from '@/domain/schemas/play';
 import { formatLinkPath, type LinkAddress } from '@/domain/sharing/linkAddress';

@@ -1,4 +1,4 @@
-import type { Device } from '@/services/device/device';
+import type { Device } from '@/services/services';
 
 export class FakeDevice implements Device {
   hapticCount = 0;

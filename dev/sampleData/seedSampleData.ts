@@ -1,4 +1,4 @@
-import { indexById } from '@/domain/library/indexById';
+import { indexById } from '@/domain/arrays';
 import { EMPTY_LIBRARY } from '@/domain/schemas/library';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 import { replaceLibrary } from '@/services/storage/replaceLibrary';

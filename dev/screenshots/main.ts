@@ -10,6 +10,7 @@ import { chromium, type Browser } from 'playwright-core';
 
 import { findChromium } from '@/dev/findChromium';
 
+import { AppDriver } from './appDriver';
 import { captureBoard } from './flows/board';
 import { captureFiles } from './flows/files';
 import { captureGames } from './flows/games';
@@ -20,12 +21,24 @@ import { captureSettings } from './flows/settings';
 import { captureSharing } from './flows/sharing';
 import { captureSquads } from './flows/squads';
 import { ensureMetro } from './metro';
-import { Phone } from './phone';
-import { VIEWPORTS } from './viewports';
+
+interface Viewport {
+  size: { width: number; height: number };
+  /** The safe-area insets: status bar, notch and home bar. */
+  insets: { top?: number; right?: number; bottom?: number; left?: number };
+}
+
+const VIEWPORTS: Record<string, Viewport> = {
+  phone: { size: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  small: { size: { width: 320, height: 568 }, insets: { top: 20 } },
+  large: { size: { width: 430, height: 932 }, insets: { top: 59, bottom: 34 } },
+  landscape: { size: { width: 844, height: 390 }, insets: { left: 47, right: 47, bottom: 21 } },
+  tablet: { size: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } },
+};
 
 const ACTION_TIMEOUT_MS = 15_000;
 
-const FLOWS: Record<string, (phone: Phone) => Promise<void>> = {
+const FLOWS: Record<string, (driver: AppDriver) => Promise<void>> = {
   playbook: capturePlaybook,
   board: captureBoard,
   huddle: captureHuddle,
@@ -77,13 +90,13 @@ async function runFlow(browser: Browser, flowName: string, viewportName: string)
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
-  const phone = new Phone(page, session, path.join(options.output, viewportName));
+  const driver = new AppDriver(page, session, path.join(options.output, viewportName));
   try {
-    await captureFlow(phone);
+    await captureFlow(driver);
   } catch (error) {
     console.error(`Flow "${flowName}" failed:`, error);
     process.exitCode = 1;
-    await phone.saveScreenshot(`${flowName}-failure`);
+    await driver.saveScreenshot(`${flowName}-failure`);
   }
   await page.close();
 }

@@ -1,4 +1,4 @@
-import { indexById } from '@/domain/library/indexById';
+import { indexById } from '@/domain/arrays';
 import { BACKUP_VERSION, type BackupDocument } from '@/domain/schemas/backup';
 import type { GameRecord, LineupCell } from '@/domain/schemas/game';
 import type { Library } from '@/domain/schemas/library';

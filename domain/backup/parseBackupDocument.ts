@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { indexById } from '@/domain/library/indexById';
+import { indexById } from '@/domain/arrays';
 import {
   getStoredPlaySchema,
   upgradeBackup,
@@ -8,7 +8,7 @@ import {
 } from '@/domain/migrations/version1Library';
 import type { Result } from '@/domain/result';
 import { BACKUP_VERSION, backupDocumentSchema, type BackupDocument } from '@/domain/schemas/backup';
-import { describeSchemaError } from '@/domain/schemas/describeSchemaError';
+import { describeSchemaError } from '@/domain/schemas/common';
 import type { Library } from '@/domain/schemas/library';
 import type { Play } from '@/domain/schemas/play';
 import { mapInTimeSlices, type ProgressListener } from '@/domain/timeSlices';

@@ -1,5 +1,4 @@
-import { removeDuplicates } from '@/domain/arrays';
-import { indexById } from '@/domain/library/indexById';
+import { removeDuplicates, indexById } from '@/domain/arrays';
 import { MAX_JERSEY_NUMBER } from '@/domain/limits';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { Library } from '@/domain/schemas/library';

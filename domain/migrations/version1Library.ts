@@ -1,7 +1,7 @@
 import { NIL } from 'uuid';
 import { z } from 'zod';
 
-import { indexById } from '@/domain/library/indexById';
+import { indexById } from '@/domain/arrays';
 import { backupDocumentSchema, type BackupDocument } from '@/domain/schemas/backup';
 import { idSchema } from '@/domain/schemas/common';
 import type { Library } from '@/domain/schemas/library';

@@ -3,10 +3,7 @@ import { z } from 'zod';
 import { MAX_COLLECTION_NAME_LENGTH, MAX_LINK_BYTES } from '@/domain/limits';
 import { parseSnapshot } from '@/domain/migrations/parseSnapshot';
 import type { Result } from '@/domain/result';
-import {
-  collectionSnapshotSchema,
-  type CollectionSnapshot,
-} from '@/domain/schemas/collectionSnapshot';
+import { collectionSnapshotSchema, type CollectionSnapshot } from '@/domain/schemas/collection';
 import type { LinkKind } from '@/domain/schemas/link';
 import { SNAPSHOT_VERSION, type PlaySnapshot } from '@/domain/schemas/play';
 

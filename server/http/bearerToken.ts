@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import type { ZodType } from 'zod';
 
-import { describeSchemaError } from '@/domain/schemas/describeSchemaError';
+import { describeSchemaError } from '@/domain/schemas/common';
 
 import { HttpError } from './httpError';
 

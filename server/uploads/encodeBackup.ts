@@ -3,7 +3,7 @@ import { gzipSync } from 'node:zlib';
 import { z } from 'zod';
 
 import { MAX_BACKUP_BYTES } from '@/domain/limits';
-import { describeSchemaError } from '@/domain/schemas/describeSchemaError';
+import { describeSchemaError } from '@/domain/schemas/common';
 
 import { decodeText, decompressBody, hasGzipSignature } from './decodeBody';
 import { readEnvelope } from './readEnvelope';

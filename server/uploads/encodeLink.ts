@@ -3,7 +3,7 @@ import { gzipSync } from 'node:zlib';
 import { z } from 'zod';
 
 import { getSnapshotSchema } from '@/domain/migrations/parseSnapshot';
-import { collectionSnapshotSchema } from '@/domain/schemas/collectionSnapshot';
+import { collectionSnapshotSchema } from '@/domain/schemas/collection';
 import type { LinkKind } from '@/domain/schemas/link';
 import { SNAPSHOT_VERSION } from '@/domain/schemas/play';
 

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { colours } from '@/constants/theme';
 
-import type { DatePicker, DatePickerProps } from './datePicker';
+import type { DatePicker, DatePickerProps } from '../services';
 
 function IosDatePicker({ value, onChange }: DatePickerProps): ReactElement {
   return (

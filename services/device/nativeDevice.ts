@@ -4,7 +4,7 @@ import { getLocales } from 'expo-localization';
 
 import { createId } from '@/domain/ids';
 
-import type { Device } from './device';
+import type { Device } from '../services';
 
 /** No task depends on a haptic or on the screen staying on, so a failure is only logged. */
 function logFailure(error: unknown): void {

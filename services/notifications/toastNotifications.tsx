@@ -4,7 +4,7 @@ import { ALERT_TYPE, AlertNotificationRoot, Toast } from 'react-native-alert-not
 
 import { colours, fontFamilies, noticeColours, typeScale } from '@/constants/theme';
 
-import type { Notice, Notifications } from './notifications';
+import type { Notice, Notifications } from '../services';
 
 const ALERT_TYPES: Record<Notice['kind'], ALERT_TYPE> = {
   success: ALERT_TYPE.SUCCESS,

@@ -3,7 +3,7 @@ import { balanceGame, type PlanContext } from '@/domain/game/planLineups';
 import { createLineupPlay } from '@/domain/play/createPlay';
 import { getColumnLabel } from '@/domain/rotation/columns';
 import type { GameRecord } from '@/domain/schemas/game';
-import { addPlayWithUniqueName } from '@/store/playbook/addPlayWithUniqueName';
+import { addPlayWithUniqueName } from '@/store/plays/playThunks';
 import { squadChanged } from '@/store/squads/squadsSlice';
 import type { AppThunk } from '@/store/store';
 

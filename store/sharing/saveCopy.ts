@@ -9,7 +9,7 @@ import type { LinkAddress } from '@/domain/sharing/linkAddress';
 import { listSnapshotPlays } from '@/domain/sharing/linkSnapshot';
 import { createPlayFromSnapshot } from '@/domain/sharing/playSnapshot';
 import { collectionAdded } from '@/store/collections/collectionsSlice';
-import { addPlayWithUniqueName } from '@/store/playbook/addPlayWithUniqueName';
+import { addPlayWithUniqueName } from '@/store/plays/playThunks';
 import type { AppThunk } from '@/store/store';
 
 import { downloadSnapshot, type DownloadFailure } from './linkRequests';

@@ -1,5 +1,5 @@
 import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
-import { indexById } from '@/domain/library/indexById';
+import { indexById } from '@/domain/arrays';
 import type { Collection } from '@/domain/schemas/collection';
 import type { SavedFormation } from '@/domain/schemas/formation';
 import type { GameRecord } from '@/domain/schemas/game';

@@ -2,8 +2,8 @@ import type { LinkKind } from '@/domain/schemas/link';
 import type { Play } from '@/domain/schemas/play';
 import { findCurrentLink } from '@/domain/sharing/links';
 import type { NamesChoice } from '@/domain/sharing/liveCopy';
-import { deleteCollection, deletePlays } from '@/store/plays/deleteThunks';
 import { playAdded } from '@/store/plays/playsSlice';
+import { deleteCollection, deletePlays } from '@/store/plays/playThunks';
 import { publishLink } from '@/store/sharing/publishLink';
 
 import { buildCollection, buildPlay, buildToken } from './builders';

@@ -11,7 +11,7 @@ import { buildScene, buildToken } from './builders';
 import { buildSetPlay, POST, TOP, WING } from './sceneBuilders';
 import { setUpTestServer } from './testServer';
 
-const PHONE_VIEWPORT = { width: 390, height: 844 };
+const MOBILE_VIEWPORT = { width: 390, height: 844 };
 
 /** Player 7 runs across the court in two steps of 1 s. */
 export function buildThreeSceneSnapshot(overrides: Parameters<typeof buildSnapshot>[0] = {}) {
@@ -65,14 +65,14 @@ export function setUpViewer() {
     };
   }
 
-  async function createPage(viewport = PHONE_VIEWPORT) {
+  async function createPage(viewport = MOBILE_VIEWPORT) {
     const page = await browser.newPage({ viewport, hasTouch: true });
     onTestFinished(() => page.close());
     return page;
   }
 
   /** The page's clock is paused: `page.clock.runFor` advances playback. */
-  async function openPlay(snapshot?: PlaySnapshot, viewport = PHONE_VIEWPORT) {
+  async function openPlay(snapshot?: PlaySnapshot, viewport = MOBILE_VIEWPORT) {
     const { link } = await publishSnapshot(snapshot);
     const page = await createPage(viewport);
     await page.clock.install({ time: 0 });

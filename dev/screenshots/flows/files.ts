@@ -1,29 +1,29 @@
-import type { Phone } from '../phone';
+import type { AppDriver } from '../appDriver';
 
 /** The preview downloads what a phone would share. */
-async function sendFile(phone: Phone, buttonName: string): Promise<void> {
-  await Promise.all([phone.page.waitForEvent('download'), phone.tap(buttonName)]);
+async function sendFile(driver: AppDriver, buttonName: string): Promise<void> {
+  await Promise.all([driver.page.waitForEvent('download'), driver.tapTarget(buttonName)]);
 }
 
-export async function captureFiles(phone: Phone): Promise<void> {
-  await phone.openApp('sample&pro&api=fake');
-  await phone.tap('Playbook options');
-  await phone.tap('Export PDF');
-  await phone.tap('Call sheet');
-  await phone.saveScreenshot('file-call-sheet');
-  await sendFile(phone, 'Send PDF');
+export async function captureFiles(driver: AppDriver): Promise<void> {
+  await driver.openApp('sample&pro&api=fake');
+  await driver.tapTarget('Playbook options');
+  await driver.tapTarget('Export PDF');
+  await driver.tapTarget('Call sheet');
+  await driver.saveScreenshot('file-call-sheet');
+  await sendFile(driver, 'Send PDF');
 
-  await phone.tap('Horns pin-down');
-  await phone.tap('Play options');
-  await phone.tap('Send a file');
-  await phone.saveScreenshot('file-picture');
-  await sendFile(phone, 'Send picture');
+  await driver.tapTarget('Horns pin-down');
+  await driver.tapTarget('Play options');
+  await driver.tapTarget('Send a file');
+  await driver.saveScreenshot('file-picture');
+  await sendFile(driver, 'Send picture');
 
-  await phone.tap('Share');
-  await phone.resolvePoint('GIF');
-  await phone.saveScreenshot('file-link-sheet');
-  await phone.tap('GIF');
-  await phone.saveScreenshot('file-gif');
-  await phone.tap('Send GIF');
-  await phone.saveScreenshot('file-gif-progress');
+  await driver.tapTarget('Share');
+  await driver.resolvePoint('GIF');
+  await driver.saveScreenshot('file-link-sheet');
+  await driver.tapTarget('GIF');
+  await driver.saveScreenshot('file-gif');
+  await driver.tapTarget('Send GIF');
+  await driver.saveScreenshot('file-gif-progress');
 }

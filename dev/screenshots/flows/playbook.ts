@@ -1,59 +1,59 @@
-import type { Phone } from '@/dev/screenshots/phone';
+import type { AppDriver } from '@/dev/screenshots/appDriver';
 
-async function captureStarterPlays(phone: Phone): Promise<void> {
-  await phone.openApp('api=fake');
-  await phone.saveScreenshot('playbook-empty');
-  await phone.tap('Collections');
-  await phone.saveScreenshot('collections-empty');
-  await phone.tap('Starter plays');
-  await phone.saveScreenshot('starter-plays');
-  await phone.fillField('Search starter plays', 'hrons');
-  await phone.tap('Horns');
-  await phone.saveScreenshot('starter-play');
+async function captureStarterPlays(driver: AppDriver): Promise<void> {
+  await driver.openApp('api=fake');
+  await driver.saveScreenshot('playbook-empty');
+  await driver.tapTarget('Collections');
+  await driver.saveScreenshot('collections-empty');
+  await driver.tapTarget('Starter plays');
+  await driver.saveScreenshot('starter-plays');
+  await driver.fillField('Search starter plays', 'hrons');
+  await driver.tapTarget('Horns');
+  await driver.saveScreenshot('starter-play');
 }
 
-async function captureCollection(phone: Phone): Promise<void> {
-  await phone.tap('Select');
-  await phone.tap('Select all');
-  await phone.saveScreenshot('playbook-selection');
-  await phone.tap('Collection');
-  await phone.fillField('Collection name', 'Riverside U14');
-  await phone.tap('Create collection');
-  await phone.tap('Collections');
-  await phone.saveScreenshot('collections');
-  await phone.tap('Riverside U14');
-  const { x, y } = await phone.resolvePoint(phone.findControl(/^Reorder/).first());
-  await phone.drag({ x, y }, { x, y: y + 100 });
-  await phone.saveScreenshot('collection');
-  await phone.tap('Add plays');
-  await phone.saveScreenshot('collection-plays');
-  await phone.tap('Done');
-  await phone.tap('Back');
-  await phone.tap('My plays');
+async function captureCollection(driver: AppDriver): Promise<void> {
+  await driver.tapTarget('Select');
+  await driver.tapTarget('Select all');
+  await driver.saveScreenshot('playbook-selection');
+  await driver.tapTarget('Collection');
+  await driver.fillField('Collection name', 'Riverside U14');
+  await driver.tapTarget('Create collection');
+  await driver.tapTarget('Collections');
+  await driver.saveScreenshot('collections');
+  await driver.tapTarget('Riverside U14');
+  const { x, y } = await driver.resolvePoint(driver.findControl(/^Reorder/).first());
+  await driver.dragPointer({ x, y }, { x, y: y + 100 });
+  await driver.saveScreenshot('collection');
+  await driver.tapTarget('Add plays');
+  await driver.saveScreenshot('collection-plays');
+  await driver.tapTarget('Done');
+  await driver.tapTarget('Back');
+  await driver.tapTarget('My plays');
 }
 
-export async function capturePlaybook(phone: Phone): Promise<void> {
-  await captureStarterPlays(phone);
+export async function capturePlaybook(driver: AppDriver): Promise<void> {
+  await captureStarterPlays(driver);
 
-  await phone.openApp('sample&api=fake');
-  await phone.saveScreenshot('playbook');
+  await driver.openApp('sample&api=fake');
+  await driver.saveScreenshot('playbook');
 
-  const { x, y } = await phone.resolvePoint('Press break');
-  await phone.drag({ x: x + 80, y }, { x: x - 100, y });
-  await phone.saveScreenshot('playbook-swiped');
-  await phone.tap('Delete');
-  await phone.saveScreenshot('playbook-delete');
-  await phone.tap('Cancel');
+  const { x, y } = await driver.resolvePoint('Press break');
+  await driver.dragPointer({ x: x + 80, y }, { x: x - 100, y });
+  await driver.saveScreenshot('playbook-swiped');
+  await driver.tapTarget('Delete');
+  await driver.saveScreenshot('playbook-delete');
+  await driver.tapTarget('Cancel');
 
-  await phone.fillField('Search plays', 'triangle');
-  await phone.saveScreenshot('playbook-no-results');
-  await phone.tap('Show all plays');
+  await driver.fillField('Search plays', 'triangle');
+  await driver.saveScreenshot('playbook-no-results');
+  await driver.tapTarget('Show all plays');
 
-  await captureCollection(phone);
+  await captureCollection(driver);
 
-  await phone.tap('New play');
-  await phone.saveScreenshot('new-play');
-  await phone.tap('3x3 · half court');
-  await phone.tap('Man');
-  await phone.saveScreenshot('new-play-3x3');
+  await driver.tapTarget('New play');
+  await driver.saveScreenshot('new-play');
+  await driver.tapTarget('3x3 · half court');
+  await driver.tapTarget('Man');
+  await driver.saveScreenshot('new-play-3x3');
 }

@@ -1,27 +1,27 @@
-import type { Phone } from '../phone';
+import type { AppDriver } from '../appDriver';
 
-async function openPaywall(phone: Phone, query: string): Promise<void> {
-  await phone.openApp(query);
-  await phone.tap('Settings');
-  await phone.tap('Get Pindown Pro');
+async function openPaywall(driver: AppDriver, query: string): Promise<void> {
+  await driver.openApp(query);
+  await driver.tapTarget('Settings');
+  await driver.tapTarget('Get Pindown Pro');
 }
 
-export async function capturePro(phone: Phone): Promise<void> {
-  const buyButton = phone.findControl(/^Buy Pro/);
+export async function capturePro(driver: AppDriver): Promise<void> {
+  const buyButton = driver.findControl(/^Buy Pro/);
 
-  await openPaywall(phone, 'api=fake');
-  await phone.saveScreenshot('paywall');
-  await phone.tap('Restore purchase');
-  await phone.saveScreenshot('paywall-nothing-to-restore');
-  await phone.tap(buyButton);
-  await phone.saveScreenshot('paywall-purchased');
+  await openPaywall(driver, 'api=fake');
+  await driver.saveScreenshot('paywall');
+  await driver.tapTarget('Restore purchase');
+  await driver.saveScreenshot('paywall-nothing-to-restore');
+  await driver.tapTarget(buyButton);
+  await driver.saveScreenshot('paywall-purchased');
 
   for (const billingMode of ['pending', 'refuse']) {
-    await openPaywall(phone, `api=fake&billing=${billingMode}`);
-    await phone.tap(buyButton);
-    await phone.saveScreenshot(`paywall-${billingMode}`);
+    await openPaywall(driver, `api=fake&billing=${billingMode}`);
+    await driver.tapTarget(buyButton);
+    await driver.saveScreenshot(`paywall-${billingMode}`);
   }
 
-  await openPaywall(phone, 'api=fake&billing=unreachable');
-  await phone.saveScreenshot('paywall-unreachable');
+  await openPaywall(driver, 'api=fake&billing=unreachable');
+  await driver.saveScreenshot('paywall-unreachable');
 }

@@ -1,68 +1,68 @@
-import type { Phone } from '@/dev/screenshots/phone';
+import type { AppDriver } from '@/dev/screenshots/appDriver';
 
-async function captureBackupOffers(phone: Phone): Promise<void> {
-  await phone.openApp('api=fake');
-  await phone.saveScreenshot('restore-offer');
+async function captureBackupOffers(driver: AppDriver): Promise<void> {
+  await driver.openApp('api=fake');
+  await driver.saveScreenshot('restore-offer');
 
-  await phone.openApp('sample&api=fake');
+  await driver.openApp('sample&api=fake');
   for (let addedCount = 0; addedCount < 3; addedCount += 1) {
-    await phone.tap('New play');
-    await phone.tap('Open board');
-    await phone.tap('Back');
+    await driver.tapTarget('New play');
+    await driver.tapTarget('Open board');
+    await driver.tapTarget('Back');
   }
-  await phone.saveScreenshot('backup-offer');
+  await driver.saveScreenshot('backup-offer');
 }
 
-async function captureBackupConflict(phone: Phone): Promise<void> {
-  await phone.openApp('sample&api=conflict');
-  await phone.tap('Settings');
-  await phone.tap('Back up now');
-  await phone.tap("I've saved it");
-  await phone.tap('Back up now');
-  await phone.saveScreenshot('conflict');
-  await phone.tap('Replace');
-  await phone.saveScreenshot('conflict-replace');
-  await phone.tap('Cancel');
-  await phone.tap('Restore');
-  await phone.saveScreenshot('conflict-restore');
-  await phone.tap('Cancel');
+async function captureBackupConflict(driver: AppDriver): Promise<void> {
+  await driver.openApp('sample&api=conflict');
+  await driver.tapTarget('Settings');
+  await driver.tapTarget('Back up now');
+  await driver.tapTarget("I've saved it");
+  await driver.tapTarget('Back up now');
+  await driver.saveScreenshot('conflict');
+  await driver.tapTarget('Replace');
+  await driver.saveScreenshot('conflict-replace');
+  await driver.tapTarget('Cancel');
+  await driver.tapTarget('Restore');
+  await driver.saveScreenshot('conflict-restore');
+  await driver.tapTarget('Cancel');
 
-  await phone.tap('Delete cloud backup');
-  await phone.tap('Delete');
-  await phone.saveScreenshot('conflict-delete');
+  await driver.tapTarget('Delete cloud backup');
+  await driver.tapTarget('Delete');
+  await driver.saveScreenshot('conflict-delete');
 }
 
-export async function captureSettings(phone: Phone): Promise<void> {
-  await captureBackupConflict(phone);
-  await captureBackupOffers(phone);
+export async function captureSettings(driver: AppDriver): Promise<void> {
+  await captureBackupConflict(driver);
+  await captureBackupOffers(driver);
 
-  await phone.openApp('sample&api=offline');
-  await phone.tap('Settings');
-  await phone.tap('Back up now');
-  await phone.saveScreenshot('settings-offline');
+  await driver.openApp('sample&api=offline');
+  await driver.tapTarget('Settings');
+  await driver.tapTarget('Back up now');
+  await driver.saveScreenshot('settings-offline');
 
-  await phone.openApp('sample&pro&api=fake');
-  await phone.tap('Settings');
-  await phone.tap('Back up now');
-  await phone.saveScreenshot('settings-save-code');
-  await phone.tap("I've saved it");
-  await phone.saveScreenshot('settings');
+  await driver.openApp('sample&pro&api=fake');
+  await driver.tapTarget('Settings');
+  await driver.tapTarget('Back up now');
+  await driver.saveScreenshot('settings-save-code');
+  await driver.tapTarget("I've saved it");
+  await driver.saveScreenshot('settings');
 
-  await phone.tap('Restore from backup');
-  await phone.saveScreenshot('restore-code');
-  await phone.fillField('Backup code', '7KQ4-M2XD-9HTB-W5RC-3FJN');
-  await phone.tap('Find backup');
-  await phone.saveScreenshot('restore-wrong-code');
-  await phone.fillField('Backup code', '');
-  await phone.tap("Use this phone's code");
-  await phone.tap('Find backup');
-  await phone.saveScreenshot('restore-confirm');
-  await phone.tap('Cancel');
+  await driver.tapTarget('Restore from backup');
+  await driver.saveScreenshot('restore-code');
+  await driver.fillField('Backup code', '7KQ4-M2XD-9HTB-W5RC-3FJN');
+  await driver.tapTarget('Find backup');
+  await driver.saveScreenshot('restore-wrong-code');
+  await driver.fillField('Backup code', '');
+  await driver.tapTarget("Use this phone's code");
+  await driver.tapTarget('Find backup');
+  await driver.saveScreenshot('restore-confirm');
+  await driver.tapTarget('Cancel');
 
-  await phone.tap('Delete cloud backup');
-  await phone.saveScreenshot('settings-delete-backup');
-  await phone.tap('Cancel');
+  await driver.tapTarget('Delete cloud backup');
+  await driver.saveScreenshot('settings-delete-backup');
+  await driver.tapTarget('Cancel');
 
-  await phone.tap('Privacy');
-  await phone.saveScreenshot('privacy');
+  await driver.tapTarget('Privacy');
+  await driver.saveScreenshot('privacy');
 }

@@ -1,90 +1,86 @@
-import type { Phone } from '../phone';
+import type { AppDriver } from '../appDriver';
 
 /** The fake server numbers its links in order. */
 const PLAY_URL = 'https://pindown.example/p/Link000001';
 const COLLECTION_URL = 'https://pindown.example/c/Link000002';
 
-async function capturePlayLink(phone: Phone): Promise<void> {
-  await phone.tap('Horns pin-down');
-  await phone.longPress(phone.findControl(/^Attacker 4/));
-  await phone.fillField('Name', 'Maya');
-  await phone.tap('Done');
+async function capturePlayLink(driver: AppDriver): Promise<void> {
+  await driver.tapTarget('Horns pin-down');
+  await driver.longPressTarget(driver.findControl(/^Attacker 4/));
+  await driver.fillField('Name', 'Maya');
+  await driver.tapTarget('Done');
 
-  await phone.tap('Share');
-  await phone.saveScreenshot('share-names-question');
-  await phone.tap('Show names');
-  await phone.saveScreenshot('share-link');
+  await driver.tapTarget('Share');
+  await driver.saveScreenshot('share-names-question');
+  await driver.tapTarget('Show names');
+  await driver.saveScreenshot('share-link');
 
-  await phone.tap('Close');
-  await phone.tap('Add scene');
-  await phone.tap('Play options');
-  await phone.tap('Shared link');
-  await phone.tap('Copy link');
-  await phone.saveScreenshot('share-link-edited');
-  await phone.tap('Close');
-  await phone.tap('Back');
+  await driver.tapTarget('Close');
+  await driver.tapTarget('Add scene');
+  await driver.tapTarget('Play options');
+  await driver.tapTarget('Shared link');
+  await driver.tapTarget('Copy link');
+  await driver.saveScreenshot('share-link-edited');
+  await driver.tapTarget('Close');
+  await driver.tapTarget('Back');
 }
 
-async function captureCollectionLink(phone: Phone): Promise<void> {
-  await phone.tap('Select');
-  await phone.tap('Select all');
-  await phone.tap('Collection');
-  await phone.fillField('Collection name', 'Riverside U14');
-  await phone.tap('Create collection');
-  await phone.tap('Collections');
-  await phone.tap('Riverside U14');
-  await phone.tap(phone.findControl(/^Share all/));
-  await phone.tap('Numbers only');
-  await phone.saveScreenshot('share-collection-link');
-  await phone.tap('Close');
-  await phone.saveScreenshot('share-collection');
-  await phone.tap('Back');
-  await phone.tap('My plays');
+async function captureCollectionLink(driver: AppDriver): Promise<void> {
+  await driver.createCollection('Riverside U14');
+  await driver.tapTarget('Collections');
+  await driver.tapTarget('Riverside U14');
+  await driver.tapTarget(driver.findControl(/^Share all/));
+  await driver.tapTarget('Numbers only');
+  await driver.saveScreenshot('share-collection-link');
+  await driver.tapTarget('Close');
+  await driver.saveScreenshot('share-collection');
+  await driver.tapTarget('Back');
+  await driver.tapTarget('My plays');
 }
 
-async function openLink(phone: Phone, text: string): Promise<void> {
-  await phone.tap('Playbook options');
-  await phone.tap('Add from a link');
-  await phone.fillField('Link or message', text);
-  await phone.tap('Open link');
+async function openLink(driver: AppDriver, text: string): Promise<void> {
+  await driver.tapTarget('Playbook options');
+  await driver.tapTarget('Add from a link');
+  await driver.fillField('Link or message', text);
+  await driver.tapTarget('Open link');
 }
 
-async function captureSaveCopy(phone: Phone): Promise<void> {
-  await openLink(phone, 'See you at training');
-  await phone.saveScreenshot('copy-no-link');
-  await phone.tap('Close');
-  await openLink(phone, 'https://pindown.example/p/aB3dE5gH7k');
-  await phone.saveScreenshot('copy-stopped');
-  await phone.tap('Back');
-  await openLink(phone, PLAY_URL);
-  await phone.saveScreenshot('copy-play');
-  await phone.tap('Back');
-  await openLink(phone, COLLECTION_URL);
-  await phone.saveScreenshot('copy-collection');
-  await phone.tap(phone.findControl(/^Add all/));
-  await phone.saveScreenshot('copy-collection-added');
-  await phone.tap('Back');
+async function captureSaveCopy(driver: AppDriver): Promise<void> {
+  await openLink(driver, 'See you at training');
+  await driver.saveScreenshot('copy-no-link');
+  await driver.tapTarget('Close');
+  await openLink(driver, 'https://pindown.example/p/aB3dE5gH7k');
+  await driver.saveScreenshot('copy-stopped');
+  await driver.tapTarget('Back');
+  await openLink(driver, PLAY_URL);
+  await driver.saveScreenshot('copy-play');
+  await driver.tapTarget('Back');
+  await openLink(driver, COLLECTION_URL);
+  await driver.saveScreenshot('copy-collection');
+  await driver.tapTarget(driver.findControl(/^Add all/));
+  await driver.saveScreenshot('copy-collection-added');
+  await driver.tapTarget('Back');
 }
 
-async function captureSharedLinks(phone: Phone): Promise<void> {
-  await phone.tap('Settings');
-  await phone.tap('Shared links');
-  await phone.saveScreenshot('shared-links');
-  await phone.tap('Stop sharing Horns pin-down');
-  await phone.saveScreenshot('share-stop');
-  await phone.tap('Stop sharing');
-  await phone.saveScreenshot('share-stop-collection-offer');
+async function captureSharedLinks(driver: AppDriver): Promise<void> {
+  await driver.tapTarget('Settings');
+  await driver.tapTarget('Shared links');
+  await driver.saveScreenshot('shared-links');
+  await driver.tapTarget('Stop sharing Horns pin-down');
+  await driver.saveScreenshot('share-stop');
+  await driver.tapTarget('Stop sharing');
+  await driver.saveScreenshot('share-stop-collection-offer');
 }
 
-export async function captureSharing(phone: Phone): Promise<void> {
-  await phone.openApp('sample&pro&api=fake');
-  await capturePlayLink(phone);
-  await captureCollectionLink(phone);
-  await captureSaveCopy(phone);
-  await captureSharedLinks(phone);
+export async function captureSharing(driver: AppDriver): Promise<void> {
+  await driver.openApp('sample&pro&api=fake');
+  await capturePlayLink(driver);
+  await captureCollectionLink(driver);
+  await captureSaveCopy(driver);
+  await captureSharedLinks(driver);
 
-  await phone.openApp('sample&pro&api=offline');
-  await phone.tap('Horns pin-down');
-  await phone.tap('Share');
-  await phone.saveScreenshot('share-offline');
+  await driver.openApp('sample&pro&api=offline');
+  await driver.tapTarget('Horns pin-down');
+  await driver.tapTarget('Share');
+  await driver.saveScreenshot('share-offline');
 }

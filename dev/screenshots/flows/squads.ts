@@ -1,4 +1,4 @@
-import type { Phone } from '@/dev/screenshots/phone';
+import type { AppDriver } from '@/dev/screenshots/appDriver';
 
 const PASTED_LIST =
   '#5 Priya Nair PG\nElla Fox, 8\n00 Mia Chen C\n12 Sofia Rossi SF\nAva Brooks\nJo Park';
@@ -13,51 +13,51 @@ const PASTED_TABLE = [
 ].join('\n');
 const TABLE_WITH_AGES = 'Priya Nair\t13\t5\tPG\nElla Fox\t12\t8\tSF\nMia Chen\t14\t32\tC';
 
-export async function captureSquads(phone: Phone): Promise<void> {
-  await phone.openApp('api=fake');
-  await phone.tap('Squads');
-  await phone.saveScreenshot('squads-empty');
-  await phone.tap('New squad');
-  await phone.fillField('Team name', 'Harbour U12');
-  await phone.saveScreenshot('squad-new');
-  await phone.tap('Create squad');
-  await phone.saveScreenshot('squad-edit-empty');
+export async function captureSquads(driver: AppDriver): Promise<void> {
+  await driver.openApp('api=fake');
+  await driver.tapTarget('Squads');
+  await driver.saveScreenshot('squads-empty');
+  await driver.tapTarget('New squad');
+  await driver.fillField('Team name', 'Harbour U12');
+  await driver.saveScreenshot('squad-new');
+  await driver.tapTarget('Create squad');
+  await driver.saveScreenshot('squad-edit-empty');
 
-  await phone.openApp('sample&api=fake');
-  await phone.tap('Squads');
-  await phone.saveScreenshot('squads');
-  await phone.tap('Riverside U14');
-  await phone.saveScreenshot('squad-edit');
+  await driver.openApp('sample&api=fake');
+  await driver.tapTarget('Squads');
+  await driver.saveScreenshot('squads');
+  await driver.tapTarget('Riverside U14');
+  await driver.saveScreenshot('squad-edit');
 
-  await phone.tap('Add player');
-  await phone.fillField('Name', 'Priya Nair');
-  await phone.fillField('Number', '7');
-  await phone.tap('Save');
-  await phone.saveScreenshot('squad-player-duplicate');
-  await phone.tap('Close');
-  await phone.tap('Discard');
+  await driver.tapTarget('Add player');
+  await driver.fillField('Name', 'Priya Nair');
+  await driver.fillField('Number', '7');
+  await driver.tapTarget('Save');
+  await driver.saveScreenshot('squad-player-duplicate');
+  await driver.tapTarget('Close');
+  await driver.tapTarget('Discard');
 
-  await phone.tap('Paste a list');
-  await phone.fillField('One player a line', PASTED_LIST);
-  await phone.saveScreenshot('roster-paste');
-  await phone.tap('Preview players');
-  await phone.saveScreenshot('roster-preview');
-  await phone.tap('Fix 5 rows');
-  await phone.saveScreenshot('roster-row');
-  await phone.tap('Close');
+  await driver.tapTarget('Paste a list');
+  await driver.fillField('One player a line', PASTED_LIST);
+  await driver.saveScreenshot('roster-paste');
+  await driver.tapTarget('Preview players');
+  await driver.saveScreenshot('roster-preview');
+  await driver.tapTarget('Fix 5 rows');
+  await driver.saveScreenshot('roster-row');
+  await driver.tapTarget('Close');
 
-  await phone.tap('Edit text');
-  await phone.fillField('One player a line', PASTED_TABLE);
-  await phone.tap('Preview players');
-  await phone.saveScreenshot('roster-table');
-  await phone.tap('Nombre: Name');
-  await phone.saveScreenshot('roster-column-role');
-  await phone.tap('Close');
+  await driver.tapTarget('Edit text');
+  await driver.fillField('One player a line', PASTED_TABLE);
+  await driver.tapTarget('Preview players');
+  await driver.saveScreenshot('roster-table');
+  await driver.tapTarget('Nombre: Name');
+  await driver.saveScreenshot('roster-column-role');
+  await driver.tapTarget('Close');
 
-  await phone.tap('Edit text');
-  await phone.fillField('One player a line', TABLE_WITH_AGES);
-  await phone.tap('Preview players');
-  await phone.saveScreenshot('roster-two-number-columns');
-  await phone.tap('Choose numbers');
-  await phone.saveScreenshot('roster-number-column');
+  await driver.tapTarget('Edit text');
+  await driver.fillField('One player a line', TABLE_WITH_AGES);
+  await driver.tapTarget('Preview players');
+  await driver.saveScreenshot('roster-two-number-columns');
+  await driver.tapTarget('Choose numbers');
+  await driver.saveScreenshot('roster-number-column');
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { indexById } from '@/domain/arrays';
 import { describeBackupState, getBackupOfferPlayCount } from '@/domain/backup/backupStatus';
-import { indexById } from '@/domain/library/indexById';
 import { buildPlay } from '@/tests/support/builders';
 
 const NOW = new Date(2027, 0, 7, 0, 30);

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
+import { indexById } from '@/domain/arrays';
 import { describeLosses } from '@/domain/backup/describeLosses';
-import { indexById } from '@/domain/library/indexById';
 import { EMPTY_LIBRARY } from '@/domain/schemas/library';
 import { buildGame, buildPlay, buildSquad } from '@/tests/support/builders';
 

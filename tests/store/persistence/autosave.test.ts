@@ -3,8 +3,8 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { readStoredData } from '@/services/storage/readStoredData';
 import { flushAutosave } from '@/store/persistence/autosave';
-import { deletePlays } from '@/store/plays/deleteThunks';
 import { playAdded, playRemoved, publicationChanged } from '@/store/plays/playsSlice';
+import { deletePlays } from '@/store/plays/playThunks';
 import { buildPlay, buildSquad } from '@/tests/support/builders';
 import { createTestStore } from '@/tests/support/createTestStore';
 import {

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { duplicatePlay } from '@/domain/play/createPlay';
 import { collectionAdded } from '@/store/collections/collectionsSlice';
-import { deletePlays } from '@/store/plays/deleteThunks';
+import { deletePlays } from '@/store/plays/playThunks';
 import { acceptCollectionUpdates, hideLinkNames } from '@/store/sharing/rewriteLinks';
 import { buildScene, buildToken } from '@/tests/support/builders';
 import { createTestStore } from '@/tests/support/createTestStore';

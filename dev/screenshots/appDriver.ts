@@ -19,7 +19,7 @@ const MOVES_PER_SEGMENT = 8;
 const LOAD_TIMEOUT_MS = 600_000;
 
 /** Drives the dev entry in Chromium by touch, and saves screenshots of it. */
-export class Phone {
+export class AppDriver {
   constructor(
     readonly page: Page,
     private readonly session: CDPSession,
@@ -41,20 +41,20 @@ export class Phone {
     );
   }
 
-  async tap(target: TouchTarget): Promise<void> {
+  async tapTarget(target: TouchTarget): Promise<void> {
     if (typeof target === 'string') await this.findControl(target).tap();
     else if ('x' in target) await this.page.touchscreen.tap(target.x, target.y);
     else await target.tap();
   }
 
-  async longPress(target: TouchTarget): Promise<void> {
+  async longPressTarget(target: TouchTarget): Promise<void> {
     await this.dispatchTouch('touchStart', [await this.resolvePoint(target)]);
     await this.page.waitForTimeout(LONG_PRESS_DURATION_MS);
     await this.dispatchTouch('touchEnd', []);
   }
 
-  /** Drags one finger from `start` through each of `waypoints`. */
-  async drag(start: TouchTarget, ...waypoints: ScreenPoint[]): Promise<void> {
+  /** Drags one pointer from `start` through each of `waypoints`. */
+  async dragPointer(start: TouchTarget, ...waypoints: ScreenPoint[]): Promise<void> {
     let from = await this.resolvePoint(start);
     await this.dispatchTouch('touchStart', [from]);
     for (const to of waypoints) {
@@ -66,7 +66,7 @@ export class Phone {
       }
       from = to;
     }
-    // Lifting a moving finger starts a fling, and Chromium ignores the tap that ends one.
+    // Lifting a moving pointer starts a fling, and Chromium ignores the tap that ends one.
     await this.page.waitForTimeout(ANIMATION_DURATION_MS);
     await this.dispatchTouch('touchEnd', []);
   }
@@ -78,6 +78,15 @@ export class Phone {
       .getByRole('textbox', options)
       .or(this.page.getByRole('searchbox', options))
       .fill(text);
+  }
+
+  /** Puts every play of My plays in a new collection. */
+  async createCollection(name: string): Promise<void> {
+    await this.tapTarget('Select');
+    await this.tapTarget('Select all');
+    await this.tapTarget('Collection');
+    await this.fillField('Collection name', name);
+    await this.tapTarget('Create collection');
   }
 
   async saveScreenshot(name: string): Promise<void> {

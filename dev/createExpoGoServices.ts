@@ -8,8 +8,7 @@ import Constants from 'expo-constants';
 import { printToFileAsync } from 'expo-print';
 import { DevSettings } from 'react-native';
 
-import { createDevApiClient } from './createDevApiClient';
-import { createDevBilling } from './createDevBilling';
+import { createDevApiClient, createDevBilling } from './devServices';
 import { seedSampleData } from './sampleData/seedSampleData';
 
 async function resetStorage({ hasSampleData }: { hasSampleData: boolean }): Promise<void> {
@@ -31,7 +30,7 @@ async function printPdfAsBase64(html: string, paper: Paper): Promise<FileContent
  * Creates the release's services, except for what Expo Go lacks: a store, and printed files.
  * `EXPO_PUBLIC_SAMPLE_DATA=1 npm run dev` fills an empty app with sample data.
  */
-export async function createPhoneServices(): Promise<Services> {
+export async function createExpoGoServices(): Promise<Services> {
   DevSettings.addMenuItem('Reset to sample data', () => resetStorage({ hasSampleData: true }));
   DevSettings.addMenuItem('Erase all data', () => resetStorage({ hasSampleData: false }));
   if (process.env.EXPO_PUBLIC_SAMPLE_DATA) await seedSampleData(AsyncStorage);
