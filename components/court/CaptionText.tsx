@@ -25,6 +25,7 @@ export function CaptionText({
         isBold || isDimmed ? (
           <NativeText
             key={index}
+            cssInterop={false}
             style={[
               isBold && { fontFamily: fontFamilies.bold },
               isDimmed && { color: colours[secondary] },

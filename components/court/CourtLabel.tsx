@@ -15,6 +15,7 @@ export function CourtText({
 }: Pick<Label, 'text' | 'colour' | 'fontSize'>): ReactElement {
   return (
     <Text
+      cssInterop={false}
       allowFontScaling={false}
       selectable={false}
       numberOfLines={1}

@@ -62,6 +62,8 @@ export function Text({
   };
   return (
     <NativeText
+      // NativeWind would wrap even a text that has no classes.
+      cssInterop={textProps.className !== undefined}
       allowFontScaling={fixedScale === null}
       style={[variantStyle, variant === 'overline' && OVERLINE_STYLE, style]}
       {...textProps}

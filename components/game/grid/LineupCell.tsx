@@ -1,7 +1,7 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 
+import { getIconGlyph, ICON_FONT_FAMILY } from '@/components/ui/Icon';
 import { colours } from '@/constants/theme';
 
 export type CellState = 'onCourt' | 'benched' | 'absent';
@@ -16,9 +16,9 @@ interface LineupCellProps {
 
 const CELL_PADDING = 3;
 const GLYPHS: Record<CellState, string> = {
-  onCourt: String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap.check)),
+  onCourt: getIconGlyph('check'),
   benched: '',
-  absent: String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap.texture)),
+  absent: getIconGlyph('texture'),
 };
 
 /**
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   square: {
     borderRadius: 8,
     flex: 1,
-    fontFamily: MaterialCommunityIcons.getFontFamily(),
+    fontFamily: ICON_FONT_FAMILY,
     overflow: 'hidden',
     textAlign: 'center',
   },
