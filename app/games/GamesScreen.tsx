@@ -7,12 +7,12 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { EmptyPlaceholder } from '@/components/shared/EmptyPlaceholder';
 import { NewSquadSheet } from '@/components/squad/NewSquadSheet';
 import { Button } from '@/components/ui/Button';
-import { useAppSelector } from '@/hooks/storeHooks';
+import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { selectAllGames, selectDefaultGameSquad } from '@/store/games/gameSelectors';
 
 export function GamesScreen(): ReactElement {
-  const games = useAppSelector(selectAllGames);
-  const defaultSquad = useAppSelector(selectDefaultGameSquad);
+  const games = useFocusedSelector(selectAllGames);
+  const defaultSquad = useFocusedSelector(selectDefaultGameSquad);
   const [sheet, setSheet] = useState<'newGame' | 'newSquad' | null>(null);
   const createAction = {
     label: defaultSquad ? 'New game' : 'Create your squad',

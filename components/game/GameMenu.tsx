@@ -20,13 +20,38 @@ interface GameMenuProps {
   squad: SquadRecord;
 }
 
+type GameOverlay = 'options' | 'edit' | 'delete';
+
 /** The "⋯" button of a game, with the overlays that it opens. */
-export function GameMenu({ gameId, squad }: GameMenuProps): ReactElement | null {
+export function GameMenu(props: GameMenuProps): ReactElement {
+  const [overlay, setOverlay] = useState<GameOverlay | null>(null);
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        label="Game options"
+        onPress={() => setOverlay('options')}
+      />
+      {overlay && <GameOverlays {...props} overlay={overlay} setOverlay={setOverlay} />}
+    </>
+  );
+}
+
+interface GameOverlaysProps extends GameMenuProps {
+  overlay: GameOverlay;
+  setOverlay: (overlay: GameOverlay | null) => void;
+}
+
+function GameOverlays({
+  gameId,
+  squad,
+  overlay,
+  setOverlay,
+}: GameOverlaysProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const game = useAppSelector((state) => state.games[gameId]);
   const navigation = useNavigation();
   const copyText = useCopyText('Rotation');
-  const [overlay, setOverlay] = useState<'options' | 'edit' | 'delete' | null>(null);
   if (!game) return null;
 
   const { opponent } = game;
@@ -47,11 +72,6 @@ export function GameMenu({ gameId, squad }: GameMenuProps): ReactElement | null 
 
   return (
     <>
-      <IconButton
-        icon="dots-horizontal"
-        label="Game options"
-        onPress={() => setOverlay('options')}
-      />
       <OptionsSheet
         isOpen={overlay === 'options'}
         title={`vs ${opponent}`}
