@@ -23,8 +23,8 @@ export function reorderScene(fromIndex: number, toIndex: number): AppThunk {
 export function moveShownScene(fromStripIndex: number, toStripIndex: number): AppThunk {
   return (dispatch, getState) => {
     const play = selectOpenPlay(getState());
-    if (!play) return;
-    const fromIndex = getItem(selectShownSceneIndices(getState()), fromStripIndex);
+    const fromIndex = selectShownSceneIndices(getState())[fromStripIndex];
+    if (!play || fromIndex === undefined) return;
     let toIndex = fromIndex + toStripIndex - fromStripIndex;
     while (toIndex !== fromIndex && !canMoveScene(play, fromIndex, toIndex)) {
       toIndex += Math.sign(fromIndex - toIndex);

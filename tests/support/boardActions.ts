@@ -91,10 +91,12 @@ export async function dragOnCourt(start: Point, ...points: Point[]) {
   ]);
 }
 
-/** Holds the thumbnail at `stripIndex`, and drags it by `translationX` points. */
+const STRIP_CELL_WIDTH = 55;
+
+/** Holds the thumbnail at `stripIndex` of those in view, and drags it by `translationX` points. */
 export async function dragScene(stripIndex: number, translationX: number) {
-  await fireGesture(`reorder-${stripIndex}`, [
-    { state: State.ACTIVE, translationX: 0 },
+  await fireGesture('reorder-cell', [
+    { state: State.ACTIVE, x: (stripIndex + 0.5) * STRIP_CELL_WIDTH, translationX: 0 },
     { state: State.ACTIVE, translationX },
   ]);
 }

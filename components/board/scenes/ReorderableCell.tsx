@@ -1,6 +1,6 @@
 import { createContext, type ReactElement, use, useMemo } from 'react';
 import type { CellRendererProps } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -21,7 +21,6 @@ interface ReorderableCells {
   /** In points. */
   cellWidth: number;
   drag: SharedValue<CellDrag | null>;
-  onReorder: (fromIndex: number, toIndex: number) => void;
 }
 
 /** `FlatList` passes no props of ours to its cells. */
@@ -36,36 +35,54 @@ function getCellOffset(index: number, cellWidth: number, drag: CellDrag | null):
   return index < drag.fromIndex && index >= drag.toIndex ? cellWidth : 0;
 }
 
-/** A cell of a horizontal `FlatList` that can be long-pressed and dragged to another index. */
+interface ReorderGestureOptions extends ReorderableCells {
+  /** In points. */
+  scrollOffset: SharedValue<number>;
+  onReorder: (fromIndex: number, toIndex: number) => void;
+}
+
+/** Returns the list's gesture: a long press on a cell, then a drag to another index. */
+export function useReorderGesture({
+  cellWidth,
+  drag,
+  scrollOffset,
+  onReorder,
+}: ReorderGestureOptions): PanGesture {
+  const { device } = useServices();
+  return useMemo(() => {
+    const playHaptic = (): void => device.playLightHaptic();
+    return Gesture.Pan()
+      .withTestId('reorder-cell')
+      .activateAfterLongPress(LONG_PRESS_DELAY_MS)
+      .onStart((event) => {
+        const index = Math.floor((scrollOffset.get() + event.x) / cellWidth);
+        drag.set({ fromIndex: index, toIndex: index, offsetX: 0 });
+        scheduleOnRN(playHaptic);
+      })
+      .onUpdate(({ translationX }) => {
+        const fromIndex = drag.get()?.fromIndex;
+        if (fromIndex === undefined) return;
+        const toIndex = fromIndex + Math.round(translationX / cellWidth);
+        drag.set({ fromIndex, toIndex, offsetX: translationX });
+      })
+      .onEnd((_event, isCompleted) => {
+        const lastDrag = drag.get();
+        if (isCompleted && lastDrag) scheduleOnRN(onReorder, lastDrag.fromIndex, lastDrag.toIndex);
+        drag.set(null);
+      });
+  }, [cellWidth, device, drag, onReorder, scrollOffset]);
+}
+
+/** A cell of a horizontal `FlatList` that follows the list's reorder gesture. */
 export function ReorderableCell<Item>({
   index,
   style,
   onLayout,
   children,
 }: CellRendererProps<Item>): ReactElement {
-  const { device } = useServices();
   const cells = use(ReorderableCellsContext);
   if (!cells) throw new Error('ReorderableCell requires a ReorderableCellsContext ancestor');
-  const { cellWidth, drag, onReorder } = cells;
-
-  const gesture = useMemo(() => {
-    const playHaptic = (): void => device.playLightHaptic();
-    return Gesture.Pan()
-      .withTestId(`reorder-${index}`)
-      .activateAfterLongPress(LONG_PRESS_DELAY_MS)
-      .onStart(() => {
-        drag.set({ fromIndex: index, toIndex: index, offsetX: 0 });
-        scheduleOnRN(playHaptic);
-      })
-      .onUpdate((event) => {
-        const toIndex = index + Math.round(event.translationX / cellWidth);
-        drag.set({ fromIndex: index, toIndex, offsetX: event.translationX });
-      })
-      .onEnd((_event, isCompleted) => {
-        if (isCompleted) scheduleOnRN(onReorder, index, drag.get()?.toIndex ?? index);
-        drag.set(null);
-      });
-  }, [cellWidth, device, drag, index, onReorder]);
+  const { cellWidth, drag } = cells;
 
   const animatedStyle = useAnimatedStyle(() => {
     const isDragging = drag.get()?.fromIndex === index;
@@ -79,10 +96,8 @@ export function ReorderableCell<Item>({
   });
 
   return (
-    <GestureDetector gesture={gesture}>
-      <Animated.View style={[style, animatedStyle]} onLayout={onLayout}>
-        {children}
-      </Animated.View>
-    </GestureDetector>
+    <Animated.View style={[style, animatedStyle]} onLayout={onLayout}>
+      {children}
+    </Animated.View>
   );
 }

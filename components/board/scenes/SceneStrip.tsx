@@ -7,11 +7,12 @@ import {
   type NativeSyntheticEvent,
   StyleSheet,
 } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
 
 import { clampValue } from '@/domain/geometry/points';
-import { useAppSelector, useAppStore } from '@/hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import {
   selectOpenPlay,
   selectShownSceneIndices,
@@ -20,7 +21,12 @@ import {
 import { moveShownScene } from '@/store/board/sceneThunks';
 import type { RootState } from '@/store/rootReducer';
 
-import { type CellDrag, ReorderableCell, ReorderableCellsContext } from './ReorderableCell';
+import {
+  type CellDrag,
+  ReorderableCell,
+  ReorderableCellsContext,
+  useReorderGesture,
+} from './ReorderableCell';
 import { SceneThumbnail } from './SceneThumbnail';
 
 // In points.
@@ -40,7 +46,7 @@ function selectShownSceneIds(state: RootState): string[] {
 
 /** Each thumbnail reads its own scene, so an edit within a scene does not render the list. */
 export function SceneStrip({ isNarrow }: { isNarrow: boolean }): ReactElement {
-  const store = useAppStore();
+  const dispatch = useAppDispatch();
   const sceneIds = useAppSelector(selectShownSceneIds, shallowEqual);
   const currentIndex = useAppSelector(selectStripIndex);
   const isFullCourt = useAppSelector((state) => selectOpenPlay(state)?.courtSide === 'FULL');
@@ -48,16 +54,14 @@ export function SceneStrip({ isNarrow }: { isNarrow: boolean }): ReactElement {
   const listRef = useRef<FlatList<string>>(null);
   const viewport = useRef({ offset: 0, width: 0 });
   const drag = useSharedValue<CellDrag | null>(null);
+  const scrollOffset = useSharedValue(0);
 
-  const cells = useMemo(
-    () => ({
-      cellWidth,
-      drag,
-      onReorder: (fromIndex: number, toIndex: number): void =>
-        store.dispatch(moveShownScene(fromIndex, toIndex)),
-    }),
-    [cellWidth, drag, store],
+  const cells = useMemo(() => ({ cellWidth, drag }), [cellWidth, drag]);
+  const onReorder = useCallback(
+    (fromIndex: number, toIndex: number) => dispatch(moveShownScene(fromIndex, toIndex)),
+    [dispatch],
   );
+  const gesture = useReorderGesture({ ...cells, scrollOffset, onReorder });
   const renderThumbnail = useCallback(
     ({ item, index }: ListRenderItemInfo<string>) => (
       <SceneThumbnail sceneId={item} sceneNumber={index + 1} width={cellWidth} />
@@ -82,30 +86,33 @@ export function SceneStrip({ isNarrow }: { isNarrow: boolean }): ReactElement {
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     viewport.current.offset = event.nativeEvent.contentOffset.x;
+    scrollOffset.set(viewport.current.offset);
   }
 
   return (
     <ReorderableCellsContext value={cells}>
-      <FlatList
-        ref={listRef}
-        testID="scene-strip"
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.list}
-        contentContainerStyle={styles.content}
-        data={sceneIds}
-        keyExtractor={String}
-        renderItem={renderThumbnail}
-        CellRendererComponent={ReorderableCell}
-        getItemLayout={(_, index) => ({ index, length: cellWidth, offset: index * cellWidth })}
-        initialNumToRender={INITIAL_CELL_COUNT}
-        windowSize={WINDOW_SIZE}
-        // Android clips by layout position, and would hide a cell that a drag moves into view.
-        removeClippedSubviews={false}
-        onLayout={handleLayout}
-        onScroll={handleScroll}
-        onContentSizeChange={revealCurrentScene}
-      />
+      <GestureDetector gesture={gesture}>
+        <FlatList
+          ref={listRef}
+          testID="scene-strip"
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.list}
+          contentContainerStyle={styles.content}
+          data={sceneIds}
+          keyExtractor={String}
+          renderItem={renderThumbnail}
+          CellRendererComponent={ReorderableCell}
+          getItemLayout={(_, index) => ({ index, length: cellWidth, offset: index * cellWidth })}
+          initialNumToRender={INITIAL_CELL_COUNT}
+          windowSize={WINDOW_SIZE}
+          // Android clips by layout position, and would hide a cell that a drag moves into view.
+          removeClippedSubviews={false}
+          onLayout={handleLayout}
+          onScroll={handleScroll}
+          onContentSizeChange={revealCurrentScene}
+        />
+      </GestureDetector>
     </ReorderableCellsContext>
   );
 }

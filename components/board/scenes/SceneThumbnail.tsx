@@ -71,11 +71,13 @@ export const SceneThumbnail = memo(function SceneThumbnail({
       className={`rounded-control border-2 p-0.5 active:opacity-60 ${isCurrent ? 'border-brand' : 'border-transparent'}`}
     >
       <ScenePicture sceneId={sceneId} width={width - FRAME_WIDTH} />
-      <View className="absolute bottom-0.5 left-0.5 h-4 min-w-4 items-center justify-center rounded-md bg-card px-1">
-        <Text variant="caption" allowFontScaling={false}>
-          {sceneNumber}
-        </Text>
-      </View>
+      <Text
+        variant="caption"
+        allowFontScaling={false}
+        className="absolute bottom-0.5 left-0.5 min-w-4 overflow-hidden rounded-md bg-card px-1 py-px text-center"
+      >
+        {sceneNumber}
+      </Text>
       {hasBlockedAction && (
         <View className="absolute right-0 top-0 h-[18px] w-[18px] items-center justify-center rounded-full bg-warning">
           <Icon name="exclamation-thick" size={13} colour="card" />
