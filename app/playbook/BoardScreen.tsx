@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useLayoutEffect } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
 import { Board } from '@/components/board/Board';
@@ -6,13 +7,13 @@ import { DetailHeader } from '@/components/layout/DetailHeader';
 import { Screen } from '@/components/layout/Screen';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useServices } from '@/hooks/useServices';
-import { selectOpenPlay } from '@/store/board/boardSelectors';
+import { selectPlayMetadata } from '@/store/board/boardSelectors';
 import { boardClosed } from '@/store/board/boardSlice';
 import { openBoard } from '@/store/board/openBoard';
 import { flushAutosave } from '@/store/persistence/autosave';
 
 function OpenBoard(): ReactElement {
-  const play = useAppSelector(selectOpenPlay);
+  const play = useAppSelector(selectPlayMetadata, shallowEqual);
   return play ? <Board play={play} /> : <DetailHeader title="" />;
 }
 

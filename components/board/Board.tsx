@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Play } from '@/domain/schemas/play';
-import { useAppSelector } from '@/hooks/storeHooks';
+import type { PlayMetadata } from '@/store/board/boardSelectors';
 
 import { getBoardLayout } from './boardLayout';
 import { CourtArea } from './court/CourtArea';
@@ -14,9 +13,9 @@ import { BoardSheets } from './sheets/BoardSheets';
 import { Slot } from './slot/Slot';
 import { Toolbar } from './toolbar/Toolbar';
 
-export function Board({ play }: { play: Play }): ReactElement {
+/** The parts that show scenes select them themselves, so an edit renders only those. */
+export function Board({ play }: { play: PlayMetadata }): ReactElement {
   const insets = useSafeAreaInsets();
-  const sceneIndex = useAppSelector((state) => state.board.sceneIndex);
   const { id, name, format, courtSide, options } = play;
   const layout = getBoardLayout(useWindowDimensions(), insets, play);
   const { isLandscape } = layout;
@@ -25,7 +24,7 @@ export function Board({ play }: { play: Play }): ReactElement {
     <View className={isLandscape ? 'px-1' : 'px-3'}>
       {options.length > 0 && <OptionBar options={options} />}
       <View style={{ height: layout.slotHeight }}>
-        <Slot play={play} sceneIndex={sceneIndex} isCompact={layout.isSlotCompact} />
+        <Slot isCompact={layout.isSlotCompact} />
       </View>
     </View>
   );
@@ -45,7 +44,7 @@ export function Board({ play }: { play: Play }): ReactElement {
         className={`flex-1 ${isLandscape ? 'flex-row' : ''}`}
         style={{ paddingBottom: isLandscape ? insets.bottom : 0 }}
       >
-        <CourtArea play={play} sceneIndex={sceneIndex} />
+        <CourtArea format={format} courtSide={courtSide} />
         {isLandscape ? (
           <View style={{ width: layout.controlsWidth }}>
             <ScrollView className="grow-0" alwaysBounceVertical={false}>
@@ -70,7 +69,7 @@ export function Board({ play }: { play: Play }): ReactElement {
           </View>
         )}
       </View>
-      <BoardSheets play={play} sceneIndex={sceneIndex} />
+      <BoardSheets />
     </>
   );
 }

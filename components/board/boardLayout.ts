@@ -41,7 +41,7 @@ function getToolButtonWidth(toolbarWidth: number): number {
 export function getBoardLayout(
   { width, height, fontScale }: ScaledSize,
   insets: EdgeInsets,
-  { format, courtSide, options }: Play,
+  { format, courtSide, options }: Pick<Play, 'format' | 'courtSide' | 'options'>,
 ): BoardLayout {
   const isLandscape = width > height;
   const isFullCourt = format === 'FIVE' && courtSide === 'FULL';

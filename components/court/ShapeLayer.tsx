@@ -1,32 +1,37 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
+import Svg from 'react-native-svg';
 
-import { DiagramView } from '@/components/diagram/DiagramView';
+import { DiagramView, renderShape } from '@/components/diagram/DiagramView';
 import type { CourtView } from '@/domain/court/courtView';
 import type { Shape } from '@/domain/diagram/shapes';
 
-interface ShapeLayerProps {
-  shapes: Shape[];
+interface LayerProps {
   view: CourtView;
   /** Points per view unit. */
   scale: number;
 }
 
 /** Android redraws a whole `<Svg>` on any change, so each part that changes has its own layer. */
-export const ShapeLayer = memo(function ShapeLayer({
-  shapes,
+export function SvgLayer({
   view: { width, height },
   scale,
-}: ShapeLayerProps): ReactElement {
+  children,
+}: PropsWithChildren<LayerProps>): ReactElement {
   return (
     <View aria-hidden className="pointer-events-none absolute">
-      <DiagramView
-        diagram={{ width, height, shapes }}
-        width={width * scale}
-        height={height * scale}
-      />
+      <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
+        {children}
+      </Svg>
     </View>
   );
+}
+
+export const ShapeLayer = memo(function ShapeLayer({
+  shapes,
+  ...layer
+}: LayerProps & { shapes: Shape[] }): ReactElement {
+  return <SvgLayer {...layer}>{shapes.map(renderShape)}</SvgLayer>;
 });
 
 interface CentredShapesProps {

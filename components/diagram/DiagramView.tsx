@@ -45,7 +45,7 @@ const TextView = memo(function TextView({ text, x, y, fill, fontSize }: TextShap
   );
 });
 
-function renderShape(shape: Shape, index: number): ReactElement {
+export function renderShape(shape: Shape, index: number): ReactElement {
   switch (shape.kind) {
     case 'group':
       return (

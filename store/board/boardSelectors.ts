@@ -9,6 +9,16 @@ export function selectOpenPlay({ board, plays }: RootState): Play | undefined {
   return board.playId === null ? undefined : (board.draftPlay ?? plays[board.playId]);
 }
 
+export type PlayMetadata = Pick<Play, 'id' | 'name' | 'format' | 'courtSide' | 'options'>;
+
+/** Compared with `shallowEqual`, it stays the same through an edit to the scenes. */
+export function selectPlayMetadata(state: RootState): PlayMetadata | undefined {
+  const play = selectOpenPlay(state);
+  if (!play) return undefined;
+  const { id, name, format, courtSide, options } = play;
+  return { id, name, format, courtSide, options };
+}
+
 export function selectIsDraft({ board }: RootState): boolean {
   return board.draftPlay !== null;
 }

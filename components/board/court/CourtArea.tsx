@@ -1,19 +1,33 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { type LayoutRectangle, View } from 'react-native';
 
-import { createCourtView } from '@/domain/court/courtView';
+import { type CourtView, createCourtView } from '@/domain/court/courtView';
 import type { Play } from '@/domain/schemas/play';
 import { useAppSelector } from '@/hooks/storeHooks';
+import { selectOpenPlay } from '@/store/board/boardSelectors';
 
 import { EditableCourt } from './EditableCourt';
 import { OutOfViewChips } from './OutOfViewChips';
 import { PlayingCourt } from './PlayingCourt';
 
-/** Scales the court to fit the space that the bars leave. */
-export function CourtArea({ play, sceneIndex }: { play: Play; sceneIndex: number }): ReactElement {
-  const [area, setArea] = useState<LayoutRectangle | null>(null);
+function CurrentCourt({ view, scale }: { view: CourtView; scale: number }): ReactElement | null {
+  const play = useAppSelector(selectOpenPlay);
+  const sceneIndex = useAppSelector((state) => state.board.sceneIndex);
   const isEditing = useAppSelector((state) => state.board.playbackStatus === 'stopped');
-  const { format, courtSide } = play;
+  if (!play) return null;
+  const props = { play, sceneIndex, view };
+  if (!isEditing) return <PlayingCourt {...props} scale={scale} />;
+  return (
+    <>
+      <EditableCourt {...props} scale={scale} />
+      <OutOfViewChips {...props} />
+    </>
+  );
+}
+
+/** Scales the court to fit the space that the bars leave. */
+export function CourtArea({ format, courtSide }: Pick<Play, 'format' | 'courtSide'>): ReactElement {
+  const [area, setArea] = useState<LayoutRectangle | null>(null);
   // On a short phone the space between the bars is wider than it is high, even in portrait.
   const orientation = area && area.width > area.height ? 'landscape' : 'portrait';
   const view = useMemo(
@@ -21,7 +35,6 @@ export function CourtArea({ play, sceneIndex }: { play: Play; sceneIndex: number
     [courtSide, format, orientation],
   );
   const scale = area ? Math.min(area.width / view.width, area.height / view.height) : 0;
-  const CurrentCourt = isEditing ? EditableCourt : PlayingCourt;
 
   return (
     <View
@@ -31,8 +44,7 @@ export function CourtArea({ play, sceneIndex }: { play: Play; sceneIndex: number
     >
       {scale > 0 && (
         <View className="absolute">
-          <CurrentCourt play={play} sceneIndex={sceneIndex} view={view} scale={scale} />
-          {isEditing && <OutOfViewChips play={play} sceneIndex={sceneIndex} view={view} />}
+          <CurrentCourt view={view} scale={scale} />
         </View>
       )}
     </View>

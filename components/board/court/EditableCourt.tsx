@@ -3,20 +3,16 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Court } from '@/components/court/Court';
-import { ShapeLayer } from '@/components/court/ShapeLayer';
 import type { TokenAction } from '@/components/court/TokenView';
 import { getResolvedScene } from '@/domain/actions/resolvePlay';
 import { getItem } from '@/domain/arrays';
 import type { CourtView } from '@/domain/court/courtView';
-import { buildDrawingShapes } from '@/domain/diagram/drawingShapes';
-import { buildOrderLetterShapes } from '@/domain/diagram/orderLetters';
-import { buildSelectionShapes } from '@/domain/diagram/selectionShapes';
-import { buildEndMarkerShapes } from '@/domain/diagram/tokenShapes';
 import type { Play } from '@/domain/schemas/play';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { sheetOpened } from '@/store/board/boardSlice';
 import { addNearCentre } from '@/store/board/gestureThunks';
 
+import { DrawingLayer } from './DrawingLayer';
 import { LiveStrokeLayer } from './LiveStrokeLayer';
 import { useCourtInput } from './useCourtInput';
 
@@ -48,7 +44,6 @@ function AccessibleAddButton({ view }: { view: CourtView }): ReactElement {
 export function EditableCourt({ play, sceneIndex, view, scale }: EditableCourtProps): ReactElement {
   const dispatch = useAppDispatch();
   const selectedId = useAppSelector((state) => state.board.selection?.drawingId);
-  const isMoveSelected = useAppSelector((state) => state.board.toolId === 'MOVE');
   const isPlacing = useAppSelector((state) => state.board.placementKind !== null);
   const resolved = getResolvedScene(play, sceneIndex);
   const selectedIndex = getItem(play.scenes, sceneIndex).drawings.findIndex(
@@ -56,17 +51,6 @@ export function EditableCourt({ play, sceneIndex, view, scale }: EditableCourtPr
   );
   const { gesture, frame, ...liveDrag } = useCourtInput(resolved, view, scale);
 
-  const shapes = useMemo(
-    () => [
-      ...(selectedIndex === -1
-        ? []
-        : buildSelectionShapes(resolved, selectedIndex, view, isMoveSelected)),
-      ...buildDrawingShapes(resolved, view),
-      ...buildEndMarkerShapes(resolved, view),
-      ...buildOrderLetterShapes(resolved, view),
-    ],
-    [isMoveSelected, resolved, selectedIndex, view],
-  );
   const tokenAction = useMemo(
     (): TokenAction => ({
       label: 'Edit',
@@ -85,7 +69,12 @@ export function EditableCourt({ play, sceneIndex, view, scale }: EditableCourtPr
           scale={scale}
           tokenAction={tokenAction}
         >
-          <ShapeLayer shapes={shapes} view={view} scale={scale} />
+          <DrawingLayer
+            resolved={resolved}
+            selectedIndex={selectedIndex}
+            view={view}
+            scale={scale}
+          />
           <LiveStrokeLayer view={view} scale={scale} {...liveDrag} />
           {isPlacing && <AccessibleAddButton view={view} />}
         </Court>

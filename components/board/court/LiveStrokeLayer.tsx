@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
-import Svg, { Path, type PathProps } from 'react-native-svg';
+import { Path, type PathProps } from 'react-native-svg';
 
+import { SvgLayer } from '@/components/court/ShapeLayer';
 import { MIN_TOUCH_TARGET } from '@/constants/layout';
 import { colours } from '@/constants/theme';
 import type { CourtView } from '@/domain/court/courtView';
@@ -48,20 +48,14 @@ export const LiveStrokeLayer = memo(function LiveStrokeLayer({
           strokeWidth: getStrokeWidth(style.width, view),
         };
   return (
-    <View aria-hidden className="pointer-events-none absolute">
-      <Svg
-        width={view.width * scale}
-        height={view.height * scale}
-        viewBox={`0 0 ${view.width} ${view.height}`}
-      >
-        <AnimatedPath
-          animatedProps={animatedProps}
-          fill="none"
-          strokeLinecap="round"
-          strokeLinejoin="round"
-          {...strokeProps}
-        />
-      </Svg>
-    </View>
+    <SvgLayer view={view} scale={scale}>
+      <AnimatedPath
+        animatedProps={animatedProps}
+        fill="none"
+        strokeLinecap="round"
+        strokeLinejoin="round"
+        {...strokeProps}
+      />
+    </SvgLayer>
   );
 });

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { getItem } from '@/domain/arrays';
-import type { Play } from '@/domain/schemas/play';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
-import { selectCurrentOption, selectSelectedDrawing } from '@/store/board/boardSelectors';
+import {
+  selectCurrentOption,
+  selectOpenPlay,
+  selectSelectedDrawing,
+} from '@/store/board/boardSelectors';
 import { sheetClosed } from '@/store/board/boardSlice';
 import { editPlay } from '@/store/board/editThunks';
 
@@ -17,16 +20,17 @@ import { EditTextSheet, NewTextSheet } from './TextSheet';
 import { TokenSheet } from './TokenSheet';
 
 /** Shows the sheet that the Board has open, if any. */
-export function BoardSheets({ play, sceneIndex }: { play: Play; sceneIndex: number }): ReactNode {
+export function BoardSheets(): ReactNode {
   const dispatch = useAppDispatch();
+  const play = useAppSelector(selectOpenPlay);
+  const sceneIndex = useAppSelector((state) => state.board.sceneIndex);
   const sheet = useAppSelector((state) => state.board.sheet);
   const drawing = useAppSelector(selectSelectedDrawing);
   const option = useAppSelector(selectCurrentOption);
   const closeSheet = (): void => void dispatch(sheetClosed());
+  if (!play || !sheet) return null;
 
-  switch (sheet?.kind) {
-    case undefined:
-      return null;
+  switch (sheet.kind) {
     case 'scene':
       return <SceneSheet play={play} sceneIndex={sceneIndex} onClose={closeSheet} />;
     case 'option':

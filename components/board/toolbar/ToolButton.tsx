@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { DiagramView } from '@/components/diagram/DiagramView';
@@ -18,7 +18,7 @@ const FULL_LABEL_WIDTH = 54;
 export type ToolGlyph =
   { iconName: IconName } | { arrowType: ArrowType } | { swatchColour: string };
 
-function ToolIcon({ glyph, colour }: { glyph: ToolGlyph; colour: ColourName }): ReactElement {
+function renderGlyph(glyph: ToolGlyph, colour: ColourName): ReactElement {
   if ('iconName' in glyph) return <Icon name={glyph.iconName} colour={colour} />;
   if ('swatchColour' in glyph) {
     return (
@@ -48,6 +48,30 @@ interface ToolButtonProps {
   onPress: () => void;
 }
 
+const ToolContent = memo(function ToolContent({
+  label,
+  glyph,
+  width,
+  isSelected,
+}: Pick<ToolButtonProps, 'label' | 'glyph' | 'width' | 'isSelected'>): ReactElement {
+  const colour = isSelected ? 'card' : 'foreground';
+  const labelScale = width / FULL_LABEL_WIDTH;
+  return (
+    <>
+      {renderGlyph(glyph, colour)}
+      <Text
+        variant="caption"
+        colour={colour}
+        numberOfLines={1}
+        maxFontSizeMultiplier={Math.max(1, Math.min(labelScale, MAX_COMPACT_FONT_SCALE))}
+        style={labelScale < 1 && { fontSize: typeScale.caption[0] * labelScale }}
+      >
+        {label}
+      </Text>
+    </>
+  );
+});
+
 export function ToolButton({
   label,
   accessibilityLabel = label,
@@ -57,8 +81,6 @@ export function ToolButton({
   isDisabled = false,
   onPress,
 }: ToolButtonProps): ReactElement {
-  const colour = isSelected ? 'card' : 'foreground';
-  const labelScale = width / FULL_LABEL_WIDTH;
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -72,16 +94,7 @@ export function ToolButton({
       className={`h-[46px] items-center justify-between rounded-control pb-1 pt-[5px] ${isSelected ? 'bg-brand' : ''} ${getPressableClassName(isDisabled)}`}
       style={{ width }}
     >
-      <ToolIcon glyph={glyph} colour={colour} />
-      <Text
-        variant="caption"
-        colour={colour}
-        numberOfLines={1}
-        maxFontSizeMultiplier={Math.max(1, Math.min(labelScale, MAX_COMPACT_FONT_SCALE))}
-        style={labelScale < 1 && { fontSize: typeScale.caption[0] * labelScale }}
-      >
-        {label}
-      </Text>
+      <ToolContent label={label} glyph={glyph} width={width} isSelected={isSelected} />
     </Pressable>
   );
 }

@@ -6,8 +6,11 @@ import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/storeHooks'
 import { sheetOpened, toolSelected } from '@/store/board/boardSlice';
 import { redoEdit, undoEdit } from '@/store/board/editThunks';
 
-import { ToolButton } from './ToolButton';
+import { ToolButton, type ToolGlyph } from './ToolButton';
 import { TOOL_OPTIONS } from './toolOptions';
+
+const UNDO_GLYPH: ToolGlyph = { iconName: 'undo' };
+const REDO_GLYPH: ToolGlyph = { iconName: 'redo' };
 
 interface ToolbarProps {
   /** In points. The buttons wrap into as many rows as they need. */
@@ -43,14 +46,14 @@ function HistoryButtons({ buttonWidth }: ToolbarProps): ReactElement {
     <>
       <ToolButton
         label="Undo"
-        glyph={{ iconName: 'undo' }}
+        glyph={UNDO_GLYPH}
         width={buttonWidth}
         isDisabled={!canUndo}
         onPress={() => dispatch(undoEdit())}
       />
       <ToolButton
         label="Redo"
-        glyph={{ iconName: 'redo' }}
+        glyph={REDO_GLYPH}
         width={buttonWidth}
         isDisabled={!canRedo}
         onPress={() => dispatch(redoEdit())}
