@@ -54,8 +54,12 @@ export function listIndices(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index);
 }
 
-export function removeDuplicates<T>(items: readonly T[]): T[] {
+export function removeDuplicates<T>(items: Iterable<T>): T[] {
   return [...new Set(items)];
+}
+
+export function sumValues(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
 }
 
 export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][] {

@@ -5,6 +5,13 @@ export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** Formats "A", "A and B" or "A, B and C". A longer list than `maxItemCount` ends in "and 3 more". */
+export function formatList(items: string[], maxItemCount = 12): string {
+  const parts = items.slice(0, maxItemCount);
+  if (items.length > parts.length) parts.push(`${items.length - parts.length} more`);
+  return parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('');
+}
+
 /** Cleans one typed or pasted line: composed accents, no invisible marks, single spaces, trimmed. */
 export function normalizeLine(text: string): string {
   return text

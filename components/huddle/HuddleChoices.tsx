@@ -5,7 +5,7 @@ import { getItem } from '@/domain/arrays';
 import { listFollowablePlayers } from '@/domain/playback/emphasis';
 import type { Play } from '@/domain/schemas/play';
 
-import { ChipRow } from './ChipRow';
+import { ChoiceRow } from './ChoiceRow';
 import type { HuddleLayout } from './huddleLayout';
 import type { HuddleState } from './useHuddle';
 
@@ -30,7 +30,7 @@ export const HuddleChoices = memo(function HuddleChoices({
     <View className={isCompact ? 'flex-row' : ''}>
       {plays.length > 1 && (
         <View className={isCompact ? 'flex-1' : ''}>
-          <ChipRow
+          <ChoiceRow
             label="Plays"
             icon="folder-outline"
             isNarrow={isNarrow}
@@ -44,7 +44,7 @@ export const HuddleChoices = memo(function HuddleChoices({
       )}
       {play.options.length > 0 && (
         <View className={isCompact ? 'flex-1' : ''}>
-          <ChipRow
+          <ChoiceRow
             label="Options"
             icon="source-branch"
             isNarrow={isNarrow}
@@ -57,7 +57,7 @@ export const HuddleChoices = memo(function HuddleChoices({
         </View>
       )}
       {layout.playerRowCount > 0 && players.length > 0 && (
-        <ChipRow
+        <ChoiceRow
           label="Player to follow"
           isGrid={layout.playerRowCount > 1}
           isNarrow={isNarrow}

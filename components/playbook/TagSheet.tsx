@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { DraftSheet } from '@/components/board/sheets/DraftSheet';
 import { Chip } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/TextField';
+import { removeDuplicates } from '@/domain/arrays';
 import { MAX_TAG_COUNT } from '@/domain/limits';
 import { addTags, getCommonTags, replaceCommonTags } from '@/domain/play/tags';
 import { getTags } from '@/domain/playbook/playList';
@@ -59,7 +60,7 @@ export function TagSheet({ plays, onClose, onSaved }: TagSheetProps): ReactEleme
         submitBehavior="submit"
       />
       <View className="flex-row flex-wrap gap-x-2">
-        {[...new Set([...libraryTags, ...selectedTags])].map((tag) => (
+        {removeDuplicates([...libraryTags, ...selectedTags]).map((tag) => (
           <Chip
             key={tag}
             label={tag}

@@ -1,5 +1,5 @@
 import { RECORD_SCHEMAS, type Library } from '@/domain/schemas/library';
-import { formatCount } from '@/domain/text';
+import { formatList, formatCount } from '@/domain/text';
 
 const MAX_LISTED_NAME_COUNT = 4;
 
@@ -51,13 +51,8 @@ export function describeLosses(replaced: Library, replacement: Library): string[
       namesByPrefix.set(prefix, names);
     }
     return [...namesByPrefix].map(
-      ([prefix, names]) => `${prefix}${formatCount(names.length, noun)}: ${formatNames(names)}`,
+      ([prefix, names]) =>
+        `${prefix}${formatCount(names.length, noun)}: ${formatList(names, MAX_LISTED_NAME_COUNT)}`,
     );
   });
-}
-
-function formatNames(names: string[]): string {
-  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
-  const remainingCount = names.length - MAX_LISTED_NAME_COUNT;
-  return remainingCount > 0 ? `${listedNames} and ${remainingCount} more` : listedNames;
 }

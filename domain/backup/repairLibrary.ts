@@ -1,4 +1,4 @@
-import { removeDuplicates, indexById } from '@/domain/arrays';
+import { listIndices, removeDuplicates, indexById } from '@/domain/arrays';
 import { MAX_JERSEY_NUMBER } from '@/domain/limits';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { Library } from '@/domain/schemas/library';
@@ -29,7 +29,7 @@ export function repairLibrary(library: Library): { library: Library; repairs: st
 /** Gives each player who repeats an earlier player's number the highest free one, while any is. */
 function renumberPlayers(squad: SquadRecord): { squad: SquadRecord; repairs: string[] } {
   const numbers = squad.players.map((player) => player.number);
-  const freeNumbers = Array.from({ length: MAX_JERSEY_NUMBER + 1 }, (_, number) => number).filter(
+  const freeNumbers = listIndices(MAX_JERSEY_NUMBER + 1).filter(
     (number) => !numbers.includes(number),
   );
   const repairs: string[] = [];

@@ -1,5 +1,5 @@
 import { findTokenIndex, isHolder, type SceneState } from '@/domain/actions/sceneState';
-import { getItem } from '@/domain/arrays';
+import { sumValues, getItem } from '@/domain/arrays';
 import { getBasket } from '@/domain/court/dimensions';
 import {
   clampValue,
@@ -93,7 +93,7 @@ function pressureBall(slots: Point[], ball: Point, basket: Point): Point[] {
   const weights = distances.map((distance) =>
     Math.max(1 - (distance - nearestDistance) / SHARED_BALL_MARGIN, 0),
   );
-  const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
+  const totalWeight = sumValues(weights);
   const onBallTarget = moveTowards(ball, basket, ON_BALL_DISTANCE);
   return slots.map((slot, index) => {
     const weight = getItem(weights, index);

@@ -7,10 +7,10 @@ import {
   resampleRange,
 } from '@/domain/rotation/columns';
 import { hasLineups } from '@/domain/rotation/planState';
-import { formatList } from '@/domain/rotation/planWarning';
 import type { Format } from '@/domain/schemas/common';
 import type { Game, GameRecord } from '@/domain/schemas/game';
 import type { SquadRecord } from '@/domain/schemas/squad';
+import { formatList } from '@/domain/text';
 
 import { setPlayerRange } from './planEdits';
 

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@/domain/arrays';
 import { LINEUP_SIZES } from '@/domain/format';
 import { isInRange } from '@/domain/rotation/columns';
 import type { ColumnRange, Game, GameRecord } from '@/domain/schemas/game';
@@ -40,7 +41,7 @@ export function removePlayerFromGame(game: GameRecord, playerId: PlayerId): Game
 
 export function addPlayersToGame(game: GameRecord, playerIds: PlayerId[]): GameRecord {
   return applyManualEdit(game, {
-    availableIds: [...new Set([...game.availableIds, ...playerIds])],
+    availableIds: removeDuplicates([...game.availableIds, ...playerIds]),
   });
 }
 

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@/domain/arrays';
 import { FORMAT_LABELS, LINEUP_SIZES } from '@/domain/format';
 import { describeRange, getColumnLabel, getPlayerRange } from '@/domain/rotation/columns';
 import { formatMinutes, getPlayerMinutes } from '@/domain/rotation/minutes';
@@ -46,7 +47,7 @@ export function formatRotationText(game: GameRecord, squad: SquadRecord): string
   });
 
   const minutesById = new Map(players.map(({ id }) => [id, getPlayerMinutes(game, id)]));
-  const minuteLines = [...new Set(minutesById.values())]
+  const minuteLines = removeDuplicates(minutesById.values())
     .sort((first, second) => second - first)
     .map(
       (minutes) =>

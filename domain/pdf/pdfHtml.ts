@@ -1,4 +1,4 @@
-import { getItem } from '@/domain/arrays';
+import { sumValues, getItem } from '@/domain/arrays';
 import { escapeMarkup } from '@/domain/diagram/svgMarkup';
 import { getThumbnailSceneIndex } from '@/domain/playbook/playList';
 import type { Result } from '@/domain/result';
@@ -106,7 +106,7 @@ export async function buildPdfHtml(
   await yieldToEventLoop();
   const encoder = new TextEncoder();
   const byteCounts = await mapInTimeSlices(parts, (part) => encoder.encode(part).length);
-  if (byteCounts.reduce((total, byteCount) => total + byteCount) > MAX_HTML_BYTES) {
+  if (sumValues(byteCounts) > MAX_HTML_BYTES) {
     return { ok: false, failure: { kind: 'pdfTooLarge' } };
   }
   await yieldToEventLoop();

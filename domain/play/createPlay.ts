@@ -2,7 +2,7 @@ import { getItem } from '@/domain/arrays';
 import { COURT_LENGTHS } from '@/domain/court/dimensions';
 import { createId } from '@/domain/ids';
 import { DEFAULT_PACE_MS, MAX_PLAY_NAME_LENGTH } from '@/domain/limits';
-import type { Format, Position } from '@/domain/schemas/common';
+import { positionSchema, type Format } from '@/domain/schemas/common';
 import type { CourtSide, Play, Point, Token } from '@/domain/schemas/play';
 import type { Player } from '@/domain/schemas/squad';
 
@@ -11,7 +11,7 @@ import { setDefence } from './defenceEdits';
 import type { DefenceId } from './defences';
 import { type Formation, type FormationPoint, FORMATIONS } from './formations';
 
-const POSITION_ORDER: Position[] = ['PG', 'SG', 'SF', 'PF', 'C'];
+const POSITION_ORDER = positionSchema.options;
 /** Formations whose points run from the point guard's to the centre's. */
 const LINEUP_FORMATION_IDS: Record<Format, string> = { FIVE: '4-out-1-in', THREE: 'low-post' };
 
@@ -23,14 +23,14 @@ function getFormation(format: Format, formationId: string): Formation {
   return formation;
 }
 
-function getCourtPoint([depth, sidelineDistance]: FormationPoint, format: Format): Point {
+function convertFormationPoint([depth, sidelineDistance]: FormationPoint, format: Format): Point {
   return [COURT_LENGTHS[format] - depth, sidelineDistance];
 }
 
 /** Returns the attackers, then the ball. */
 function createFormationTokens(format: Format, formation: Formation): Token[] {
   const attackers = formation.points.map((point, index) =>
-    createToken('OFFENCE', getCourtPoint(point, format), index + 1),
+    createToken('OFFENCE', convertFormationPoint(point, format), index + 1),
   );
   const holder = attackers[formation.holderIndex];
   return holder ? [...attackers, createHeldBall(holder)] : attackers;
@@ -108,12 +108,12 @@ export function createLineupPlay({ name, format, colour, players }: LineupPlayOp
     )
     .map((player, index): Token => {
       const point = points[index] ?? getReservePoint(index - points.length);
-      const token = createToken('OFFENCE', getCourtPoint(point, format), player.number);
+      const token = createToken('OFFENCE', convertFormationPoint(point, format), player.number);
       return { ...token, colour, label: player.name, position: player.position };
     });
   const ball = tokens[0]
     ? createHeldBall(tokens[0])
-    : createToken('BALL', getCourtPoint(getItem(points, 0), format), null);
+    : createToken('BALL', convertFormationPoint(getItem(points, 0), format), null);
   return createOneScenePlay(name, format, format === 'FIVE' ? 'FULL' : 'RIGHT', [...tokens, ball]);
 }
 

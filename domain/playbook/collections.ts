@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@/domain/arrays';
 import { createId } from '@/domain/ids';
 import { MAX_COLLECTION_NAME_LENGTH, MAX_COLLECTION_PLAY_COUNT } from '@/domain/limits';
 import type { Result } from '@/domain/result';
@@ -17,7 +18,7 @@ export function appendPlayIds(
   playIds: readonly string[],
   addedIds: readonly string[],
 ): Result<string[], string> {
-  const value = [...new Set([...playIds, ...addedIds])];
+  const value = removeDuplicates([...playIds, ...addedIds]);
   return value.length > MAX_COLLECTION_PLAY_COUNT
     ? { ok: false, failure: `A collection holds up to ${MAX_COLLECTION_PLAY_COUNT} plays` }
     : { ok: true, value };

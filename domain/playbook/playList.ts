@@ -1,6 +1,6 @@
 import { differenceInCalendarDays, format, isSameYear, parseISO } from 'date-fns';
 
-import { findMinimumIndex } from '@/domain/arrays';
+import { removeDuplicates, findMinimumIndex } from '@/domain/arrays';
 import type { Play, PlayContent } from '@/domain/schemas/play';
 import { formatCount } from '@/domain/text';
 
@@ -13,7 +13,7 @@ export function sortNewestFirst(plays: readonly Play[]): Play[] {
 
 /** Returns the distinct tags of `plays` in alphabetical order. */
 export function getTags(plays: readonly Play[]): string[] {
-  return [...new Set(plays.flatMap((play) => play.tags))].sort((first, second) =>
+  return removeDuplicates(plays.flatMap((play) => play.tags)).sort((first, second) =>
     first.localeCompare(second),
   );
 }

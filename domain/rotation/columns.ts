@@ -1,3 +1,4 @@
+import { listIndices } from '@/domain/arrays';
 import type { ColumnRange, Game } from '@/domain/schemas/game';
 import type { PlayerId } from '@/domain/schemas/squad';
 
@@ -10,7 +11,7 @@ export function getColumnCount({ periods, blockCount }: ColumnLayout): number {
 }
 
 export function listColumnIndexes(layout: ColumnLayout): number[] {
-  return Array.from({ length: getColumnCount(layout) }, (_, columnIndex) => columnIndex);
+  return listIndices(getColumnCount(layout));
 }
 
 /** Returns "P2" for a whole period, and "P2a" for its first block. */

@@ -3,7 +3,7 @@ import { MAX_BLOCK_COUNT } from '@/domain/limits';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { Player } from '@/domain/schemas/squad';
 import { getShortNames } from '@/domain/squad/players';
-import { formatCount } from '@/domain/text';
+import { formatList, formatCount } from '@/domain/text';
 
 import { getColumnLabel } from './columns';
 import { getPlayerMinutes } from './minutes';
@@ -15,15 +15,6 @@ interface PlanWarning {
   subject: string;
   /** A block count at which Balance minutes gives every available player time on court. */
   suggestedBlockCount?: number;
-}
-
-const MAX_LISTED_ITEM_COUNT = 12;
-
-/** Formats "A", "A and B" or "A, B and C". A long list ends in a count: "… and 3 more". */
-export function formatList(items: string[]): string {
-  const parts = items.slice(0, MAX_LISTED_ITEM_COUNT);
-  if (items.length > parts.length) parts.push(`${items.length - parts.length} more`);
-  return parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('');
 }
 
 /**

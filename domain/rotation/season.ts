@@ -1,4 +1,4 @@
-import { getItem } from '@/domain/arrays';
+import { sumValues, getItem } from '@/domain/arrays';
 import type { GameRecord } from '@/domain/schemas/game';
 import type { Player, PlayerId, SquadRecord } from '@/domain/schemas/squad';
 import { getShortNames } from '@/domain/squad/players';
@@ -37,10 +37,6 @@ function listSeasonGames(squadId: string, allGames: GameRecord[]): GameRecord[] 
   return allGames.filter(
     (game) => game.squadId === squadId && game.lineups.every((lineup) => lineup.length > 0),
   );
-}
-
-function sumValues(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }
 
 function roundDelta(deltaMinutes: number): number {

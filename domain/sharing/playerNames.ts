@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@/domain/arrays';
 import {
   MAX_NOTE_LENGTH,
   MAX_OPTION_NAME_LENGTH,
@@ -124,7 +125,9 @@ export function findMentionedPlayers(
   plays: readonly PlayContent[],
   players: readonly KnownPlayer[],
 ): KnownPlayer[] {
-  return [...new Set(findMentions(title, plays, players).flatMap((mention) => mention.players))];
+  return removeDuplicates(
+    findMentions(title, plays, players).flatMap((mention) => mention.players),
+  );
 }
 
 /** Returns a key for each word of a name that `plays` or their common `title` show. */

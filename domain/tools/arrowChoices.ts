@@ -7,7 +7,7 @@ import {
 } from '@/domain/actions/drawingTypes';
 import { findAction, getStateBefore } from '@/domain/actions/resolveScene';
 import { canAct, isHolder } from '@/domain/actions/sceneState';
-import { getItem, getLastItem, replaceItem } from '@/domain/arrays';
+import { removeDuplicates, getItem, getLastItem, replaceItem } from '@/domain/arrays';
 import { layOutDrawings } from '@/domain/diagram/drawingLayout';
 import { roundToCentimetre } from '@/domain/geometry/points';
 import { getPolylineLength } from '@/domain/geometry/polylines';
@@ -76,7 +76,7 @@ export function listArrowChoices(context: ToolContext, drawingIndex: number): Ar
   const choices: ArrowChoice[] = drag
     ? [action ? type : 'SKETCH', ...listActionTypes(drag), 'SKETCH']
     : [type, ...ARROW_LEGEND.map((entry) => entry.type)];
-  return [...new Set(choices)];
+  return removeDuplicates(choices);
 }
 
 /**

@@ -1,3 +1,5 @@
+import { splitIntoChunks } from '@/domain/arrays';
+
 /** The subset of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
@@ -9,13 +11,7 @@ export interface KeyValueStorage {
 }
 
 /** A batch's values are converted on the JavaScript thread, which its native call then releases. */
-const BATCH_SIZE = 50;
-
-export function splitIntoBatches<Item>(items: Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
-    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
-  );
-}
+export const BATCH_SIZE = 50;
 
 /** Maps each key to its text, or to null if its read fails. */
 export async function readTexts(
@@ -23,7 +19,7 @@ export async function readTexts(
   keys: string[],
 ): Promise<Map<string, string | null>> {
   const texts = new Map<string, string | null>();
-  for (const batch of splitIntoBatches(keys)) {
+  for (const batch of splitIntoChunks(keys, BATCH_SIZE)) {
     try {
       for (const [key, text] of await storage.multiGet(batch)) texts.set(key, text);
     } catch (error) {

@@ -1,9 +1,10 @@
+import { splitIntoChunks } from '@/domain/arrays';
 import { DEVICE_RECORD_NAMES } from '@/domain/schemas/deviceState';
 import { RECORD_KINDS } from '@/domain/schemas/library';
 import type { ProgressListener } from '@/domain/timeSlices';
 
 import { getKeyPrefix } from './generation';
-import { splitIntoBatches, type KeyValueStorage } from './keyValueStorage';
+import { BATCH_SIZE, type KeyValueStorage } from './keyValueStorage';
 import { encodeRecord, parseRecordName, type StoredData } from './recordFormat';
 
 /** Maps a record's name to its new data, or to null for a removal. */
@@ -53,7 +54,7 @@ async function writeRecords(
   records: [name: string, data: unknown][],
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const batches = splitIntoBatches(records);
+  const batches = splitIntoChunks(records, BATCH_SIZE);
   for (const [index, batch] of batches.entries()) {
     await storage.multiSet(batch.map(([name, data]) => [keyPrefix + name, encodeRecord(data)]));
     onProgress?.((index + 1) / batches.length);

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { Play } from '@/domain/schemas/play';
+import { listSubjectPlays } from '@/domain/sharing/deviceCopy';
 import type { RootState } from '@/store/rootReducer';
 
 export const selectSortedCollections = createSelector(
@@ -11,6 +12,5 @@ export const selectSortedCollections = createSelector(
 
 /** Returns a new array on each call, so compare its results with `shallowEqual`. */
 export function selectCollectionPlays(state: RootState, collectionId: string): Play[] {
-  const playIds = state.collections[collectionId]?.playIds ?? [];
-  return playIds.flatMap((playId) => state.plays[playId] ?? []);
+  return listSubjectPlays(state, { kind: 'collection', id: collectionId });
 }

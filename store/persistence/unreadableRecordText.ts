@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@/domain/arrays';
 import { formatCount } from '@/domain/text';
 import {
   parseRecordName,
@@ -23,7 +24,7 @@ export function describeUnreadableRecords(records: UnreadableRecord[]): {
   message: string;
 } {
   const nouns = records.map((record) => RECORD_NOUNS[parseRecordName(record.name).kind] ?? 'item');
-  const counts = [...new Set(nouns)].map((noun) =>
+  const counts = removeDuplicates(nouns).map((noun) =>
     formatCount(nouns.filter((other) => other === noun).length, noun),
   );
   return {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Stepper } from '@/components/ui/Stepper';
-import { getItem } from '@/domain/arrays';
+import { removeDuplicates, getItem } from '@/domain/arrays';
 import { DEFAULT_PACE_MS, MAX_PACE_MS, MIN_PACE_MS } from '@/domain/limits';
 
 /** Scene durations that are round percentages of game speed, from the slowest. */
@@ -30,7 +30,7 @@ interface PaceStepperProps {
 
 export function PaceStepper({ paceMs, onChange }: PaceStepperProps): ReactElement {
   // A stored pace can lie between two steps.
-  const pacesMs = [...new Set([...PACES_MS, paceMs])].sort((first, second) => second - first);
+  const pacesMs = removeDuplicates([...PACES_MS, paceMs]).sort((first, second) => second - first);
   return (
     <Stepper
       label="Pace"

@@ -1,5 +1,6 @@
 import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_TARGET, SCREEN_PADDING } from '@/constants/layout';
 import type { PeriodSettings } from '@/domain/game/gameSettings';
+import { clampValue } from '@/domain/geometry/points';
 import { getColumnCount } from '@/domain/rotation/columns';
 
 /** All sizes are in points. The name column takes the width that the others leave. */
@@ -31,7 +32,7 @@ const FRACTIONAL_MINUTES_WIDTH = 56;
 const PARTIAL_COLUMN_FRACTION = 0.3;
 
 export function getGridLayout({ game, screenWidth, fontScale }: GridLayoutInput): GridLayout {
-  const scale = Math.min(Math.max(fontScale, 1), MAX_COMPACT_FONT_SCALE);
+  const scale = clampValue(fontScale, 1, MAX_COMPACT_FONT_SCALE);
   const columnCount = getColumnCount(game);
   const hasWholeMinutes = game.periodMinutes % game.blockCount === 0;
   const minutesWidth = (hasWholeMinutes ? WHOLE_MINUTES_WIDTH : FRACTIONAL_MINUTES_WIDTH) * scale;
@@ -40,7 +41,7 @@ export function getGridLayout({ game, screenWidth, fontScale }: GridLayoutInput)
   const preferredColumnWidth = Math.floor(
     (sharedWidth - PREFERRED_NAME_WIDTH * scale) / columnCount,
   );
-  const columnWidth = Math.min(Math.max(preferredColumnWidth, MIN_TOUCH_TARGET), MAX_COLUMN_WIDTH);
+  const columnWidth = clampValue(preferredColumnWidth, MIN_TOUCH_TARGET, MAX_COLUMN_WIDTH);
 
   const columnCapacity = (sharedWidth - MIN_NAME_WIDTH * scale) / columnWidth;
   const isScrollable = columnCount > columnCapacity;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
+import { removeDuplicates } from '@/domain/arrays';
 import type { Play } from '@/domain/schemas/play';
 
 interface SelectionHeaderProps {
@@ -20,7 +21,7 @@ export function SelectionHeader({
   listedPlays,
   onChange,
 }: SelectionHeaderProps): ReactElement {
-  const allIds = [...new Set([...selectedIds, ...listedPlays.map((play) => play.id)])];
+  const allIds = removeDuplicates([...selectedIds, ...listedPlays.map((play) => play.id)]);
   return (
     <View className="flex-row flex-wrap items-center gap-x-1 pb-3 pl-4 pr-2 pt-2">
       <Text

@@ -2,6 +2,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import type { ExportRequest } from '@/domain/export/exportRequest';
 import { MAX_PACE_MS } from '@/domain/limits';
+import type { ProgressListener } from '@/domain/timeSlices';
 import { drawStrokes } from '@/domain/tools/drawScenes';
 import { exportFile } from '@/store/export/exportFile';
 import {
@@ -30,10 +31,7 @@ async function createExporter() {
     squads: [buildSquad({ playerNames: ['Priya'] })],
   });
   const controller = new AbortController();
-  function runExport(
-    overrides: Partial<ExportRequest>,
-    onProgress: (fraction: number) => void = () => {},
-  ) {
+  function runExport(overrides: Partial<ExportRequest>, onProgress: ProgressListener = () => {}) {
     const request: ExportRequest = {
       plays: [play],
       title: 'Sets for Priya',

@@ -4,6 +4,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
+import { splitIntoChunks } from '@/domain/arrays';
 
 interface Choice {
   label: string;
@@ -12,7 +13,7 @@ interface Choice {
   onPress: () => void;
 }
 
-interface ChipRowProps {
+interface ChoiceRowProps {
   /** What a screen reader calls the group. */
   label: string;
   choices: Choice[];
@@ -53,19 +54,23 @@ function DarkChip({ choice, className }: { choice: Choice; className: string }):
 
 /** A grid is narrower than the side panel, so that the edge of the next one shows. */
 function ChipGrids({ choices }: { choices: Choice[] }): ReactElement[] {
-  return Array.from({ length: Math.ceil(choices.length / GRID_CELL_COUNT) }, (_, gridIndex) => (
+  return splitIntoChunks(choices, GRID_CELL_COUNT).map((gridChoices, gridIndex) => (
     <View key={gridIndex} className="w-[212px] flex-row flex-wrap self-start">
-      {choices
-        .slice(gridIndex * GRID_CELL_COUNT, (gridIndex + 1) * GRID_CELL_COUNT)
-        .map((choice, index) => (
-          <DarkChip key={index} choice={choice} className="w-[70px]" />
-        ))}
+      {gridChoices.map((choice, index) => (
+        <DarkChip key={index} choice={choice} className="w-[70px]" />
+      ))}
     </View>
   ));
 }
 
 /** One choice of several, in a row that scrolls. */
-export function ChipRow({ label, choices, icon, isNarrow, isGrid }: ChipRowProps): ReactElement {
+export function ChoiceRow({
+  label,
+  choices,
+  icon,
+  isNarrow,
+  isGrid,
+}: ChoiceRowProps): ReactElement {
   return (
     <ScrollView
       horizontal
