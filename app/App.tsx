@@ -64,18 +64,18 @@ export function App({ services }: { services: Services }): ReactElement {
 
 /** Keeps the splash screen up until the fonts and the stored data load. A slow load shows progress. */
 function AppContent(): ReactElement | null {
-  const areFontsSettled = useAppFonts();
+  const hasFontLoadFinished = useAppFonts();
   const isLoadingData = useAppSelector((state) => state.persistence.loadStatus === 'loading');
   const [deepLinkProps] = useState(createDeepLinkProps);
   useAppLifecycle();
 
   useEffect(() => {
-    if (!areFontsSettled) return undefined;
+    if (!hasFontLoadFinished) return undefined;
     const timer = setTimeout(() => SplashScreen.hide(), isLoadingData ? MAX_SPLASH_LOAD_MS : 0);
     return (): void => clearTimeout(timer);
-  }, [areFontsSettled, isLoadingData]);
+  }, [hasFontLoadFinished, isLoadingData]);
 
-  if (!areFontsSettled) return null;
+  if (!hasFontLoadFinished) return null;
   return (
     // Sheets and dialogs render outside their screen's own boundary.
     <ErrorBoundary>

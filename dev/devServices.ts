@@ -6,7 +6,7 @@ import { FakeBilling } from './fakes/fakeBilling';
 
 const OWNS_PRO_KEY = 'fakeStore/ownsPro';
 
-/** Creates a fake store that, like a real one, remembers a purchase after the app restarts. */
+/** Creates a fake store that, like a real one, persists a purchase across launches. */
 export async function createDevBilling(): Promise<FakeBilling> {
   const billing = new FakeBilling({ ownsPro: (await AsyncStorage.getItem(OWNS_PRO_KEY)) !== null });
   billing.subscribeToPurchases(() => void AsyncStorage.setItem(OWNS_PRO_KEY, 'true'));

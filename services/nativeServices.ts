@@ -10,7 +10,7 @@ import { nativeSharing } from './sharing/nativeSharing';
 
 type PlatformServices = Omit<Services, 'api' | 'billing'>;
 
-/** The services that the phone itself provides. */
+/** The services that the device itself provides. */
 export const nativeServices: PlatformServices = {
   storage: AsyncStorage,
   secureStorage: SecureStore,

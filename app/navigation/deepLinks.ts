@@ -26,7 +26,7 @@ export function createDeepLinkProps(): DeepLinkProps {
     linking: {
       prefixes: ['pindown://'],
       config: { initialRouteName: 'Tabs', screens: {} },
-      // The default gives up after 150 ms.
+      // The default times out after 150 ms.
       getInitialURL: () => Linking.getLinkingURL(),
       subscribe(openLink): () => void {
         const subscription = Linking.addEventListener('url', ({ url }) => {

@@ -22,7 +22,7 @@ interface PlanNoticeProps {
   onPlanned: () => void;
 }
 
-/** The most important thing to know about a plan, with the action that mends it. */
+/** A plan's highest-priority notice, with the action that resolves it. */
 export function PlanNotice({ gameId, squad, onPlanned }: PlanNoticeProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const game = useAppSelector((state) => state.games[gameId]);

@@ -9,7 +9,7 @@ import type { typeScale } from '@/constants/theme';
 import { getItem } from '@/domain/arrays';
 import { getPlayerName } from '@/domain/captions/caption';
 import {
-  describeMoment,
+  getCaptionAtTime,
   describeSceneProgress,
   dropFinishedSentences,
 } from '@/domain/playback/narration';
@@ -44,7 +44,7 @@ export function HuddleCaption({ huddle, playback, layout }: HuddleCaptionProps):
     play.scenes,
     getSceneTimelineAt(timeline, timeMs).sceneIndex,
   );
-  const caption = describeMoment(play, timeline, timeMs, focus.followedIndex);
+  const caption = getCaptionAtTime(play, timeline, timeMs, focus.followedIndex);
   const followedToken = getFollowedToken(play, focus);
   const heading = [
     kind === 'side' && play.name,

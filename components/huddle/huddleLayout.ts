@@ -88,16 +88,16 @@ export function layOutHuddle(
     width,
     freeHeight - CAPTION_HEIGHTS[isTablet ? 'whole' : 'regular'] * fontScale,
   );
-  const leavesWholeCaption = (candidate: CourtView): boolean =>
+  const canFitWholeCaption = (candidate: CourtView): boolean =>
     freeHeight - candidate.height * scale >= CAPTION_HEIGHTS.whole * fontScale;
   // Where the width limits the court, cropping its far end gains nothing.
   const wholeHalf = extendToWholeHalf(view);
   return {
     kind: 'regular',
     isTablet,
-    view: leavesWholeCaption(wholeHalf) ? wholeHalf : view,
+    view: canFitWholeCaption(wholeHalf) ? wholeHalf : view,
     scale,
     playerRowCount: 1,
-    fitsWholeCaption: isTablet || leavesWholeCaption(view),
+    fitsWholeCaption: isTablet || canFitWholeCaption(view),
   };
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MIN_BOTTOM_PADDING = 12;
 
-/** Holds a screen's main actions within thumb reach, clear of the home bar. */
+/** Holds a screen's main actions at its bottom edge, above the home bar. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   return (

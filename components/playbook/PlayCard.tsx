@@ -39,7 +39,7 @@ export function PlayCard({
     formatCount(play.scenes.length, 'scene'),
     formatUpdateDay(play.updatedAt, today),
   ];
-  const spokenDetails = [
+  const accessibilityDetails = [
     FORMAT_LABELS[play.format],
     ...details,
     ...(isShared ? ['Shared'] : []),
@@ -53,7 +53,7 @@ export function PlayCard({
         testID="play-card"
         aria-label={play.name}
         aria-checked={isSelected}
-        aria-valuetext={spokenDetails.join(', ')}
+        aria-valuetext={accessibilityDetails.join(', ')}
         {...getAccessibilityActionProps(actions, play)}
         onPress={() => onPress(play)}
         onLongPress={onLongPress && ((): void => onLongPress(play))}

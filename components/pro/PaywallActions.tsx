@@ -37,7 +37,7 @@ const BANNERS: Record<BillingFailure['kind'], ComponentProps<typeof Banner>> = {
 
 /** The Buy and Restore buttons, below the outcome of the last store request. */
 export function PaywallActions(): ReactElement {
-  const { price, activeRequest, failure, reloadPrice, sendRequest } = usePaywall();
+  const { price, activeRequest, failure, reloadPrice, sendStoreRequest } = usePaywall();
 
   return (
     <>
@@ -56,7 +56,7 @@ export function PaywallActions(): ReactElement {
             label={price ? `Buy Pro · ${price.value}` : 'Loading price…'}
             isLoading={price === null || activeRequest === 'buy'}
             isDisabled={activeRequest === 'restore'}
-            onPress={() => void sendRequest('buy')}
+            onPress={() => void sendStoreRequest('buy')}
             className="grow basis-64"
           />
         )}
@@ -65,7 +65,7 @@ export function PaywallActions(): ReactElement {
           variant="text"
           isLoading={activeRequest === 'restore'}
           isDisabled={activeRequest === 'buy'}
-          onPress={() => void sendRequest('restore')}
+          onPress={() => void sendStoreRequest('restore')}
           className="grow basis-64"
         />
       </ButtonRow>

@@ -15,7 +15,7 @@ interface Paywall {
   /** Why Pro is still off, if a request has said. */
   failure: BillingFailure | null;
   reloadPrice: () => void;
-  sendRequest: (request: StoreRequest) => Promise<void>;
+  sendStoreRequest: (request: StoreRequest) => Promise<void>;
 }
 
 export function usePaywall(): Paywall {
@@ -35,7 +35,7 @@ export function usePaywall(): Paywall {
     setPrice(null);
   }
 
-  async function sendRequest(request: StoreRequest): Promise<void> {
+  async function sendStoreRequest(request: StoreRequest): Promise<void> {
     setRequestFailure(null);
     setActiveRequest(request);
     const result = await dispatch(request === 'buy' ? buyPro() : restorePro());
@@ -49,5 +49,5 @@ export function usePaywall(): Paywall {
     return price?.ok === false ? price.failure : null;
   }
 
-  return { price, activeRequest, failure: getFailure(), reloadPrice, sendRequest };
+  return { price, activeRequest, failure: getFailure(), reloadPrice, sendStoreRequest };
 }

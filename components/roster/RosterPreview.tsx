@@ -53,7 +53,7 @@ export function RosterPreview({
   );
   const rows = playerLines.map(({ row }) => row);
   const validPlayers = getValidPlayers(rows);
-  const mustChooseNumbers = draft.layout.numberCandidateIndexes.length > 0;
+  const mustChooseNumbers = draft.layout.numberCandidateIndices.length > 0;
   const hasMissingFields = rows.some(
     (row) => isFieldMissing(row, 'number') || isFieldMissing(row, 'position'),
   );

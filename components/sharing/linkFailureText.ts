@@ -3,7 +3,7 @@ import type { LinkKind } from '@/domain/schemas/link';
 import { describeApiFailure } from '@/services/api/apiFailureText';
 import type { LinkFailure } from '@/store/sharing/linkRequests';
 
-const SIZE_ADVICE: Record<LinkKind, string> = {
+const SIZE_LIMIT_MESSAGES: Record<LinkKind, string> = {
   play: 'Erase some freehand drawings.',
   collection: 'Move some plays to a second collection.',
 };
@@ -20,7 +20,7 @@ export function describeLinkFailure(failure: LinkFailure, kind: LinkKind): strin
     case 'notFound':
       return 'The link was stopped. Share again to get a new one.';
     case 'tooLarge':
-      return `A shared ${kind} can be up to ${MAX_LINK_BYTES[kind] / 1_000_000} MB. ${SIZE_ADVICE[kind]}`;
+      return `A shared ${kind} can be up to ${MAX_LINK_BYTES[kind] / 1_000_000} MB. ${SIZE_LIMIT_MESSAGES[kind]}`;
     case 'damaged':
       return "The link's copy is damaged. Stop sharing, then share again.";
     case 'newerVersion':

@@ -54,7 +54,7 @@ export function AddPlayerSheet({ squad, onClose }: AddPlayerSheetProps): ReactEl
     });
   }
 
-  const hasNothingToSave = statusText !== null && !form.isDirty;
+  const isFormEmpty = statusText !== null && !form.isDirty;
   return (
     <FormSheet
       title="Add player"
@@ -69,9 +69,9 @@ export function AddPlayerSheet({ squad, onClose }: AddPlayerSheetProps): ReactEl
           )}
           <ButtonRow>
             <Button
-              label={hasNothingToSave ? 'Done' : 'Save'}
+              label={isFormEmpty ? 'Done' : 'Save'}
               variant="secondary"
-              onPress={hasNothingToSave ? onClose : handleSave}
+              onPress={isFormEmpty ? onClose : handleSave}
               className="grow"
             />
             <Button label="Save and add another" onPress={handleSaveAndContinue} className="grow" />

@@ -74,5 +74,5 @@ async function capturePng(picture: Picture): Promise<string> {
   return canvas.toDataURL().replace('data:image/png;base64,', '');
 }
 
-/** Paints pictures on a canvas, where a phone captures a view. */
+/** Paints pictures on a canvas, where the native app captures a view. */
 export const canvasCapture: Capture = { Host: () => null, capturePng };

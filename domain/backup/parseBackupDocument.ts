@@ -105,7 +105,7 @@ function findInvalidReference(document: BackupDocument): string | null {
   const isInSquad = (playerId: string, squadId: string): boolean =>
     players[playerId]?.squadId === squadId;
 
-  const invalidIndexes = {
+  const invalidIndices = {
     players: document.players.findIndex(({ squadId }) => !(squadId in squads)),
     games: document.games.findIndex(
       ({ squadId, availableIds, starterIds }) =>
@@ -120,6 +120,6 @@ function findInvalidReference(document: BackupDocument): string | null {
       return !game || period > game.periods * game.blockCount || !isInSquad(playerId, game.squadId);
     }),
   };
-  const path = Object.entries(invalidIndexes).find(([, index]) => index >= 0);
+  const path = Object.entries(invalidIndices).find(([, index]) => index >= 0);
   return path ? `${path.join('.')}: Refers to something that the backup does not hold` : null;
 }

@@ -21,7 +21,7 @@ export function describeAction(
   );
 }
 
-/** Says why a blocked action cannot happen. */
+/** Describes why a blocked action cannot happen. */
 export function describeBlockedReason({ actorIndex, before }: ResolvedAction): string {
   const actor = getItem(before.tokens, actorIndex);
   return actor.kind === 'BALL'

@@ -68,15 +68,15 @@ function getScreenPhrase(screen: ResolvedAction, context: CaptionContext): Phras
   const descent = start.depth - end.depth;
   const lateralDistance = Math.abs(end.lateralOffset - start.lateralOffset);
   const target = locatePoint(getItem(before.positions, targetIndex), context);
-  const isAcrossKey =
+  const crossesKey =
     start.lateralOffset * target.lateralOffset < 0 &&
     Math.max(start.ringDistance, target.ringDistance) < PERIMETER_RADIUS &&
     lateralDistance > 2 * Math.abs(descent);
   const cutMovement = cut && getMovement(cut, context);
   const cutsOutside = cutMovement && cutMovement.end.ringDistance > INSIDE_RADIUS;
-  if (isAcrossKey && !cutsOutside) return ['set', ' a cross screen for ', targetIndex];
-  const comesFromBehind = start.ringDistance < target.ringDistance;
-  if (comesFromBehind && cutMovement && isTowardsBasket(cutMovement)) {
+  if (crossesKey && !cutsOutside) return ['set', ' a cross screen for ', targetIndex];
+  const startsNearerRing = start.ringDistance < target.ringDistance;
+  if (startsNearerRing && cutMovement && isTowardsBasket(cutMovement)) {
     return ['set', ' a back screen for ', targetIndex];
   }
   if (cut && isFlare(cut, context)) return ['set', ' a flare screen for ', targetIndex];

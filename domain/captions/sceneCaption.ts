@@ -106,7 +106,7 @@ function getClauseParts(
   return [connector, ...(hasSubject ? joinPlayers(actorIndices) : []), ...predicate];
 }
 
-/** Tells a scene's unblocked actions as sentences. Empty if nobody moves. */
+/** Describes a scene's unblocked actions as sentences. Empty if nobody moves. */
 export function describeScene(
   play: PlayContent,
   sceneIndex: number,

@@ -48,8 +48,10 @@ export function getHeading(mover: Mover, target: Point, standingPlayers: Point[]
   const offset = getOffset(position, target);
   const distance = getDistance(position, target);
   if (distance < DETOUR_CLEARANCE) return offset;
-  const reach = Math.min(distance, DETOUR_LOOKAHEAD) + DETOUR_CLEARANCE;
-  const neighbours = standingPlayers.filter((player) => getDistance(player, position) < reach);
+  const searchRadius = Math.min(distance, DETOUR_LOOKAHEAD) + DETOUR_CLEARANCE;
+  const neighbours = standingPlayers.filter(
+    (player) => getDistance(player, position) < searchRadius,
+  );
   const isOpen = (heading: Point): boolean => {
     const end = moveTowards(position, translatePoint(position, heading), DETOUR_LOOKAHEAD);
     return neighbours.every(

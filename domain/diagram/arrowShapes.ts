@@ -63,8 +63,8 @@ export function buildArrowShapes(
     return [{ kind: 'path', pathData, stroke, strokeWidth }];
   }
   if (type === 'HANDOFF') {
-    const bars = [0.3, 0.8].map((setback) =>
-      getCrossLine(translatePoint(tip, direction, -setback * headLength), 0.85 * headLength),
+    const bars = [0.3, 0.8].map((tipOffset) =>
+      getCrossLine(translatePoint(tip, direction, -tipOffset * headLength), 0.85 * headLength),
     );
     // A player who hands off from where they stand does not dribble.
     const approach = length > 3 * headLength ? buildZigzag(shaft, 0.55 * headLength) : shaft;

@@ -76,7 +76,7 @@ function moveToLane(action: ResolvedAction, actions: ResolvedAction[], view: Cou
 }
 
 /** A player who stands still faces their target. */
-function getFacing({ path, aim, targetIndex, before }: ResolvedAction): Point {
+function getFacingDirection({ path, aim, targetIndex, before }: ResolvedAction): Point {
   const start = getItem(path, 0);
   const focus = [aim, before.positions[targetIndex ?? -1]].find(
     (point) => point && !isSamePoint(point, start),
@@ -98,14 +98,17 @@ function layOutAction(
     const extension = type === 'SCREEN' ? clearance : clearance + TIP_GAP * 2 * view.symbolScale;
     return [
       getItem(outline, 0),
-      translatePoint(getLastItem(outline), getFacing(action), extension),
+      translatePoint(getLastItem(outline), getFacingDirection(action), extension),
     ];
   }
   const minLength = getDiscRadiusMetres(view) + HEAD_LENGTH * view.symbolScale;
   if (length >= minLength) {
     return truncatePolyline(outline, Math.max(length - coveredLength, minLength));
   }
-  return [getItem(outline, 0), translatePoint(getItem(outline, 0), getFacing(action), minLength)];
+  return [
+    getItem(outline, 0),
+    translatePoint(getItem(outline, 0), getFacingDirection(action), minLength),
+  ];
 }
 
 function listDiscs(resolved: ResolvedScene, view: CourtView): Disc[] {

@@ -22,10 +22,10 @@ const CONE_OUTLINE: Point[] =
 /** The font size of a token's number, by character count, as a multiple of its radius. */
 const NUMBER_FONT_RATIOS = [0, 1.22, 1.04, 0.83];
 
-type TokenLook = Pick<Token, 'kind' | 'colour' | 'number'>;
+type TokenAppearance = Pick<Token, 'kind' | 'colour' | 'number'>;
 
 /** Returns what is written on a token: "4", "x4", "C", or nothing. */
-export function getTokenSymbol({ kind, number }: Omit<TokenLook, 'colour'>): string {
+export function getTokenSymbol({ kind, number }: Omit<TokenAppearance, 'colour'>): string {
   if (kind === 'BALL' || kind === 'CONE') return '';
   if (kind === 'COACH') return 'C';
   return `${kind === 'DEFENCE' ? 'x' : ''}${number ?? ''}`;
@@ -33,7 +33,7 @@ export function getTokenSymbol({ kind, number }: Omit<TokenLook, 'colour'>): str
 
 /** Returns a token's outline and fill, which is all that a thumbnail shows. */
 export function buildTokenBody(
-  { kind, colour }: TokenLook,
+  { kind, colour }: TokenAppearance,
   view: CourtView,
   centre: Point,
 ): PathShape {
@@ -89,19 +89,24 @@ function getColourOnWhite(colour: string): string {
   return isLightColour(colour) ? colours.foreground : colour;
 }
 
-function buildSymbolShapes(token: TokenLook, centre: Point, radius: number, fill: string): Shape[] {
+function buildSymbolShapes(
+  token: TokenAppearance,
+  centre: Point,
+  radius: number,
+  fill: string,
+): Shape[] {
   const text = getTokenSymbol(token);
   if (text === '') return [];
   return [buildTextShape(text, centre, (NUMBER_FONT_RATIOS[text.length] ?? 0) * radius, fill)];
 }
 
 /** Returns half the side of a square, centred on the token, that holds its shapes. */
-export function getTokenExtent({ kind }: TokenLook, view: CourtView): number {
+export function getTokenExtent({ kind }: TokenAppearance, view: CourtView): number {
   return getTokenRadius(kind, view) + 3 * view.symbolScale;
 }
 
 /** Returns a token's shapes, centred on the origin. */
-export function buildTokenShapes(token: TokenLook, view: CourtView): Shape[] {
+export function buildTokenShapes(token: TokenAppearance, view: CourtView): Shape[] {
   const { kind, colour } = token;
   const body = buildTokenBody(token, view, ORIGIN);
   if (kind === 'BALL') return [body, buildBallSeams(view)];

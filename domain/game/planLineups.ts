@@ -21,7 +21,7 @@ export interface PlanContext {
 }
 
 interface PlanFix {
-  /** Names a problem that the fix mends. */
+  /** Names a problem that the fix resolves. */
   message: string;
   fixedGame: GameRecord;
 }
@@ -65,7 +65,7 @@ export function planGameByMerit(game: GameRecord, context: PlanContext): GameRec
   };
 }
 
-/** Says which columns a Rebalance from `firstColumnIndex` keeps. */
+/** Describes which columns a Rebalance from `firstColumnIndex` keeps. */
 export function describeKeptColumns(game: GameRecord, firstColumnIndex: number): string {
   if (firstColumnIndex === 0) return 'The whole game is planned again.';
   const firstLabel = getColumnLabel(game, 0);

@@ -107,7 +107,7 @@ export function createSceneLayerSampler(
   const { tokens, drawings } = resolved.scene;
   const layouts = layOutDrawings(resolved, view);
   const sketches = layouts.filter(({ drawing, action }) => !action && drawing.type !== 'TEXT');
-  const stillLayers = [
+  const staticLayers = [
     ...layOutTexts(drawings, view).map((label) => createLabelLayer(label, scale)),
     ...(sketches.length > 0 ? [createDrawingLayer(resolved, sketches, context)] : []),
   ];
@@ -127,7 +127,7 @@ export function createSceneLayerSampler(
     };
     return [
       ...nameLayers.flatMap((layer, index) => (layer ? [moveToToken(layer, index)] : [])),
-      ...stillLayers,
+      ...staticLayers,
       ...arrows.map(({ action, layer }) => ({
         ...layer,
         opacity: getArrowOpacity(action, sceneTimeMs),

@@ -35,8 +35,8 @@ export function createHeldBall(holder: Token): Token {
 /** Returns the colour that most of `teammates` wear, if more than half of two or more do. */
 function findTeamColour(teammates: Token[]): string | undefined {
   return teammates.find(({ colour }) => {
-    const wearerCount = teammates.filter((teammate) => teammate.colour === colour).length;
-    return wearerCount > Math.max(teammates.length / 2, 1);
+    const matchCount = teammates.filter((teammate) => teammate.colour === colour).length;
+    return matchCount > Math.max(teammates.length / 2, 1);
   })?.colour;
 }
 

@@ -124,7 +124,7 @@ export function setScreenTarget(
   });
 }
 
-/** Changes the story order. The indices are positions in the resolved scene's `actions`. */
+/** Changes the action order. The indices are positions in the resolved scene's `actions`. */
 export function moveAction(
   play: Play,
   sceneIndex: number,

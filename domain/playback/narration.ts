@@ -21,7 +21,7 @@ function listCurrentActions(actions: TimedAction[], sceneTimeMs: number): TimedA
  * Returns the caption of the scene at `timeMs`, or the followed player's job in it, with what is
  * not happening now dimmed. It changes only at `listBoundaries`.
  */
-export function describeMoment(
+export function getCaptionAtTime(
   play: PlayContent,
   timeline: Timeline,
   timeMs: number,
@@ -46,7 +46,7 @@ export function describeMoment(
   }));
 }
 
-/** Starts the result of `describeMoment` at the sentence that is happening now. */
+/** Starts the result of `getCaptionAtTime` at the sentence that is happening now. */
 export function dropFinishedSentences(caption: Caption): Caption {
   let startIndex = 0;
   for (const [index, { text, isDimmed }] of caption.entries()) {
@@ -72,5 +72,5 @@ export function describeStep(play: PlayContent, timeline: Timeline, timeMs: numb
     .filter((action) => findBoundaryIndex(stepTimesMs, startMs + action.startMs) === stepIndex)
     .map(({ drawingIndex }) => describeAction(play, sceneIndex, drawingIndex));
   if (lines.length > 0) return `${lines.join(', and ')}.`;
-  return formatCaption(describeMoment(play, timeline, timeMs)) || 'Nobody moves.';
+  return formatCaption(getCaptionAtTime(play, timeline, timeMs)) || 'Nobody moves.';
 }

@@ -18,7 +18,7 @@ export function getTags(plays: readonly Play[]): string[] {
   );
 }
 
-/** Returns the first scene with the most drawings, which tells plays from one formation apart. */
+/** Returns the first scene with the most drawings, which distinguishes plays of one formation. */
 export function getThumbnailSceneIndex({ scenes }: PlayContent): number {
   return findMinimumIndex(scenes, (scene) => -scene.drawings.length) ?? 0;
 }

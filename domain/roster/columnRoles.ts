@@ -11,7 +11,7 @@ export interface ColumnLayout {
   /** One per column. */
   roles: ColumnRole[];
   /** The columns that could be the jersey numbers, while the coach has still to choose. */
-  numberCandidateIndexes: number[];
+  numberCandidateIndices: number[];
   /** Whether the first and last names may be the other way round. */
   isNameOrderUncertain?: boolean;
 }
@@ -73,7 +73,7 @@ function listNumberCandidates(columns: Column[]): Column[] {
 }
 
 /** Whether the only candidate may be a statistic, a count of the rows, or ages, which repeat. */
-function isDoubtfulNumberColumn({ heading, headingRole, cells }: Column): boolean {
+function isAmbiguousNumberColumn({ heading, headingRole, cells }: Column): boolean {
   if (heading !== '' && getWordKey(heading) !== '#') return headingRole !== 'number';
   return (
     (cells.length >= MIN_ROW_COUNTER_LENGTH && isRowCounter(cells)) ||
@@ -89,12 +89,12 @@ function findPositionColumn(columns: Column[], rowCount: number): Column | undef
     }
     const positions = cells.filter(parsePositionCell);
     const distinctCount = countDistinct(positions);
-    const isDoubtful =
+    const isAmbiguous =
       headingRole === null &&
       rowCount > 1 &&
       distinctCount < 2 &&
       positions.every(isAmbiguousPosition);
-    return isDoubtful || distinctCount === 0 ? Infinity : -distinctCount;
+    return isAmbiguous || distinctCount === 0 ? Infinity : -distinctCount;
   }
   return columns[findMinimumIndex(columns, getCost) ?? -1];
 }
@@ -172,10 +172,10 @@ export function guessColumnLayout(
     [nameColumn, lastNameColumn ? 'firstName' : 'name'],
     [lastNameColumn, 'lastName'],
   ]);
-  const mustChoose = numberCandidates.length > 1 || numberCandidates.some(isDoubtfulNumberColumn);
+  const mustChoose = numberCandidates.length > 1 || numberCandidates.some(isAmbiguousNumberColumn);
   return {
     roles: columns.map((column) => roles.get(column) ?? 'ignore'),
     isNameOrderUncertain: isTyped && columns.length > 2 && lastNameColumn?.headingRole === null,
-    numberCandidateIndexes: mustChoose ? numberCandidates.map(({ index }) => index) : [],
+    numberCandidateIndices: mustChoose ? numberCandidates.map(({ index }) => index) : [],
   };
 }

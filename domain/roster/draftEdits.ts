@@ -32,20 +32,20 @@ export function setColumnRole(
   columnIndex: number,
   role: ColumnRole,
 ): RosterDraft {
-  const { roles, numberCandidateIndexes, isNameOrderUncertain } = draft.layout;
+  const { roles, numberCandidateIndices, isNameOrderUncertain } = draft.layout;
   const previousRole = roles[columnIndex] ?? 'ignore';
   const isSwap = isNamePart(role) && isNamePart(previousRole);
   const nextRoles = roles.map((currentRole, index) => {
     if (index === columnIndex) return role;
     return isSwap && currentRole === role ? previousRole : resolveRoleConflict(currentRole, role);
   });
-  const remainingIndexes =
-    role === 'number' ? [] : numberCandidateIndexes.filter((index) => index !== columnIndex);
+  const remainingIndices =
+    role === 'number' ? [] : numberCandidateIndices.filter((index) => index !== columnIndex);
   return {
     ...draft,
     layout: {
       roles: nextRoles,
-      numberCandidateIndexes: remainingIndexes,
+      numberCandidateIndices: remainingIndices,
       isNameOrderUncertain: isNameOrderUncertain && !isNamePart(previousRole),
     },
   };
@@ -54,7 +54,7 @@ export function setColumnRole(
 /** Answers which column holds the jersey numbers; null if none does. */
 export function chooseNumberColumn(draft: RosterDraft, columnIndex: number | null): RosterDraft {
   if (columnIndex !== null) return setColumnRole(draft, columnIndex, 'number');
-  return draft.layout.numberCandidateIndexes.reduce(
+  return draft.layout.numberCandidateIndices.reduce(
     (result, index) => setColumnRole(result, index, 'ignore'),
     draft,
   );

@@ -29,7 +29,7 @@ export interface RosterList {
 const AGE_GROUP_OR_YEAR_PATTERN = /\b(?:u-?\d\d?s?|\d\d?u|under \d\d?s?|20\d\d)\b/i;
 
 /** A spreadsheet writes a title into the first cell of an otherwise empty row. */
-function isLoneCell(cells: string[]): boolean {
+function hasOnlyFirstCell(cells: string[]): boolean {
   return joinCells(cells) === cells[0];
 }
 
@@ -40,7 +40,7 @@ function isNameFirst({ roles }: ColumnLayout): boolean {
 /** Returns those of `rows` that `layout` reads, or none if `rows` are a typed list. */
 function listTableRows(rows: string[][], layout: ColumnLayout, hasHeader: boolean): string[][] {
   const splitRows = rows.filter(
-    (cells) => cells.length > 1 && (isNameFirst(layout) || !isLoneCell(cells)),
+    (cells) => cells.length > 1 && (isNameFirst(layout) || !hasOnlyFirstCell(cells)),
   );
   if (hasHeader) return splitRows;
   const matchingRows = splitRows.filter((cells) => matchesRoles(cells, layout.roles));
@@ -63,7 +63,7 @@ function splitBody(headings: string[], rows: string[][], isTyped: boolean): Rost
   function isTitleRow(cells: string[], index: number, { texts }: TypedLine): boolean {
     if (texts.number !== '' || texts.position !== '') return false;
     if (!doPlayersHaveAges && ageGroupRows.includes(cells)) return true;
-    if (!isTable || !isLoneCell(cells)) return false;
+    if (!isTable || !hasOnlyFirstCell(cells)) return false;
     // Where rows start with a name, a lone cell may be a player who has nothing else.
     const isAboveTable = index < tableStartIndex;
     return isNameFirst(layout) ? isAboveTable && !isTyped : isAboveTable || !isTyped;
@@ -82,7 +82,7 @@ function splitBody(headings: string[], rows: string[][], isTyped: boolean): Rost
   return {
     headings,
     lines,
-    defaultLayout: isTable ? layout : { roles: [], numberCandidateIndexes: [] },
+    defaultLayout: isTable ? layout : { roles: [], numberCandidateIndices: [] },
   };
 }
 
@@ -111,7 +111,7 @@ export function readLineTexts(
   return typedLine?.texts ?? readTableRow(cells, roles);
 }
 
-/** A line is taken for a player unless something says otherwise. */
+/** A line is classified as a player unless a rule excludes it. */
 export function isPlayerLine(line: RosterLine, texts: RosterFieldTexts): boolean {
   const text = joinCells(line.cells);
   if (line.isTitle || text.endsWith(':')) return false;

@@ -11,7 +11,7 @@ import type { ColumnLayout } from './columnRoles';
 import { isPlayerLine, readLineTexts, type RosterLine, type RosterList } from './rosterList';
 import {
   createRosterRow,
-  isDoubtfulName,
+  isAmbiguousName,
   type RosterError,
   type RosterFieldTexts,
   type RosterRow,
@@ -78,7 +78,7 @@ function applyLineEdit(texts: RosterFieldTexts, edit: LineEdit): RosterFieldText
 }
 
 /** Returns why the coach must look at a row that is otherwise valid, or null. */
-function describeDoubt(
+function describeReviewReason(
   line: RosterLine,
   { text, row, isInSquad }: PreviewLine,
   isRepeated: boolean,
@@ -86,7 +86,7 @@ function describeDoubt(
   if (isInSquad) return 'The squad has a player with this name';
   if (isRepeated) return 'This name is in the list twice';
   if (line.typedLine?.isAmbiguous) return `Check against “${text}”`;
-  return row.name !== null && isDoubtfulName(row.name) ? 'Check the name' : null;
+  return row.name !== null && isAmbiguousName(row.name) ? 'Check the name' : null;
 }
 
 /** A number belongs to a squad player, or else to the first row that has it. */
@@ -126,13 +126,17 @@ export function buildRosterPreview(
       continue;
     }
 
-    const doubt = decision ? null : describeDoubt(line, previewLine, listedNames.has(nameKey));
-    if (doubt) row.errors.push({ field: 'name', kind: 'unconfirmed', message: doubt });
+    const reviewReason = decision
+      ? null
+      : describeReviewReason(line, previewLine, listedNames.has(nameKey));
+    if (reviewReason) {
+      row.errors.push({ field: 'name', kind: 'unconfirmed', message: reviewReason });
+    }
     // One row shows the order of the names in all of them.
     if (layout.isNameOrderUncertain && !decision && preview.playerLines.length === 0) {
       row.errors.push(NAME_ORDER_ERROR);
     }
-    if (layout.numberCandidateIndexes.length > 0 && !line.typedLine) {
+    if (layout.numberCandidateIndices.length > 0 && !line.typedLine) {
       row.errors = [NUMBER_COLUMN_ERROR, ...row.errors.filter(({ field }) => field !== 'number')];
     }
     if (nameKey !== '') listedNames.add(nameKey);
@@ -158,7 +162,7 @@ export function listPreviewColumns({ list, layout }: RosterDraft): PreviewColumn
       sampleText:
         joinCells(cells.slice(0, SAMPLE_CELL_COUNT)) +
         (cells.length > SAMPLE_CELL_COUNT ? '…' : ''),
-      role: layout.numberCandidateIndexes.includes(index) ? null : role,
+      role: layout.numberCandidateIndices.includes(index) ? null : role,
     };
   });
 }

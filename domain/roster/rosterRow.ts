@@ -30,7 +30,7 @@ const NAME_PATTERN = /^[\p{L}\p{M} .'’‘"“”·・\u200c\u200d-]+$/u;
 const MAX_NAME_WORD_COUNT = 4;
 
 /** Whether `name` may hold more than one player's name: a digit, a colon, a bracket, a sentence. */
-export function isDoubtfulName(name: string): boolean {
+export function isAmbiguousName(name: string): boolean {
   return (
     !NAME_PATTERN.test(name) ||
     name.split(' ').length > MAX_NAME_WORD_COUNT ||

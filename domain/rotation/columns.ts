@@ -10,7 +10,7 @@ export function getColumnCount({ periods, blockCount }: ColumnLayout): number {
   return periods * blockCount;
 }
 
-export function listColumnIndexes(layout: ColumnLayout): number[] {
+export function listColumnIndices(layout: ColumnLayout): number[] {
   return listIndices(getColumnCount(layout));
 }
 
@@ -21,7 +21,7 @@ export function getColumnLabel({ blockCount }: ColumnLayout, columnIndex: number
 }
 
 export function createEmptyLineups(layout: ColumnLayout): PlayerId[][] {
-  return listColumnIndexes(layout).map(() => []);
+  return listColumnIndices(layout).map(() => []);
 }
 
 /** Gives each `target` column the lineup that is on court at its start. New periods are empty. */
@@ -30,7 +30,7 @@ export function resampleLineups(
   source: ColumnLayout,
   target: ColumnLayout,
 ): PlayerId[][] {
-  return listColumnIndexes(target).map(
+  return listColumnIndices(target).map(
     (columnIndex) =>
       lineups[Math.floor((columnIndex * source.blockCount) / target.blockCount)] ?? [],
   );

@@ -52,8 +52,8 @@ function getColumnSpread(input: RotationInput, lineups: PlayerId[][]): number {
   return Math.max(...counts) - Math.min(...counts);
 }
 
-/** Sitting twice running breaks league rules, so no guard problem is mended at the cost of one. */
-function findMendedProblem(
+/** Sitting twice running breaks league rules, so no guard problem is resolved at the cost of one. */
+function findResolvedProblem(
   input: RotationInput,
   lineups: PlayerId[][],
   fixedLineups: PlayerId[][],
@@ -79,12 +79,12 @@ function findMendedProblem(
 }
 
 /**
- * Refills `lineups` after `input.keptLineups`. Returns null if that mends no problem, or widens the
+ * Refills `lineups` after `input.keptLineups`. Returns null if that resolves no problem, or widens the
  * gap between most and fewest minutes, which other tie-breaks can do when players have ranges.
  */
 export function findLineupFix(input: RotationInput, lineups: PlayerId[][]): LineupFix | null {
   const fixedLineups = balanceBenchAndGuards(input);
   if (getColumnSpread(input, fixedLineups) > getColumnSpread(input, lineups)) return null;
-  const problem = findMendedProblem(input, lineups, fixedLineups);
+  const problem = findResolvedProblem(input, lineups, fixedLineups);
   return problem ? { problem, lineups: fixedLineups } : null;
 }

@@ -6,8 +6,8 @@ export const BLOCKED_PLAN_MESSAGE = 'Not enough available players';
 type PlanState =
   | { type: 'blocked' }
   | { type: 'empty' }
-  /** `columnIndexes` lists the columns with too few or too many players. */
-  | { type: 'invalid'; columnIndexes: number[] }
+  /** `columnIndices` lists the columns with too few or too many players. */
+  | { type: 'invalid'; columnIndices: number[] }
   | { type: 'complete' };
 
 /** Whether fewer players are available than one lineup needs. */
@@ -25,8 +25,8 @@ export function getPlanState(game: GameRecord): PlanState {
   if (isPlanBlocked(game)) return { type: 'blocked' };
   if (!hasLineups(game)) return { type: 'empty' };
 
-  const columnIndexes = game.lineups.flatMap((lineup, columnIndex) =>
+  const columnIndices = game.lineups.flatMap((lineup, columnIndex) =>
     lineup.length === lineupSize ? [] : [columnIndex],
   );
-  return columnIndexes.length > 0 ? { type: 'invalid', columnIndexes } : { type: 'complete' };
+  return columnIndices.length > 0 ? { type: 'invalid', columnIndices } : { type: 'complete' };
 }

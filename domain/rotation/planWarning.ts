@@ -33,12 +33,12 @@ function suggestBlockCount(game: GameRecord): number | undefined {
   return MAX_BLOCK_COUNT;
 }
 
-function describeInvalidColumns(game: GameRecord, columnIndexes: number[]): string {
+function describeInvalidColumns(game: GameRecord, columnIndices: number[]): string {
   const lineupSize = LINEUP_SIZES[game.format];
-  const labels = formatList(columnIndexes.map((columnIndex) => getColumnLabel(game, columnIndex)));
-  if (columnIndexes.length > 1) return `${labels} need ${lineupSize} players each`;
+  const labels = formatList(columnIndices.map((columnIndex) => getColumnLabel(game, columnIndex)));
+  if (columnIndices.length > 1) return `${labels} need ${lineupSize} players each`;
 
-  const playerCount = columnIndexes.flatMap((index) => game.lineups[index] ?? []).length;
+  const playerCount = columnIndices.flatMap((index) => game.lineups[index] ?? []).length;
   return `${labels} has ${formatCount(playerCount, 'player')} and needs ${lineupSize}`;
 }
 
@@ -47,13 +47,13 @@ export function getPlanWarning(game: GameRecord, players: Player[]): PlanWarning
   const state = getPlanState(game);
   if (state.type === 'invalid') {
     return {
-      message: describeInvalidColumns(game, state.columnIndexes),
-      subject: getColumnLabel(game, Math.min(...state.columnIndexes)),
+      message: describeInvalidColumns(game, state.columnIndices),
+      subject: getColumnLabel(game, Math.min(...state.columnIndices)),
     };
   }
   if (state.type !== 'complete') return null;
 
-  function formatNames(subset: Player[]): string {
+  function formatPlayerNames(subset: Player[]): string {
     const shortNames = getShortNames(players);
     return formatList(subset.map(({ id, name }) => shortNames.get(id) ?? name));
   }
@@ -63,7 +63,7 @@ export function getPlanWarning(game: GameRecord, players: Player[]): PlanWarning
   );
   if (omittedStarters.length > 0) {
     return {
-      message: `Pinned but not starting: ${formatNames(omittedStarters)}`,
+      message: `Pinned but not starting: ${formatPlayerNames(omittedStarters)}`,
       subject: 'starters',
     };
   }
@@ -71,7 +71,7 @@ export function getPlanWarning(game: GameRecord, players: Player[]): PlanWarning
   const omittedPlayers = players.filter(({ id }) => getPlayerMinutes(game, id) === 0);
   if (omittedPlayers.length === 0) return null;
   return {
-    message: `No minutes for ${formatNames(omittedPlayers)}`,
+    message: `No minutes for ${formatPlayerNames(omittedPlayers)}`,
     subject: 'minutes',
     suggestedBlockCount: suggestBlockCount(game),
   };

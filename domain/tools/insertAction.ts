@@ -7,9 +7,9 @@ import {
 import { getItem } from '@/domain/arrays';
 import type { Drawing, Point } from '@/domain/schemas/play';
 
+import { findActionPosition } from './actionOrder';
 import type { ArrowToolId } from './dragActor';
 import { readDrag } from './readDrag';
-import { findStoryPosition } from './storyOrder';
 import { getResolvedToolScene, getScene, type ToolContext } from './tool';
 import type { TouchPoint } from './touchedPlayers';
 
@@ -72,27 +72,27 @@ function bindUsedScreens({ drawings, resolved }: Draft): Drawing[] {
   });
 }
 
-/** Returns the scene's drawings with a new action at `insertion.index`, or earlier in the story. */
+/** Returns the scene's drawings with a new action at `insertion.index`, or at an earlier index. */
 export function insertAction(context: ToolContext, insertion: Insertion): Drawing[] {
   const draft = createDraft(context, insertion);
   const action = findAction(draft.resolved, insertion.index);
   if (!action) return draft.drawings;
 
   const { actions, start } = draft.resolved;
-  const { index, pass, screenTargetIndex } = findStoryPosition(
+  const { index, pass, screenTargetIndex } = findActionPosition(
     action,
     actions.slice(0, actions.indexOf(action)),
   );
   // Auto could read the drag as another type at the earlier index, where someone else has the ball.
   const toolId = insertion.toolId === 'AUTO' ? action.type : insertion.toolId;
-  const storyDraft =
+  const reorderedDraft =
     index === insertion.index ? draft : createDraft(context, { ...insertion, toolId, index });
-  if (countBlockedActions(storyDraft.resolved) > countBlockedActions(draft.resolved)) {
+  if (countBlockedActions(reorderedDraft.resolved) > countBlockedActions(draft.resolved)) {
     return bindUsedScreens(draft);
   }
 
   const passDrawing = pass && getItem(draft.drawings, pass.drawingIndex);
-  const drawings = storyDraft.drawings.map((drawing, drawingIndex) => {
+  const drawings = reorderedDraft.drawings.map((drawing, drawingIndex) => {
     if (drawing === passDrawing) {
       return aimAtCutter(drawing, getItem(start.tokens, action.actorIndex).id, action.aim);
     }
@@ -101,5 +101,5 @@ export function insertAction(context: ToolContext, insertion: Insertion): Drawin
     }
     return drawing;
   });
-  return bindUsedScreens({ ...storyDraft, drawings });
+  return bindUsedScreens({ ...reorderedDraft, drawings });
 }

@@ -8,7 +8,7 @@ import type { Point } from '@/domain/schemas/play';
 // In metres.
 const ARROW_TOLERANCE = 0.16;
 const MIN_STRAIGHT_TOLERANCE = 0.25;
-/** A longer drag may stray further, by this fraction of its length, and still count as straight. */
+/** A longer drag may deviate more, by this fraction of its length, and still count as straight. */
 const STRAIGHT_TOLERANCE_RATIO = 0.05;
 
 /** Removes the points that lie within `tolerance` metres of the simplified line. */

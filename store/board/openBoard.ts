@@ -9,7 +9,7 @@ import { boardOpened, draftOpened, placementKindSelected, toolSelected } from '.
 
 /**
  * A play with no drawings opens ready to draw, and an empty court ready for its players. Any other
- * opens with Move, with which a stray touch draws nothing.
+ * opens with Move, with which an accidental touch draws nothing.
  */
 export function openBoard(playId: string): AppThunk {
   return (dispatch, getState) => {

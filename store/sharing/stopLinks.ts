@@ -6,7 +6,7 @@ import type { AppThunk } from '@/store/store';
 
 import { linkChanged, linkRemoved } from './linksSlice';
 
-/** The server can still store an upload after the app has given up on it, for less than this. */
+/** The server can still store an upload after its request has timed out, for less than this. */
 const MAX_UPLOAD_DURATION_MS = 60_000;
 
 /** Gives the play of `link`, which has ended, the public id of its remaining link, if it has one. */

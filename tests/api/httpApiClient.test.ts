@@ -88,7 +88,7 @@ describe('createHttpApiClient', () => {
     expect(await REQUESTS.deleteLink(api)).toEqual({ ok: false, failure: { kind } });
   });
 
-  it('does not take an unknown route for a stopped link', async () => {
+  it('distinguishes an unknown route from a stopped link', async () => {
     const { api } = await startStubServer((_request, response) =>
       response.writeHead(404).end('{"message":"No route matches the method and path"}'),
     );
@@ -96,7 +96,7 @@ describe('createHttpApiClient', () => {
     expect((await REQUESTS.deleteLink(api)).failure.kind).toBe('invalidRequest');
   });
 
-  it('tells the daily byte limit from the rate limit', async () => {
+  it('distinguishes the daily byte limit from the rate limit', async () => {
     const { api } = await startStubServer((_request, response) =>
       response.writeHead(429).end('{"message":"Limit reached","code":"DAILY_BYTE_LIMIT"}'),
     );

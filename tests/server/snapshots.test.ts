@@ -20,7 +20,7 @@ async function publishAndRead(path: string, body: unknown) {
   return (await server.sendRequest('GET', `${path}/${publicId}`)).json();
 }
 
-function buildCollection(plays: unknown[]) {
+function buildCollectionSnapshot(plays: unknown[]) {
   return { version: 2, name: 'Zone offence', plays };
 }
 
@@ -58,7 +58,7 @@ describe.each([
   it('is named in a collection', async () => {
     const { message } = await sendPublish(
       '/collections',
-      buildCollection([buildSnapshot(), snapshot]),
+      buildCollectionSnapshot([buildSnapshot(), snapshot]),
     );
 
     expect(message).toMatch(`plays.1.${field}: `);
@@ -69,7 +69,7 @@ describe('a collection', () => {
   it('publishes no field of a play outside its snapshot', async () => {
     const play = { version: 2, ...buildPlay({ tags: ['private'] }) };
 
-    const { plays } = await publishAndRead('/collections', buildCollection([play]));
+    const { plays } = await publishAndRead('/collections', buildCollectionSnapshot([play]));
 
     expect(plays).toEqual([buildSnapshot()]);
   });
@@ -77,7 +77,7 @@ describe('a collection', () => {
   it('with too many plays is refused with the limit', async () => {
     const plays = Array(MAX_COLLECTION_PLAY_COUNT + 1).fill(buildSnapshot());
 
-    const { message } = await sendPublish('/collections', buildCollection(plays));
+    const { message } = await sendPublish('/collections', buildCollectionSnapshot(plays));
 
     expect(message).toMatch(/^plays: .*60/);
   });

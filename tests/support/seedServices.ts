@@ -16,7 +16,7 @@ export interface SeedOptions {
   collections?: Collection[];
   formations?: SavedFormation[];
   links?: Link[];
-  /** The store account owns Pro, and the phone has cached that. */
+  /** The store account owns Pro, and the device has cached that. */
   isPro?: boolean;
   /** Fakes that the test has prepared. Their storage is kept unless another option is given. */
   services?: FakeServices;

@@ -17,7 +17,7 @@ import {
 
 const { server, publishSnapshot, createPage, openPlay } = setUpViewer();
 
-function buildCollection(name: string, plays = [buildSnapshot()]) {
+function buildCollectionSnapshot(name: string, plays = [buildSnapshot()]) {
   return { version: 2, name, plays };
 }
 
@@ -30,7 +30,7 @@ async function openLink(link: string) {
 
 describe.each([
   ['Play', 'p', (name: string) => buildSnapshot({ name })],
-  ['Collection', 'c', buildCollection],
+  ['Collection', 'c', buildCollectionSnapshot],
 ])('a %s link', (subject, prefix, buildNamedSnapshot) => {
   it('shows an update in a browser that has opened the first version', async () => {
     const { link, updateLink } = await publishSnapshot(buildNamedSnapshot('First'));
@@ -189,8 +189,12 @@ describe('markup', () => {
       markup,
       buildSnapshot({ drawings: [buildDrawing({ type: 'TEXT', text: markup })] }),
     ],
-    ["a collection's name", markup, buildCollection(markup)],
-    ["a collection's list", markup, buildCollection('Zone', [buildSnapshot({ name: markup })])],
+    ["a collection's name", markup, buildCollectionSnapshot(markup)],
+    [
+      "a collection's list",
+      markup,
+      buildCollectionSnapshot('Zone', [buildSnapshot({ name: markup })]),
+    ],
   ])('stays text in %s', async (_title, text, snapshot) => {
     const page = await openLink((await publishSnapshot(snapshot)).link);
 
@@ -198,7 +202,7 @@ describe('markup', () => {
   });
 
   it("stays text in a collection's name above its play", async () => {
-    const { link } = await publishSnapshot(buildCollection(markup));
+    const { link } = await publishSnapshot(buildCollectionSnapshot(markup));
 
     const page = await openLink(`${link}?play=1`);
 

@@ -81,7 +81,7 @@ describe('following a player', () => {
     expect(await readFollowedPlayer(page)).toBe(expectedPlayer);
   });
 
-  it('tells two players with one number apart', async () => {
+  it('distinguishes two players with one number', async () => {
     const tokens = [buildToken({ label: 'Ana' }), buildToken({ label: 'Bea', y: 3 })];
     const page = await openPlay(buildSnapshot({ tokens }));
 

@@ -1,6 +1,6 @@
 import type { CaptionSegment } from '@/domain/captions/caption';
 import { escapeMarkup } from '@/domain/diagram/svgMarkup';
-import { describeMoment, describeSceneProgress } from '@/domain/playback/narration';
+import { getCaptionAtTime, describeSceneProgress } from '@/domain/playback/narration';
 import { getSceneTimelineAt } from '@/domain/playback/sampleTimeline';
 
 import type { Presentation } from './presentation';
@@ -33,7 +33,7 @@ export function drawSceneText({ play, timeline, focus }: Presentation, timeMs: n
 export function drawCaption({ play, timeline, focus }: Presentation, timeMs: number): void {
   setMarkup(
     'caption',
-    describeMoment(play, timeline, timeMs, focus.followedIndex).map(renderSegment),
+    getCaptionAtTime(play, timeline, timeMs, focus.followedIndex).map(renderSegment),
   );
   const caption = getElement('caption');
   caption.scrollTop = caption.querySelector<HTMLElement>('.current')?.offsetTop ?? 0;

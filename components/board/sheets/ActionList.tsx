@@ -101,7 +101,7 @@ function ActionSummary({ row, isExpanded, onPress }: ActionSummaryProps): ReactE
   );
 }
 
-/** The scene's actions in story order, each with the time at which it runs. */
+/** The scene's actions in order, each with the time at which it runs. */
 export function ActionList({ play, sceneIndex }: { play: Play; sceneIndex: number }): ReactElement {
   const dispatch = useAppDispatch();
   const [expandedId, setExpandedId] = useState<string | null>(null);

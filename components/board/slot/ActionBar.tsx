@@ -29,7 +29,7 @@ function getChoiceLabel(choice: ArrowChoice): string {
   return ARROW_LEGEND.find(({ type }) => type === choice)?.label ?? 'Sketch';
 }
 
-function describeStillDrawing({ type, text }: Drawing): string {
+function describeStaticDrawing({ type, text }: Drawing): string {
   if (isArrowType(type)) return 'A sketch: it moves nobody';
   return type === 'TEXT' ? `“${text}”` : SHAPE_LABELS[type];
 }
@@ -81,7 +81,7 @@ interface ActionBarProps {
   isCompact: boolean;
 }
 
-/** Says what the selected drawing does, and offers what else an arrow's drag could mean. */
+/** Describes what the selected drawing does, and offers what else an arrow's drag could mean. */
 export function ActionBar({ play, sceneIndex, drawing, isCompact }: ActionBarProps): ReactElement {
   const dispatch = useAppDispatch();
   const drag = useAppSelector((state) => state.board.selection?.drag);
@@ -93,7 +93,7 @@ export function ActionBar({ play, sceneIndex, drawing, isCompact }: ActionBarPro
   const target = tokens[action?.targetIndex ?? -1];
 
   function getTitle(): string {
-    if (!action) return describeStillDrawing(drawing);
+    if (!action) return describeStaticDrawing(drawing);
     if (action.isBlocked) return describeBlockedReason(action);
     return describeAction(play, sceneIndex, drawingIndex);
   }

@@ -22,7 +22,7 @@ function getHeading(sceneTitle: string, resolved: ResolvedScene): string {
   return durationMs === 0 ? sceneTitle : `${sceneTitle} · ${(durationMs / 1000).toFixed(1)} s`;
 }
 
-/** Returns the next step for a scene that has nothing to say yet. */
+/** Returns the next step for a scene that has no caption yet. */
 function getHint({ scene }: ResolvedScene, isAutoSelected: boolean): string {
   if (scene.tokens.length === 0) return 'Add players and the ball with the button above the court.';
   return isAutoSelected
@@ -37,7 +37,7 @@ interface CaptionCardProps {
   isCompact: boolean;
 }
 
-/** Tells the scene in words, scrolls if they do not fit, and opens the scene sheet. */
+/** Shows the scene's caption, scrolls if it does not fit, and opens the scene sheet. */
 export function CaptionCard({ play, sceneIndex, isCompact }: CaptionCardProps): ReactElement {
   const dispatch = useAppDispatch();
   const sceneTitle = useAppSelector(selectSceneTitle);

@@ -4,7 +4,7 @@ import Animated, { useAnimatedScrollHandler, type SharedValue } from 'react-nati
 import { shallowEqual } from 'react-redux';
 
 import { getAvailablePlayers } from '@/domain/game/planEdits';
-import { listColumnIndexes } from '@/domain/rotation/columns';
+import { listColumnIndices } from '@/domain/rotation/columns';
 import { describeSeasonDelta } from '@/domain/rotation/season';
 import type { Game } from '@/domain/schemas/game';
 import type { Player, SquadRecord } from '@/domain/schemas/squad';
@@ -77,7 +77,7 @@ export const GridBody = memo(function GridBody({
       <View style={{ width: viewportWidth }}>
         <Animated.FlatList
           horizontal
-          data={listColumnIndexes(game)}
+          data={listColumnIndices(game)}
           renderItem={({ index }) => (
             <LineupColumn game={game} columnIndex={index} players={players} layout={layout} />
           )}

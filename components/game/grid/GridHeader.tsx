@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { Icon } from '@/components/ui/Icon';
 import { LINEUP_SIZES } from '@/domain/format';
-import { getColumnCount, getColumnLabel, listColumnIndexes } from '@/domain/rotation/columns';
+import { getColumnCount, getColumnLabel, listColumnIndices } from '@/domain/rotation/columns';
 import type { Game } from '@/domain/schemas/game';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { selectHasLineups, selectLineup } from '@/store/games/gameSelectors';
@@ -47,7 +47,7 @@ export const GridHeader = memo(function GridHeader({
           <Animated.View
             style={[{ flex: 1, flexDirection: 'row', width: columnsWidth }, scrollStyle]}
           >
-            {listColumnIndexes(game).map((columnIndex) => (
+            {listColumnIndices(game).map((columnIndex) => (
               <ColumnHeading
                 key={columnIndex}
                 game={game}

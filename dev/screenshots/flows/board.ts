@@ -6,7 +6,7 @@ import type { AppDriver, ScreenPoint } from '@/dev/screenshots/appDriver';
 // Points are in metres, on the right half of the full court.
 const VIEW = createCourtView({ format: 'FIVE', courtSide: 'RIGHT' });
 const RING: Point = [26.4, 7.5];
-const OPEN_FLOOR: Point = [15, 1];
+const EMPTY_COURT_POINT: Point = [15, 1];
 
 async function getScreenPoint(driver: AppDriver, courtPoint: Point): Promise<ScreenPoint> {
   await driver.page.getByTestId('touch-blocker').waitFor({ state: 'detached' });
@@ -40,7 +40,7 @@ async function captureSpain(driver: AppDriver): Promise<void> {
   await dragOnCourt(driver, [22, 4.9], [19.1, 8.1]);
   await dragOnCourt(driver, [19.1, 8.1], [22, 8.4], [25.2, 8.2]);
   await dragOnCourt(driver, [19.85, 7.3], [19, 4]);
-  await tapOnCourt(driver, OPEN_FLOOR);
+  await tapOnCourt(driver, EMPTY_COURT_POINT);
   await driver.saveScreenshot('board');
 
   await driver.tapTarget('Scene 1');

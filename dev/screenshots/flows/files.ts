@@ -1,6 +1,6 @@
 import type { AppDriver } from '../appDriver';
 
-/** The preview downloads what a phone would share. */
+/** The preview downloads what the native app would share. */
 async function sendFile(driver: AppDriver, buttonName: string): Promise<void> {
   await Promise.all([driver.page.waitForEvent('download'), driver.tapTarget(buttonName)]);
 }

@@ -6,7 +6,7 @@ import { BASKETBALL_SETS, buildSetFormation } from '@/tests/support/basketballSe
 import { dragOnCourt, openBoard, selectTool, tapOnCourt } from '@/tests/support/boardActions';
 import { buildSetPlay, getDrawingTypes, POST, TOP, WING } from '@/tests/support/sceneBuilders';
 
-const OPEN_FLOOR = [16, 2];
+const EMPTY_COURT_POINT = [16, 2];
 const PASS_MIDDLE = [20, 10.25];
 
 async function drawWithAuto(...points) {
@@ -23,7 +23,7 @@ describe('after a drag, the action bar', () => {
   });
 
   it('says that an arrow from open floor moves nobody', async () => {
-    await drawWithAuto(OPEN_FLOOR, [20, 2]);
+    await drawWithAuto(EMPTY_COURT_POINT, [20, 2]);
 
     expect(screen.getByText('A sketch: it moves nobody')).toBeOnTheScreen();
   });
@@ -94,7 +94,7 @@ describe('after a drag, the action bar', () => {
   it("gives way to the scene's caption on a tap on open floor", async () => {
     await drawWithAuto(TOP, WING);
 
-    await tapOnCourt(OPEN_FLOOR);
+    await tapOnCourt(EMPTY_COURT_POINT);
 
     expect(screen.getByRole('button', { name: 'Scene 1 of 1: 1 passes to 2.' })).toBeOnTheScreen();
   });

@@ -26,7 +26,7 @@ import {
   WING,
 } from '@/tests/support/sceneBuilders';
 
-const OPEN_FLOOR = [16, 3];
+const EMPTY_COURT_POINT = [16, 3];
 const SET_TOKEN_COUNT = 4;
 
 async function startAdding(label: string) {
@@ -65,8 +65,8 @@ describe('Add to court', () => {
   });
 
   it.each([
-    ['Cone', OPEN_FLOOR],
-    ['Ball', OPEN_FLOOR],
+    ['Cone', EMPTY_COURT_POINT],
+    ['Ball', EMPTY_COURT_POINT],
     ['Ball', [WING[0] - 0.8, WING[1]]],
   ])('adds one %s for a double tap at %j', async (label, point) => {
     const { getAddedTokens } = await startAdding(label);
@@ -80,7 +80,7 @@ describe('Add to court', () => {
   it('counts a tap that slips as a tap', async () => {
     const { getAddedTokens } = await startAdding('Cone');
 
-    await dragOnCourt(OPEN_FLOOR, [16.4, 3]);
+    await dragOnCourt(EMPTY_COURT_POINT, [16.4, 3]);
 
     expect(getAddedTokens()).toMatchObject([{ kind: 'CONE', x: 16.4 }]);
   });
@@ -99,7 +99,7 @@ describe('Add to court', () => {
     await pressControl('radio', 'Purple');
     await pressButton('Done');
 
-    await tapOnCourt(OPEN_FLOOR);
+    await tapOnCourt(EMPTY_COURT_POINT);
 
     expect(getAddedTokens()).toMatchObject([{ colour: getScene().tokens[FORWARD_INDEX].colour }]);
   });
@@ -121,7 +121,7 @@ describe('Add to court', () => {
     const { getAddedTokens } = await startAdding('Cone');
     await endMode();
 
-    await tapOnCourt(OPEN_FLOOR);
+    await tapOnCourt(EMPTY_COURT_POINT);
 
     expect(getAddedTokens()).toEqual([]);
   });

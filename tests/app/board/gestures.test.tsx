@@ -150,32 +150,34 @@ describe('a drag in progress', () => {
   });
 });
 
-(Platform.OS === 'android' ? describe : describe.skip)("Android's Back", () => {
-  it.each([
-    ['during a drag', () => beginDrag(WING)],
-    ['just after the system cancelled a drag', cancelDrag],
-  ])('is ignored %s', async (_moment, touchCourt) => {
-    await openBoard({ plays: [buildSetPlay()] });
-    await touchCourt();
+if (Platform.OS === 'android') {
+  describe("Android's Back", () => {
+    it.each([
+      ['during a drag', () => beginDrag(WING)],
+      ['just after the system cancelled a drag', cancelDrag],
+    ])('is ignored %s', async (_description, touchCourt) => {
+      await openBoard({ plays: [buildSetPlay()] });
+      await touchCourt();
 
-    await pressAndroidBack();
+      await pressAndroidBack();
 
-    expect(screen.getByTestId('court')).toBeOnTheScreen();
+      expect(screen.getByTestId('court')).toBeOnTheScreen();
+    });
+
+    it.each([
+      ['just after a finished drag', () => dragOnCourt(WING, [25, 10])],
+      ['just after a tap', () => tapOnCourt([16, 3])],
+      ['3 s after a cancelled drag', () => cancelDrag().then(() => advanceTime(3000))],
+    ])('leaves the Board %s', async (_description, touchCourt) => {
+      await openBoard({ plays: [buildSetPlay()] });
+      await touchCourt();
+
+      await pressAndroidBack();
+
+      expect(screen.queryByTestId('court')).toBeNull();
+    });
   });
-
-  it.each([
-    ['just after a finished drag', () => dragOnCourt(WING, [25, 10])],
-    ['just after a tap', () => tapOnCourt([16, 3])],
-    ['3 s after a cancelled drag', () => cancelDrag().then(() => advanceTime(3000))],
-  ])('leaves the Board %s', async (_moment, touchCourt) => {
-    await openBoard({ plays: [buildSetPlay()] });
-    await touchCourt();
-
-    await pressAndroidBack();
-
-    expect(screen.queryByTestId('court')).toBeNull();
-  });
-});
+}
 
 describe('Undo and Redo', () => {
   it.each(['Undo', 'Redo'])('%s is disabled when the Board opens', async (name) => {

@@ -20,7 +20,7 @@ async function openSceneSheet() {
 }
 
 describe("the scene sheet's actions", () => {
-  it('are listed in story order, by their captions', async () => {
+  it('are listed in order, by their captions', async () => {
     await openSceneSheet();
 
     const rows = screen.getAllByHintText('Shows its timing');

@@ -10,8 +10,8 @@ import { buildPlay, buildToken } from '@/tests/support/builders';
 import { renderApp } from '@/tests/support/renderApp';
 import { TOP, WING } from '@/tests/support/sceneBuilders';
 
-const stillPlay = buildPlay({ tokens: [buildToken({ label: 'Maya', x: TOP[0], y: TOP[1] })] });
-const play = drawStrokes(stillPlay, 0, [['AUTO', TOP, WING]]);
+const staticPlay = buildPlay({ tokens: [buildToken({ label: 'Maya', x: TOP[0], y: TOP[1] })] });
+const play = drawStrokes(staticPlay, 0, [['AUTO', TOP, WING]]);
 
 async function openExportSheet(openPlay = play) {
   const app = await openBoard({ plays: [openPlay], isPro: true });
@@ -84,7 +84,7 @@ describe('on the Board', () => {
   });
 
   it('refuses a GIF in which nothing moves', async () => {
-    await openExportSheet(stillPlay);
+    await openExportSheet(staticPlay);
 
     await pressControl('radio', 'GIF');
 

@@ -166,7 +166,7 @@ describe('following', () => {
 });
 
 describe('ink', () => {
-  it('pauses playback and stays on the paused frame', async () => {
+  it('pauses playback', async () => {
     await openHuddle(play);
     await pressButton('Play');
     await advanceTime(600);
@@ -176,6 +176,16 @@ describe('ink', () => {
     await advanceTime(1000);
 
     expect(getDrawnToken('Attacker 5').position).toEqual(position);
+  });
+
+  it('stays on the frame that it paused', async () => {
+    await openHuddle(play);
+    await pressButton('Play');
+    await advanceTime(600);
+
+    await drawInk('top', 'left wing');
+    await advanceTime(1000);
+
     expect(hasInk()).toBe(true);
   });
 

@@ -12,7 +12,7 @@ async function sendPicture() {
   await pressButton('Send picture');
 }
 
-describe('Add scene without Pro (acceptance check 9)', () => {
+describe('Add scene without Pro', () => {
   it('opens the Paywall', async () => {
     await openBoard({ plays: [play] });
 

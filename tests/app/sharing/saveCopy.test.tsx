@@ -55,12 +55,19 @@ async function receiveDeepLink(url: string) {
 }
 
 describe('Add from a link', () => {
-  it('shows what a pasted message links to, and adds nothing yet', async () => {
-    const app = await renderApp({ services: createServices() });
+  it('shows what a pasted message links to', async () => {
+    await renderApp({ services: createServices() });
 
     await pasteLink(`For Saturday: ${PLAY_URL} 🏀`);
 
     expect(screen.getByRole('heading', { name: 'Elevator' })).toBeOnTheScreen();
+  });
+
+  it('adds nothing before the confirmation', async () => {
+    const app = await renderApp({ services: createServices() });
+
+    await pasteLink(PLAY_URL);
+
     expect(app.getState().plays).toEqual({});
   });
 
@@ -88,7 +95,7 @@ describe('Add from a link', () => {
     expect(Object.values(app.getState().plays)[1].name).toBe('Elevator 2');
   });
 
-  it('adds a collection with its plays in order, and opens it', async () => {
+  it('opens an added collection with its plays in order', async () => {
     await renderApp({ services: createServices() });
     await pasteLink(COLLECTION_URL);
 

@@ -52,7 +52,7 @@ function swapSides(text: string) {
 }
 
 describe.each(SETS)('%s', (name, expected) => {
-  it('is told as a coach would say it', () => {
+  it('describes the actions in coaching terms', () => {
     expect(getCaptionText(drawSet(name))).toBe(expected);
   });
 
@@ -103,7 +103,7 @@ it('names a screen by the cut that uses it in the next scene', () => {
   expect(getCaptionText(play)).toBe('3 sets a back screen for 2.');
 });
 
-it('tells of a player who starts the next scene elsewhere', () => {
+it('describes a player who starts the next scene elsewhere', () => {
   const play = addScene(buildHornsPlay({ scenes: [] }), 0);
 
   const movedPlay = moveToken(play, 1, 1, [21.6, 1.7]);

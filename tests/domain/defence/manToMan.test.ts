@@ -199,9 +199,9 @@ describe('a defender whom the coach takes over', () => {
   });
 
   it('stands still without an assignment', () => {
-    const stillPlay = setAssignment(play, getToken(play, 'x2').id, null);
+    const staticPlay = setAssignment(play, getToken(play, 'x2').id, null);
 
-    expect(getPositionAt(stillPlay, 'x2', Infinity)).toEqual(getStart(play, 'x2'));
+    expect(getPositionAt(staticPlay, 'x2', Infinity)).toEqual(getStart(play, 'x2'));
   });
 
   it('starts the next scene where they collected the ball', () => {

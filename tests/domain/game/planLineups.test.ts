@@ -66,10 +66,10 @@ const planArbitrary = fc
       const { id } = squad.players[index];
       if (isPinned) game = toggleStarter(game, id);
       if (!rangeEnds) return;
-      const indexes = rangeEnds.map((end) => end % columnCount);
+      const indices = rangeEnds.map((end) => end % columnCount);
       game = setPlayerRange(game, id, {
-        firstColumnIndex: Math.min(...indexes),
-        lastColumnIndex: Math.max(...indexes),
+        firstColumnIndex: Math.min(...indices),
+        lastColumnIndex: Math.max(...indices),
       });
     });
     return { game: planGameByMerit(game, context), context, columnIndex: columnSeed % columnCount };

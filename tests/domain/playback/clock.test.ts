@@ -157,8 +157,8 @@ describe('the scrubber', () => {
   });
 
   it('is full for a play in which nobody moves', () => {
-    const stillTimeline = buildTimeline(buildHornsPlay({ scenes: [] }));
+    const staticTimeline = buildTimeline(buildHornsPlay({ scenes: [] }));
 
-    expect(convertTimeToFraction(listSceneBoundaries(stillTimeline), 0)).toBe(1);
+    expect(convertTimeToFraction(listSceneBoundaries(staticTimeline), 0)).toBe(1);
   });
 });

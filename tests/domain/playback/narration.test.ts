@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { describeAction } from '@/domain/captions/actionCaption';
 import { formatCaption } from '@/domain/captions/caption';
 import { buildTimeline } from '@/domain/playback/buildTimeline';
-import { describeMoment, describeStep, dropFinishedSentences } from '@/domain/playback/narration';
+import { getCaptionAtTime, describeStep, dropFinishedSentences } from '@/domain/playback/narration';
 import { listStepTimes } from '@/domain/playback/timePoints';
 import { BASKETBALL_SETS, drawSet, type SetName } from '@/tests/support/basketballSets';
 
@@ -12,7 +12,7 @@ const timeline = buildTimeline(spain);
 const [, , , , pop, pass] = timeline.scenes[0].actions;
 
 function getCurrentText(timeMs: number, followedIndex: number | null = null) {
-  const caption = describeMoment(spain, timeline, timeMs, followedIndex);
+  const caption = getCaptionAtTime(spain, timeline, timeMs, followedIndex);
   return formatCaption(caption.filter(({ isDimmed }) => !isDimmed));
 }
 
@@ -29,13 +29,13 @@ it('highlights the next action of a followed player who is waiting', () => {
 });
 
 it('dims nothing once every action has ended', () => {
-  const caption = describeMoment(spain, timeline, timeline.durationMs);
+  const caption = getCaptionAtTime(spain, timeline, timeline.durationMs);
 
   expect(caption.filter(({ isDimmed }) => isDimmed)).toEqual([]);
 });
 
 it('starts a short caption at the sentence that is happening', () => {
-  const caption = dropFinishedSentences(describeMoment(spain, timeline, pass.endMs));
+  const caption = dropFinishedSentences(getCaptionAtTime(spain, timeline, pass.endMs));
 
   expect(formatCaption(caption)).toBe('1 passes to 4, who shoots a three.');
 });

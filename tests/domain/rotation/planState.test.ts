@@ -25,7 +25,7 @@ describe('getPlanState', () => {
   it('lists the columns with too few or too many players', () => {
     const game = buildPlannedGame(squad, [FIRST_FIVE, [], [...FIRST_FIVE, 6]]);
 
-    expect(getPlanState(game)).toEqual({ type: 'invalid', columnIndexes: [1, 2] });
+    expect(getPlanState(game)).toEqual({ type: 'invalid', columnIndices: [1, 2] });
   });
 
   it('is complete when every column is full', () => {

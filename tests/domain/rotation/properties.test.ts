@@ -101,7 +101,7 @@ it('balances every player to within one column of the target', () => {
 describe('a season of ten 4 × 10 games with up to two pins', () => {
   const GAME_COUNT = 10;
 
-  /** The pinned player indexes of each game: the same all season, or different in each game. */
+  /** The pinned player indices of each game: the same all season, or different in each game. */
   function createPinsArbitrary(playerCount) {
     const pinsArbitrary = fc.uniqueArray(fc.nat(playerCount - 1), { maxLength: 2 });
     return fc.oneof(

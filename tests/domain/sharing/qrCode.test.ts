@@ -9,8 +9,8 @@ describe('buildQrCodePath', () => {
 
     const { moduleCount, pathData } = buildQrCodePath(url);
 
-    const indexes = [...Array(moduleCount).keys()];
-    const drawnRows = indexes.map((y) => indexes.map((x) => pathData.includes(`M${x} ${y}h`)));
+    const indices = [...Array(moduleCount).keys()];
+    const drawnRows = indices.map((y) => indices.map((x) => pathData.includes(`M${x} ${y}h`)));
     expect(drawnRows).toEqual(encode(url, { ecc: 'M', border: 0 }).data);
   });
 });

@@ -14,7 +14,7 @@ describe('validatePlayerDraft', () => {
     },
   );
 
-  it('removes stray white space from the name', () => {
+  it('removes extra white space from the name', () => {
     expect(validatePlayerDraft({ ...DRAFT, name: ' Sam\u00a0 Lee ' }, []).value.name).toBe(
       'Sam Lee',
     );

@@ -27,7 +27,7 @@ function listOptionIds({ options }: Play) {
 }
 
 /** Returns the actions of each way through the play. */
-function listStories(play: Play) {
+function listActionSequences(play: Play) {
   return listOptionIds(play).map((optionId) =>
     listSceneIndices(play, optionId).flatMap((index) => resolvePlay(play)[index].actions),
   );
@@ -105,7 +105,7 @@ describe.each(starterPlays)('$id', ({ play, coachingPoints }) => {
 
   it('has no blocked action', () => {
     expect(
-      listStories(play)
+      listActionSequences(play)
         .flat()
         .filter(({ isBlocked }) => isBlocked)
         .map(summarizeAction),
@@ -113,7 +113,7 @@ describe.each(starterPlays)('$id', ({ play, coachingPoints }) => {
   });
 
   it('draws a run as a dribble exactly when the runner has a ball', () => {
-    const misdrawnRuns = listStories(play)
+    const misdrawnRuns = listActionSequences(play)
       .flat()
       .filter(
         ({ type, before, actorIndex }) =>
@@ -124,7 +124,7 @@ describe.each(starterPlays)('$id', ({ play, coachingPoints }) => {
   });
 
   it('has nobody dribble twice in one possession of the ball', () => {
-    const secondDribbles = listStories(play).flatMap((actions) => {
+    const secondDribbles = listActionSequences(play).flatMap((actions) => {
       const ballActions = actions.filter(({ before, actorIndex }) => isHolder(before, actorIndex));
       const isDribble = (action) => isRunType(action.type) && action.length > 0;
       return ballActions.filter((action, index) => {
@@ -156,13 +156,13 @@ describe.each(starterPlays)('$id', ({ play, coachingPoints }) => {
     const frames = listFrames(play);
     const isOutOfBounds = (point: Point) => !isInsideBounds(point, getCourtBounds(play.format));
 
-    const strayPlayers = start.tokens.filter((token, index) => {
+    const outOfBoundsPlayers = start.tokens.filter((token, index) => {
       const isInbounder = isHolder(start, index) && isOutOfBounds(start.positions[index]);
       return (
         canAct(token) && !isInbounder && frames.some((positions) => isOutOfBounds(positions[index]))
       );
     });
 
-    expect(strayPlayers.map(getTokenSymbol)).toEqual([]);
+    expect(outOfBoundsPlayers.map(getTokenSymbol)).toEqual([]);
   });
 });

@@ -147,7 +147,7 @@ describe('refreshEntitlement', () => {
     expect(services.billing.hasUnfinishedPurchase).toBe(false);
   });
 
-  it('forgets a purchase that has been pending for over three days', async () => {
+  it('expires a purchase that has been pending for over three days', async () => {
     const { store, services } = await createTestStore();
     vi.useFakeTimers({ now: new Date('2027-02-01T09:00:00.000Z') });
     services.billing.purchaseFailureKind = 'pending';

@@ -117,7 +117,7 @@ function findScreenTarget(
   return candidates[findMinimumIndex(candidates, ({ distance }) => distance) ?? -1];
 }
 
-interface StoryPosition {
+interface ActionPosition {
   /** The index in the scene's drawings at which the new action belongs. */
   index: number;
   /** The pass or hand-off that then meets a new cut. */
@@ -126,10 +126,10 @@ interface StoryPosition {
   screenTargetIndex?: number;
 }
 
-export function findStoryPosition(
+export function findActionPosition(
   action: ResolvedAction,
   earlier: ResolvedAction[],
-): StoryPosition {
+): ActionPosition {
   const screenTarget = findScreenTarget(action, earlier);
   const pass = findPassToCutter(action, earlier);
   const successor = findBlockedActionAtStart(action, earlier) ?? screenTarget?.run ?? pass;
