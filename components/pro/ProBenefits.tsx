@@ -28,7 +28,7 @@ export function ProBenefits(): ReactElement {
         <ListItem
           icon="book-open-variant"
           title="Every starter play"
-          subtitle="Add any of them to your plays, and make it yours"
+          subtitle="Add any of them, and make it your own"
         />
         <ListItem
           icon="link-variant"

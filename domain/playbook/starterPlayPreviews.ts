@@ -1,9 +1,5 @@
 import type { Play } from '@/domain/schemas/play';
-import {
-  getStarterPlay,
-  listStarterPlays,
-  type StarterPlay,
-} from '@/domain/starterPlays/starterPlays';
+import { getStarterPlay, type StarterPlay } from '@/domain/starterPlays/starterPlays';
 
 const previewPlays = new Map<string, Play>();
 
@@ -14,11 +10,10 @@ export function getPreviewPlay(starterPlayId: string): Play {
   return play;
 }
 
-const FEATURED_CATEGORIES = ['man', 'threeOnThree', 'inbounds', 'drills'] as const;
+/** Each has one scene, and so is free to add. */
+const FEATURED_IDS = ['give-and-go', 'dribble-hand-off', 'stack-inbound', 'cone-dribbling'];
 
-/** Returns up to `count` plays for a first launch: the first of each featured category. */
+/** Returns up to `count` plays for a first launch. */
 export function listFeaturedStarterPlays(count: number): StarterPlay[] {
-  return FEATURED_CATEGORIES.slice(0, count).flatMap(
-    (category) => listStarterPlays().find((starterPlay) => starterPlay.category === category) ?? [],
-  );
+  return FEATURED_IDS.slice(0, count).map(getStarterPlay);
 }
