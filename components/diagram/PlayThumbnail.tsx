@@ -1,6 +1,7 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 
 import { resolveSceneForPicture } from '@/domain/actions/resolvePlay';
+import type { ResolvedScene } from '@/domain/actions/resolveScene';
 import { getItem } from '@/domain/arrays';
 import { createFittedView } from '@/domain/diagram/fittedView';
 import { buildSceneDiagram } from '@/domain/diagram/sceneDiagram';
@@ -8,31 +9,38 @@ import type { PlayContent } from '@/domain/schemas/play';
 
 import { DiagramView } from './DiagramView';
 
-interface PlayThumbnailProps {
-  play: Pick<PlayContent, 'format' | 'defence' | 'scenes'>;
-  sceneIndex?: number;
+interface ThumbnailProps {
   width: number;
   height: number;
   /** Leaves out the floor that the scene does not use. */
   isCropped?: boolean;
 }
 
-export function PlayThumbnail({
-  play,
-  sceneIndex = 0,
+export const ResolvedSceneThumbnail = memo(function ResolvedSceneThumbnail({
+  resolved,
   width,
   height,
   isCropped,
+}: ThumbnailProps & { resolved: ResolvedScene }): ReactElement {
+  const view = createFittedView(resolved.start, [resolved], { isThumbnail: true, isCropped });
+  return <DiagramView diagram={buildSceneDiagram(resolved, view)} width={width} height={height} />;
+});
+
+interface PlayThumbnailProps extends ThumbnailProps {
+  play: Pick<PlayContent, 'format' | 'defence' | 'scenes'>;
+  sceneIndex?: number;
+}
+
+export function PlayThumbnail({
+  play,
+  sceneIndex = 0,
+  ...thumbnailProps
 }: PlayThumbnailProps): ReactElement {
   const { format, defence } = play;
   const scene = getItem(play.scenes, sceneIndex);
-  const diagram = useMemo(() => {
-    const resolved = resolveSceneForPicture({ format, defence }, scene);
-    const view = createFittedView({ format, defence }, [resolved], {
-      isThumbnail: true,
-      isCropped,
-    });
-    return buildSceneDiagram(resolved, view);
-  }, [defence, format, isCropped, scene]);
-  return <DiagramView diagram={diagram} width={width} height={height} />;
+  const resolved = useMemo(
+    () => resolveSceneForPicture({ format, defence }, scene),
+    [defence, format, scene],
+  );
+  return <ResolvedSceneThumbnail resolved={resolved} {...thumbnailProps} />;
 }

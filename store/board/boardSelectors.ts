@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { listSceneIndices, resolvePlay } from '@/domain/actions/resolvePlay';
+import type { ResolvedScene } from '@/domain/actions/resolveScene';
 import type { Drawing, Play } from '@/domain/schemas/play';
 import type { ToolId } from '@/domain/tools/tool';
 import type { RootState } from '@/store/rootReducer';
@@ -47,6 +48,10 @@ export function selectSceneTitle(state: RootState): string {
 export const selectResolvedScenes = createSelector([selectOpenPlay], (play) =>
   play ? resolvePlay(play) : [],
 );
+
+export function selectCurrentResolvedScene(state: RootState): ResolvedScene | undefined {
+  return selectResolvedScenes(state)[state.board.sceneIndex];
+}
 
 export function selectSelectedDrawing(state: RootState): Drawing | undefined {
   const { sceneIndex, selection } = state.board;

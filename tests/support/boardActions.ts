@@ -93,6 +93,15 @@ export async function dragOnCourt(start: Point, ...points: Point[]) {
 
 const STRIP_CELL_WIDTH = 55;
 
+export async function scrollSceneStrip(cellCount: number) {
+  const x = cellCount * STRIP_CELL_WIDTH;
+  const layoutMeasurement = { width: 2 * STRIP_CELL_WIDTH, height: 56 };
+  const contentSize = { ...layoutMeasurement, width: x + layoutMeasurement.width };
+  await fireEventAsync.scroll(screen.getByTestId('scene-strip'), {
+    nativeEvent: { contentOffset: { x, y: 0 }, contentSize, layoutMeasurement },
+  });
+}
+
 /** Holds the thumbnail at `stripIndex` of those in view, and drags it by `translationX` points. */
 export async function dragScene(stripIndex: number, translationX: number) {
   await fireGesture('reorder-cell', [

@@ -19,7 +19,7 @@ function CurrentCourt({ view, scale }: { view: CourtView; scale: number }): Reac
   if (!isEditing) return <PlayingCourt {...props} scale={scale} />;
   return (
     <>
-      <EditableCourt {...props} scale={scale} />
+      <EditableCourt view={view} scale={scale} />
       <OutOfViewChips {...props} />
     </>
   );

@@ -9,11 +9,10 @@ import { buildOrderLetterShapes } from '@/domain/diagram/orderLetters';
 import { buildSelectionShapes } from '@/domain/diagram/selectionShapes';
 import { buildEndMarkerShapes } from '@/domain/diagram/tokenShapes';
 import { useAppSelector } from '@/hooks/storeHooks';
+import { selectSelectedDrawing } from '@/store/board/boardSelectors';
 
 interface DrawingLayerProps {
   resolved: ResolvedScene;
-  /** An index into the scene's drawings, or -1. */
-  selectedIndex: number;
   view: CourtView;
   /** Points per view unit. */
   scale: number;
@@ -22,10 +21,11 @@ interface DrawingLayerProps {
 /** Shapes are keyed by index, so each kind has its own list: a new shape shifts no other kind. */
 export const DrawingLayer = memo(function DrawingLayer({
   resolved,
-  selectedIndex,
   view,
   scale,
 }: DrawingLayerProps): ReactElement {
+  const selectedDrawing = useAppSelector(selectSelectedDrawing);
+  const selectedIndex = resolved.scene.drawings.findIndex((drawing) => drawing === selectedDrawing);
   const hasHandles = useAppSelector(
     (state) => selectedIndex !== -1 && state.board.toolId === 'MOVE',
   );

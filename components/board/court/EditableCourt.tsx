@@ -1,24 +1,20 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { Court } from '@/components/court/Court';
+import { Court, type CourtProps } from '@/components/court/Court';
 import type { TokenAction } from '@/components/court/TokenView';
-import { getResolvedScene } from '@/domain/actions/resolvePlay';
-import { getItem } from '@/domain/arrays';
 import type { CourtView } from '@/domain/court/courtView';
-import type { Play } from '@/domain/schemas/play';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { selectCurrentResolvedScene } from '@/store/board/boardSelectors';
 import { sheetOpened } from '@/store/board/boardSlice';
 import { addNearCentre } from '@/store/board/gestureThunks';
 
 import { DrawingLayer } from './DrawingLayer';
 import { LiveStrokeLayer } from './LiveStrokeLayer';
-import { useCourtInput } from './useCourtInput';
+import { type LiveDrag, useCourtInput } from './useCourtInput';
 
 interface EditableCourtProps {
-  play: Play;
-  sceneIndex: number;
   view: CourtView;
   /** Points per view unit. */
   scale: number;
@@ -40,17 +36,12 @@ function AccessibleAddButton({ view }: { view: CourtView }): ReactElement {
   );
 }
 
-/** The start of one scene with its drawings, which the current tool edits. */
-export function EditableCourt({ play, sceneIndex, view, scale }: EditableCourtProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const selectedId = useAppSelector((state) => state.board.selection?.drawingId);
-  const isPlacing = useAppSelector((state) => state.board.placementKind !== null);
-  const resolved = getResolvedScene(play, sceneIndex);
-  const selectedIndex = getItem(play.scenes, sceneIndex).drawings.findIndex(
-    ({ id }) => id === selectedId,
-  );
-  const { gesture, frame, ...liveDrag } = useCourtInput(resolved, view, scale);
+type SceneCourtProps = EditableCourtProps & LiveDrag & Pick<CourtProps, 'frame'>;
 
+function SceneCourt({ view, scale, frame, ...liveDrag }: SceneCourtProps): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const resolved = useAppSelector(selectCurrentResolvedScene);
+  const isPlacing = useAppSelector((state) => state.board.placementKind !== null);
   const tokenAction = useMemo(
     (): TokenAction => ({
       label: 'Edit',
@@ -58,27 +49,28 @@ export function EditableCourt({ play, sceneIndex, view, scale }: EditableCourtPr
     }),
     [dispatch],
   );
+  if (!resolved) return null;
 
+  return (
+    <Court resolved={resolved} frame={frame} view={view} scale={scale} tokenAction={tokenAction}>
+      <DrawingLayer resolved={resolved} view={view} scale={scale} />
+      <LiveStrokeLayer view={view} scale={scale} {...liveDrag} />
+      {isPlacing && <AccessibleAddButton view={view} />}
+    </Court>
+  );
+}
+
+/** The start of the current scene with its drawings, which the current tool edits. */
+export const EditableCourt = memo(function EditableCourt({
+  view,
+  scale,
+}: EditableCourtProps): ReactElement {
+  const { gesture, ...input } = useCourtInput(view, scale);
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false}>
-        <Court
-          resolved={resolved}
-          frame={frame}
-          view={view}
-          scale={scale}
-          tokenAction={tokenAction}
-        >
-          <DrawingLayer
-            resolved={resolved}
-            selectedIndex={selectedIndex}
-            view={view}
-            scale={scale}
-          />
-          <LiveStrokeLayer view={view} scale={scale} {...liveDrag} />
-          {isPlacing && <AccessibleAddButton view={view} />}
-        </Court>
+        <SceneCourt view={view} scale={scale} {...input} />
       </View>
     </GestureDetector>
   );
-}
+});

@@ -9,17 +9,17 @@ import {
 } from 'react-native-reanimated';
 
 import { MIN_TOUCH_TARGET } from '@/constants/layout';
-import type { ResolvedScene } from '@/domain/actions/resolveScene';
+import { getItem } from '@/domain/arrays';
 import { convertToCourt, type CourtView, UNITS_PER_METRE } from '@/domain/court/courtView';
 import { getTokenRadius, getViewPositions } from '@/domain/diagram/tokenLayout';
-import { clampPoint, translatePoint } from '@/domain/geometry/points';
+import { clampPoint, isSamePoint, translatePoint } from '@/domain/geometry/points';
 import type { Frame } from '@/domain/playback/sampleTimeline';
 import type { Point } from '@/domain/schemas/play';
 import { getStrokeOffset } from '@/domain/tools/previewOutline';
 import type { DragPreview } from '@/domain/tools/tool';
-import { useAppStore } from '@/hooks/storeHooks';
+import { useAppSelector, useAppStore } from '@/hooks/storeHooks';
 import { useBackGestureGuard } from '@/hooks/useBackGestureGuard';
-import { selectResolvedScenes } from '@/store/board/boardSelectors';
+import { selectCurrentResolvedScene } from '@/store/board/boardSelectors';
 import { beginStroke, finishStroke, longPressCourt, tapCourt } from '@/store/board/gestureThunks';
 import type { RootState } from '@/store/rootReducer';
 
@@ -38,8 +38,19 @@ interface CourtInput extends LiveDrag {
   frame: DerivedValue<Frame>;
 }
 
-function createStartFrame(resolved: ResolvedScene, view: CourtView): Frame {
-  const positions = getViewPositions(resolved, view);
+function selectStartPositions(state: RootState, view: CourtView): Point[] {
+  const resolved = selectCurrentResolvedScene(state);
+  return resolved ? getViewPositions(resolved, view) : [];
+}
+
+function areSamePositions(first: Point[], second: Point[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every((position, index) => isSamePoint(position, getItem(second, index)))
+  );
+}
+
+function createStartFrame(positions: Point[]): Frame {
   return { positions, scales: positions.map(() => 1), opacity: 1 };
 }
 
@@ -59,16 +70,18 @@ function dragTokens(frame: Frame, tokenIndices: number[], offset: Point, view: C
 }
 
 /** Connects touches on the court to the current tool. `scale` is points per view unit. */
-export function useCourtInput(resolved: ResolvedScene, view: CourtView, scale: number): CourtInput {
+export function useCourtInput(view: CourtView, scale: number): CourtInput {
   const store = useAppStore();
   const backGuard = useBackGestureGuard();
   const stroke = useSharedValue<Point[]>([]);
   const preview = useSharedValue<DragPreview>({ kind: 'none' });
   const boardAtTouchDown = useRef<RootState['board'] | null>(null);
+  const isDraggingTokens = useRef(false);
 
-  const currentStartFrame = useMemo(() => createStartFrame(resolved, view), [resolved, view]);
-  const startFrame = useSharedValue(currentStartFrame);
-  useEffect(() => startFrame.set(currentStartFrame), [currentStartFrame, startFrame]);
+  // A new frame updates the view of every token, and most edits move none.
+  const positions = useAppSelector((state) => selectStartPositions(state, view), areSamePositions);
+  const startFrame = useSharedValue(createStartFrame(positions));
+  useEffect(() => startFrame.set(createStartFrame(positions)), [positions, startFrame]);
   const frame = useDerivedValue(() => {
     const dragPreview = preview.get();
     if (dragPreview.kind !== 'tokens') return startFrame.get();
@@ -88,7 +101,9 @@ export function useCourtInput(resolved: ResolvedScene, view: CourtView, scale: n
         Keyboard.dismiss();
         backGuard.reportTouchStart();
         boardAtTouchDown.current = store.getState().board;
-        preview.set(store.dispatch(beginStroke(viewport, getCourtPoint(point))));
+        const dragPreview = store.dispatch(beginStroke(viewport, getCourtPoint(point)));
+        isDraggingTokens.current = dragPreview.kind === 'tokens';
+        preview.set(dragPreview);
       },
       onTouchUp: (points): void => {
         backGuard.reportTouchEnd();
@@ -97,9 +112,9 @@ export function useCourtInput(resolved: ResolvedScene, view: CourtView, scale: n
           backGuard.reportTouchCompleted();
           store.dispatch(finishStroke(viewport, points.map(getCourtPoint)));
           // Set together with `preview`, so that a dropped token never shows at its old position.
-          const state = store.getState();
-          const editedScene = selectResolvedScenes(state)[state.board.sceneIndex];
-          if (editedScene) startFrame.set(createStartFrame(editedScene, view));
+          if (isDraggingTokens.current) {
+            startFrame.set(createStartFrame(selectStartPositions(store.getState(), view)));
+          }
         }
         preview.set({ kind: 'none' });
       },

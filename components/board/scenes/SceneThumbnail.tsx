@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { PlayThumbnail } from '@/components/diagram/PlayThumbnail';
+import { ResolvedSceneThumbnail } from '@/components/diagram/PlayThumbnail';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
@@ -35,14 +35,7 @@ const ScenePicture = memo(function ScenePicture({
       first?.scene.drawings === second?.scene.drawings,
   );
   if (!resolved) return null;
-  const { format, defence } = resolved.start;
-  return (
-    <PlayThumbnail
-      play={{ format, defence, scenes: [resolved.scene] }}
-      width={width}
-      height={PICTURE_HEIGHT}
-    />
-  );
+  return <ResolvedSceneThumbnail resolved={resolved} width={width} height={PICTURE_HEIGHT} />;
 });
 
 export const SceneThumbnail = memo(function SceneThumbnail({

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, type RefObject, useEffect, useRef } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { CaptionText } from '@/components/court/CaptionText';
@@ -12,9 +12,8 @@ import { describeBlockedReason } from '@/domain/captions/actionCaption';
 import { formatCaption } from '@/domain/captions/caption';
 import { describeScene } from '@/domain/captions/sceneCaption';
 import { scheduleActions } from '@/domain/motion/scheduleActions';
-import type { Play } from '@/domain/schemas/play';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
-import { selectSceneTitle } from '@/store/board/boardSelectors';
+import { selectOpenPlay, selectSceneTitle } from '@/store/board/boardSelectors';
 import { sheetOpened } from '@/store/board/boardSlice';
 
 function getHeading(sceneTitle: string, resolved: ResolvedScene): string {
@@ -31,23 +30,26 @@ function getHint({ scene }: ResolvedScene, isAutoSelected: boolean): string {
 }
 
 interface CaptionCardProps {
-  play: Play;
-  sceneIndex: number;
   /** Omits the heading, to leave more room for the court. */
   isCompact: boolean;
 }
 
-/** Shows the scene's caption, scrolls if it does not fit, and opens the scene sheet. */
-export function CaptionCard({ play, sceneIndex, isCompact }: CaptionCardProps): ReactElement {
+interface SceneCaptionProps extends CaptionCardProps {
+  scrollViewRef: RefObject<ScrollView | null>;
+}
+
+function SceneCaption({ isCompact, scrollViewRef }: SceneCaptionProps): ReactElement | null {
   const dispatch = useAppDispatch();
+  const play = useAppSelector(selectOpenPlay);
+  const sceneIndex = useAppSelector((state) => state.board.sceneIndex);
   const sceneTitle = useAppSelector(selectSceneTitle);
   const optionId = useAppSelector((state) => state.board.optionId);
   const isAutoSelected = useAppSelector((state) => state.board.toolId === 'AUTO');
-  const scrollViewRef = useRef<ScrollView>(null);
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
     scrollViewRef.current?.flashScrollIndicators();
-  }, [sceneIndex]);
+  }, [sceneIndex, scrollViewRef]);
+  if (!play) return null;
 
   const resolved = getResolvedScene(play, sceneIndex);
   const { note } = resolved.scene;
@@ -62,6 +64,48 @@ export function CaptionCard({ play, sceneIndex, isCompact }: CaptionCardProps): 
   } as const;
 
   return (
+    <Pressable
+      role="button"
+      aria-label={`${sceneTitle}: ${description || hint}`}
+      accessibilityHint="Opens the scene's actions and note"
+      onPress={() => dispatch(sheetOpened({ kind: 'scene' }))}
+      className={`grow pb-1 pl-3 active:opacity-60 ${isCompact ? 'justify-center pr-9 pt-1' : 'pr-3 pt-1.5'}`}
+    >
+      {!isCompact && (
+        <Text
+          {...textProps}
+          variant="footnote"
+          weight="medium"
+          colour="foreground-secondary"
+          className="mb-0.5"
+        >
+          {getHeading(sceneTitle, resolved)}
+        </Text>
+      )}
+      {warning !== '' && (
+        <Text {...textProps} weight="semibold" colour="warning">
+          {warning}
+        </Text>
+      )}
+      {(note || hint) !== '' && (
+        <Text {...textProps} weight="medium" colour="brand">
+          {note || hint}
+        </Text>
+      )}
+      {caption.length > 0 && <CaptionText {...textProps} caption={caption} />}
+      <View className="absolute right-2.5 top-1.5">
+        <Icon name="format-list-numbered" size={18} colour="foreground-secondary" />
+      </View>
+    </Pressable>
+  );
+}
+
+/** Shows the scene's caption, scrolls if it does not fit, and opens the scene sheet. */
+export const CaptionCard = memo(function CaptionCard({
+  isCompact,
+}: CaptionCardProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  return (
     <Card className="flex-1">
       <ScrollView
         ref={scrollViewRef}
@@ -70,40 +114,8 @@ export function CaptionCard({ play, sceneIndex, isCompact }: CaptionCardProps): 
         alwaysBounceVertical={false}
         contentContainerClassName="grow"
       >
-        <Pressable
-          role="button"
-          aria-label={`${sceneTitle}: ${description || hint}`}
-          accessibilityHint="Opens the scene's actions and note"
-          onPress={() => dispatch(sheetOpened({ kind: 'scene' }))}
-          className={`grow pb-1 pl-3 active:opacity-60 ${isCompact ? 'justify-center pr-9 pt-1' : 'pr-3 pt-1.5'}`}
-        >
-          {!isCompact && (
-            <Text
-              {...textProps}
-              variant="footnote"
-              weight="medium"
-              colour="foreground-secondary"
-              className="mb-0.5"
-            >
-              {getHeading(sceneTitle, resolved)}
-            </Text>
-          )}
-          {warning !== '' && (
-            <Text {...textProps} weight="semibold" colour="warning">
-              {warning}
-            </Text>
-          )}
-          {(note || hint) !== '' && (
-            <Text {...textProps} weight="medium" colour="brand">
-              {note || hint}
-            </Text>
-          )}
-          {caption.length > 0 && <CaptionText {...textProps} caption={caption} />}
-          <View className="absolute right-2.5 top-1.5">
-            <Icon name="format-list-numbered" size={18} colour="foreground-secondary" />
-          </View>
-        </Pressable>
+        <SceneCaption isCompact={isCompact} scrollViewRef={scrollViewRef} />
       </ScrollView>
     </Card>
   );
-}
+});

@@ -13,8 +13,7 @@ export function Slot({ isCompact }: { isCompact: boolean }): ReactElement | null
   const sceneIndex = useAppSelector((state) => state.board.sceneIndex);
   const placementKind = useAppSelector((state) => state.board.placementKind);
   const drawing = useAppSelector(selectSelectedDrawing);
-  if (!play) return null;
   if (placementKind) return <PlacementBar kind={placementKind} isCompact={isCompact} />;
-  const props = { play, sceneIndex, isCompact };
-  return drawing ? <ActionBar {...props} drawing={drawing} /> : <CaptionCard {...props} />;
+  if (!play || !drawing) return <CaptionCard isCompact={isCompact} />;
+  return <ActionBar play={play} sceneIndex={sceneIndex} drawing={drawing} isCompact={isCompact} />;
 }

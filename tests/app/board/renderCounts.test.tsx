@@ -1,16 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 
+import { Board } from '@/components/board/Board';
+import { useCourtInput } from '@/components/board/court/useCourtInput';
 import { CourtControls } from '@/components/board/header/CourtControls';
 import { PlayMenu } from '@/components/board/header/PlayMenu';
 import { SceneStrip } from '@/components/board/scenes/SceneStrip';
 import { ToolButton } from '@/components/board/toolbar/ToolButton';
 import { useTokenMotionStyle } from '@/components/court/useTokenMotionStyle';
-import { PlayThumbnail } from '@/components/diagram/PlayThumbnail';
+import { buildArrowIcon } from '@/domain/diagram/arrowShapes';
+import { buildSceneDiagram } from '@/domain/diagram/sceneDiagram';
 import { setDefence } from '@/domain/play/defenceEdits';
 import { buildTimeline } from '@/domain/playback/buildTimeline';
 import { drawScenes } from '@/domain/tools/drawScenes';
-import { pressButton } from '@/tests/support/appActions';
+import { pressButton, pressControl } from '@/tests/support/appActions';
 import { drawSet } from '@/tests/support/basketballSets';
 import { dragOnCourt, openBoard } from '@/tests/support/boardActions';
 import { buildSetPlay, POST, TOP, WING } from '@/tests/support/sceneBuilders';
@@ -21,6 +24,10 @@ function mockSpyOnExport(modulePath: string, name: string) {
   return { ...module, [name]: jest.fn(module[name]) };
 }
 
+jest.mock('@/components/board/Board', () => mockSpyOnExport('@/components/board/Board', 'Board'));
+jest.mock('@/components/board/court/useCourtInput', () =>
+  mockSpyOnExport('@/components/board/court/useCourtInput', 'useCourtInput'),
+);
 jest.mock('@/components/board/header/CourtControls', () =>
   mockSpyOnExport('@/components/board/header/CourtControls', 'CourtControls'),
 );
@@ -36,8 +43,11 @@ jest.mock('@/components/board/toolbar/ToolButton', () =>
 jest.mock('@/components/court/useTokenMotionStyle', () =>
   mockSpyOnExport('@/components/court/useTokenMotionStyle', 'useTokenMotionStyle'),
 );
-jest.mock('@/components/diagram/PlayThumbnail', () =>
-  mockSpyOnExport('@/components/diagram/PlayThumbnail', 'PlayThumbnail'),
+jest.mock('@/domain/diagram/arrowShapes', () =>
+  mockSpyOnExport('@/domain/diagram/arrowShapes', 'buildArrowIcon'),
+);
+jest.mock('@/domain/diagram/sceneDiagram', () =>
+  mockSpyOnExport('@/domain/diagram/sceneDiagram', 'buildSceneDiagram'),
 );
 jest.mock('@/domain/playback/buildTimeline', () =>
   mockSpyOnExport('@/domain/playback/buildTimeline', 'buildTimeline'),
@@ -68,6 +78,7 @@ describe.each([
     ['no tool button', ToolButton],
     ['no court control', CourtControls],
     ['no menu', PlayMenu],
+    ["none of the Board's frame", Board],
   ])('renders %s', async (_part, spy) => {
     await openLongPlay();
 
@@ -84,7 +95,7 @@ describe.each([
 it("redraws only the thumbnails in the strip's window after a gesture", async () => {
   await openLongPlay();
 
-  expect(await countCalls(PlayThumbnail, drawCut)).toBe(5);
+  expect(await countCalls(buildSceneDiagram, drawCut)).toBe(5);
 });
 
 it("does not render the strip's list after a gesture", async () => {
@@ -93,10 +104,22 @@ it("does not render the strip's list after a gesture", async () => {
   expect(await countCalls(SceneStrip, drawCut)).toBe(0);
 });
 
+it("does not update the court's input after a gesture that moves no token", async () => {
+  await openLongPlay();
+
+  expect(await countCalls(useCourtInput, drawCut)).toBe(0);
+});
+
 it('draws only the new thumbnail after Add scene', async () => {
   await openLongPlay();
 
-  expect(await countCalls(PlayThumbnail, addScene)).toBe(1);
+  expect(await countCalls(buildSceneDiagram, addScene)).toBe(1);
+});
+
+it('redraws only the arrow of the tool that is chosen', async () => {
+  await openLongPlay();
+
+  expect(await countCalls(buildArrowIcon, () => pressControl('radio', /^Pass,/))).toBe(1);
 });
 
 it('builds the timeline once for Play', async () => {

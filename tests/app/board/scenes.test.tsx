@@ -6,6 +6,7 @@ import {
   createPlayOnScreen,
   dragOnCourt,
   dragScene,
+  scrollSceneStrip,
   getDrawnPosition,
   openBoard,
   selectTool,
@@ -76,6 +77,15 @@ describe('the scene strip', () => {
     await dragScene(0, 300);
 
     expect(getNotes()).toEqual(['B', 'C', 'A']);
+  });
+
+  it('drags the scene under the pointer after the strip has scrolled', async () => {
+    const { getNotes } = await openThreeScenes();
+    await scrollSceneStrip(1);
+
+    await dragScene(0, 300);
+
+    expect(getNotes()).toEqual(['A', 'C', 'B']);
   });
 });
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { GameCard } from '@/components/game/GameCard';
 import { LineupCell } from '@/components/game/grid/LineupCell';
 import { pressButton, pressControl } from '@/tests/support/appActions';
 import { buildGame, buildSquad } from '@/tests/support/builders';
@@ -7,12 +8,14 @@ import { renderGamePlan } from '@/tests/support/squadActions';
 
 /** `type` is the function that `memo` wraps. */
 const cellRenderSpy = jest.spyOn(LineupCell, 'type');
+const cardRenderSpy = jest.spyOn(GameCard, 'type');
 
 async function renderEmptyGrid(playerCount: number, blockCount = 1) {
   const squad = buildSquad({ playerCount });
   await renderGamePlan(squad, buildGame(squad, { blockCount }));
   await pressControl('radio', 'Rotation');
   cellRenderSpy.mockClear();
+  cardRenderSpy.mockClear();
 }
 
 it('renders one cell when it is tapped', async () => {
@@ -38,6 +41,14 @@ it('does not render the screen around the grid for Balance minutes', async () =>
   await pressButton('Balance minutes');
 
   expect(screen.getByTestId('plan-scroll-view').props).toBe(props);
+});
+
+it('does not render the covered Games list for Balance minutes', async () => {
+  await renderEmptyGrid(12);
+
+  await pressButton('Balance minutes');
+
+  expect(cardRenderSpy).not.toHaveBeenCalled();
 });
 
 it('mounts only the columns near the view of a grid with 32', async () => {
