@@ -1,5 +1,6 @@
-import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import {
+  type CellRendererProps,
   FlatList,
   type LayoutChangeEvent,
   type ListRenderItemInfo,
@@ -21,12 +22,7 @@ import {
 import { moveShownScene } from '@/store/board/sceneThunks';
 import type { RootState } from '@/store/rootReducer';
 
-import {
-  type CellDrag,
-  ReorderableCell,
-  ReorderableCellsContext,
-  useReorderGesture,
-} from './ReorderableCell';
+import { type CellDrag, useReorderGesture } from './cellReordering';
 import { SceneThumbnail } from './SceneThumbnail';
 
 // In points.
@@ -42,6 +38,11 @@ const INITIAL_CELL_COUNT = 5;
 function selectShownSceneIds(state: RootState): string[] {
   const scenes = selectOpenPlay(state)?.scenes ?? [];
   return selectShownSceneIndices(state).flatMap((index) => scenes[index]?.id ?? []);
+}
+
+/** Makes the thumbnails siblings, so that the `zIndex` of a dragged one lifts it above the others. */
+function UnwrappedCell({ children }: CellRendererProps<string>): ReactNode {
+  return children;
 }
 
 /** Each thumbnail reads its own scene, so an edit within a scene does not render the list. */
@@ -64,9 +65,9 @@ export function SceneStrip({ isNarrow }: { isNarrow: boolean }): ReactElement {
   const gesture = useReorderGesture({ ...cells, scrollOffset, onReorder });
   const renderThumbnail = useCallback(
     ({ item, index }: ListRenderItemInfo<string>) => (
-      <SceneThumbnail sceneId={item} sceneNumber={index + 1} width={cellWidth} />
+      <SceneThumbnail sceneId={item} stripIndex={index} cells={cells} />
     ),
-    [cellWidth],
+    [cells],
   );
   const revealCurrentScene = useCallback(() => {
     const { offset, width } = viewport.current;
@@ -90,30 +91,28 @@ export function SceneStrip({ isNarrow }: { isNarrow: boolean }): ReactElement {
   }
 
   return (
-    <ReorderableCellsContext value={cells}>
-      <GestureDetector gesture={gesture}>
-        <FlatList
-          ref={listRef}
-          testID="scene-strip"
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.list}
-          contentContainerStyle={styles.content}
-          data={sceneIds}
-          keyExtractor={String}
-          renderItem={renderThumbnail}
-          CellRendererComponent={ReorderableCell}
-          getItemLayout={(_, index) => ({ index, length: cellWidth, offset: index * cellWidth })}
-          initialNumToRender={INITIAL_CELL_COUNT}
-          windowSize={WINDOW_SIZE}
-          // Android clips by layout position, and would hide a cell that a drag moves into view.
-          removeClippedSubviews={false}
-          onLayout={handleLayout}
-          onScroll={handleScroll}
-          onContentSizeChange={revealCurrentScene}
-        />
-      </GestureDetector>
-    </ReorderableCellsContext>
+    <GestureDetector gesture={gesture}>
+      <FlatList
+        ref={listRef}
+        testID="scene-strip"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+        data={sceneIds}
+        keyExtractor={String}
+        renderItem={renderThumbnail}
+        CellRendererComponent={UnwrappedCell}
+        getItemLayout={(_, index) => ({ index, length: cellWidth, offset: index * cellWidth })}
+        initialNumToRender={INITIAL_CELL_COUNT}
+        windowSize={WINDOW_SIZE}
+        // Android clips by layout position, and would hide a cell that a drag moves into view.
+        removeClippedSubviews={false}
+        onLayout={handleLayout}
+        onScroll={handleScroll}
+        onContentSizeChange={revealCurrentScene}
+      />
+    </GestureDetector>
   );
 }
 

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { ResolvedSceneThumbnail } from '@/components/diagram/PlayThumbnail';
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +9,8 @@ import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { selectOpenPlay, selectResolvedScenes } from '@/store/board/boardSelectors';
 import { pressScene } from '@/store/board/sceneThunks';
 import type { RootState } from '@/store/rootReducer';
+
+import { type ReorderableCells, useReorderStyle } from './cellReordering';
 
 // In points.
 const PICTURE_HEIGHT = 44;
@@ -38,11 +41,17 @@ const ScenePicture = memo(function ScenePicture({
   return <ResolvedSceneThumbnail resolved={resolved} width={width} height={PICTURE_HEIGHT} />;
 });
 
+interface SceneThumbnailProps {
+  sceneId: string;
+  stripIndex: number;
+  cells: ReorderableCells;
+}
+
 export const SceneThumbnail = memo(function SceneThumbnail({
   sceneId,
-  sceneNumber,
-  width,
-}: ScenePictureProps & { sceneNumber: number }): ReactElement {
+  stripIndex,
+  cells,
+}: SceneThumbnailProps): ReactElement {
   const dispatch = useAppDispatch();
   const isCurrent = useAppSelector(
     (state) => selectSceneIndex(state, sceneId) === state.board.sceneIndex,
@@ -52,30 +61,34 @@ export const SceneThumbnail = memo(function SceneThumbnail({
       (action) => action.isBlocked,
     ),
   );
+  const reorderStyle = useReorderStyle(stripIndex, cells);
+  const sceneNumber = stripIndex + 1;
 
   return (
-    <Pressable
-      role="button"
-      aria-label={`Scene ${sceneNumber}`}
-      aria-valuetext={hasBlockedAction ? "Has an action that can't happen" : undefined}
-      aria-selected={isCurrent}
-      accessibilityHint={isCurrent ? "Opens the scene's actions" : undefined}
-      onPress={() => dispatch(pressScene(sceneNumber - 1))}
-      className={`rounded-control border-2 p-0.5 active:opacity-60 ${isCurrent ? 'border-brand' : 'border-transparent'}`}
-    >
-      <ScenePicture sceneId={sceneId} width={width - FRAME_WIDTH} />
-      <Text
-        variant="caption"
-        allowFontScaling={false}
-        className="absolute bottom-0.5 left-0.5 min-w-4 overflow-hidden rounded-md bg-card px-1 py-px text-center"
+    <Animated.View style={reorderStyle}>
+      <Pressable
+        role="button"
+        aria-label={`Scene ${sceneNumber}`}
+        aria-valuetext={hasBlockedAction ? "Has an action that can't happen" : undefined}
+        aria-selected={isCurrent}
+        accessibilityHint={isCurrent ? "Opens the scene's actions" : undefined}
+        onPress={() => dispatch(pressScene(stripIndex))}
+        className={`rounded-control border-2 p-0.5 active:opacity-60 ${isCurrent ? 'border-brand' : 'border-transparent'}`}
       >
-        {sceneNumber}
-      </Text>
-      {hasBlockedAction && (
-        <View className="absolute right-0 top-0 h-[18px] w-[18px] items-center justify-center rounded-full bg-warning">
-          <Icon name="exclamation-thick" size={13} colour="card" />
-        </View>
-      )}
-    </Pressable>
+        <ScenePicture sceneId={sceneId} width={cells.cellWidth - FRAME_WIDTH} />
+        <Text
+          variant="caption"
+          allowFontScaling={false}
+          className="absolute bottom-0.5 left-0.5 min-w-4 overflow-hidden rounded-md bg-card px-1 py-px text-center"
+        >
+          {sceneNumber}
+        </Text>
+        {hasBlockedAction && (
+          <View className="absolute right-0 top-0 h-[18px] w-[18px] items-center justify-center rounded-full bg-warning">
+            <Icon name="exclamation-thick" size={13} colour="card" />
+          </View>
+        )}
+      </Pressable>
+    </Animated.View>
   );
 });

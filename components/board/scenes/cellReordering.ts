@@ -1,7 +1,7 @@
-import { createContext, type ReactElement, use, useMemo } from 'react';
-import type { CellRendererProps } from 'react-native';
+import { useMemo } from 'react';
+import type { ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useServices } from '@/hooks/useServices';
@@ -17,14 +17,11 @@ export interface CellDrag {
   offsetX: number;
 }
 
-interface ReorderableCells {
+export interface ReorderableCells {
   /** In points. */
   cellWidth: number;
   drag: SharedValue<CellDrag | null>;
 }
-
-/** `FlatList` passes no props of ours to its cells. */
-export const ReorderableCellsContext = createContext<ReorderableCells | null>(null);
 
 /** Returns how far the cell at `index` moves: with the pointer, or aside to leave a gap. */
 function getCellOffset(index: number, cellWidth: number, drag: CellDrag | null): number {
@@ -73,18 +70,12 @@ export function useReorderGesture({
   }, [cellWidth, device, drag, onReorder, scrollOffset]);
 }
 
-/** A cell of a horizontal `FlatList` that follows the list's reorder gesture. */
-export function ReorderableCell<Item>({
-  index,
-  style,
-  onLayout,
-  children,
-}: CellRendererProps<Item>): ReactElement {
-  const cells = use(ReorderableCellsContext);
-  if (!cells) throw new Error('ReorderableCell requires a ReorderableCellsContext ancestor');
-  const { cellWidth, drag } = cells;
-
-  const animatedStyle = useAnimatedStyle(() => {
+/** Returns the style that makes the cell at `index` follow the reorder gesture. */
+export function useReorderStyle(
+  index: number,
+  { cellWidth, drag }: ReorderableCells,
+): ReturnType<typeof useAnimatedStyle<ViewStyle>> {
+  return useAnimatedStyle<ViewStyle>(() => {
     const isDragging = drag.get()?.fromIndex === index;
     return {
       zIndex: isDragging ? 1 : 0,
@@ -94,10 +85,4 @@ export function ReorderableCell<Item>({
       ],
     };
   });
-
-  return (
-    <Animated.View style={[style, animatedStyle]} onLayout={onLayout}>
-      {children}
-    </Animated.View>
-  );
 }
