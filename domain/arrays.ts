@@ -8,6 +8,15 @@ export function getItem<T>(items: readonly T[], index: number): T {
   return item;
 }
 
+/** Returns undefined if there is no `index`, or no item at it. */
+export function getOptionalItem<T>(
+  items: readonly T[],
+  index: number | null | undefined,
+): T | undefined {
+  'worklet';
+  return typeof index === 'number' ? items[index] : undefined;
+}
+
 export function getLastItem<T>(items: readonly T[]): T {
   'worklet';
   return getItem(items, items.length - 1);

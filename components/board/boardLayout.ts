@@ -52,13 +52,13 @@ export function getBoardLayout(
   const controlsWidth = isLandscape ? sidePanelWidth : safeWidth;
   const isNarrow = controlsWidth < MIN_REGULAR_WIDTH;
   const optionBarHeight = options.length > 0 ? MIN_TOUCH_TARGET : 0;
-  const spareHeight = isLandscape
+  const remainingHeight = isLandscape
     ? height - insets.top - insets.bottom - optionBarHeight - MIN_REGULAR_LANDSCAPE_HEIGHT
     : height - (isFullCourt ? MIN_REGULAR_FULL_COURT_HEIGHT : MIN_REGULAR_PORTRAIT_HEIGHT);
-  const isSlotCompact = isNarrow || spareHeight < 0;
+  const isSlotCompact = isNarrow || remainingHeight < 0;
   // Beside the court, a taller slot shows more of a caption and costs the court nothing.
   const regularSlotHeight =
-    SLOT_HEIGHT + (isLandscape ? Math.min(spareHeight, MAX_SLOT_GROWTH) : 0);
+    SLOT_HEIGHT + (isLandscape ? Math.min(remainingHeight, MAX_SLOT_GROWTH) : 0);
   const slotScale = clampValue(fontScale, 1, MAX_COMPACT_FONT_SCALE);
   return {
     isLandscape,

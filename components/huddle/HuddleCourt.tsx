@@ -13,7 +13,7 @@ import type { Playback } from '@/components/court/usePlayback';
 import { MIN_TOUCH_TARGET } from '@/constants/layout';
 import { colours } from '@/constants/theme';
 import { canAct, findTokenIndex } from '@/domain/actions/sceneState';
-import { getItem } from '@/domain/arrays';
+import { getOptionalItem, getItem } from '@/domain/arrays';
 import type { CourtView } from '@/domain/court/courtView';
 import { getStrokeWidth } from '@/domain/diagram/drawingShapes';
 import { getTokenRadius } from '@/domain/diagram/tokenLayout';
@@ -96,7 +96,7 @@ export function HuddleCourt({
         point,
         Math.max(getTokenRadius('OFFENCE', view), MIN_TOUCH_TARGET / 2 / scale),
       );
-      toggleFollowing(players[nearestIndex ?? -1]?.tokenIndex ?? null);
+      toggleFollowing(getOptionalItem(players, nearestIndex)?.tokenIndex ?? null);
     },
     [focus.isDefenceHidden, liveClock, scale, timeline, toggleFollowing, tokens, view],
   );

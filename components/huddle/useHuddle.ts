@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import { type Playback, usePlayback } from '@/components/court/usePlayback';
-import { getItem } from '@/domain/arrays';
+import { getOptionalItem, getItem } from '@/domain/arrays';
 import { mirrorPlay } from '@/domain/play/mirrorPlay';
 import { buildTimeline } from '@/domain/playback/buildTimeline';
 import { seekClock, switchOption } from '@/domain/playback/clock';
@@ -30,7 +30,7 @@ export interface HuddleState {
 }
 
 export function getFollowedToken(play: Play, { followedIndex }: Focus): Token | undefined {
-  return getItem(play.scenes, 0).tokens[followedIndex ?? -1];
+  return getOptionalItem(getItem(play.scenes, 0).tokens, followedIndex);
 }
 
 /** Returns the index in `play` of the player with the side and number of `token`. */

@@ -1,3 +1,4 @@
+import { sumValues } from '@/domain/arrays';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
 /** In-memory AsyncStorage. As on iOS, `multiSet` and `multiRemove` are not atomic. */
@@ -92,7 +93,7 @@ export class FakeStorage implements KeyValueStorage {
   }
 
   private getUsedCapacity(): number {
-    return [...this.values.values()].reduce((total, value) => total + value.length, 0);
+    return sumValues([...this.values.values()].map((value) => value.length));
   }
 
   private countWrite(key: string): void {

@@ -1,4 +1,4 @@
-import { getItem } from '@/domain/arrays';
+import { getOptionalItem, getItem } from '@/domain/arrays';
 import { isSamePoint } from '@/domain/geometry/points';
 import type { PlayContent, SceneSnapshot } from '@/domain/schemas/play';
 
@@ -82,7 +82,7 @@ export function resolveSceneForPicture(court: Court, scene: SceneSnapshot): Reso
 export function resolvePlay(play: Court & SceneList): ResolvedScene[] {
   const results: ResolvedScene[] = [];
   play.scenes.forEach((scene, sceneIndex) => {
-    const previous = results[findPreviousSceneIndex(play, sceneIndex) ?? -1];
+    const previous = getOptionalItem(results, findPreviousSceneIndex(play, sceneIndex));
     results.push(resolveStoredScene(play, scene, previous));
   });
   return results;

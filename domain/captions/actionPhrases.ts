@@ -1,7 +1,7 @@
 import { isRunType } from '@/domain/actions/drawingTypes';
 import type { ResolvedAction } from '@/domain/actions/resolveScene';
 import { isHolder } from '@/domain/actions/sceneState';
-import { getItem, getLastItem } from '@/domain/arrays';
+import { getOptionalItem, getItem, getLastItem } from '@/domain/arrays';
 import { getNearestBasket } from '@/domain/court/dimensions';
 import { getDistance } from '@/domain/geometry/points';
 
@@ -50,7 +50,7 @@ function isUpCourt({ end, approach }: Movement): boolean {
 function isFlare(cut: ResolvedAction, context: CaptionContext): boolean {
   const { path, before } = cut;
   const { start, end } = getMovement(cut, context);
-  const ball = before.positions[before.possessions.at(-1)?.ballIndex ?? -1];
+  const ball = getOptionalItem(before.positions, before.possessions.at(-1)?.ballIndex);
   if (!ball || Math.min(start.ringDistance, end.ringDistance) < PERIMETER_RADIUS) return false;
   const retreat = getDistance(ball, getLastItem(path)) - getDistance(ball, getItem(path, 0));
   return !end.isBeyondAttack && retreat >= MIN_DISPLACEMENT;

@@ -1,5 +1,5 @@
 import { findTokenIndex, isHolder, type SceneState } from '@/domain/actions/sceneState';
-import { sumValues, getItem } from '@/domain/arrays';
+import { getOptionalItem, sumValues, getItem } from '@/domain/arrays';
 import { getBasket } from '@/domain/court/dimensions';
 import {
   clampValue,
@@ -53,7 +53,7 @@ function findNearestBall(state: SceneState, point: Point): Point | undefined {
       .filter(({ holderIndex }) => holderIndex === null)
       .map(({ ballIndex }) => getItem(state.positions, ballIndex));
   }
-  return balls[findNearestIndex(balls, point, Infinity) ?? -1];
+  return getOptionalItem(balls, findNearestIndex(balls, point, Infinity));
 }
 
 function getManTarget(state: SceneState, attackerIndex: number, basket: Point): Point {

@@ -2,7 +2,7 @@ import { getDrawingOutline } from '@/domain/actions/drawingOutline';
 import { isArrowType, isRunType } from '@/domain/actions/drawingTypes';
 import { findAction, type ResolvedAction, type ResolvedScene } from '@/domain/actions/resolveScene';
 import { canAct } from '@/domain/actions/sceneState';
-import { getItem, getLastItem } from '@/domain/arrays';
+import { getOptionalItem, getItem, getLastItem } from '@/domain/arrays';
 import { type CourtView, UNITS_PER_METRE } from '@/domain/court/courtView';
 import {
   getDirection,
@@ -78,7 +78,7 @@ function moveToLane(action: ResolvedAction, actions: ResolvedAction[], view: Cou
 /** A player who stands still faces their target. */
 function getFacingDirection({ path, aim, targetIndex, before }: ResolvedAction): Point {
   const start = getItem(path, 0);
-  const focus = [aim, before.positions[targetIndex ?? -1]].find(
+  const focus = [aim, getOptionalItem(before.positions, targetIndex)].find(
     (point) => point && !isSamePoint(point, start),
   );
   return focus ? getDirection(start, focus) : [-1, 0];

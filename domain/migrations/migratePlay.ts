@@ -1,5 +1,5 @@
 import { isBallArrowType } from '@/domain/actions/drawingTypes';
-import { findMinimumIndex, getItem } from '@/domain/arrays';
+import { getOptionalItem, findMinimumIndex, getItem } from '@/domain/arrays';
 import { getDistance, isSamePoint } from '@/domain/geometry/points';
 import {
   type Action,
@@ -39,7 +39,7 @@ function createAction(type: DrawingType, movement: Version1Movement, tokenIds: s
     isAnchored: boolean,
   ): Action => ({
     actorId: getItem(tokenIds, actorIndex),
-    targetId: tokenIds[targetIndex ?? -1] ?? null,
+    targetId: getOptionalItem(tokenIds, targetIndex) ?? null,
     isAnchored,
     timing: 'AUTO',
   });

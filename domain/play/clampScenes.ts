@@ -1,7 +1,7 @@
 import { isBallArrowType } from '@/domain/actions/drawingTypes';
 import { findPreviousSceneIndex } from '@/domain/actions/resolvePlay';
 import { canAct, getTokenPosition } from '@/domain/actions/sceneState';
-import { getLastItem } from '@/domain/arrays';
+import { getOptionalItem, getLastItem } from '@/domain/arrays';
 import { COURT_WIDTH, getCourtBounds } from '@/domain/court/dimensions';
 import { getBounds } from '@/domain/geometry/intersection';
 import {
@@ -108,7 +108,9 @@ function clampDrawing(drawing: Drawing, positions: PlayerPositions): Drawing {
 export function clampScenes(scenes: Scene[]): Scene[] {
   const endPositions: PlayerPositions[] = [];
   return scenes.map((scene, sceneIndex) => {
-    const positions = new Map(endPositions[findPreviousSceneIndex({ scenes }, sceneIndex) ?? -1]);
+    const positions = new Map(
+      getOptionalItem(endPositions, findPreviousSceneIndex({ scenes }, sceneIndex)),
+    );
     endPositions.push(positions);
     const tokens = clampTokens(scene.tokens, positions);
     const drawings = scene.drawings.map((drawing) => clampDrawing(drawing, positions));

@@ -7,7 +7,7 @@ import {
   isHolder,
   type SceneState,
 } from '@/domain/actions/sceneState';
-import { getItem, replaceItem } from '@/domain/arrays';
+import { getOptionalItem, getItem, replaceItem } from '@/domain/arrays';
 import { getDefenderPositions } from '@/domain/defence/defenderPositions';
 import { roundToCentimetre } from '@/domain/geometry/points';
 import type { Play, Point, Scene, Token } from '@/domain/schemas/play';
@@ -36,7 +36,7 @@ function inheritStart(token: Token, index: number, scene: Scene, previousEnd: Sc
   const position = getItem(previousEnd.positions, index);
   if (token.kind !== 'BALL') return setTokenPosition(assignedToken, position);
 
-  const holderId = scene.tokens[findHolder(previousEnd, index) ?? -1]?.id ?? null;
+  const holderId = getOptionalItem(scene.tokens, findHolder(previousEnd, index))?.id ?? null;
   const ball = holderId === token.holderId ? token : { ...token, holderId };
   return holderId === null ? setTokenPosition(ball, position) : ball;
 }
@@ -93,7 +93,10 @@ function deriveTokens(play: Play, scene: Scene, previousEnd?: SceneState): Token
 export function setScenes(play: Play, scenes: Scene[]): Play {
   const resolvedScenes: ResolvedScene[] = [];
   const derivedScenes = scenes.map((scene, sceneIndex) => {
-    const previous = resolvedScenes[findPreviousSceneIndex({ scenes }, sceneIndex) ?? -1];
+    const previous = getOptionalItem(
+      resolvedScenes,
+      findPreviousSceneIndex({ scenes }, sceneIndex),
+    );
     const tokens = deriveTokens(play, scene, previous?.end);
     const isUnchanged = tokens === scene.tokens && sceneIndex === scene.order;
     const derivedScene = isUnchanged ? scene : { ...scene, order: sceneIndex, tokens };

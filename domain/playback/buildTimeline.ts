@@ -1,7 +1,7 @@
 import { listSceneIndices, resolvePlay } from '@/domain/actions/resolvePlay';
 import { hasPart, type ResolvedScene } from '@/domain/actions/resolveScene';
 import { isHolder, type SceneState } from '@/domain/actions/sceneState';
-import { getItem } from '@/domain/arrays';
+import { getOptionalItem, getItem } from '@/domain/arrays';
 import { isReactingDefender, simulateDefenders } from '@/domain/defence/simulateDefenders';
 import { DEFAULT_PACE_MS } from '@/domain/limits';
 import { buildActionTracks } from '@/domain/motion/actionTracks';
@@ -93,7 +93,7 @@ export function buildTimeline(play: PlayContent, optionId?: string | null): Time
   const sceneIndices = listSceneIndices(play, optionId);
   let durationMs = 0;
   const scenes = sceneIndices.map((sceneIndex, index): SceneTimeline => {
-    const next = resolvedScenes[sceneIndices[index + 1] ?? -1];
+    const next = getOptionalItem(resolvedScenes, sceneIndices[index + 1]);
     const resolved = getItem(resolvedScenes, sceneIndex);
     const sceneTimeline = buildSceneTimeline(resolved, next, sceneIndices.length);
     const startMs = durationMs;

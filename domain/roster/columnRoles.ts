@@ -1,4 +1,4 @@
-import { findMinimumIndex } from '@/domain/arrays';
+import { getOptionalItem, findMinimumIndex } from '@/domain/arrays';
 
 import { getCellType, getFilledCells, isPlaceholder, type CellType } from './cells';
 import { getHeadingRole } from './headings';
@@ -96,7 +96,7 @@ function findPositionColumn(columns: Column[], rowCount: number): Column | undef
       positions.every(isAmbiguousPosition);
     return isAmbiguous || distinctCount === 0 ? Infinity : -distinctCount;
   }
-  return columns[findMinimumIndex(columns, getCost) ?? -1];
+  return getOptionalItem(columns, findMinimumIndex(columns, getCost));
 }
 
 /** Names mostly differ, which teams, sizes and answers do not. */

@@ -2,7 +2,7 @@ import { canUseScreen, isRunType } from '@/domain/actions/drawingTypes';
 import { hasPart, type ResolvedAction } from '@/domain/actions/resolveScene';
 import { areTeammates } from '@/domain/actions/sceneState';
 import { findPassingApproach, listUsedScreens, SCREEN_RADIUS } from '@/domain/actions/screens';
-import { findMinimumIndex, getItem, getLastItem } from '@/domain/arrays';
+import { getOptionalItem, findMinimumIndex, getItem, getLastItem } from '@/domain/arrays';
 import { getDistance, isSamePoint } from '@/domain/geometry/points';
 
 // Coaches do not always draw in the order that things happen. Each rule here takes a new action and
@@ -114,7 +114,10 @@ function findScreenTarget(
       ? (findScreenCandidate(screen, earlier, index) ?? [])
       : [],
   );
-  return candidates[findMinimumIndex(candidates, ({ distance }) => distance) ?? -1];
+  return getOptionalItem(
+    candidates,
+    findMinimumIndex(candidates, ({ distance }) => distance),
+  );
 }
 
 interface ActionPosition {

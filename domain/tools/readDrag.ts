@@ -1,7 +1,7 @@
 import { bendPoints, PLAYER_CLEARANCE } from '@/domain/actions/actionPath';
 import { type ArrowType, isBallArrowType } from '@/domain/actions/drawingTypes';
 import { isHolder } from '@/domain/actions/sceneState';
-import { getItem, getLastItem } from '@/domain/arrays';
+import { getOptionalItem, getItem, getLastItem } from '@/domain/arrays';
 import { getNearestBasket } from '@/domain/court/dimensions';
 import { getDistance, getOffset, roundToCentimetre } from '@/domain/geometry/points';
 import { getPolylineLength, stopShortOfEnd } from '@/domain/geometry/polylines';
@@ -92,7 +92,7 @@ function buildArrowPoints(drag: Drag, type: ArrowType, end: ArrowEnd | undefined
 
 function buildAction(drag: Drag, type: ArrowType, style: DrawingStyle, end?: ArrowEnd): Drawing {
   const { tokens } = drag.state;
-  const targetId = tokens[end?.targetIndex ?? -1]?.id ?? null;
+  const targetId = getOptionalItem(tokens, end?.targetIndex)?.id ?? null;
   const action: Action = {
     actorId: getItem(tokens, drag.actor.tokenIndex).id,
     targetId,

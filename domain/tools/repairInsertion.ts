@@ -5,7 +5,7 @@ import {
   type ResolvedScene,
 } from '@/domain/actions/resolveScene';
 import { findHolder, isHolder } from '@/domain/actions/sceneState';
-import { findMinimumIndex, getItem, getLastItem } from '@/domain/arrays';
+import { getOptionalItem, findMinimumIndex, getItem, getLastItem } from '@/domain/arrays';
 import { getDistance } from '@/domain/geometry/points';
 import { updateScene } from '@/domain/play/sceneStarts';
 import type { Play, Point } from '@/domain/schemas/play';
@@ -30,7 +30,7 @@ const MAX_RESOLVED_ACTION_COUNT = 2000;
 function lacksBall(action: ResolvedAction): boolean {
   const { type, isBlocked, before, actorIndex, targetIndex, ballIndex } = action;
   if (type === 'DRIBBLE') return !isHolder(before, actorIndex);
-  const isCollectingRun = before.tokens[targetIndex ?? -1]?.kind === 'BALL';
+  const isCollectingRun = getOptionalItem(before.tokens, targetIndex)?.kind === 'BALL';
   return isBlocked || (isCollectingRun && ballIndex === null);
 }
 
@@ -130,5 +130,5 @@ export function findRepairInsertion(
       MISSING_BALL_COST * (repairCount + countLaterRepairs(draft)) + weakEvidenceSaving;
     return saving >= MIN_SAVING ? -saving : Infinity;
   });
-  return readings[bestIndex ?? -1];
+  return getOptionalItem(readings, bestIndex);
 }

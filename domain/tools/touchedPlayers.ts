@@ -4,7 +4,7 @@ import {
   isLooseBall,
   type SceneState,
 } from '@/domain/actions/sceneState';
-import { findMinimumIndex, getItem } from '@/domain/arrays';
+import { getOptionalItem, findMinimumIndex, getItem } from '@/domain/arrays';
 import { getDistance, isSamePoint } from '@/domain/geometry/points';
 import type { Point, Token } from '@/domain/schemas/play';
 
@@ -71,5 +71,5 @@ export function findNearestTouchPoint(
     const distance = getDistance(point, touch);
     return distance <= radius ? distance : Infinity;
   });
-  return touchPoints[index ?? -1];
+  return getOptionalItem(touchPoints, index);
 }

@@ -1,5 +1,6 @@
 import { Gzip, strToU8 } from 'fflate';
 
+import { sumValues } from '@/domain/arrays';
 import { MAX_BACKUP_BYTES } from '@/domain/limits';
 import type { BackupDocument } from '@/domain/schemas/backup';
 import { mapInTimeSlices, type ProgressListener } from '@/domain/timeSlices';
@@ -40,7 +41,7 @@ async function encodeJson({ plays, ...otherFields }: BackupDocument): Promise<Ui
 }
 
 function concatenateChunks(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const output = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
+  const output = new Uint8Array(sumValues(chunks.map((chunk) => chunk.length)));
   let offset = 0;
   for (const chunk of chunks) {
     output.set(chunk, offset);

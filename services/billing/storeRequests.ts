@@ -10,12 +10,12 @@ const RETRY_DELAYS_MS = [500, 1500];
  * connected, and a request that fails meanwhile has no error code of its own, so all are retried.
  */
 export function queryStore<T>(sendQuery: () => Promise<T>): Promise<T> {
-  return applyTimeout(sendWithRetries(sendQuery), QUERY_TIMEOUT_MS);
+  return applyForegroundTimeout(sendWithRetries(sendQuery), QUERY_TIMEOUT_MS);
 }
 
 /** Sends a request that opens a payment or sign-in sheet, once. */
 export function promptStore<T>(sendRequest: () => Promise<T>): Promise<T> {
-  return applyTimeout(connectAndSend(sendRequest), PROMPT_TIMEOUT_MS);
+  return applyForegroundTimeout(connectAndSend(sendRequest), PROMPT_TIMEOUT_MS);
 }
 
 /** `initConnection` returns at once while the connection is open, and reopens a closed one. */
@@ -39,7 +39,7 @@ async function sendWithRetries<T>(sendQuery: () => Promise<T>): Promise<T> {
  * Rejects once `request` has been pending for `timeoutMs` with the app active. The timer stops
  * while a store's sheet covers the app, since the user can take any length of time there.
  */
-function applyTimeout<T>(request: Promise<T>, timeoutMs: number): Promise<T> {
+function applyForegroundTimeout<T>(request: Promise<T>, timeoutMs: number): Promise<T> {
   return new Promise((resolve, reject) => {
     const startTimer = (): ReturnType<typeof setTimeout> =>
       setTimeout(() => reject(new Error(`The store gave no answer in ${timeoutMs} ms`)), timeoutMs);

@@ -1,5 +1,5 @@
 import type { ResolvedScene } from '@/domain/actions/resolveScene';
-import { getItem } from '@/domain/arrays';
+import { getOptionalItem, getItem } from '@/domain/arrays';
 import { buildCourtShapes } from '@/domain/diagram/courtShapes';
 import { buildLabelShape, layOutNames, layOutTexts } from '@/domain/diagram/labels';
 import { getPaintOrder } from '@/domain/diagram/sceneDiagram';
@@ -87,5 +87,5 @@ export function findPlayerKeyAt(
     [(clientX - left) * unitsPerPixel, (clientY - top) * unitsPerPixel],
     Math.max(getTokenRadius('OFFENCE', view), MIN_TOUCH_RADIUS * unitsPerPixel),
   );
-  return players[playerIndex ?? -1]?.key ?? '';
+  return getOptionalItem(players, playerIndex)?.key ?? '';
 }

@@ -6,7 +6,7 @@ import { ARROW_LEGEND, isArrowType } from '@/domain/actions/drawingTypes';
 import { getResolvedScene } from '@/domain/actions/resolvePlay';
 import { findAction, type ResolvedAction } from '@/domain/actions/resolveScene';
 import { areTeammates } from '@/domain/actions/sceneState';
-import { getItem } from '@/domain/arrays';
+import { getOptionalItem, getItem } from '@/domain/arrays';
 import { describeAction, describeBlockedReason } from '@/domain/captions/actionCaption';
 import { getPlayerName } from '@/domain/captions/caption';
 import { setScreenTarget } from '@/domain/play/drawingEdits';
@@ -90,7 +90,7 @@ export function ActionBar({ play, sceneIndex, drawing, isCompact }: ActionBarPro
   const drawingIndex = drawings.indexOf(drawing);
   const action = findAction(getResolvedScene(play, sceneIndex), drawingIndex);
   const isChoosingTarget = action !== undefined && retargetedScreenId === drawing.id;
-  const target = tokens[action?.targetIndex ?? -1];
+  const target = getOptionalItem(tokens, action?.targetIndex);
 
   function getTitle(): string {
     if (!action) return describeStaticDrawing(drawing);
