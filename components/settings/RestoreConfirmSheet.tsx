@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { describeRestoreEffects } from '@/domain/backup/describeRestoreEffects';
 import type { BackupContent } from '@/domain/backup/parseBackupDocument';
-import { countRecords, hasRecords } from '@/domain/library/recordCounts';
+import { hasRecords } from '@/domain/library/recordCounts';
 import { useAppDispatch, useAppStore } from '@/hooks/storeHooks';
 import { useServices } from '@/hooks/useServices';
 import { describeBackupFailure, type BackupFailure } from '@/store/backup/backupFailure';
@@ -39,7 +39,7 @@ export function RestoreConfirmSheet({
   const [progress, setProgress] = useState(0);
   const [failure, setFailure] = useState<BackupFailure | null>(null);
 
-  const currentCounts = countRecords(currentState);
+  const isReplacing = hasRecords(currentState);
   const [effects] = useState(() =>
     describeRestoreEffects(
       {
@@ -81,8 +81,8 @@ export function RestoreConfirmSheet({
           className="grow"
         />
         <Button
-          label={hasRecords(currentCounts) ? 'Replace and restore' : 'Restore'}
-          variant={hasRecords(currentCounts) ? 'danger' : 'primary'}
+          label={isReplacing ? 'Replace and restore' : 'Restore'}
+          variant={isReplacing ? 'danger' : 'primary'}
           isLoading={isRestoring}
           onPress={() => void handleConfirm()}
           className="grow"
@@ -100,7 +100,7 @@ export function RestoreConfirmSheet({
       <DeviceSummary
         backup={backup}
         deviceLibrary={currentState}
-        actionName={hasRecords(currentCounts) ? 'Restore' : undefined}
+        actionName={isReplacing ? 'Restore' : undefined}
       />
       {effects.length > 0 && <Banner message={effects.join('\n\n')} />}
     </BottomSheet>

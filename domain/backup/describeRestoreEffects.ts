@@ -1,4 +1,4 @@
-import { countRecords, hasRecords } from '@/domain/library/recordCounts';
+import { hasRecords } from '@/domain/library/recordCounts';
 import type { Library } from '@/domain/schemas/library';
 import { formatCount } from '@/domain/text';
 
@@ -10,9 +10,9 @@ export function describeRestoreEffects(
   restored: { backupCode: string; repairs: string[] },
 ): string[] {
   const effects: string[] = [];
-  if (hasRecords(countRecords(current.library))) {
+  if (hasRecords(current.library)) {
     effects.push(
-      "The backup replaces every play, collection, squad and game on this phone. This can't be undone.",
+      "The backup replaces every play, collection, formation, squad and game on this phone. This can't be undone.",
     );
   }
   if (current.unreadableItemCount > 0) {

@@ -1,4 +1,4 @@
-import type { Library } from '@/domain/schemas/library';
+import { RECORD_KINDS, type Library } from '@/domain/schemas/library';
 import { formatCount } from '@/domain/text';
 
 interface RecordCounts {
@@ -15,8 +15,9 @@ export function countRecords(library: Pick<Library, 'plays' | 'squads' | 'games'
   };
 }
 
-export function hasRecords({ playCount, squadCount, gameCount }: RecordCounts): boolean {
-  return playCount + squadCount + gameCount > 0;
+/** Links do not count: a restore keeps them. */
+export function hasRecords(library: Library): boolean {
+  return RECORD_KINDS.some((kind) => kind !== 'links' && Object.keys(library[kind]).length > 0);
 }
 
 /** Formats the counts as "24 plays · 2 squads · 1 game". */

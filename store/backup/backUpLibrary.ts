@@ -2,7 +2,7 @@ import { createBackupCode } from '@/domain/backup/backupCode';
 import { createBackupDocument } from '@/domain/backup/backupDocument';
 import { parseBackupDocument } from '@/domain/backup/parseBackupDocument';
 import { createId } from '@/domain/ids';
-import { countRecords, hasRecords } from '@/domain/library/recordCounts';
+import { hasRecords } from '@/domain/library/recordCounts';
 import type { Result } from '@/domain/result';
 import { scaleProgress, type ProgressListener } from '@/domain/timeSlices';
 import type { BackupPrecondition } from '@/services/api/apiClient';
@@ -40,7 +40,7 @@ export type BackupResult = Result<
 
 function findDataLossRisk(state: RootState): DataLossRisk | null {
   if (selectUnreadableItemCount(state) > 0) return 'unreadableRecords';
-  return hasRecords(countRecords(state)) ? null : 'emptyLibrary';
+  return hasRecords(state) ? null : 'emptyLibrary';
 }
 
 export function backUpLibrary(options: BackupOptions = {}): AppThunk<Promise<BackupResult>> {
