@@ -69,7 +69,7 @@ export function PlayList({
 }: PlayListProps): ReactElement {
   const today = useToday();
   const [swipedPlayId, setSwipedPlayId] = useState<string | null>(null);
-  const listProps = useSearchListProps();
+  const listProps = useSearchListProps(header);
   // Drawing the thumbnails of new results must not delay the next keystroke.
   const deferredPlays = useDeferredValue(plays);
   const listRef = useRef<FlatList<Play>>(null);
@@ -87,7 +87,6 @@ export function PlayList({
       {...listProps}
       initialNumToRender={6}
       maxToRenderPerBatch={6}
-      ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={
         <EmptyCard

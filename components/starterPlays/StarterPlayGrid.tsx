@@ -51,7 +51,9 @@ export function StarterPlayGrid({ filter, onChangeFilter }: StarterPlayGridProps
   // Building the plays of new results must not delay the next keystroke.
   const deferredFilter = useDeferredValue(filter);
   const starterPlays = useMemo(() => filterStarterPlays(deferredFilter), [deferredFilter]);
-  const listProps = useSearchListProps();
+  const listProps = useSearchListProps(
+    <FilterBar filter={filter} onChangeFilter={onChangeFilter} />,
+  );
   const listRef = useRef<FlatList<StarterPlay>>(null);
   useScrollToTop(listRef);
 
@@ -68,7 +70,6 @@ export function StarterPlayGrid({ filter, onChangeFilter }: StarterPlayGridProps
       windowSize={Math.min(listProps.windowSize, 3)}
       initialNumToRender={3}
       maxToRenderPerBatch={2}
-      ListHeaderComponent={<FilterBar filter={filter} onChangeFilter={onChangeFilter} />}
       ListEmptyComponent={
         <EmptyCard
           title="No starter plays match"

@@ -26,7 +26,7 @@ async function renderLaidOutList() {
   await renderApp({ plays });
   const list = screen.getByTestId('play-list');
   // Testing Library does not bubble the search field's focus event.
-  await fireEventAsync(list, 'focus');
+  await fireEventAsync(screen.getByTestId('search-header'), 'focus');
   const height = VISIBLE_CARD_COUNT * CARD_HEIGHT;
   await fireEventAsync(list, 'layout', { nativeEvent: { layout: { width: 390, height } } });
   await fireEventAsync(list, 'contentSizeChange', 390, height);

@@ -1,24 +1,32 @@
-import { useState } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { type ScrollViewProps, View } from 'react-native';
 
 interface SearchListProps extends ScrollViewProps {
   keyExtractor: (item: unknown, index: number) => string;
   windowSize: number;
+  ListHeaderComponent: ReactElement;
 }
 
 /**
- * Returns the props of a FlatList whose header is a search field. Each keystroke replaces every
+ * Returns the props of a FlatList whose `header` has a search field. Each keystroke replaces every
  * rendered row, so no row out of view is rendered from the field's focus until the next scroll.
  */
-export function useSearchListProps(): SearchListProps {
+export function useSearchListProps(header: ReactElement): SearchListProps {
   const [isTyping, setIsTyping] = useState(false);
   return {
     // With its index as the key, a mounted row takes another item, which costs less than a mount.
     keyExtractor: (_item, index) => String(index),
     windowSize: isTyping ? 1 : 5,
-    // The field's focus events bubble to the list.
-    onFocus: () => setIsTyping(true),
-    onBlur: () => setIsTyping(false),
+    // The field's focus events bubble to this view. On the list, a row's would count as typing too.
+    ListHeaderComponent: (
+      <View
+        testID="search-header"
+        onFocus={() => setIsTyping(true)}
+        onBlur={() => setIsTyping(false)}
+      >
+        {header}
+      </View>
+    ),
     onScrollBeginDrag: () => setIsTyping(false),
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',
