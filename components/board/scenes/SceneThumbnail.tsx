@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { ResolvedSceneThumbnail } from '@/components/diagram/PlayThumbnail';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { colours } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { selectOpenPlay, selectResolvedScenes } from '@/store/board/boardSelectors';
 import { pressScene } from '@/store/board/sceneThunks';
@@ -47,6 +48,7 @@ interface SceneThumbnailProps {
   cells: ReorderableCells;
 }
 
+/** A new scene renumbers those after it, so this has plain styles, which render faster. */
 export const SceneThumbnail = memo(function SceneThumbnail({
   sceneId,
   stripIndex,
@@ -67,20 +69,21 @@ export const SceneThumbnail = memo(function SceneThumbnail({
   return (
     <Animated.View style={reorderStyle}>
       <Pressable
+        cssInterop={false}
         role="button"
         aria-label={`Scene ${sceneNumber}`}
         aria-valuetext={hasBlockedAction ? "Has an action that can't happen" : undefined}
         aria-selected={isCurrent}
         accessibilityHint={isCurrent ? "Opens the scene's actions" : undefined}
         onPress={() => dispatch(pressScene(stripIndex))}
-        className={`rounded-control border-2 p-0.5 active:opacity-60 ${isCurrent ? 'border-brand' : 'border-transparent'}`}
+        style={({ pressed }) => [
+          styles.frame,
+          isCurrent && styles.current,
+          pressed && styles.pressed,
+        ]}
       >
         <ScenePicture sceneId={sceneId} width={cells.cellWidth - FRAME_WIDTH} />
-        <Text
-          variant="caption"
-          allowFontScaling={false}
-          className="absolute bottom-0.5 left-0.5 min-w-4 overflow-hidden rounded-md bg-card px-1 py-px text-center"
-        >
+        <Text variant="caption" allowFontScaling={false} style={styles.sceneNumber}>
           {sceneNumber}
         </Text>
         {hasBlockedAction && (
@@ -91,4 +94,22 @@ export const SceneThumbnail = memo(function SceneThumbnail({
       </Pressable>
     </Animated.View>
   );
+});
+
+const styles = StyleSheet.create({
+  frame: { borderColor: 'transparent', borderRadius: 8, borderWidth: 2, padding: 2 },
+  current: { borderColor: colours.brand },
+  pressed: { opacity: 0.6 },
+  sceneNumber: {
+    backgroundColor: colours.card,
+    borderRadius: 6,
+    bottom: 2,
+    left: 2,
+    minWidth: 16,
+    overflow: 'hidden',
+    paddingHorizontal: 4,
+    paddingVertical: 1,
+    position: 'absolute',
+    textAlign: 'center',
+  },
 });

@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { DiagramView } from '@/components/diagram/DiagramView';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { getPressableClassName } from '@/components/ui/pressableClassName';
 import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
 import { type ColourName, colours, typeScale } from '@/constants/theme';
@@ -72,6 +71,7 @@ const ToolContent = memo(function ToolContent({
   );
 });
 
+/** The Board opens with 14 of these, so they have plain styles, which mount faster than classes. */
 export function ToolButton({
   label,
   accessibilityLabel = label,
@@ -83,6 +83,7 @@ export function ToolButton({
 }: ToolButtonProps): ReactElement {
   return (
     <Pressable
+      cssInterop={false}
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
@@ -91,10 +92,29 @@ export function ToolButton({
       accessibilityLargeContentTitle={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`h-[46px] items-center justify-between rounded-control pb-1 pt-[5px] ${isSelected ? 'bg-brand' : ''} ${getPressableClassName(isDisabled)}`}
-      style={{ width }}
+      style={({ pressed }) => [
+        styles.button,
+        { width },
+        isSelected && styles.selected,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
     >
       <ToolContent label={label} glyph={glyph} width={width} isSelected={isSelected} />
     </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    borderRadius: 8,
+    height: 46,
+    justifyContent: 'space-between',
+    paddingBottom: 4,
+    paddingTop: 5,
+  },
+  selected: { backgroundColor: colours.brand },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});
