@@ -14,6 +14,7 @@ import { ErrorBoundary } from '@/components/shared/ErrorBoundary';
 import { CollectionLinksDialog } from '@/components/sharing/CollectionLinksDialog';
 import { StorageGate } from '@/components/storage/StorageGate';
 import { OverlayHost } from '@/components/ui/OverlayHost';
+import { TouchBlocker } from '@/components/ui/TouchBlocker';
 import { colours } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { ServicesContext } from '@/hooks/useServices';
@@ -80,12 +81,14 @@ function AppContent(): ReactElement | null {
     // Sheets and dialogs render outside their screen's own boundary.
     <ErrorBoundary>
       <NavigationContainer theme={navigationTheme} {...deepLinkProps}>
-        <OverlayHost>
-          <StorageGate>
-            <RootNavigator />
-            <CollectionLinksDialog />
-          </StorageGate>
-        </OverlayHost>
+        <TouchBlocker>
+          <OverlayHost>
+            <StorageGate>
+              <RootNavigator />
+              <CollectionLinksDialog />
+            </StorageGate>
+          </OverlayHost>
+        </TouchBlocker>
       </NavigationContainer>
     </ErrorBoundary>
   );

@@ -15,6 +15,7 @@ import { SharedLinksScreen } from '@/app/settings/SharedLinksScreen';
 import { RosterPasteScreen } from '@/app/squads/RosterPasteScreen';
 import { SquadEditScreen } from '@/app/squads/SquadEditScreen';
 import { ErrorBoundary } from '@/components/shared/ErrorBoundary';
+import { useBlockTouches } from '@/components/ui/TouchBlocker';
 
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -26,9 +27,11 @@ const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 /** No screen is presented as a native modal, which would cover sheets, dialogs and notices. */
 export function RootNavigator(): ReactElement {
+  const blockTouches = useBlockTouches();
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
+      screenListeners={{ blur: blockTouches, beforeRemove: blockTouches }}
       screenLayout={({ children, navigation, route }) => (
         <ErrorBoundary onBack={route.name === 'Tabs' ? undefined : navigation.goBack}>
           {children}

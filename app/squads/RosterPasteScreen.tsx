@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { RosterInput } from '@/components/roster/RosterInput';
 import { RosterPreview } from '@/components/roster/RosterPreview';
 import { DiscardChangesDialog } from '@/components/shared/DiscardChangesDialog';
+import { useBlockTouches } from '@/components/ui/TouchBlocker';
 import { readPastedRoster } from '@/domain/roster/parseRoster';
 import type { RosterDraft } from '@/domain/roster/rosterPreview';
 import { createSquadPlayer } from '@/domain/squad/createSquad';
@@ -20,6 +21,7 @@ export function RosterPasteScreen({
 }: RootScreenProps<'RosterPaste'>): ReactElement | null {
   const { squadId } = route.params;
   const dispatch = useAppDispatch();
+  const blockTouches = useBlockTouches();
   const squad = useAppSelector((state) => state.squads[squadId]);
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
@@ -42,6 +44,7 @@ export function RosterPasteScreen({
   }
 
   function showPreview(): void {
+    blockTouches();
     const result = readPastedRoster(text);
     if (result.ok) setPreview({ draft: result.value, isEdited: false });
     else setError(result.failure);

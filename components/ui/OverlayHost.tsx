@@ -9,8 +9,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { View } from 'react-native';
+
+import { useBlockTouches } from './TouchBlocker';
 
 interface OverlayStack {
   topmostId: string | undefined;
@@ -18,32 +19,27 @@ interface OverlayStack {
   pushOverlay: (id: string) => () => void;
 }
 
-/** Longer than an overlay's fade and than the interval of a double tap. */
-const CLOSING_DURATION_MS = 350;
-
 const OverlayStackContext = createContext<OverlayStack | null>(null);
 
 /**
  * Renders sheets and dialogs above `children`, which screen readers skip while one is open. While
- * one closes, all touches are blocked, so the second tap of a double tap does nothing.
+ * one opens or closes, all touches are blocked, so the second tap of a double tap does nothing.
  */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [openIds, setOpenIds] = useState<string[]>([]);
-  const [closingId, setClosingId] = useState<string | null>(null);
+  const blockTouches = useBlockTouches();
 
-  const pushOverlay = useCallback((id: string) => {
-    setOpenIds((ids) => [...ids, id]);
-    return (): void => {
-      setOpenIds((ids) => ids.filter((openId) => openId !== id));
-      setClosingId(id);
-    };
-  }, []);
-
-  useEffect(() => {
-    if (closingId === null) return;
-    const timer = setTimeout(() => setClosingId(null), CLOSING_DURATION_MS);
-    return (): void => clearTimeout(timer);
-  }, [closingId]);
+  const pushOverlay = useCallback(
+    (id: string) => {
+      setOpenIds((ids) => [...ids, id]);
+      blockTouches();
+      return (): void => {
+        setOpenIds((ids) => ids.filter((openId) => openId !== id));
+        blockTouches();
+      };
+    },
+    [blockTouches],
+  );
 
   return (
     <OverlayStackContext value={{ topmostId: openIds.at(-1), pushOverlay }}>
@@ -54,17 +50,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
           </View>
         </OverlayProvider>
       </View>
-      {closingId !== null && <TouchBlocker />}
     </OverlayStackContext>
-  );
-}
-
-/** On Android, a transparent view without a gesture of its own lets gestures through. */
-function TouchBlocker(): ReactElement {
-  return (
-    <GestureDetector gesture={Gesture.Tap()}>
-      <View testID="touch-blocker" collapsable={false} style={StyleSheet.absoluteFill} />
-    </GestureDetector>
   );
 }
 
