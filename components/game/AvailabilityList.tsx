@@ -17,6 +17,7 @@ import type { Game } from '@/domain/schemas/game';
 import type { Player, SquadRecord } from '@/domain/schemas/squad';
 import { sortPlayersByNumber } from '@/domain/squad/players';
 import { useAppDispatch } from '@/hooks/storeHooks';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { editGame } from '@/store/games/gameThunks';
 
 interface AvailabilityListProps {
@@ -62,6 +63,7 @@ function AvailabilityItem({
   onSelectPlayer,
 }: AvailabilityListProps & { player: Player }): ReactElement {
   const dispatch = useAppDispatch();
+  const isNarrow = useIsNarrowLayout();
   const isAvailable = game.availableIds.includes(player.id);
   const isStarter = game.starterIds.includes(player.id);
   const rangeText = describeRange(game, getPlayerRange(game, player.id));
@@ -77,11 +79,13 @@ function AvailabilityItem({
         }
         className="flex-1 py-2"
       >
-        <JerseyNumber
-          number={player.number}
-          colour={isAvailable ? squad.colour : colours.control}
-        />
-        <View className="flex-1 pl-3 pr-1">
+        {!isNarrow && (
+          <JerseyNumber
+            number={player.number}
+            colour={isAvailable ? squad.colour : colours.control}
+          />
+        )}
+        <View className={`flex-1 pr-1 ${isNarrow ? '' : 'pl-3'}`}>
           <Text
             variant="heading-sm"
             colour={isAvailable ? 'foreground' : 'foreground-secondary'}
@@ -90,6 +94,7 @@ function AvailabilityItem({
             {player.name}
           </Text>
           <Text variant="footnote" colour="foreground-secondary">
+            {isNarrow && `#${player.number} · `}
             {isAvailable ? player.position : 'Not available'}
             {isStarter && ' · Starter'}
             {rangeText !== '' && ` · ${rangeText}`}

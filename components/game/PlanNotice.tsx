@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/shared/Banner';
+import { CompactFontScale } from '@/components/ui/Text';
 import { isUpcomingGame, serializeGameDate } from '@/domain/game/gameDate';
 import { applyGameSettings, getGameSettings } from '@/domain/game/gameSettings';
 import { getAvailablePlayers } from '@/domain/game/planEdits';
@@ -72,7 +73,7 @@ export function PlanNotice({ gameId, squad, onPlanned }: PlanNoticeProps): React
     return (
       <Notice
         tone="info"
-        message={`${Math.round(spreadMinutes)} min apart`}
+        message={`Players are ${Math.round(spreadMinutes)} min apart`}
         action={{
           label: 'Even out the season',
           onPress: () => dispatch(enableSeasonBalance(game)),
@@ -87,7 +88,9 @@ export function PlanNotice({ gameId, squad, onPlanned }: PlanNoticeProps): React
 function Notice(props: ComponentProps<typeof Banner>): ReactElement {
   return (
     <View className="bg-background px-4 py-1.5">
-      <Banner isCompact {...props} />
+      <CompactFontScale>
+        <Banner isCompact {...props} />
+      </CompactFontScale>
     </View>
   );
 }

@@ -3,13 +3,12 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { MessageCard } from '@/components/shared/MessageCard';
-import { Text } from '@/components/ui/Text';
+import { CompactFontScale, Text } from '@/components/ui/Text';
 import { FORMAT_LABELS, LINEUP_SIZES } from '@/domain/format';
 import { formatMinuteRange, formatMinutes, getFairShareMinutes } from '@/domain/rotation/minutes';
 import { BLOCKED_PLAN_MESSAGE, getPlanState } from '@/domain/rotation/planState';
 import type { SquadRecord } from '@/domain/schemas/squad';
 import { useAppSelector } from '@/hooks/storeHooks';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { selectSeasonTable } from '@/store/games/gameSelectors';
 
 interface PlanSummaryProps {
@@ -26,7 +25,6 @@ export function PlanSummary({
 }: PlanSummaryProps): ReactElement | null {
   const game = useAppSelector((state) => state.games[gameId]);
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
   const season = useAppSelector((state) => selectSeasonTable(state, squad));
   if (!game) return null;
 
@@ -51,7 +49,7 @@ export function PlanSummary({
     );
   }
   return (
-    <View className={`gap-2 ${isLargeText ? '' : 'flex-row'}`}>
+    <View className="flex-row gap-2">
       {planType === 'empty' ? (
         <MetricCard label="Planned" value="No plan yet" caption="balance, or tap cells" />
       ) : (
@@ -93,10 +91,9 @@ const MetricCard = memo(function MetricCard({
   caption,
   onPress,
 }: MetricCardProps): ReactElement {
-  const isLargeText = useIsLargeText();
-  const className = `rounded-card border border-divider bg-card px-3 py-2.5 ${isLargeText ? '' : 'flex-1'}`;
+  const className = 'flex-1 rounded-card border border-divider bg-card px-3 py-2.5';
   const content = (
-    <>
+    <CompactFontScale>
       <Text variant="footnote" weight="medium" colour="foreground-secondary">
         {label}
       </Text>
@@ -112,7 +109,7 @@ const MetricCard = memo(function MetricCard({
       >
         {caption}
       </Text>
-    </>
+    </CompactFontScale>
   );
   return onPress ? (
     <Pressable

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { CompactFontScale, Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
 
 interface DetailHeaderProps {
@@ -39,7 +39,7 @@ export function DetailHeader({ title, onBack, children }: DetailHeaderProps): Re
           title
         )}
       </View>
-      {children}
+      <CompactFontScale>{children}</CompactFontScale>
     </View>
   );
 }

@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CompactFontScale } from '@/components/ui/Text';
+
 const MIN_BOTTOM_PADDING = 12;
 
 /** Holds a screen's main actions at its bottom edge, above the home bar. */
@@ -12,7 +14,7 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
       className="gap-2 border-t border-divider bg-background px-4 pt-3"
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
     >
-      {children}
+      <CompactFontScale>{children}</CompactFontScale>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { CompactFontScale, Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
 
 interface ScreenHeaderProps {
@@ -17,7 +17,9 @@ export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactEleme
       <Text role="heading" variant="heading-lg" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {title}
       </Text>
-      <View className="min-h-11 flex-row items-center gap-1">{children}</View>
+      <View className="min-h-11 flex-row items-center gap-1">
+        <CompactFontScale>{children}</CompactFontScale>
+      </View>
     </View>
   );
 }

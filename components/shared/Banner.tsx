@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { ColourName } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 const TONES = {
   warning: { className: 'bg-warning-soft', colour: 'warning', icon: 'alert-outline' },
@@ -31,10 +32,13 @@ export function Banner({
   isCompact = false,
 }: BannerProps): ReactElement {
   const { className, colour, icon } = TONES[tone];
+  const basisClassName = useIsLargeText() ? 'basis-72' : 'basis-48';
   useAnnouncement(title ?? message);
   return (
     <View className={`flex-row flex-wrap items-center justify-end rounded-card px-3 ${className}`}>
-      <View className={`shrink grow flex-row gap-2 py-3 ${isCompact ? 'basis-24' : 'basis-48'}`}>
+      <View
+        className={`shrink grow flex-row gap-2 py-3 ${isCompact ? 'basis-24' : basisClassName}`}
+      >
         <Icon name={icon} size={20} colour={colour} />
         <View accessible role="alert" className="flex-1">
           {title ? (

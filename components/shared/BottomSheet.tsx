@@ -13,7 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ModalOverlay } from '@/components/ui/ModalOverlay';
-import { Text } from '@/components/ui/Text';
+import { CompactFontScale, Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE, MAX_SHEET_WIDTH } from '@/constants/layout';
 
 import { SheetScrollView } from './SheetScrollView';
@@ -100,7 +100,11 @@ function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): Reac
             {children}
             {!isFooterFixed && footer}
           </SheetScrollView>
-          {footer && isFooterFixed ? <View className="gap-2 px-4 pb-3 pt-2">{footer}</View> : null}
+          {footer && isFooterFixed ? (
+            <View className="gap-2 px-4 pb-3 pt-2">
+              <CompactFontScale>{footer}</CompactFontScale>
+            </View>
+          ) : null}
         </View>
       </Animated.View>
     </KeyboardAvoidingView>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -12,6 +12,9 @@ interface EmptyPlaceholderProps {
   illustration?: ReactNode;
   action?: { label: string; icon?: IconName; onPress: () => void };
 }
+
+/** In a lower window, in points, the icon would push the action out of view. */
+const MIN_ICON_WINDOW_HEIGHT = 480;
 
 /** Fills the rest of a screen that has nothing to list. */
 export function EmptyPlaceholder(props: EmptyPlaceholderProps): ReactElement {
@@ -34,10 +37,11 @@ export function EmptyCard({
   illustration,
   action,
 }: EmptyPlaceholderProps): ReactElement {
+  const { height } = useWindowDimensions();
   return (
     <View className="items-center gap-4 rounded-card border border-dashed border-input-outline bg-card px-6 py-7">
       {illustration}
-      {icon && (
+      {icon && height >= MIN_ICON_WINDOW_HEIGHT && (
         <View className="h-16 w-16 items-center justify-center rounded-full bg-brand-soft">
           <Icon name={icon} size={32} colour="brand" />
         </View>

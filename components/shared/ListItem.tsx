@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { getPressableClassName } from '@/components/ui/pressableClassName';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface ListItemProps {
   title: string;
@@ -32,9 +33,10 @@ export function ListItem({
   isDestructive = false,
   isDisabled = false,
 }: ListItemProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && (
+      {icon && !isLargeText && (
         <View
           className={`h-9 w-9 items-center justify-center rounded-control ${isDestructive ? 'bg-danger-soft' : 'bg-brand-soft'}`}
         >

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -34,7 +36,13 @@ export function Chip({
         className={`min-h-8 flex-row items-center justify-center gap-1 rounded-full border px-3 ${stateClassName}`}
       >
         {icon && <Icon name={icon} size={16} colour={colour} />}
-        <Text weight="medium" colour={colour} numberOfLines={1} className="shrink">
+        <Text
+          weight="medium"
+          colour={colour}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          className="shrink"
+        >
           {label}
         </Text>
       </View>

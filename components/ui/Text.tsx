@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -7,6 +7,7 @@ import {
   type TextStyle,
 } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
 import { colours, fontFamilies, type ColourName, typeScale } from '@/constants/theme';
 
 type TextVariant = keyof typeof typeScale;
@@ -34,11 +35,18 @@ const VARIANT_WEIGHTS: Record<TextVariant, FontWeight> = {
 
 const OVERLINE_STYLE: TextStyle = { letterSpacing: 0.5, textTransform: 'uppercase' };
 
+const MaxFontScaleContext = createContext<number | undefined>(undefined);
+
+/** Limits the font scale of every text in a bar, which does not scroll and so hides content. */
+export function CompactFontScale({ children }: { children: ReactNode }): ReactElement {
+  return <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
+
 /**
  * Android limits the font size by `maxFontSizeMultiplier`, but not the line height, which then
  * overflows a bar. Returns the scale that replaces the system's there, or null.
  */
-function getFixedScale({ maxFontSizeMultiplier }: NativeTextProps): number | null {
+function getFixedScale(maxFontSizeMultiplier: number | undefined): number | null {
   if (Platform.OS !== 'android' || !maxFontSizeMultiplier) return null;
   return PixelRatio.getFontScale() > maxFontSizeMultiplier ? maxFontSizeMultiplier : null;
 }
@@ -51,7 +59,8 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const [fontSize, lineHeight] = typeScale[variant];
-  const fixedScale = getFixedScale(textProps);
+  const maxFontSizeMultiplier = textProps.maxFontSizeMultiplier ?? use(MaxFontScaleContext);
+  const fixedScale = getFixedScale(maxFontSizeMultiplier);
   const scale = fixedScale ?? 1;
   const variantStyle: TextStyle = {
     color: colours[colour],
@@ -67,6 +76,7 @@ export function Text({
       allowFontScaling={fixedScale === null}
       style={[variantStyle, variant === 'overline' && OVERLINE_STYLE, style]}
       {...textProps}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
     />
   );
 }

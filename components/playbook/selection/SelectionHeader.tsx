@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
-import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
+import { CompactFontScale, Text } from '@/components/ui/Text';
 import { removeDuplicates } from '@/domain/arrays';
 import type { Play } from '@/domain/schemas/play';
 
@@ -24,21 +23,17 @@ export function SelectionHeader({
   const allIds = removeDuplicates([...selectedIds, ...listedPlays.map((play) => play.id)]);
   return (
     <View className="flex-row flex-wrap items-center gap-x-1 pb-3 pl-4 pr-2 pt-2">
-      <Text
-        role="heading"
-        aria-live="polite"
-        variant="heading-md"
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        className="grow"
-      >
-        {`${selectedIds.length} selected`}
-      </Text>
-      {allIds.length > selectedIds.length ? (
-        <Button label="Select all" variant="text" onPress={() => onChange(allIds)} />
-      ) : (
-        <Button label="Select none" variant="text" onPress={() => onChange([])} />
-      )}
-      <Button label="Done" variant="text" onPress={() => onChange(null)} />
+      <CompactFontScale>
+        <Text role="heading" aria-live="polite" variant="heading-md" className="grow">
+          {`${selectedIds.length} selected`}
+        </Text>
+        {allIds.length > selectedIds.length ? (
+          <Button label="Select all" variant="text" onPress={() => onChange(allIds)} />
+        ) : (
+          <Button label="Select none" variant="text" onPress={() => onChange([])} />
+        )}
+        <Button label="Done" variant="text" onPress={() => onChange(null)} />
+      </CompactFontScale>
     </View>
   );
 }

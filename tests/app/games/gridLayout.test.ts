@@ -27,6 +27,10 @@ describe('getGridLayout', () => {
     expect(viewportWidth % columnWidth).toBe(13);
   });
 
+  it('shows four periods without scrolling at 390 pt and 200% font size', () => {
+    expect(getLayout(390, 4, 2).isScrollable).toBe(false);
+  });
+
   it('keeps a whole column in view at 320 pt and 200% font size', () => {
     const { viewportWidth, columnWidth } = getLayout(320, 8, 2);
 
