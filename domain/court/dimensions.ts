@@ -12,7 +12,7 @@ export const CENTRE_Y = COURT_WIDTH / 2;
 /** From the end line to the centre of the ring. */
 export const BASKET_DEPTH = 1.575;
 /** How far outside the lines a token can stand, for inbound plays. */
-export const OUT_OF_BOUNDS_DEPTH = 0.5;
+const OUT_OF_BOUNDS_DEPTH = 0.5;
 
 export type CourtHalf = Exclude<CourtSide, 'FULL'>;
 

@@ -12,7 +12,7 @@ const THUMBNAIL_STROKE_SCALE = 1.6;
 const SKETCH_OPACITY = 0.45;
 
 /** Overrides how one drawing is painted. An `opacity` of 0 leaves it out. */
-export interface Emphasis {
+interface Emphasis {
   opacity?: number;
   colour?: string;
 }

@@ -1,5 +1,5 @@
 /** A run's speed at each end, as a multiple of its average speed. */
-export interface RunProfile {
+interface RunProfile {
   entrySpeed: number;
   exitSpeed: number;
 }

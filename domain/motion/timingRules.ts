@@ -27,7 +27,7 @@ export function getActionDurationMs({ type, length }: ResolvedAction): number {
  * Returns the least time from the start of `earlier` to the start of `later`, which can be
  * negative, or null if the rule does not relate the two. `actions` is the scene's whole list.
  */
-export type TimingRule = (
+type TimingRule = (
   earlier: ResolvedAction,
   later: ResolvedAction,
   actions: ResolvedAction[],

@@ -8,7 +8,7 @@ import { TOOLS } from './toolRegistry';
 /** A tool, then the points of one drag with it, in metres. */
 export type ScriptedStroke = [ToolId, ...Point[]];
 
-export interface SceneScript {
+interface SceneStrokes {
   note?: string;
   strokes: ScriptedStroke[];
 }
@@ -33,7 +33,7 @@ export function drawStrokes(
 }
 
 /** Draws the first script on a one-scene play, and adds a scene for each further script. */
-export function drawScenes(initialPlay: Play, scripts: SceneScript[]): Play {
+export function drawScenes(initialPlay: Play, scripts: SceneStrokes[]): Play {
   return scripts.reduce((play, { note = '', strokes }, sceneIndex) => {
     const playWithScene = sceneIndex === 0 ? play : addScene(play, sceneIndex - 1);
     const drawnPlay = drawStrokes(playWithScene, sceneIndex, strokes);

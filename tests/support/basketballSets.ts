@@ -20,7 +20,7 @@ const LEFT_BLOCK: Point = [25.3, 4.8];
 const RIGHT_BLOCK: Point = [25.3, 10.2];
 const LAY_UP: Point = [25.3, 8.2];
 
-export interface BasketballSet {
+interface BasketballSet {
   /** Attackers 1, 2, 3 and so on. */
   players: Point[];
   holderNumber: number;

@@ -151,7 +151,7 @@ export async function beginDrag(start: Point, { startsWithLongPress = false } = 
   await driveDrag(State.ACTIVE, start);
   return {
     movePointer: (point: Point) => driveDrag(State.ACTIVE, point),
-    async liftPointer() {
+    async releasePointer() {
       await driveDrag(State.END, start);
       if (startsWithLongPress) await driveLongPress(State.END, start);
     },

@@ -13,7 +13,6 @@ export const GUARD_INDEX = 0;
 export const FORWARD_INDEX = 1;
 export const CENTRE_INDEX = 2;
 export const BALL_INDEX = 3;
-export const DEFENDER_INDEX = 4;
 
 /** Builds attacker 1 at TOP with the ball, 2 on the WING, 3 in the POST, and any `defenders`. */
 export function buildSetPlay({

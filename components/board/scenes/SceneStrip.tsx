@@ -69,7 +69,7 @@ export function SceneStrip({ isNarrow }: { isNarrow: boolean }): ReactElement {
     ),
     [cells],
   );
-  const revealCurrentScene = useCallback(() => {
+  const scrollToCurrentScene = useCallback(() => {
     const { offset, width } = viewport.current;
     const margin = clampValue((width - cellWidth) / 2, 0, NEIGHBOUR_MARGIN);
     const cellOffset = currentIndex * cellWidth;
@@ -78,11 +78,11 @@ export function SceneStrip({ isNarrow }: { isNarrow: boolean }): ReactElement {
     const nextOffset = Math.max(0, Math.min(Math.max(offset, minOffset), cellOffset - margin));
     if (nextOffset !== offset) listRef.current?.scrollToOffset({ offset: nextOffset });
   }, [cellWidth, currentIndex, sceneIds.length]);
-  useEffect(revealCurrentScene, [revealCurrentScene]);
+  useEffect(scrollToCurrentScene, [scrollToCurrentScene]);
 
   function handleLayout(event: LayoutChangeEvent): void {
     viewport.current.width = event.nativeEvent.layout.width;
-    revealCurrentScene();
+    scrollToCurrentScene();
   }
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -110,7 +110,7 @@ export function SceneStrip({ isNarrow }: { isNarrow: boolean }): ReactElement {
         removeClippedSubviews={false}
         onLayout={handleLayout}
         onScroll={handleScroll}
-        onContentSizeChange={revealCurrentScene}
+        onContentSizeChange={scrollToCurrentScene}
       />
     </GestureDetector>
   );

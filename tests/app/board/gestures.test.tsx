@@ -120,31 +120,31 @@ describe('a drag in progress', () => {
 
   it('draws after the pointer has rested on the player', async () => {
     const app = await openBoard({ plays: [buildSetPlay()] });
-    const { movePointer, liftPointer } = await beginDrag(WING, { startsWithLongPress: true });
+    const { movePointer, releasePointer } = await beginDrag(WING, { startsWithLongPress: true });
     await movePointer([25, 10]);
 
-    await liftPointer();
+    await releasePointer();
 
     expect(getDrawingTypes(app.getPlay())).toEqual(['ARROW_SOLID']);
   });
 
   it('opens no editor after the pointer has rested on the player', async () => {
     await openBoard({ plays: [buildSetPlay()] });
-    const { movePointer, liftPointer } = await beginDrag(WING, { startsWithLongPress: true });
+    const { movePointer, releasePointer } = await beginDrag(WING, { startsWithLongPress: true });
     await movePointer([25, 10]);
 
-    await liftPointer();
+    await releasePointer();
 
     expect(screen.queryByText('Edit player')).toBeNull();
   });
 
   it('is dropped if another hand changes the scene beneath it', async () => {
     const app = await openBoard({ plays: [buildSetPlay()], isPro: true });
-    const { movePointer, liftPointer } = await beginDrag(WING);
+    const { movePointer, releasePointer } = await beginDrag(WING);
     await movePointer([25, 10]);
     await pressButton('Add scene');
 
-    await liftPointer();
+    await releasePointer();
 
     expect(app.getPlay().scenes.flatMap((scene) => scene.drawings)).toEqual([]);
   });
