@@ -7,11 +7,12 @@ import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/layout';
 import type { typeScale } from '@/constants/theme';
 import { getItem } from '@/domain/arrays';
-import { getPlayerName } from '@/domain/captions/caption';
+import { type Caption, getPlayerName } from '@/domain/captions/caption';
 import {
   getCaptionAtTime,
   describeSceneProgress,
   dropFinishedSentences,
+  dropUpcomingSentences,
 } from '@/domain/playback/narration';
 import { getSceneTimelineAt } from '@/domain/playback/sampleTimeline';
 
@@ -32,6 +33,12 @@ function getCaptionVariant({
   if (isTablet) return 'heading-lg';
   if (fitsWholeCaption) return 'heading-md';
   return kind === 'compact' ? 'label' : 'heading-sm';
+}
+
+function fitCaption(caption: Caption, { kind, fitsWholeCaption }: HuddleLayout): Caption {
+  if (fitsWholeCaption) return caption;
+  const remainingCaption = dropFinishedSentences(caption);
+  return kind === 'compact' ? dropUpcomingSentences(remainingCaption) : remainingCaption;
 }
 
 /** The scene's caption or the followed player's job, then the scene's note. */
@@ -77,7 +84,7 @@ export function HuddleCaption({ huddle, playback, layout }: HuddleCaptionProps):
           tone="dark"
           variant={getCaptionVariant(layout)}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          caption={fitsWholeCaption ? caption : dropFinishedSentences(caption)}
+          caption={fitCaption(caption, layout)}
         />
       )}
       {note !== '' && (

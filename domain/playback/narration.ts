@@ -56,6 +56,13 @@ export function dropFinishedSentences(caption: Caption): Caption {
   return caption.slice(startIndex);
 }
 
+/** Ends the result of `getCaptionAtTime` with the last sentence that is happening now. */
+export function dropUpcomingSentences(caption: Caption): Caption {
+  const currentIndex = caption.map(({ isDimmed }) => !isDimmed).lastIndexOf(true);
+  const endIndex = caption.findIndex(({ text }, index) => index >= currentIndex && text === '. ');
+  return endIndex === -1 ? caption : caption.slice(0, endIndex + 1);
+}
+
 /** Returns "Scene 2 of 3", counting the shared scenes and those of the timeline's option. */
 export function describeSceneProgress(timeline: Timeline, timeMs: number): string {
   const { scenes } = timeline;

@@ -3,7 +3,12 @@ import { expect, it } from 'vitest';
 import { describeAction } from '@/domain/captions/actionCaption';
 import { formatCaption } from '@/domain/captions/caption';
 import { buildTimeline } from '@/domain/playback/buildTimeline';
-import { getCaptionAtTime, describeStep, dropFinishedSentences } from '@/domain/playback/narration';
+import {
+  getCaptionAtTime,
+  describeStep,
+  dropFinishedSentences,
+  dropUpcomingSentences,
+} from '@/domain/playback/narration';
 import { listStepTimes } from '@/domain/playback/timePoints';
 import { BASKETBALL_SETS, drawSet, type SetName } from '@/tests/support/basketballSets';
 
@@ -32,6 +37,12 @@ it('dims nothing once every action has ended', () => {
   const caption = getCaptionAtTime(spain, timeline, timeline.durationMs);
 
   expect(caption.filter(({ isDimmed }) => isDimmed)).toEqual([]);
+});
+
+it('ends a two-line caption with the sentence that is happening', () => {
+  const caption = dropUpcomingSentences(getCaptionAtTime(spain, timeline, 0, 3));
+
+  expect(formatCaption(caption).trim()).toBe('Set a back screen for 5.');
 });
 
 it('starts a short caption at the sentence that is happening', () => {
