@@ -1,5 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AddToCollectionSheet } from '@/components/collection/AddToCollectionSheet';
 import { ExportSheet } from '@/components/export/ExportSheet';
@@ -19,14 +21,23 @@ interface SelectionActionsProps {
   onFinish: () => void;
 }
 
-/** The bar of actions on the selected plays, with their sheets. */
+const MIN_BOTTOM_MARGIN = 8;
+
+/** The bar of actions on the selected plays, with their sheets. It replaces the tab bar. */
 export function SelectionActions({ plays, onFinish }: SelectionActionsProps): ReactElement {
   const { notifications } = useServices();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const [openOverlay, setOpenOverlay] = useState<
     'collection' | 'tags' | 'export' | 'delete' | null
   >(null);
   const closeOverlay = (): void => setOpenOverlay(null);
   const playIds = plays.map((play) => play.id);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ tabBarStyle: { display: 'none' } });
+    return (): void => navigation.setOptions({ tabBarStyle: undefined });
+  }, [navigation]);
 
   function openCollectionSheet(): void {
     const result = appendPlayIds([], playIds);
@@ -42,7 +53,11 @@ export function SelectionActions({ plays, onFinish }: SelectionActionsProps): Re
   ];
 
   return (
-    <View role="toolbar" className="mx-4 my-2 flex-row rounded-card bg-brand">
+    <View
+      role="toolbar"
+      className="mx-4 mt-2 flex-row rounded-card bg-brand"
+      style={{ marginBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
+    >
       {actions.map(({ label, icon, onPress }) => (
         <Pressable
           key={label}

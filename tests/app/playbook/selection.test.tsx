@@ -175,3 +175,20 @@ describe('tagging the selection', () => {
     expect(screen.getByText('“Chicago” would have more than 5 tags.')).toBeOnTheScreen();
   });
 });
+
+it('hides the tab bar during a selection', async () => {
+  await renderApp({ plays });
+
+  await pressButton('Select');
+
+  expect(screen.queryByTestId('tab-Games')).toBeNull();
+});
+
+it('shows the tab bar again after a selection', async () => {
+  await renderApp({ plays });
+  await pressButton('Select');
+
+  await pressButton('Done');
+
+  expect(screen.getByTestId('tab-Games')).toBeOnTheScreen();
+});
