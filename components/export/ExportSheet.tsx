@@ -5,6 +5,7 @@ import { Banner } from '@/components/shared/Banner';
 import { BottomSheet } from '@/components/shared/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
 import { ToggleGroup } from '@/components/ui/ToggleGroup';
 import {
   type ExportContent,
@@ -14,6 +15,7 @@ import {
 } from '@/domain/export/exportRequest';
 import { useAppSelector } from '@/hooks/storeHooks';
 import { selectOpenPlay } from '@/store/board/boardSelectors';
+import { selectIsPro } from '@/store/entitlement/entitlementSlice';
 
 import { ExportChoices } from './ExportChoices';
 import { describeExportFailure, FILE_NOUNS, listFormatChoices } from './exportText';
@@ -44,6 +46,7 @@ export function ExportSheet({
     isShowingNames: false,
   });
   const { progress, startExport, cancelExport } = useFileExport(onClose);
+  const isPro = useAppSelector(selectIsPro);
   const { format, optionId } = request;
   const refusal = useMemo(
     () => findExportRefusal({ plays: request.plays, format, optionId }),
@@ -91,6 +94,11 @@ export function ExportSheet({
             value={format}
             onChange={(value) => changeRequest({ format: value })}
           />
+          {!isPro && (
+            <Text variant="footnote" colour="foreground-secondary" className="text-center">
+              Sending a file needs Pro.
+            </Text>
+          )}
           {renderAction()}
         </>
       }

@@ -103,12 +103,14 @@ export function NewPlaySheet({
               onChange={(id) => setDefenceSettings(setDefence(play, id).defence)}
               className="flex-1"
             />
-            <Button
-              label="More"
-              accessibilityLabel="More defences"
-              variant="secondary"
-              onPress={() => setIsDefenceSheetOpen(true)}
-            />
+            {DEFENCES[format].length > defenceOptions.length && (
+              <Button
+                label="More"
+                accessibilityLabel="More defences"
+                variant="secondary"
+                onPress={() => setIsDefenceSheetOpen(true)}
+              />
+            )}
           </View>
         </View>
       </BottomSheet>

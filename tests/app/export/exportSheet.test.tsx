@@ -7,6 +7,7 @@ import { drawStrokes } from '@/domain/tools/drawScenes';
 import { advanceTime, pressButton, pressControl } from '@/tests/support/appActions';
 import { openBoard, pressPlayOption } from '@/tests/support/boardActions';
 import { buildPlay, buildToken } from '@/tests/support/builders';
+import { selectPlays } from '@/tests/support/playbookActions';
 import { renderApp } from '@/tests/support/renderApp';
 import { TOP, WING } from '@/tests/support/sceneBuilders';
 
@@ -159,6 +160,25 @@ describe('in the Playbook', () => {
 
     const [{ html }] = services.sharing.printedDocuments;
     expect(html.match(/Horns|Low post/g)).toEqual(['Low post']);
+  });
+
+  it('holds only the selected plays', async () => {
+    const { services } = await renderApp({ plays, isPro: true });
+    await selectPlays(['Low post']);
+
+    await pressButton('Export');
+    await sendFile();
+
+    const [{ html }] = services.sharing.printedDocuments;
+    expect(html.match(/Horns|Low post/g)).toEqual(['Low post']);
+  });
+
+  it('says that a file needs Pro before the Paywall opens', async () => {
+    await renderApp({ plays });
+
+    await openListExport();
+
+    expect(screen.getByText('Sending a file needs Pro.')).toBeOnTheScreen();
   });
 
   it('sends a call sheet', async () => {

@@ -69,3 +69,12 @@ describe('New play', () => {
     expect(screen.getByRole('button', { name: 'Horns' })).toBeOnTheScreen();
   });
 });
+
+it('has no More button when every defence of the format is shown', async () => {
+  await renderApp();
+  await pressButton('New play');
+
+  await pressControl('radio', '3x3 · half court');
+
+  expect(screen.queryByRole('button', { name: 'More defences' })).toBeNull();
+});
