@@ -103,6 +103,7 @@ export class AppDriver {
     const locator = typeof target === 'string' ? this.findControl(target) : target;
     await locator.scrollIntoViewIfNeeded();
     await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    await this.page.getByTestId('touch-blocker').waitFor({ state: 'detached' });
     const box = await locator.boundingBox();
     if (!box) throw new Error(`${locator.toString()} has no bounding box`);
     return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
