@@ -95,13 +95,13 @@ export function NewPlaySheet({
             onChange={setFormationId}
           />
           <SectionTitle title="Defence" />
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap gap-2">
             <ToggleGroup
               label="Defence"
               options={defenceOptions}
               value={defenceId}
               onChange={(id) => setDefenceSettings(setDefence(play, id).defence)}
-              className="flex-1"
+              className="grow"
             />
             {DEFENCES[format].length > defenceOptions.length && (
               <Button

@@ -13,7 +13,7 @@ interface EmptyPlaceholderProps {
   action?: { label: string; icon?: IconName; onPress: () => void };
 }
 
-/** In a lower window, in points, the icon would push the action out of view. */
+/** In a lower window, in points at the default font size, the icon would hide the action. */
 const MIN_ICON_WINDOW_HEIGHT = 480;
 
 /** Fills the rest of a screen that has nothing to list. */
@@ -37,11 +37,11 @@ export function EmptyCard({
   illustration,
   action,
 }: EmptyPlaceholderProps): ReactElement {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View className="items-center gap-4 rounded-card border border-dashed border-input-outline bg-card px-6 py-7">
       {illustration}
-      {icon && height >= MIN_ICON_WINDOW_HEIGHT && (
+      {icon && height / fontScale >= MIN_ICON_WINDOW_HEIGHT && (
         <View className="h-16 w-16 items-center justify-center rounded-full bg-brand-soft">
           <Icon name={icon} size={32} colour="brand" />
         </View>

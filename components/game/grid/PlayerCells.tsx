@@ -38,7 +38,7 @@ export const NameCell = memo(function NameCell({
       style={{ height }}
     >
       <View className="flex-row items-center gap-0.5">
-        <GridText weight="semibold" colour="foreground-secondary" className="min-w-[18px]">
+        <GridText weight="semibold" colour="foreground-secondary" className="min-w-[18px] shrink-0">
           {player.number}
         </GridText>
         <GridText variant="label" weight="medium" className="shrink">

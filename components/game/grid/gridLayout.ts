@@ -43,9 +43,9 @@ export function getGridLayout({ game, screenWidth, fontScale }: GridLayoutInput)
   );
   const columnWidth = clampValue(preferredColumnWidth, MIN_TOUCH_TARGET, MAX_COLUMN_WIDTH);
 
-  // Large text shortens the names before it makes the grid scroll.
-  const isScrollable = columnCount * columnWidth > sharedWidth - MIN_NAME_WIDTH;
-  const columnCapacity = (sharedWidth - MIN_NAME_WIDTH * scale) / columnWidth;
+  // Large text shortens the names before it hides a column.
+  const columnCapacity = (sharedWidth - MIN_NAME_WIDTH) / columnWidth;
+  const isScrollable = columnCount > columnCapacity;
   const wholeColumnCount = Math.max(1, Math.floor(columnCapacity - PARTIAL_COLUMN_FRACTION));
   const visibleColumnCount = isScrollable
     ? wholeColumnCount + PARTIAL_COLUMN_FRACTION
