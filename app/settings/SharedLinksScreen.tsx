@@ -3,6 +3,7 @@ import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DetailHeader } from '@/components/layout/DetailHeader';
+import { LIST_SPACING_PROPS } from '@/components/layout/listSpacing';
 import { Screen } from '@/components/layout/Screen';
 import { EmptyPlaceholder } from '@/components/shared/EmptyPlaceholder';
 import { SharedLinkItem } from '@/components/sharing/SharedLinkItem';
@@ -46,8 +47,8 @@ export function SharedLinksScreen(): ReactElement {
               Anyone with one of these links can watch it until you stop it.
             </Text>
           }
+          {...LIST_SPACING_PROPS}
           contentContainerStyle={{
-            gap: 8,
             paddingHorizontal: SCREEN_PADDING,
             paddingBottom: insets.bottom + SCREEN_PADDING,
           }}

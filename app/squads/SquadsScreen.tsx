@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
+import { LIST_SPACING_PROPS } from '@/components/layout/listSpacing';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { EmptyPlaceholder } from '@/components/shared/EmptyPlaceholder';
@@ -35,7 +36,8 @@ export function SquadsScreen(): ReactElement {
         <FlatList
           data={squads}
           renderItem={({ item }) => <SquadCard squad={item} />}
-          contentContainerClassName="gap-2 px-4 pb-4"
+          {...LIST_SPACING_PROPS}
+          contentContainerClassName="px-4 pb-4"
         />
       )}
       {isCreating && <NewSquadSheet onClose={() => setIsCreating(false)} />}

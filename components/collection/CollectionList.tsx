@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
+import { LIST_SPACING_PROPS } from '@/components/layout/listSpacing';
 import { EmptyPlaceholder } from '@/components/shared/EmptyPlaceholder';
 import { Button } from '@/components/ui/Button';
 import { createCollection } from '@/domain/playbook/collections';
@@ -45,7 +46,8 @@ export function CollectionList(): ReactElement {
           keyExtractor={(collection) => collection.id}
           initialNumToRender={7}
           windowSize={5}
-          contentContainerClassName="gap-2 px-4 pb-4 pt-2"
+          {...LIST_SPACING_PROPS}
+          contentContainerClassName="px-4 pb-4 pt-2"
           ListHeaderComponent={<Button {...createAction} variant="secondary" />}
           renderItem={({ item }) => <CollectionCard collection={item} />}
         />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
+import { RowSeparator } from '@/components/layout/listSpacing';
 import { SectionTitle } from '@/components/layout/SectionTitle';
 import { SCREEN_PADDING } from '@/constants/layout';
 import { partitionGamesByDate, serializeGameDate } from '@/domain/game/gameDate';
@@ -22,6 +23,8 @@ export function GameList({ games }: { games: GameRecord[] }): ReactElement {
       sections={sections}
       renderSectionHeader={({ section }) => <SectionTitle title={section.key} />}
       renderItem={({ item }) => <GameCard game={item} today={today} />}
+      ItemSeparatorComponent={RowSeparator}
+      SectionSeparatorComponent={RowSeparator}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
     />
@@ -29,5 +32,5 @@ export function GameList({ games }: { games: GameRecord[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 8, paddingBottom: SCREEN_PADDING, paddingHorizontal: SCREEN_PADDING },
+  content: { paddingBottom: SCREEN_PADDING, paddingHorizontal: SCREEN_PADDING },
 });

@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { type ScrollViewProps, View } from 'react-native';
+import { type ScrollViewProps, useWindowDimensions, View } from 'react-native';
+
+import { LIST_SPACING_PROPS } from '@/components/layout/listSpacing';
 
 interface SearchListProps extends ScrollViewProps {
   keyExtractor: (item: unknown, index: number) => string;
@@ -13,10 +15,12 @@ interface SearchListProps extends ScrollViewProps {
  */
 export function useSearchListProps(header: ReactElement): SearchListProps {
   const [isTyping, setIsTyping] = useState(false);
+  const { width, height } = useWindowDimensions();
   return {
     // With its index as the key, a mounted row takes another item, which costs less than a mount.
     keyExtractor: (_item, index) => String(index),
-    windowSize: isTyping ? 1 : 5,
+    // In landscape a window of 1 can end inside the header, and the list then renders every item.
+    windowSize: isTyping && height > width ? 1 : 5,
     // The field's focus events bubble to this view. On the list, a row's would count as typing too.
     ListHeaderComponent: (
       <View
@@ -30,6 +34,7 @@ export function useSearchListProps(header: ReactElement): SearchListProps {
     onScrollBeginDrag: () => setIsTyping(false),
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',
-    contentContainerClassName: 'gap-2 px-4 pb-4 pt-2',
+    ...LIST_SPACING_PROPS,
+    contentContainerClassName: 'px-4 pb-4 pt-2',
   };
 }

@@ -17,5 +17,5 @@ export function negotiateBody(
   }
   reply.removeHeader('content-length');
   // `pipeline` passes an error on to the stream that it returns, where Fastify handles it.
-  return (pipeline(body instanceof Readable ? body : [body], createGunzip(), () => {}));
+  return pipeline(body instanceof Readable ? body : [body], createGunzip(), () => {});
 }

@@ -70,6 +70,7 @@ export const {
   playerRemoved,
 } = squadsSlice.actions;
 
-export const selectSortedSquads = createSelector([squadsSlice.selectSlice], (squads) =>
-  Object.values(squads).sort((first, second) => first.name.localeCompare(second.name)),
+export const selectSortedSquads = createSelector(
+  [(state: Pick<Library, 'squads'>): Library['squads'] => state.squads],
+  (squads) => Object.values(squads).sort((first, second) => first.name.localeCompare(second.name)),
 );

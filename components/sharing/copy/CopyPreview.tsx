@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { PlayThumbnail } from '@/components/diagram/PlayThumbnail';
+import { LIST_SPACING_PROPS } from '@/components/layout/listSpacing';
 import { PlayPreview } from '@/components/playbook/PlayPreview';
 import { ListItem } from '@/components/shared/ListItem';
 import { Card } from '@/components/ui/Card';
@@ -64,7 +65,8 @@ export function CopyPreview({ copy, footer }: CopyPreviewProps): ReactElement {
         keyExtractor={(play) => play.id}
         initialNumToRender={7}
         windowSize={5}
-        contentContainerClassName="gap-2 px-4 pb-4"
+        {...LIST_SPACING_PROPS}
+        contentContainerClassName="px-4 pb-4"
         ListHeaderComponent={<CopyHeading name={copy.name} details={details} />}
         renderItem={({ item }) => <PlayRow play={item} />}
       />

@@ -1,4 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { PlayCard } from '@/components/playbook/PlayCard';
 import { createScriptedPlay } from '@/domain/starterPlays/scriptedPlay';
@@ -45,6 +46,14 @@ async function typeQuery(query) {
 }
 
 const getBuiltNames = () => createScriptedPlay.mock.calls.map(([script]) => script.name);
+
+it('leaves no gap between cells, in which the render window could end', async () => {
+  await renderApp({ plays: plays.slice(0, 2) });
+
+  const style = StyleSheet.flatten(screen.getByTestId('play-list').props.contentContainerStyle);
+
+  expect(Object.keys(style).filter((name) => /gap/i.test(name))).toEqual([]);
+});
 
 describe('starter plays', () => {
   beforeEach(() => createScriptedPlay.mockClear());
